@@ -263,22 +263,22 @@ positions:
       - [a test blueprint, 双向细目表]
       - [item response theory, 项目反应理论]
       - [a reliability coefficient, 信度系数]
-  - code: study-tour-leader
-    title: [Study Tour Leader, 研学导师]
-    aliases: [educational camp instructor, field trip coordinator, 研学旅行指导师, 营地导师, 研学老师]
+  - code: student-activities-coordinator
+    title: [Student Activities Coordinator, 学生活动指导老师]
+    aliases: [extracurricular coordinator, student club adviser, 团委老师, 社团指导老师, 大队辅导员]
     task:
-      - [designing learning tasks for a study tour, 设计研学任务]
-      - [scouting a study tour site, 为研学线路踩点]
-      - [leading an evening camp reflection, 主持营地晚间分享]
-      - [moving a large student group safely, 带领大批学生安全转场]
+      - [helping students start a club, 指导学生创办社团]
+      - [running a student council election, 组织学生会换届选举]
+      - [planning a campus arts festival, 策划校园艺术节]
+      - [arranging student volunteering, 安排学生参加志愿服务]
     problem:
-      - [a student missing at a head count, 研学途中点名少了一人]
-      - [a homesick camper, 营员想家哭闹]
-      - [a study tour turning into sightseeing, 研学变成只游不学]
+      - [a club collapsing when its leaders graduate, 骨干毕业后社团难以为继]
+      - [rehearsals clashing with lessons, 活动排练与上课冲突]
+      - [students signing a sponsorship without approval, 学生擅自签下商业赞助]
     tool:
-      - [a study tour workbook, 研学手册]
-      - [a school trip risk assessment, 研学安全预案]
-      - [a camper information card, 营员信息卡]
+      - [a student club charter, 学生社团章程]
+      - [a campus event approval form, 校园活动审批表]
+      - [an extracurricular credit record, 第二课堂成绩单]
   - code: school-operations-manager
     title: [School Operations Manager, 学校总务主任]
     aliases: [school business manager, bursar, 总务处主任, 学校后勤主管, 总务老师]

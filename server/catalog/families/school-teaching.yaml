@@ -241,7 +241,7 @@ positions:
       - [music lessons being taken for other subjects, 音乐课被其他学科占用]
     tool:
       - [Orff instruments, 奥尔夫乐器]
-      - [Kodaly hand signs, 柯尔文手势]
+      - [Curwen hand signs, 柯尔文手势]
       - [a classroom recorder, 课堂竖笛]
   - code: school-art-teacher
     title: [School Art Teacher, 美术教师]

@@ -226,7 +226,7 @@ positions:
     tool:
       - [Scratch, Scratch软件]
       - [a programmable brick kit, 可编程积木套件]
-      - [a micro bit board, 掌上编程开发板]
+      - [a pocket-sized coding board, 掌上编程开发板]
   - code: corporate-trainer
     title: [Corporate Trainer, 企业培训讲师]
     aliases: [trainer, workshop facilitator, 培训讲师, 培训师, 内训师]
