@@ -120,7 +120,7 @@ positions:
     aliases: [plant lab technician, chemical QC analyst, 化验员, 化工分析工, 中控分析员]
     task:
       - [titrating an in-process sample, 滴定分析中控样品]
-      - [standardising a titrant, 标定标准滴定液]
+      - [testing a finished chemical for moisture, 测定化工成品的水分]
       - [checking solvent purity by chromatography, 用色谱测定溶剂纯度]
       - [testing a tanker load before unloading, 在卸车前化验槽车原料]
     problem:

@@ -210,7 +210,7 @@ positions:
       - [obsolete documents in use on the floor, 现场仍在使用作废文件]
     tool:
       - [the ISO 9001 standard, ISO 9001标准]
-      - [a process turtle diagram, 过程乌龟图]
+      - [a company quality manual, 公司质量手册]
       - [a master list of documents, 受控文件清单]
   - code: cmm-operator
     title: [CMM Operator, 三坐标测量员]
