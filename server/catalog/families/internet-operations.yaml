@@ -234,7 +234,7 @@ positions:
       - [guiding a merchant through platform onboarding, 辅导商家完成入驻]
       - [improving a restaurant's online listing, 优化餐厅的线上店铺页]
       - [enrolling merchants in a platform promotion, 动员商家报名平台活动]
-      - [designing a local group-buying offer, 设计到店团购套餐]
+      - [recruiting merchants to fill a category gap, 为空缺品类引入商家]
     problem:
       - [merchants protesting a commission rise, 商家抵制佣金上调]
       - [a merchant steering orders off the platform, 商家引导用户私下交易]

@@ -289,6 +289,6 @@ positions:
       - [a funding call discovered days before closing, 临近截止才看到申报通知]
       - [a funded project missing its promised targets, 获批项目未达到承诺指标]
     tool:
-      - [official application guidelines, 项目申报指南]
+      - [official funding eligibility criteria, 政府扶持资金申报条件]
       - [a government grants portal, 政府项目申报系统]
       - [a grant spending ledger, 专项资金使用台账]

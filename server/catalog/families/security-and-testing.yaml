@@ -128,7 +128,7 @@ positions:
       - [a fault that could be hardware or software, 故障分不清是软件还是硬件]
       - [too few prototypes to test on, 可用于测试的样机不足]
     tool:
-      - [a hardware-in-the-loop bench, 硬件在环测试台架]
+      - [an automated firmware test rig, 固件自动化测试台架]
       - [a serial console log, 串口日志]
       - [CAPL test scripts, CAPL测试脚本]
   - code: software-test-manager
