@@ -213,7 +213,7 @@ positions:
       - [a new system copying a bad process, 新系统照搬了低效的旧流程]
     tool:
       - [process mining, 流程挖掘工具]
-      - [a SIPOC diagram, SIPOC图]
+      - [the APQC process classification framework, APQC流程分类框架]
       - [the ADKAR change model, ADKAR变革模型]
   - code: esg-consultant
     title: [ESG Consultant, ESG咨询顾问]

@@ -193,7 +193,7 @@ positions:
       - [wrong shipping marks on finished cartons, 外箱唛头印错]
       - [bulk goods differing from the approved sample, 大货与确认样不一致]
     tool:
-      - [an order time-and-action calendar, 订单进度跟踪表]
+      - [an order time-and-action calendar, 外贸订单节点计划表]
       - [a buyer's packing instructions, 客户包装要求]
       - [a sealed reference sample, 封样]
   - code: trade-documentation-clerk

@@ -293,3 +293,19 @@ positions:
       - [a franchise disclosure document, 特许经营信息披露文件]
       - [a franchise prospectus, 加盟招商手册]
       - [a model store tour, 样板店考察流程]
+  - code: advertising-sales-representative
+    title: [Advertising Sales Representative, 广告销售]
+    aliases: [ad sales, media sales, 媒体销售, 广告业务员, 互联网广告销售]
+    task:
+      - [pitching advertising to a local business, 向本地商家推介广告产品]
+      - [packaging ad placements for a small budget, 按有限预算组合广告资源]
+      - [selling a programme sponsorship, 销售节目冠名与赞助]
+      - [renewing an advertiser after a first campaign, 推动广告主在首投后续费]
+    problem:
+      - [an advertiser demanding guaranteed sales, 广告主要求保证销量]
+      - [prime ad slots still unsold near the date, 黄金广告位临期仍未售出]
+      - [an advertiser failing the credentials check, 广告主资质审核不通过]
+    tool:
+      - [an advertising rate card, 广告刊例价表]
+      - [a media kit with audience data, 媒体受众资料包]
+      - [an advertising insertion order, 广告发布订单]
