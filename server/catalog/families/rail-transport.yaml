@@ -276,3 +276,19 @@ positions:
       - [a rail waybill, 铁路货物运单]
       - [a track weighbridge, 轨道衡]
       - [an approved wagon loading plan, 装载加固方案]
+  - code: fare-equipment-technician
+    title: [Fare Equipment Technician, 自动售检票检修工]
+    aliases: [AFC technician, fare gate technician, AFC检修工, 地铁AFC维修, 闸机维修]
+    task:
+      - [servicing a fare gate's flap mechanism, 保养闸机扇门机构]
+      - [cleaning a ticket machine's note acceptor, 清洁售票机纸币模块]
+      - [loading a new fare table, 下发新票价参数]
+      - [aligning a gate's passage sensors, 校准闸机通行传感器]
+    problem:
+      - [a whole gateline rejecting phone codes, 整排闸机无法扫码]
+      - [a ticket machine giving wrong change, 售票机找零出错]
+      - [fare transactions failing to upload, 车站交易数据无法上传]
+    tool:
+      - [a station fare system workstation, 车站售检票工作站]
+      - [maintenance test tickets, 维修测试票]
+      - [a fare gate diagnostic keypad, 闸机维护键盘]

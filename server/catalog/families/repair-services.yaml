@@ -307,3 +307,19 @@ positions:
       - [a mainspring winder, 发条卷绕器]
       - [a watch pressure tester, 手表试水机]
       - [a watchmaker's loupe, 修表寸镜]
+  - code: shoe-and-leather-repairer
+    title: [Shoe and Leather Repairer, 修鞋皮具护理师]
+    aliases: [cobbler, shoe repairer, 修鞋师傅, 皮具护理, 洗鞋师, 奢侈品护理师]
+    task:
+      - [resoling a leather shoe, 给皮鞋换底]
+      - [recolouring a scuffed handbag, 给磨损的皮包补色]
+      - [cleaning suede trainers, 清洗翻毛皮运动鞋]
+      - [renewing a bag strap's edge paint, 重做包带边油]
+    problem:
+      - [white shoes yellowing after washing, 白鞋洗后发黄]
+      - [denim dye soaked into pale leather, 浅色皮面被牛仔裤染色]
+      - [a reglued sole coming away, 粘好的鞋底再次开胶]
+    tool:
+      - [a shoe patching machine, 补鞋机]
+      - [a shoe stretcher, 扩鞋器]
+      - [a leather touch-up airbrush, 皮具补色喷笔]

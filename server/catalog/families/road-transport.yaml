@@ -292,3 +292,19 @@ positions:
       - [a recovery winch, 救援绞盘]
       - [wheel dollies, 拖车辅助轮]
       - [a wheel-lift arm, 清障车托臂]
+  - code: fleet-safety-officer
+    title: [Fleet Safety Officer, 车队安全员]
+    aliases: [transport safety officer, driver safety coordinator, 运输安全员, 车辆动态监控员, GPS监控员]
+    task:
+      - [reviewing drivers' speeding alerts, 核查驾驶员超速报警]
+      - [running monthly driver safety training, 组织驾驶员月度安全学习]
+      - [reconstructing a fleet collision, 还原车队交通事故经过]
+      - [mapping hazards along a regular route, 排查常跑线路的风险路段]
+    problem:
+      - [a driver covering the cab camera, 司机遮挡车内摄像头]
+      - [a vehicle tracker offline mid-journey, 车辆定位途中离线]
+      - [a driver with repeated traffic offences, 个别司机屡次交通违法]
+    tool:
+      - [a driver fatigue monitoring system, 驾驶员疲劳监测系统]
+      - [a pre-shift breath tester, 岗前酒精检测仪]
+      - [a driver safety file, 驾驶员安全档案]
