@@ -1,0 +1,51 @@
+import { constants } from 'node:fs';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** Holds videos, thumbnails and every other uploaded file. A write is on disk when it resolves. */
+export interface VideoStore {
+  writeChunk(assetId: string, offset: number, bytes: Uint8Array): Promise<void>;
+  write(assetId: string, content: Uint8Array | AsyncIterable<Uint8Array>): Promise<void>;
+  /** Does nothing if the asset is absent. */
+  remove(assetId: string): Promise<void>;
+  getPath(assetId: string): string;
+}
+
+export function createDiskVideoStore(rootDirectory: string): VideoStore {
+  function getPath(assetId: string): string {
+    return path.resolve(rootDirectory, assetId.slice(0, 2), assetId);
+  }
+
+  /** Syncs the directory too: without that, a power loss can drop the new file's entry. */
+  async function createFile(assetId: string): Promise<void> {
+    const directoryPath = path.dirname(getPath(assetId));
+    await mkdir(directoryPath, { recursive: true });
+    await writeFile(getPath(assetId), '', { flag: 'a', mode: 0o600 });
+    // Windows cannot sync a directory.
+    if (process.platform === 'win32') return;
+    const directory = await open(directoryPath, 'r');
+    await directory.sync().finally(() => directory.close());
+  }
+
+  return {
+    getPath,
+    async writeChunk(assetId, offset, bytes) {
+      if (offset === 0) await createFile(assetId);
+      const file = await open(getPath(assetId), constants.O_WRONLY);
+      try {
+        const { bytesWritten } = await file.write(bytes, 0, bytes.length, offset);
+        if (bytesWritten !== bytes.length) {
+          throw new Error(`bytesWritten ${bytesWritten} != chunk length ${bytes.length}`);
+        }
+        await file.datasync();
+      } finally {
+        await file.close();
+      }
+    },
+    async write(assetId, content) {
+      await createFile(assetId);
+      await writeFile(getPath(assetId), content, { flush: true });
+    },
+    remove: (assetId) => rm(getPath(assetId), { force: true }),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Request } from 'express';
+import { TooLargeError } from './errors.ts';
+
+/** Yields a binary request body, and throws a 413 as soon as it is known to exceed `maxBytes`. */
+export async function* streamBody(request: Request, maxBytes: number): AsyncGenerator<Buffer> {
+  if (Number(request.headers['content-length']) > maxBytes) throw new TooLargeError(maxBytes);
+  let byteCount = 0;
+  // Destroying the request would close the socket before the 413 is sent.
+  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+    byteCount += (chunk as Buffer).length;
+    if (byteCount > maxBytes) throw new TooLargeError(maxBytes);
+    yield chunk as Buffer;
+  }
+}
+
+export async function readBody(request: Request, maxBytes: number): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for await (const chunk of streamBody(request, maxBytes)) chunks.push(chunk);
+  return Buffer.concat(chunks);
+}

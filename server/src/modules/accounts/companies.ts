@@ -1,0 +1,48 @@
+import { eq } from 'drizzle-orm';
+import { runInTransaction } from '../../db/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ConflictError, getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
+import { publishChange } from '../../realtime/changes.ts';
+import { subscribeToCompany } from '../../realtime/connections.ts';
+import { parseCreditCode } from './credit-code.ts';
+import type { Company, CompanySetup } from './schemas.ts';
+import { lockUser } from './service.ts';
+import { companies, users } from './tables.ts';
+
+export async function getCompany({ db }: Dependencies, companyId: string | null): Promise<Company> {
+  if (companyId === null) throw new NotFoundError('company');
+  const rows = await db.select().from(companies).where(eq(companies.id, companyId));
+  return getRowOrNotFound(rows, 'company');
+}
+
+/** Makes `userId` the admin. A repeated request returns the company that the first one created. */
+export function createCompany(
+  dependencies: Dependencies,
+  userId: string,
+  setup: CompanySetup,
+): Promise<Company> {
+  const creditCode = parseCreditCode(setup.creditCode);
+  return runInTransaction(dependencies, async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (user.companyId !== null) {
+      const existingCompany = await getCompany(transaction, user.companyId);
+      if (existingCompany.creditCode === creditCode) return existingCompany;
+      throw new ConflictError('already_in_company', `user ${userId} already has a company`);
+    }
+
+    const [company] = await transaction.db
+      .insert(companies)
+      .values({ ...setup, creditCode, createdAt: transaction.clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (!company) throw new ConflictError('credit_code_taken', 'creditCode is already registered');
+
+    await transaction.db
+      .update(users)
+      .set({ companyId: company.id, role: 'employer_admin' })
+      .where(eq(users.id, userId));
+    subscribeToCompany(transaction, userId, company.id);
+    publishChange(transaction, { userId }, 'account');
+    return company;
+  });
+}
