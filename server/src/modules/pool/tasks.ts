@@ -1,0 +1,3 @@
+import type { Task } from '../../jobs/job.ts';
+
+export const poolTasks: Task[] = [];

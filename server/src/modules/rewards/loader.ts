@@ -1,0 +1,3 @@
+import type { Database } from '../../db/database.ts';
+
+export const loadStarterRewards: (db: Database) => Promise<void> = () => Promise.resolve();
