@@ -11,7 +11,7 @@ export interface Settings {
   secretKey: string;
   /** Origin of this server as users reach it, without a trailing slash. */
   publicUrl: string;
-  allowedOrigins: string[];
+  allowedOrigins: (string | RegExp)[];
   /** Number of reverse proxies whose X-Forwarded-For entry is trusted. */
   proxyCount: number;
   /** Signs requests to the payment service and verifies its notifications. */

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../../src/dependencies.ts';
+import type { DemoAccounts } from './accounts.ts';
+
+export const seedHiring: (dependencies: Dependencies, accounts: DemoAccounts) => Promise<void> = () =>
+  Promise.resolve();

@@ -1,0 +1,48 @@
+import { createHttpTranscriber } from '../src/adapters/http-transcriber.ts';
+import { getModelSettings } from '../src/config.ts';
+import { createLogger } from '../src/logger.ts';
+import { users } from '../src/modules/accounts/tables.ts';
+import { runUntilSignal } from '../src/process.ts';
+import { prepareDatabase } from '../src/workflows/prepare-database.ts';
+import { createDatabaseIfMissing } from './databases.ts';
+import { DEMO_PHONES } from './demo/accounts.ts';
+import { seedDemoData } from './demo/seed.ts';
+import { startDevServer } from './dev-server.ts';
+import { readDevEnvironment } from './environment.ts';
+import { createPaymentRouter } from './payment-router.ts';
+import { createSmsRouter } from './sms-router.ts';
+
+await runUntilSignal(async () => {
+  const environment = readDevEnvironment();
+  const speechModel = getModelSettings(environment, 'TRANSCRIBER');
+  await createDatabaseIfMissing(environment.DATABASE_URL);
+  console.log('Preparing the database. The first start also loads the catalog.');
+  await prepareDatabase(environment.DATABASE_URL);
+
+  const server = await startDevServer({
+    databaseUrl: environment.DATABASE_URL,
+    storageDirectory: environment.STORAGE_DIRECTORY,
+    host: environment.HOST,
+    port: environment.PORT,
+    isCronEnabled: true,
+    logger: createLogger('warn'),
+    printSms: console.log,
+    settings: {
+      publicUrl: environment.PUBLIC_URL ?? '',
+      languageModel: getModelSettings(environment, 'SCORER'),
+    },
+    adapters: { transcriber: speechModel && createHttpTranscriber(speechModel) },
+    createDevRouters: (_dependencies, fakes) => [
+      createSmsRouter(fakes.smsSender),
+      createPaymentRouter(fakes.paymentGateway),
+    ],
+  });
+  if ((await server.dependencies.db.$count(users)) === 0) await seedDemoData(server.dependencies);
+
+  console.log(`API: ${server.url}`);
+  console.log('Demo accounts (the sign-in code is printed here):');
+  for (const [role, phone] of Object.entries(DEMO_PHONES)) {
+    console.log(`  ${role.padEnd(10)} ${phone.replace('+86', '')}`);
+  }
+  return server.stop;
+});
