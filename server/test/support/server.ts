@@ -6,6 +6,8 @@ import {
   type TemporaryServerOptions,
 } from '../../dev/temporary-server.ts';
 
+import { createLogger } from '../../src/logger.ts';
+
 export const TEST_SETTINGS = {
   retryDelaysMs: [0, 0, 0],
   jobPollIntervalMs: 200,
@@ -21,6 +23,7 @@ export function useTestServer(options: TemporaryServerOptions = {}) {
   beforeAll(async () => {
     const notifier = createLoggingNotifier();
     const started = await startTemporaryServer({
+      logger: createLogger(process.env.LOG_LEVEL ?? 'error'),
       ...options,
       templateUrl: inject('templateUrl'),
       settings: { ...TEST_SETTINGS, ...options.settings },
