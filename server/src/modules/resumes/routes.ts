@@ -1,3 +1,16 @@
-import type { Route } from '../../http/route.ts';
+import { api, type Route } from '../../http/route.ts';
+import { Resume, ResumeUpdate } from './schemas.ts';
+import { getResume, saveResume } from './service.ts';
 
-export const resumeRoutes: Route[] = [];
+export const resumeRoutes: Route[] = [
+  api.get(
+    '/resume',
+    { operationId: 'getResume', access: 'candidate', topics: ['resume'], response: Resume },
+    ({ dependencies, user }) => getResume(dependencies, user.id),
+  ),
+  api.put(
+    '/resume',
+    { operationId: 'saveResume', access: 'candidate', body: ResumeUpdate, response: Resume },
+    ({ dependencies, user, body }) => saveResume(dependencies, user.id, body),
+  ),
+];
