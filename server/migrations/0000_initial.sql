@@ -62,6 +62,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_account_type_unique" UNIQUE("phone","account_type")
 );
 --> statement-breakpoint
+CREATE TABLE "application_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"application_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "application_ratings" (
+	"application_id" uuid NOT NULL,
+	"reviewer_id" uuid NOT NULL,
+	"rating" integer NOT NULL,
+	CONSTRAINT "application_ratings_application_id_reviewer_id_pk" PRIMARY KEY("application_id","reviewer_id"),
+	CONSTRAINT "rating_in_range" CHECK ("application_ratings"."rating" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "applications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"opening_id" uuid NOT NULL,
@@ -70,8 +86,13 @@ CREATE TABLE "applications" (
 	"invited_phone" text,
 	"invited_name" text,
 	"external_id" text,
+	"candidate_name" text,
+	"candidate_phone" text,
 	"interview_id" uuid,
 	"report_id" uuid,
+	"score" integer,
+	"is_score_partial" boolean DEFAULT false NOT NULL,
+	"human_rating" real,
 	"progress" text NOT NULL,
 	"decision" text,
 	"decided_by" uuid,
@@ -82,7 +103,25 @@ CREATE TABLE "applications" (
 	"completed_at" timestamp (3) with time zone,
 	"reminded_at" timestamp (3) with time zone,
 	"review_requested_at" timestamp (3) with time zone,
+	"review_reason" text,
+	"reviewed_at" timestamp (3) with time zone,
 	"updated_at" timestamp (3) with time zone NOT NULL,
+	"status" text GENERATED ALWAYS AS (case when progress = 'completed' then coalesce(decision, progress) else progress end) STORED NOT NULL,
+	"activity_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(completed_at, started_at, created_at)) STORED NOT NULL,
+	"is_review_pending" boolean GENERATED ALWAYS AS (review_requested_at is not null and reviewed_at is null) STORED NOT NULL,
+	"highest_score_rank" integer GENERATED ALWAYS AS (coalesce(100 - score + case when is_score_partial then 101 else 0 end, 202)) STORED NOT NULL,
+	"lowest_score_rank" integer GENERATED ALWAYS AS (coalesce(score + case when is_score_partial then 101 else 0 end, 202)) STORED NOT NULL,
+	"search_terms" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(array_remove(
+  regexp_split_to_array(
+    regexp_replace(
+      lower(coalesce(candidate_name, '') || ' ' || coalesce(invited_name, '')),
+      '([\u3400-\u9fff])', ' \1 ', 'g'),
+    '[\s·.,-]+')
+  || array[
+    substr(coalesce(candidate_phone, invited_phone, ''), 2),
+    right(coalesce(candidate_phone, invited_phone, ''), 11),
+    right(coalesce(candidate_phone, invited_phone, ''), 4)],
+  ''))) STORED,
 	CONSTRAINT "applications_candidate_unique" UNIQUE("candidate_id","opening_id"),
 	CONSTRAINT "applications_phone_unique" UNIQUE("invited_phone","opening_id")
 );
@@ -303,6 +342,10 @@ CREATE TABLE "report_shares" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_notes" ADD CONSTRAINT "application_notes_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_notes" ADD CONSTRAINT "application_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_ratings" ADD CONSTRAINT "application_ratings_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_ratings" ADD CONSTRAINT "application_ratings_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_opening_id_openings_id_fk" FOREIGN KEY ("opening_id") REFERENCES "public"."openings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -341,9 +384,21 @@ CREATE INDEX "failed_jobs_created_at_id_index" ON "failed_jobs" USING btree ("cr
 CREATE INDEX "companies_created_at_id_index" ON "companies" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "application_notes_application_id_created_at_id_index" ON "application_notes" USING btree ("application_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "application_notes_author_id_index" ON "application_notes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "application_ratings_reviewer_id_index" ON "application_ratings" USING btree ("reviewer_id");--> statement-breakpoint
 CREATE INDEX "applications_interview_id_index" ON "applications" USING btree ("interview_id");--> statement-breakpoint
 CREATE INDEX "applications_report_id_index" ON "applications" USING btree ("report_id");--> statement-breakpoint
-CREATE INDEX "applications_opening_id_created_at_id_index" ON "applications" USING btree ("opening_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_company_id_updated_at_id_index" ON "applications" USING btree ("company_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "applications_new_reports_index" ON "applications" USING btree ("company_id","activity_at","id") WHERE status = 'completed';--> statement-breakpoint
+CREATE INDEX "applications_pending_review_index" ON "applications" USING btree ("opening_id") WHERE is_review_pending;--> statement-breakpoint
+CREATE INDEX "applications_search_terms_index" ON "applications" USING gin ("search_terms");--> statement-breakpoint
+CREATE INDEX "applications_date_index" ON "applications" USING btree ("opening_id","activity_at","id");--> statement-breakpoint
+CREATE INDEX "applications_status_date_index" ON "applications" USING btree ("opening_id","status","activity_at","id");--> statement-breakpoint
+CREATE INDEX "applications_highest_index" ON "applications" USING btree ("opening_id","highest_score_rank","id");--> statement-breakpoint
+CREATE INDEX "applications_status_highest_index" ON "applications" USING btree ("opening_id","status","highest_score_rank","id");--> statement-breakpoint
+CREATE INDEX "applications_lowest_index" ON "applications" USING btree ("opening_id","lowest_score_rank","id");--> statement-breakpoint
+CREATE INDEX "applications_status_lowest_index" ON "applications" USING btree ("opening_id","status","lowest_score_rank","id");--> statement-breakpoint
 CREATE INDEX "questions_position_id_index" ON "questions" USING btree ("position_id");--> statement-breakpoint
 CREATE INDEX "messages_report_id_index" ON "messages" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "stored_files_owner_id_index" ON "stored_files" USING btree ("owner_id");--> statement-breakpoint

@@ -3,21 +3,41 @@ import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import type { User } from '../accounts/schemas.ts';
+import { users } from '../accounts/tables.ts';
 import { enqueueWebhookEvent } from '../integration/webhook-events.ts';
 import type { OpeningRow } from '../openings/tables.ts';
+import { getCompleteScore } from '../reports/aggregation.ts';
 import type { ReportRow } from '../reports/tables.ts';
-import { applications, type ApplicationRow } from './tables.ts';
+import { applicationNotes, applicationRatings, applications, type ApplicationRow } from './tables.ts';
 
-/** Every change to an application goes through here, which tells the clients and the webhook. */
+type ApplicationChanges = Partial<typeof applications.$inferInsert>;
+
+async function getCandidateIdentity(
+  { db }: Dependencies,
+  candidateId: string,
+): Promise<ApplicationChanges> {
+  return getOnlyRow(
+    await db
+      .select({ candidateName: users.displayName, candidatePhone: users.phone })
+      .from(users)
+      .where(eq(users.id, candidateId)),
+  );
+}
+
+/**
+ * Every change to an application goes through here, which tells the clients and the webhook.
+ * Setting `candidateId` also reveals that candidate's name and phone number to the company.
+ */
 export async function updateApplication(
   transaction: Dependencies,
   applicationId: string,
-  changes: Partial<ApplicationRow>,
+  changes: ApplicationChanges,
 ): Promise<ApplicationRow> {
+  const identity = changes.candidateId ? await getCandidateIdentity(transaction, changes.candidateId) : {};
   const application = getOnlyRow(
     await transaction.db
       .update(applications)
-      .set({ ...changes, updatedAt: transaction.clock.now() })
+      .set({ ...changes, ...identity, updatedAt: transaction.clock.now() })
       .where(eq(applications.id, applicationId))
       .returning(),
   );
@@ -88,6 +108,8 @@ export async function completeApplication(transaction: Dependencies, report: Rep
     progress: 'completed',
     completedAt: report.createdAt,
     reportId: report.id,
+    score: report.overall,
+    isScorePartial: getCompleteScore(report) === null,
   });
   await enqueueWebhookEvent(transaction, companyId, 'report.ready', {
     applicationId: id,
@@ -97,7 +119,28 @@ export async function completeApplication(transaction: Dependencies, report: Rep
   });
 }
 
+/** Leaves an anonymous row that keeps only the stages it reached. */
+export async function anonymizeApplication(transaction: Dependencies, applicationId: string): Promise<void> {
+  await updateApplication(transaction, applicationId, {
+    progress: 'withdrawn',
+    invitedName: null,
+    invitedPhone: null,
+    candidateName: null,
+    candidatePhone: null,
+    reportId: null,
+    score: null,
+    isScorePartial: false,
+    humanRating: null,
+    reviewRequestedAt: null,
+    reviewReason: null,
+    reviewedAt: null,
+  });
+  const { db } = transaction;
+  await db.delete(applicationNotes).where(eq(applicationNotes.applicationId, applicationId));
+  await db.delete(applicationRatings).where(eq(applicationRatings.applicationId, applicationId));
+}
+
 export async function withdrawApplication(transaction: Dependencies, interviewId: string): Promise<void> {
   const { id } = await getInterviewApplication(transaction, interviewId);
-  await updateApplication(transaction, id, { progress: 'withdrawn', reportId: null });
+  await anonymizeApplication(transaction, id);
 }
