@@ -159,16 +159,42 @@ CREATE TABLE "questions" (
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
 	"thread_id" uuid NOT NULL,
-	"report_id" uuid
+	"sequence" integer NOT NULL,
+	"sender_id" uuid,
+	"kind" text NOT NULL,
+	"text" text,
+	"system_text" jsonb,
+	"file_id" uuid,
+	"report_id" uuid,
+	"resume" jsonb,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_thread_sequence_unique" UNIQUE("thread_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_reads" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_read_sequence" integer NOT NULL,
+	CONSTRAINT "thread_reads_user_id_thread_id_pk" PRIMARY KEY("user_id","thread_id")
 );
 --> statement-breakpoint
 CREATE TABLE "threads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"type" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"company_id" uuid,
+	"order_id" uuid,
+	"subject" jsonb NOT NULL,
+	"is_priority" boolean DEFAULT false NOT NULL,
 	"expert_id" uuid,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+	"claimed_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "threads_order_id_unique" UNIQUE("order_id")
 );
 --> statement-breakpoint
 CREATE TABLE "stored_files" (
@@ -353,8 +379,14 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_interview_id_interviews_
 ALTER TABLE "applications" ADD CONSTRAINT "applications_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_expert_id_users_id_fk" FOREIGN KEY ("expert_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -400,7 +432,13 @@ CREATE INDEX "applications_status_highest_index" ON "applications" USING btree (
 CREATE INDEX "applications_lowest_index" ON "applications" USING btree ("opening_id","lowest_score_rank","id");--> statement-breakpoint
 CREATE INDEX "applications_status_lowest_index" ON "applications" USING btree ("opening_id","status","lowest_score_rank","id");--> statement-breakpoint
 CREATE INDEX "questions_position_id_index" ON "questions" USING btree ("position_id");--> statement-breakpoint
-CREATE INDEX "messages_report_id_index" ON "messages" USING btree ("report_id");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_file_id_index" ON "messages" USING btree ("file_id") WHERE "messages"."file_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_report_id_index" ON "messages" USING btree ("report_id") WHERE "messages"."report_id" is not null;--> statement-breakpoint
+CREATE INDEX "threads_owner_id_last_message_at_id_index" ON "threads" USING btree ("owner_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_company_id_last_message_at_id_index" ON "threads" USING btree ("company_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_expert_id_last_message_at_id_index" ON "threads" USING btree ("expert_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_queue_index" ON "threads" USING btree ((not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "stored_files_owner_id_index" ON "stored_files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_company_id_created_at_id_index" ON "webhook_deliveries" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "interviews_candidate_id_started_at_id_index" ON "interviews" USING btree ("candidate_id","started_at","id");--> statement-breakpoint
