@@ -1,8 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'yaml';
 import { z } from 'zod';
 import { Competency } from '../domain/competency.ts';
 import { Language, LocalizedText } from '../domain/language.ts';
+import { readCatalogFile } from './catalog-file.ts';
 
 /** The lowest score of each level, from level 1 to level 5. */
 export const LEVEL_MIN_SCORES = [0, 20, 40, 60, 80] as const;
@@ -49,10 +48,6 @@ const CompetencyTermsFile = z.record(Competency, z.record(Language, WordList));
 
 let competencyModel: CompetencyDefinition[] | undefined;
 let competencyTerms: z.infer<typeof CompetencyTermsFile> | undefined;
-
-function readCatalogFile(relativePath: string): unknown {
-  return parse(readFileSync(new URL(`../../catalog/${relativePath}`, import.meta.url), 'utf8'));
-}
 
 export function loadCompetencyModel(): CompetencyDefinition[] {
   competencyModel ??= z.array(CompetencyEntry).parse(readCatalogFile('competencies.yaml'));

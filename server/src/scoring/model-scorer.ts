@@ -10,7 +10,11 @@ const PROMPT_VERSION = '1';
 const LANGUAGE_NAMES = { en: 'English', zh: 'Simplified Chinese' };
 
 const Score = z.int().min(0).max(100);
-const Text = z.string().min(1);
+// PostgreSQL cannot store a NUL character.
+const Text = z
+  .string()
+  .min(1)
+  .refine((text) => !text.includes('\0'));
 // An enum without the id of `Criterion` keeps `$ref` out of the JSON schema.
 const CriterionName = z.enum(Criterion.options);
 
