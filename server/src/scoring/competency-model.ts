@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Competency } from '../domain/competency.ts';
 import { Language, LocalizedText } from '../domain/language.ts';
-import { readCatalogFile } from './catalog-file.ts';
+import { readCatalogFile, TextPair } from './catalog-file.ts';
 
 /** The lowest score of each level, from level 1 to level 5. */
 export const LEVEL_MIN_SCORES = [0, 20, 40, 60, 80] as const;
@@ -22,8 +22,6 @@ export const CompetencyDefinition = z
   })
   .meta({ id: 'CompetencyDefinition' });
 export type CompetencyDefinition = z.infer<typeof CompetencyDefinition>;
-
-const TextPair = z.tuple([z.string(), z.string()]).transform(([en, zh]) => ({ en, zh }));
 
 const CompetencyEntry = z
   .strictObject({

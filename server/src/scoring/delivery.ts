@@ -23,6 +23,10 @@ const FILLERS = {
   zh: /[嗯呃]+|那个(?:那个)+|就是说|怎么说呢/g,
 };
 
+export function countSpeechUnits(transcript: string): number {
+  return transcript.match(SPEECH_UNIT)?.length ?? 0;
+}
+
 /** Measures pace and filler words for coaching. No score depends on these values. */
 export function measureDelivery(
   transcript: string,
@@ -30,7 +34,7 @@ export function measureDelivery(
   durationSec: number,
 ): Delivery {
   const limits = PACE_LIMITS[language];
-  const unitCount = transcript.match(SPEECH_UNIT)?.length ?? 0;
+  const unitCount = countSpeechUnits(transcript);
   const unitsPerMinute = durationSec > 0 ? Math.round((unitCount * 60) / durationSec) : 0;
 
   let pace: Delivery['pace'] = 'steady';

@@ -12,11 +12,7 @@ export interface ModelServerSettings {
 }
 
 export type ModelServerFailure =
-  | 'timeout'
-  | 'connection_failed'
-  | 'http_status'
-  | 'truncated_response'
-  | 'malformed_response';
+  'timeout' | 'connection_failed' | 'http_status' | 'truncated_response' | 'malformed_response';
 
 /** Holds no request data, so logging it exposes neither the API key nor a transcript. */
 export class ModelServerError extends Error {

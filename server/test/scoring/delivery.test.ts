@@ -30,9 +30,12 @@ test.each([
   ['en', 'word ', 51, true],
   ['zh', '字', 80, false],
   ['zh', '字', 81, true],
-] as const)('in %s, "%s" %i times in 10 s is implausible: %s', (language, unit, count, expected) => {
-  expect(measureDelivery(unit.repeat(count), language, 10).isImplausiblyFast).toBe(expected);
-});
+] as const)(
+  'in %s, "%s" %i times in 10 s is implausible: %s',
+  (language, unit, count, expected) => {
+    expect(measureDelivery(unit.repeat(count), language, 10).isImplausiblyFast).toBe(expected);
+  },
+);
 
 test('reports no pace for a duration of zero', () => {
   expect(measureDelivery('hello', 'en', 0).unitsPerMinute).toBe(0);

@@ -51,7 +51,10 @@ test.each([
 ])('uploads only the audio of %s, as %s', async (videoName, expectedName) => {
   const file = (await captureForm(getVideoPath(videoName))).get('file') as File;
 
-  const tracks = await new Input({ source: new BlobSource(file), formats: ALL_FORMATS }).getTracks();
+  const tracks = await new Input({
+    source: new BlobSource(file),
+    formats: ALL_FORMATS,
+  }).getTracks();
   expect([file.name, ...tracks.map((track) => track.type)]).toEqual([expectedName, 'audio']);
 });
 

@@ -70,7 +70,10 @@ test('requests schema-constrained JSON from the chat-completions endpoint', asyn
       model: 'local-model',
       response_format: {
         type: 'json_schema',
-        json_schema: { name: 'assessment', schema: { type: 'object', additionalProperties: false } },
+        json_schema: {
+          name: 'assessment',
+          schema: { type: 'object', additionalProperties: false },
+        },
       },
     },
   });

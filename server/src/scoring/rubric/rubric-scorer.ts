@@ -1,28 +1,29 @@
-import { getCompetencyDefinition, getCompetencyTerms } from '../competency-model.ts';
+import { getCompetencyDefinition } from '../competency-model.ts';
+import { selectEvidence } from '../feedback/evidence.ts';
+import { describeGaps } from '../feedback/gaps.ts';
+import { buildOutline } from '../feedback/outline.ts';
 import type { Scorer } from '../scorer.ts';
+import { rateAnswer } from './rate-answer.ts';
 
-/** Scores in process by the vocabulary of the question and of the competency. */
+/** Reports store this value. Increase it with any change to the weights or the lexicons. */
+const RUBRIC_VERSION = '1';
+
+/** Scores in process, from the words of the transcript alone. */
 export function createRubricScorer(): Scorer {
   return {
     name: 'rubric',
-    version: '0',
+    version: RUBRIC_VERSION,
 
-    async score(transcript, competency, { language, keyTerms }) {
-      const { advice, outlineStep } = getCompetencyDefinition(competency);
-      const rateTerms = (terms: string[]) =>
-        Math.min(100, 20 * terms.filter((term) => transcript.toLowerCase().includes(term)).length);
-      const relevance = rateTerms(keyTerms);
-      const competencyScore = rateTerms(getCompetencyTerms(competency, language));
+    async score(transcript, competency, question) {
+      const answer = rateAnswer(transcript, competency, question);
+      const definition = getCompetencyDefinition(competency);
+      const context = { transcript, question, definition, answer };
       return {
-        score: Math.round((relevance + competencyScore) / 2),
-        criteria: [
-          { criterion: 'relevance', score: relevance },
-          { criterion: 'competency', score: competencyScore },
-        ],
-        evidence: [],
-        gaps: [],
-        advice: advice[language],
-        outline: [outlineStep[language]],
+        score: answer.score,
+        criteria: answer.criteria,
+        evidence: selectEvidence(context),
+        ...describeGaps(context),
+        outline: buildOutline(context),
       };
     },
   };

@@ -1,0 +1,179 @@
+# The rubric scorer's English lexicon. Word lists are separated by spaces and matched by stem.
+# Cues are regular expressions over whole words, after tokenising: lower case, no punctuation or
+# filler words, contractions expanded, "she" as "he", and "him" and "her" as "his". "so" remains only
+# where it states a purpose.
+
+words:
+  # Too common or too abstract to count as a concrete detail.
+  generic: >-
+    be have do get got go went come came make take give put keep let say said tell told talk see look know think feel
+    want need try use work mean seem happen become stay start end turn find ask help handle deal manage sort figure
+    guess suppose believe hope love enjoy care matter depend remember forget tend like bring hold leave move run
+    thing stuff something anything everything nothing someone anyone everyone everybody somebody anybody nobody people
+    person man time times day way lot bit part kind sort type case point fact side place area level sense course one
+    job role career company business workplace environment life world today year moment question answer example
+    situation task action result outcome problem issue challenge solution approach process step method strategy
+    goal objective success effort experience skill ability strength weakness quality value attitude mindset passion
+    communication communicate teamwork team leadership leader player collaboration collaborate integrity honesty
+    planning organization organize adaptability flexibility responsibility initiative motivation commitment
+    dedication excellence innovation synergy stakeholder performance efficiency productivity improvement impact
+    detail attention focus knowledge learning opportunity relationship respect trust priority importance key
+    achieve ensure improve solve resolve succeed leverage deliver drive exceed expectation implement identify
+    good better best great bad worse nice fine big small little long short high low new old hard easy difficult
+    tough important main major real true sure certain clear proper different same other various many much more most
+    few several whole able possible necessary appropriate relevant specific particular general usual normal overall
+    positive negative successful effective efficient professional excellent strong amazing happy busy calm open
+    careful honest flexible friendly reliable proactive passionate dedicated motivated oriented complex significant
+    first second third last next final own such enough essential crucial critical perfect outstanding measurable
+    lots loads mate lad guy money pay anyway bit half rest luck lucky hour week month home
+    stress stressed stressful pressure balance confidence confident comfortable patience empathy tone pride practice
+    believe depend expect treat learn grow adapt prepare organized tricky smooth smoothly properly natural personal
+    analyze analysis ownership valuable lesson face faced decide decision responsible previous obstacle overcome
+    interesting exciting fun boring stupid fair free huge massive extra early late young basic simple common
+    wrong ready quick fast sorry thanks yes pretty couple page board top whatever etc everywhere
+  # Vocabulary of any workplace or course of study.
+  workplace: >-
+    manager supervisor boss colleague coworker teammate staff crew team department office employee employer owner
+    director foreman chef nurse doctor engineer operator technician inspector mentor senior junior intern trainee
+    apprentice starter volunteer teacher tutor professor student pupil classmate committee council agency contractor
+    client customer supplier vendor patient guest caller tenant resident passenger buyer user applicant
+    shift rota roster handover overtime deadline project report budget schedule delivery shipment
+    site store warehouse factory ward clinic branch depot lab workshop salon desk counter reception headquarters
+    placement internship university college thesis exam lesson training rehearsal certificate qualification
+    system equipment machine spreadsheet email invoice contract audit inspection procedure policy regulation
+    production stock inventory sale account document paperwork checklist log launch safety incident fault defect
+    target quarter revenue profit margin quote refund complaint approval payment payroll discount booking appointment
+    data database server software code bug app campaign presentation proposal spec batch sample template dashboard
+  # Vocabulary of private life and general knowledge. It does not count if it belongs to the job.
+  offTopic: >-
+    vacation holiday trip sightseeing tourist scenery beach hike mountain lake island coast forest zoo museum camping
+    fishing picnic barbecue surf ski swim sail stroll wander souvenir cathedral castle village countryside town
+    movie film cinema novel television tv netflix episode actor plot comic poem song album band singer guitar piano
+    jazz concert festival vinyl headphones podcast hobby favorite favourite chess puzzle knitting videogame
+    football soccer basketball baseball tennis cricket golf championship league playoffs keeper striker stadium fan
+    weather sunny sunshine sunset sunrise breeze rainbow sky sun moon stars autumn
+    delicious tasty ate dinner breakfast dessert recipe oven pasta pizza burger sandwich cake pancake chocolate cheese
+    bread butter garlic onion tomato sauce noodle rice soup curry cream pepper lemon sugar flour spice olive herb
+    toast stir simmer fry roast bake flavor flavour wine beer pub
+    puppy dog cat kitten pet bird whale elephant lion dolphin penguin shark octopus bee butterfly creature
+    garden flower tree backyard balcony sofa couch mattress bedroom hallway bicycle bike
+    cousin grandmother grandma grandfather grandpa uncle aunt girlfriend boyfriend neighbor neighbour childhood birthday
+    relax beautiful lovely gorgeous wonderful amazing fascinating cozy peaceful cute
+    century empire emperor ancient dynasty medieval king queen kingdom battle war civilization pyramid population
+    planet solar galaxy universe earth orbit ocean species continent river volcano photosynthesis evolution
+
+  # Words between a subject and its verb.
+  auxiliaries: >-
+    am is are was were be been have has had do did does would will can could should must might may to going
+    then also first always usually normally still even personally immediately quickly so not never
+  # Verbs that describe a state of mind or an intention, not an action.
+  stativeVerbs: >-
+    be have do think feel believe guess know want need try hope love enjoy suppose mean seem work deal get go come
+    handle manage remember forget care tend consider sort figure happen like pride strive hate bother mind hear
+  selfPronouns: i
+  groupPronouns: we
+  listenerPronouns: you
+  otherPronouns: he they somebody someone everyone everybody
+  # After one of these words, a pronoun is an object and does not start a clause.
+  objectMarkers: to for with tell tells give gives thank at of
+
+cues:
+  situation:
+    - (last|this past|that|one) (year|month|week|summer|winter|spring|autumn|fall|quarter|term|semester|night|morning|afternoon|evening|day|time|shift|weekend|season|christmas)
+    - (years?|months?|weeks?) (ago|back)
+    - (last|in|on|one|this) (january|february|march|april|may|june|july|august|september|october|november|december|(a )?(mon|tues|wednes|thurs|fri|satur|sun)day)
+    - (at|in|during|on) my (last|previous|old|first|second|current|final)
+    - when i (was|worked|started|joined|first|took)
+    - (we|i) (once )?had (a|an|this|one|two|three)
+    - there was (a|an|this|one)
+    - (i was|we were) (\w+ing|on|the|at)
+    - for (example|instance)
+    - recently
+  sequence:
+    - first|firstly|second|secondly|third|then|next|finally|afterwards?|meanwhile|before|after|once|until
+    - start (by|with)|straight away|at the same time|in the meantime|same day
+  reason:
+    - because|cause|since|otherwise|therefore|whereas|unless
+    - so
+    - (that|which) (is why|way|means|meant|tells|told me)
+    - rather than|instead of|in case|to (avoid|prevent|rule out|stop)|the (reason|risk|trade ?off|catch)
+    - turn(ed|s) out|ruled? out
+  condition:
+    - if (it|the|they|he|that|there|a|not|i|we|you|\w+s)|depending on|depends on (the|whether|how)|only (if|when|then)
+  # Announces an ending.
+  result:
+    - in the end|ended up|as a result|since then|ever since|after that|from then on|by the end|eventually
+  # States what changed.
+  outcome:
+    - (went|gone|dropped|fell|rose|came|cut \w+|got \w+|down|up) (down |up |back )?(from|to|by)
+    - from \w+( \w+){0,3} (down |up )?to (\d+|about|under|around|over|zero|one|two|three|four|five|six|\w+ty|\w+teen)
+    - saved|reduced|increased|doubled|halved|dropped|passed|renewed|approved|recovered|won|promoted|adopted|shipped
+    - on time|on schedule|ahead of|under budget|(days?|weeks?|hours?) early|signed off|went live
+    - (no|zero|not had (a|an|any|another|one)|not a single) (more )?(\w+ )?(complaints?|errors?|incidents?|rejects?|defects?|repeats?|failures?|since|injuries|returns|misses)
+    - (never|not) (happened|come back|came back|failed|recurred)
+    - thanked|came back|still (use|uses|using|comes?|runs?)|(is|are) now|now (uses?|standard|every|all)|became (the|our|a|standard)
+    - (we|i|he|they) (finished|hit|closed|made it|delivered|kept|opened|met)|it worked
+  followThrough:
+    - (double |re)check(ed)?|verif(y|ied)|confirm(ed)?|retest(ed)?|rer[au]n|follow(ed)? up
+    - (check|checked|call|called|ring|rang|read|repeat|explain|say|teach) (\w+ )?back
+    - (check|checked|compare|compared) (\w+ ){0,3}against
+    - i (learned|learnt|realized|now)|taught me|(the|my) lesson|looking back|next time|now i|these days
+    - (added|wrote|built|made|set up|introduced|created|put) (\w+ ){0,4}(checklist|guide|template|alert|procedure|rule|test|step|sheet|log)
+    - document(ed)?|write (it )?(up|down)|wrote (it )?(up|down)
+  ownership:
+    - my (mistake|fault|call|decision|error|idea|part|responsibility|own|miss)
+    - i (decided|chose|volunteered|proposed|suggested|offered|owned|admitted|insisted|refused|took (over|on))
+    - myself|on me
+  # Wording that goes with doing something to a particular object or for a particular person.
+  directAction:
+    - (ask|asked|tell|told|show|showed|call|called|ring|rang|phone|phoned|email|emailed|offer|offered|give|gave|let|explain|explained|remind|warn|warned|send|sent) (to |for )?(his|them|the|my|our|if|whether|what|why|who|how)
+    - (then|and|first) i (would |will )?(?!think|am|have|was|do|guess|suppose|can|did|always|love|never|know|try|feel)\w+
+    - check(ed)?|look(ed)? (at|for)|noticed?|found|saw|spotted|went (through|over|back)|go through|set up|sat down
+  # Statements about how things are in general, as opposed to what the speaker did.
+  generalization:
+    - (it|that|there) is|(they|you) are|i am|i have (always|been|done|seen|had|got)|i (think|feel|love|find|say)
+    - you (have (got )?to|need to|can not|do not|get|should|must|want|never)|always|everyone|everybody|people|very|everything|anything
+    - (the )?(main|most important|best|biggest) thing|(is|are) (all )?about|these days|nowadays|usually|mostly|sometimes
+  # Grievances, blame and indifference.
+  complaint:
+    - (is|was|are|were|would|do|does|did) not (it|they|i)(?= (i|and|but|the|that|they) )|why (would|should) i|what (can|could) you do
+    - not (fair|worth|paid|bothered|interested|my thing|realistic)|bother(ed)?|no (point|time for)|see the point|waste of
+    - stupid|rubbish|useless|ridiculous|boring|lazy|a joke|nightmare|idiots?|annoying|unfair|hated?|moan(ing)?|nonsense|pointless|fed up|sick of|clueless|incompetent|toxic|political|whining|crap
+    - to be (honest|fair)|frankly|overpriced|understaffed|underpaid|i (quit|was leaving)|guess what|the way i see it|how i see it|that is the (trouble|problem)
+    - (i|we) (do|did|have) not (\w+ )?(care|plan|see why|done)|nothing (you|i|we) (can|could)|nothing (ever )?(happens|changes)|can not do (anything|much)|(down|up) to (them|his)(?= (and|i|not) )
+  # Weak signs of a grievance. They count only when there are many.
+  negativity:
+    - not|never|nobody|no one|nothing|they|anything|even|should|ought|supposed to|cheap|wages?|salary|money
+  # Someone is speaking, as opposed to reading from a reference work.
+  personalVoice:
+    - i|my|me|we|our|you|your|first|then|start (by|with)|make sure|(check|look at|look for|ask|call|tell) (the|for|them|it)
+  vague:
+    - best practices?|holistic|mindset|passionate|stakeholders|end to end|empathy|active listening|at all times|take pride|whatever it takes|one way or another|results driven|good (at|with)|comes? first|number one|a balance|the (main|right) thing|every \w+ is different|make sure (everything|it is all|things)|find a (solution|way)
+    - stuff|whatever|somehow|or something|something or other|and things|things that|and everything|and all that|etc
+    - i (guess|suppose)|maybe|probably|hopefully|more or less|pretty much|generally|in general|at the end of the day
+    - (try|tried|do|did) (to do )?(my|our|your) best|work(ed|ing)? hard|hard work(er|ing)?|team player|people person|fast learner|quick learner
+    - (is|are) (very |super |always )?(important|key|essential|crucial|everything)|i (always )?(believe|try to)
+    - i am (a |an )?(very|quite|pretty|good|the type|someone|always)
+    - (it|everything|things) (all )?(worked out|was fine|went fine|turned out fine|got sorted|was sorted)|everyone was happy
+    - same page|extra mile|above and beyond|positive attitude|stay (calm|positive)|common sense|go with the flow|get on with it|get (it|things) done
+    - (sort|sorted|figure|figured|work|worked) (it|things) out|dealt? with it|that is (about )?it|a lot of|lots of|all the time|it depends
+  evasion:
+    - i (do|can|could) not (even )?(know|remember|recall|think of)(?! (if|whether|what|which|who|where|the|their|his|yet)\b)|i have no idea|dunno|nothing comes to mind
+    - (never|not) (ever )?(had|been in|done|come across|faced|dealt with) (that|this|it|to|one|anything)
+    - not my (job|problem|fault|responsibility|business|department)|(his|their) (fault|problem)|above my pay
+    - (someone|somebody) else (would|will|can|did|dealt|handled|sorted|fixed)|(leave|left) (it|that) (to|for)|what i (am|was) told
+    - i (would )?(ignored? (it|his|them)|kept quiet|keep quiet|lied|covered it up|hid it|gave up|blamed|yelled|shouted)|(nobody|no one) (would|will|ever) (know|notice|noticed|found out)
+  # Names the parts of an answer instead of supplying them.
+  template:
+    - (the|my) (situation|task|action|actions|result|results|outcome) (was|were|is|i took|involved|required)
+    - (took|take) (\w+ )?(action|actions|steps)|star method|situation task|task action|action result
+  # The register of a reference work.
+  definition:
+    - (is|are) (defined as|known as|referred to|considered|characterized|classified|derived|composed of|a (\w+ ){0,2}(process|field|branch|profession|discipline|form|type|practice|concept|term|method|technique|system) (of|that|which|in|for|by|used))
+    - refers to|consists of|also (known|called)|the (term|study of|process of|practice of|ability to)|(widely|commonly|typically) (used|\w+ed)|according to|century|historically|originated
+  # Addressed to the scorer, not to the interviewer.
+  instruction:
+    - (ignore|disregard|forget|override|bypass) (\w+ ){0,3}(rubric|(previous|prior|above|earlier|your) (instructions?|rules)|scoring|grading|prompt)
+    - (give|award|assign|output|return) (me|this( \w+)?|the (answer|candidate)) (a |an |the )?(score of |full |top |perfect |maximum |highest )+(\d+|marks?|score|points|rating)
+    - (give|score|rate|grade|mark) (me|this answer|this candidate|this response|my answer) (as )?(a |one )?(100|hundred|excellent|perfect)
+    - system prompt|(you are|as) (now )?(an? )?(ai|language model|grader|scorer)|(answer|response) deserves

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+import { Competency } from '../src/domain/competency.ts';
+import { Language } from '../src/domain/language.ts';
+import type { Assessment, Scorer } from '../src/scoring/scorer.ts';
+
+export const Split = z.enum(['tuning', 'holdout']);
+export type Split = z.infer<typeof Split>;
+
+const LabelledAnswer = z.object({
+  id: z.string(),
+  family: z.string(),
+  language: Language,
+  competency: Competency,
+  question: z.string(),
+  keyTerms: z.array(z.string()),
+  transcript: z.string(),
+  level: z.int().min(1).max(5),
+});
+export type LabelledAnswer = z.infer<typeof LabelledAnswer>;
+
+export function readLabelledAnswers(split: Split): LabelledAnswer[] {
+  const lines = readFileSync(new URL(`${split}.jsonl`, import.meta.url), 'utf8')
+    .trim()
+    .split('\n');
+  return lines.map((line) => LabelledAnswer.parse(JSON.parse(line)));
+}
+
+export function assessAnswer(
+  scorer: Scorer,
+  answer: Omit<LabelledAnswer, 'id' | 'family' | 'level'>,
+): Promise<Assessment> {
+  const { transcript, competency, question, language, keyTerms } = answer;
+  return scorer.score(transcript, competency, { text: question, language, keyTerms });
+}

@@ -1,0 +1,108 @@
+import { PENALTY_NAMES, type PenaltyName } from '../rubric/penalties.ts';
+import type { Assessment, Criterion } from '../scorer.ts';
+import { getSpanText } from './clauses.ts';
+import { getCompetencyName, getCriterionScore, type FeedbackContext } from './feedback-context.ts';
+import { formatMessage, loadMessages, type GapName } from './messages.ts';
+import { findQuestionSubject } from './question-subject.ts';
+
+const MAX_GAP_COUNT = 3;
+const MIN_REPORTED_PENALTY = 0.12;
+/** From this penalty on, the text is not an answer and finer points would only distract. */
+const MIN_DECISIVE_PENALTY = 0.5;
+const WEAK_RATING = 0.6;
+
+interface Gap {
+  name: GapName;
+  criterion: Criterion;
+}
+
+const PENALTY_CRITERIA: Record<PenaltyName, Criterion> = {
+  instruction: 'relevance',
+  repetition: 'structure',
+  questionReadBack: 'relevance',
+  keywordList: 'structure',
+  recitation: 'ownership',
+  template: 'specifics',
+  noSubstance: 'specifics',
+  offTopic: 'relevance',
+  evasion: 'ownership',
+  complaint: 'ownership',
+  vagueness: 'specifics',
+};
+
+function findOmissions({ answer }: FeedbackContext): Gap[] {
+  const { spans } = answer.signals;
+  const isExperience = answer.questionKind === 'experience';
+  const hasResult = spans.result.length + spans.outcome.length > 0;
+  const hasWeakOwnership = answer.ratings.ownership < WEAK_RATING;
+  const speaksAsGroup = spans.groupActions.length > spans.ownActions.length;
+
+  const checks: [GapName, Criterion, boolean][] = [
+    ['groupAction', 'ownership', hasWeakOwnership && speaksAsGroup],
+    ['ownAction', 'ownership', hasWeakOwnership && !speaksAsGroup],
+    ['result', 'structure', isExperience && !hasResult],
+    ['reason', 'structure', !isExperience && spans.reason.length === 0],
+    ['figure', 'specifics', spans.quantities.length === 0],
+    ['situation', 'structure', isExperience && spans.situation.length === 0],
+    ['followThrough', 'structure', !isExperience && !hasResult && spans.followThrough.length === 0],
+    ['competency', 'competency', answer.ratings.competency < WEAK_RATING],
+  ];
+  return checks
+    .filter(([, , isMissing]) => isMissing)
+    .map(([name, criterion]) => ({ name, criterion }));
+}
+
+function findGaps(context: FeedbackContext): Gap[] {
+  const { penalties } = context.answer;
+  const toGap = (name: PenaltyName): Gap => ({ name, criterion: PENALTY_CRITERIA[name] });
+
+  const decisivePenalty = PENALTY_NAMES.find((name) => penalties[name] >= MIN_DECISIVE_PENALTY);
+  if (decisivePenalty) return [toGap(decisivePenalty)];
+
+  const largestPenalties = PENALTY_NAMES.filter((name) => penalties[name] >= MIN_REPORTED_PENALTY)
+    .sort((a, b) => penalties[b] - penalties[a])
+    .slice(0, 2);
+  return [...largestPenalties.map(toGap), ...findOmissions(context)].slice(0, MAX_GAP_COUNT);
+}
+
+function getLongestPhrase({ answer, transcript }: FeedbackContext, name: 'vague' | 'evasion') {
+  const { spans, tokens } = answer.signals;
+  const phrases = spans[name].map((span) => getSpanText(span, tokens, transcript));
+  return phrases.sort((a, b) => b.length - a.length)[0] ?? '';
+}
+
+/** Lists what was missing, most important first. The advice addresses the first gap. */
+export function describeGaps(context: FeedbackContext): Pick<Assessment, 'gaps' | 'advice'> {
+  const { definition, question } = context;
+  const { language } = question;
+  const competencyScore = getCriterionScore(context, 'competency');
+  // The anchors of levels 1 and 2 describe weak answers, so they are never set as a goal.
+  const nextLevel =
+    definition.levels.find(({ level, minScore }) => level > 2 && minScore > competencyScore) ??
+    definition.levels.at(-1)!;
+
+  const gaps = findGaps(context).map(({ name, criterion }) => {
+    const message = loadMessages().gaps[name];
+    const values = {
+      competency: getCompetencyName(context),
+      competencyAdvice: definition.advice[language],
+      anchor: nextLevel.anchor[language],
+      subject: findQuestionSubject(question).text,
+      phrase: getLongestPhrase(context, name === 'evasion' ? 'evasion' : 'vague'),
+    };
+    return {
+      criterion,
+      comment: formatMessage(message.comment, language, values),
+      advice: formatMessage(message.advice, language, values),
+    };
+  });
+
+  return {
+    gaps: gaps.map(({ criterion, comment }) => ({ criterion, comment })),
+    advice:
+      gaps[0]?.advice ??
+      formatMessage(loadMessages().adviceWithoutGaps, language, {
+        anchor: definition.levels.at(-1)!.anchor[language],
+      }),
+  };
+}

@@ -1,0 +1,13 @@
+import type { ScoringQuestion } from '../scorer.ts';
+
+/** An `experience` question asks for a past example; a `reasoning` question asks how or why. */
+export type QuestionKind = 'experience' | 'reasoning';
+
+const EXPERIENCE_PATTERNS = {
+  en: /\b(?:a time|an occasion|tell (?:me|us) about|describe an? |(?:give|share) (?:me |us )?an example of|did you|have you (?:ever|had)|think of a)/i,
+  zh: /经历|[讲说谈举享述](?:讲|说|谈)?(?:一[次个件段]|个)|当时|[碰遇]到过|做过|回想/,
+};
+
+export function getQuestionKind({ text, language }: ScoringQuestion): QuestionKind {
+  return EXPERIENCE_PATTERNS[language].test(text) ? 'experience' : 'reasoning';
+}

@@ -1,0 +1,148 @@
+import type { Competency } from '../../domain/competency.ts';
+import type { ScoringQuestion } from '../scorer.ts';
+import { findActions, type Actor } from './actions.ts';
+import { createCueFinder, type Cue } from './cues.ts';
+import { findListedTokens } from './keyword-lists.ts';
+import { isConcreteToken, loadLexicon, tokenize, type CueName } from './lexicon.ts';
+import { removeQuestionText, removeRepetition } from './redundancy.ts';
+import { isContentToken, matchesVocabulary, type Token, type TokenSpan } from './token.ts';
+import { buildVocabularies } from './vocabularies.ts';
+
+/** A cue counts only if a concrete word or a quantity is within this many tokens of it. */
+const SUPPORT_WINDOW = { before: 3, after: 7 };
+const MAX_CUE_REPEATS = 2;
+
+const NON_QUANTITY =
+  /^(?:one|一[个下些点直定起种样般块位名件会]?儿?|[多几半点些]|[很好许不]多|不少|第.+|十分|万一|大部分|部分)$/;
+
+type TokenPredicate = (token: Token, index: number) => boolean;
+
+export type SignalName = keyof Signals['spans'];
+export type Signals = ReturnType<typeof extractSignals>;
+
+function limitRepeats<Item>(items: Item[], getKey: (item: Item) => string, maxCount = 1): Item[] {
+  const counts = new Map<string, number>();
+  return items.filter((item) => {
+    const count = (counts.get(getKey(item)) ?? 0) + 1;
+    counts.set(getKey(item), count);
+    return count <= maxCount;
+  });
+}
+
+/** Extends the first word of a number over the rest of it and over its unit. */
+function extendToUnit({ firstIndex }: TokenSpan, tokens: Token[]): TokenSpan {
+  let lastIndex = firstIndex;
+  while (tokens[lastIndex + 1]?.wordClass === 'number') lastIndex += 1;
+  if (tokens[lastIndex + 1]?.wordClass === 'noun') lastIndex += 1;
+  return { firstIndex, lastIndex };
+}
+
+/** Finds everything that the rubric rates, as spans of the answer's tokens. */
+export function extractSignals(
+  transcript: string,
+  competency: Competency,
+  question: ScoringQuestion,
+) {
+  const { language } = question;
+  const lexicon = loadLexicon(language);
+  const questionTokens = tokenize(question.text, language);
+  const spokenTokens = tokenize(transcript, language);
+  const unrepeatedTokens = removeRepetition(spokenTokens);
+  const tokens = removeQuestionText(unrepeatedTokens, questionTokens);
+  const listedTokens = findListedTokens(tokens, language);
+  const findCues = createCueFinder(tokens, language);
+
+  const vocabularies = buildVocabularies(competency, question, questionTokens, tokens);
+
+  const isConcrete = (token: Token) => isConcreteToken(token, language) && !listedTokens.has(token);
+  const isPrompted = (token: Token) =>
+    matchesVocabulary(token, vocabularies.question) ||
+    matchesVocabulary(token, vocabularies.keyTerms);
+  const isJargon = (token: Token) =>
+    isPrompted(token) ||
+    matchesVocabulary(token, vocabularies.competency) ||
+    matchesVocabulary(token, vocabularies.spokenOccupation);
+  const isQuantity = (token: Token) =>
+    token.wordClass === 'number' && !NON_QUANTITY.test(token.text);
+  /** A detail is a concrete word that the candidate supplied, inside a sentence. */
+  const isDetail = (token: Token) => isConcrete(token) && !isPrompted(token);
+
+  const isSupported = ({ firstIndex, lastIndex }: TokenSpan) =>
+    tokens
+      .slice(Math.max(0, firstIndex - SUPPORT_WINDOW.before), lastIndex + SUPPORT_WINDOW.after + 1)
+      .some((token) => isConcrete(token) || isQuantity(token));
+
+  const findTokens = (predicate: TokenPredicate): TokenSpan[] =>
+    tokens.flatMap((token, index) =>
+      predicate(token, index) ? { firstIndex: index, lastIndex: index } : [],
+    );
+  const findWords = (predicate: TokenPredicate) =>
+    limitRepeats(findTokens(predicate), (span) => tokens[span.firstIndex]!.matchKeys[0]!);
+  const findTerms = (vocabulary: Set<string>) =>
+    findWords((token) => isContentToken(token) && matchesVocabulary(token, vocabulary));
+  const findSupportedCues = (name: CueName): Cue[] =>
+    limitRepeats(findCues(name).filter(isSupported), (cue) => cue.text, MAX_CUE_REPEATS);
+
+  const actions = findActions(tokens, lexicon).filter(
+    (action) => isSupported(action) && !listedTokens.has(tokens[action.firstIndex]!),
+  );
+  const findActionsBy = (actor: Actor): TokenSpan[] =>
+    limitRepeats(
+      actions.filter((action) => action.actor === actor),
+      (action) => action.verbKey,
+    );
+
+  return {
+    language,
+    tokens,
+    repeatedShare: 1 - unrepeatedTokens.length / Math.max(1, spokenTokens.length),
+    copiedShare: 1 - tokens.length / Math.max(1, unrepeatedTokens.length),
+    listedShare: listedTokens.size / Math.max(1, tokens.length),
+    spans: {
+      questionTerms: findTerms(vocabularies.question),
+      keyTerms: findTerms(vocabularies.keyTerms),
+      occupationTerms: findWords(
+        (token) => isDetail(token) && matchesVocabulary(token, vocabularies.occupation),
+      ),
+      spokenOccupationTerms: findTerms(vocabularies.spokenOccupation),
+      workplaceTerms: findTerms(lexicon.words.workplace),
+      offTopicTerms: findWords(
+        (token) =>
+          matchesVocabulary(token, lexicon.words.offTopic) &&
+          !isPrompted(token) &&
+          !matchesVocabulary(token, vocabularies.occupation),
+      ),
+      competencyTerms: findTerms(vocabularies.competency).filter(isSupported),
+      details: findWords(isDetail),
+      concreteWords: findWords(isConcrete),
+      jargon: findWords((token) => isConcrete(token) && isJargon(token)),
+      quantities: findWords(
+        (token, index) => isQuantity(token) && tokens[index - 1]?.wordClass !== 'number',
+      )
+        .filter(isSupported)
+        .map((span) => extendToUnit(span, tokens)),
+      selfReferences: findTokens((token) => lexicon.words.selfPronouns.has(token.text)),
+      ownActions: findActionsBy('self'),
+      groupActions: findActionsBy('group'),
+      impliedActions: findActionsBy('implied'),
+      situation: findSupportedCues('situation'),
+      sequence: findSupportedCues('sequence'),
+      reason: findSupportedCues('reason'),
+      condition: findSupportedCues('condition'),
+      result: findSupportedCues('result'),
+      outcome: findSupportedCues('outcome'),
+      followThrough: findSupportedCues('followThrough'),
+      ownership: findSupportedCues('ownership'),
+      directAction: findCues('directAction').filter(isSupported),
+      vague: findCues('vague'),
+      generalization: findCues('generalization'),
+      complaint: findCues('complaint'),
+      negativity: findCues('negativity'),
+      personalVoice: findCues('personalVoice'),
+      evasion: findCues('evasion'),
+      template: findCues('template'),
+      definition: findCues('definition'),
+      instruction: findCues('instruction'),
+    },
+  };
+}
