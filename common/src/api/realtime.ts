@@ -1,0 +1,33 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { io } from 'socket.io-client';
+
+import type { ChangeTopic } from './generated';
+import { invalidateTopics } from './queryClient';
+
+interface RealtimeOptions {
+  baseUrl: string;
+  token: string;
+  queryClient: QueryClient;
+  onSignedOut: () => void;
+}
+
+/** Keeps queryClient current with the server's change events. Returns a function that disconnects. */
+export function connectRealtime({
+  baseUrl,
+  token,
+  queryClient,
+  onSignedOut,
+}: RealtimeOptions): () => void {
+  const socket = io(baseUrl, { transports: ['websocket'], auth: { token }, forceNew: true });
+
+  // Events are not replayed, so anything may have changed before this connection was made.
+  socket.on('connect', () => void queryClient.invalidateQueries());
+  socket.on('change', ({ topic }: { topic: ChangeTopic }) => {
+    void invalidateTopics(queryClient, [topic]);
+  });
+  socket.on('signed-out', onSignedOut);
+
+  return () => {
+    socket.disconnect();
+  };
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RoleTabs } from '@/components/navigation/RoleTabs';
+
+export default function EmployerTabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RoleTabs
+      tabs={[
+        { name: 'home', label: t('common.tabs.home'), icon: 'home' },
+        { name: 'talent', label: t('common.tabs.talent'), icon: 'people' },
+        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles' },
+        { name: 'company', label: t('common.tabs.company'), icon: 'business' },
+      ]}
+      centerAction={{ label: t('common.tabs.newPosition'), icon: 'add', href: '/openings/new' }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RoleTabs } from '@/components/navigation/RoleTabs';
+
+export default function ExpertTabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RoleTabs
+      tabs={[
+        { name: 'queue', label: t('common.tabs.queue'), icon: 'file-tray-full' },
+        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles' },
+        { name: 'me', label: t('common.tabs.me'), icon: 'person' },
+      ]}
+    />
+  );
+}

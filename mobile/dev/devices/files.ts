@@ -1,0 +1,47 @@
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+
+import type { Files, LocalFile } from '@/devices/interfaces/files';
+
+const blobStore = createStore('spotlit-files', 'blobs');
+
+async function readBlob({ location }: LocalFile): Promise<Blob> {
+  const blob = await get<Blob>(location, blobStore);
+  if (!blob) throw new Error(`no file is stored at ${location}`);
+  return blob;
+}
+
+async function pickFile(accept: string): Promise<LocalFile | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+  await new Promise((resolve) => {
+    input.onchange = resolve;
+    input.oncancel = resolve;
+    input.click();
+  });
+  const file = input.files?.[0];
+  if (!file) return null;
+
+  const location = `picked/${crypto.randomUUID()}`;
+  const mimeType = file.type || 'application/octet-stream';
+  await set(location, new Blob([await file.arrayBuffer()], { type: mimeType }), blobStore);
+  return { location, name: file.name, mimeType, size: file.size };
+}
+
+export const files: Files = {
+  pickDocument: (mimeTypes = []) => pickFile(mimeTypes.join(',')),
+  pickImage: () => pickFile('image/*'),
+  readBytes: async (file) => new Uint8Array(await (await readBlob(file)).arrayBuffer()),
+  async persistFile(file, userId) {
+    const location = `${userId}/${crypto.randomUUID()}`;
+    await set(location, await readBlob(file), blobStore);
+    return { ...file, location };
+  },
+  getDisplayUri: async (file) => URL.createObjectURL(await readBlob(file)),
+  deleteFile: (file) => del(file.location, blobStore),
+  async deleteUserFiles(userId) {
+    const locations = await keys<string>(blobStore);
+    await delMany(
+      locations.filter((location) => location.startsWith(`${userId}/`)),
+      blobStore,
+    );
+  },
+};

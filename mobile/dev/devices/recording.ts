@@ -1,0 +1,3 @@
+import type { Recording } from '@/devices/interfaces/recording';
+
+export const recording: Recording = {};

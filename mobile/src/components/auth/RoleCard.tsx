@@ -1,0 +1,43 @@
+import { spacing } from '@spotlit/common/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon, IconCircle, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+
+interface RoleCardProps {
+  icon: IconName;
+  title: string;
+  description: string;
+  isPrimary?: boolean;
+  onPress: () => void;
+}
+
+export function RoleCard({
+  icon,
+  title,
+  description,
+  isPrimary,
+  onPress,
+}: RoleCardProps): ReactElement {
+  return (
+    <Card variant={isPrimary ? 'hero' : 'secondary'} onPress={onPress} style={styles.card}>
+      <Row gap="lg">
+        <IconCircle name={icon} size={48} tone={isPrimary ? 'brand' : 'info'} />
+        <Column gap="none" fill>
+          <Text variant="heading">{title}</Text>
+          <Text variant="small" color="secondary">
+            {description}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" color="muted" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 100, justifyContent: 'center', padding: spacing.lg },
+});

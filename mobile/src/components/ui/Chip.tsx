@@ -1,0 +1,106 @@
+import { colors, radii, sizes, spacing, tones } from '@spotlit/common/tokens';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** A checkbox when `selected` is given, and otherwise a button. */
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  trailingIcon,
+  disabled,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
+  const color = selected ? 'primary' : 'secondary';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-label={accessibilityLabel}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color="muted" />}
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps<Value> {
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  selected: Value | readonly Value[];
+  /** Receives the pressed chip's value, whether or not it was selected. */
+  onSelect: (value: Value) => void;
+  /** One line that scrolls from screen edge to screen edge, instead of wrapping. */
+  scrollable?: boolean;
+}
+
+export function ChipGroup<Value extends string | number | null | undefined>({
+  options,
+  selected,
+  onSelect,
+  scrollable,
+}: ChipGroupProps<Value>): ReactElement {
+  const chips = options.map(({ value, label, icon }) => (
+    <Chip
+      key={String(value)}
+      label={label}
+      icon={icon}
+      selected={Array.isArray(selected) ? selected.includes(value) : selected === value}
+      onPress={() => onSelect(value)}
+    />
+  ));
+  if (!scrollable) return <View style={styles.wrappingGroup}>{chips}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceSecondary,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: tones.brand.tint },
+  label: { flexShrink: 1 },
+  wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
+  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,71 @@
+import { colors, radii, sizes, spacing } from '@spotlit/common/tokens';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Button } from './Button';
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import type { ToastOptions } from './toast';
+
+const ICONS = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  warning: 'time',
+  danger: 'alert-circle',
+} as const;
+
+function ToastContent({ text1, isVisible, hide, props }: ToastConfigParams<ToastOptions>) {
+  const { tone = 'success', action } = props ?? {};
+
+  useEffect(() => {
+    if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
+  }, [isVisible, text1]);
+
+  if (!isVisible) return null;
+  return (
+    <Row gap="sm" role="status" style={[styles.toast, action ? styles.withAction : styles.passive]}>
+      <Icon name={ICONS[tone]} size={22} color={tone} />
+      <Text variant="small" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Button
+          title={action.label}
+          variant="ghost"
+          size="small"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { app: (params) => <ToastContent {...params} /> };
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  // Below the header, so that the back button stays in reach.
+  return <Toast type="app" config={TOAST_CONFIG} topOffset={top + 64} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    minHeight: sizes.input,
+    marginHorizontal: spacing.screen,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.overlay,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
+  withAction: { paddingRight: spacing.xs },
+  passive: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,2 @@
+/** The devices that record an interview answer. */
+export type Recording = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { Recording } from '../interfaces/recording';
+
+export const recording: Recording = {};

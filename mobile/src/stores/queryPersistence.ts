@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+// Together these keep the entry under Android's limit of 2 MB, at 3 bytes per Chinese character.
+const MAX_QUERY_LENGTH = 16_000;
+const MAX_QUERY_COUNT = 40;
+
+function isSmallQuery({ state }: Query): boolean {
+  return state.data !== undefined && JSON.stringify(state.data).length <= MAX_QUERY_LENGTH;
+}
+
+function serializeRecentQueries(persisted: PersistedClient): string {
+  const queries = [...persisted.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_QUERY_COUNT);
+  return JSON.stringify({ ...persisted, clientState: { queries, mutations: [] } });
+}
+
+export const queryPersistOptions = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'queryCache',
+    serialize: serializeRecentQueries,
+  }),
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: { shouldDehydrateQuery: isSmallQuery },
+};

@@ -1,0 +1,5 @@
+import type { Recording } from '@/devices/interfaces/recording';
+
+export function createFakeRecording() {
+  return {} satisfies Recording;
+}

@@ -1,0 +1,68 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} from './e2e/support/environment';
+
+const SERVE_PREVIEW = `serve mobile/dev/dist --single --no-clipboard --no-port-switching --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  testIgnore: 'e2e/screenshots/**',
+  // Flows share one server, and some of them advance its clock.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Asia/Shanghai',
+    actionTimeout: 20_000,
+    permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
+    },
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: PREVIEW_URL,
+          localStorage: [
+            { name: 'preview.apiUrl', value: API_URL },
+            { name: 'preview.hidePanel', value: 'true' },
+          ],
+        },
+      ],
+    },
+  },
+  webServer: [
+    {
+      name: 'API',
+      command: 'node --import tsx dev/e2e-main.ts',
+      cwd: 'server',
+      env: { PORT: String(API_PORT) },
+      url: `${API_URL}/healthz`,
+      timeout: 300_000,
+      // The server drops its temporary database on SIGTERM.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+    },
+    {
+      name: 'Preview',
+      command: process.env.E2E_REUSE_EXPORT
+        ? SERVE_PREVIEW
+        : `npm run export --workspace mobile/dev && ${SERVE_PREVIEW}`,
+      env: { NO_UPDATE_CHECK: '1' },
+      url: PREVIEW_URL,
+      timeout: 900_000,
+    },
+  ],
+});
