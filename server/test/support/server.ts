@@ -23,7 +23,7 @@ export function useTestServer(options: TemporaryServerOptions = {}) {
   beforeAll(async () => {
     const notifier = createLoggingNotifier();
     const started = await startTemporaryServer({
-      logger: createLogger(process.env.LOG_LEVEL ?? 'error'),
+      logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
       ...options,
       templateUrl: inject('templateUrl'),
       settings: { ...TEST_SETTINGS, ...options.settings },
