@@ -324,14 +324,59 @@ CREATE TABLE "downloads" (
 	"candidate_id" uuid NOT NULL,
 	"report_id" uuid,
 	"snapshot" jsonb NOT NULL,
+	"saved_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "downloads_company_candidate_unique" UNIQUE("company_id","candidate_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pool_blocks" (
+	"candidate_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "pool_blocks_candidate_id_company_id_pk" PRIMARY KEY("candidate_id","company_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pool_cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"candidate_id" uuid NOT NULL,
+	"report_id" uuid NOT NULL,
+	"position_id" uuid NOT NULL,
+	"city_code" text NOT NULL,
+	"experience_years" integer NOT NULL,
+	"headline" text NOT NULL,
+	"skills" text[] NOT NULL,
+	"score" jsonb NOT NULL,
+	"rank" integer NOT NULL,
+	"search_keys" bigint[] NOT NULL,
+	"thumbnail_asset_id" uuid,
+	"interviewed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pool_cards_candidate_id_unique" UNIQUE("candidate_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pool_consents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"candidate_id" uuid NOT NULL,
+	"granted_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "pool_profiles" (
 	"candidate_id" uuid PRIMARY KEY NOT NULL,
 	"opted_in" boolean DEFAULT false NOT NULL,
-	"pinned_report_id" uuid
+	"pinned_report_id" uuid,
+	"is_awaiting_first_report" boolean DEFAULT false NOT NULL,
+	"city_code" text,
+	"experience_years" integer DEFAULT 0 NOT NULL,
+	"headline" text DEFAULT '' NOT NULL,
+	"skills" text[] DEFAULT '{}' NOT NULL,
+	"updated_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "search_logs" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "search_logs_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"filters" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "reports" (
@@ -404,8 +449,15 @@ ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk"
 ALTER TABLE "downloads" ADD CONSTRAINT "downloads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "downloads" ADD CONSTRAINT "downloads_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "downloads" ADD CONSTRAINT "downloads_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_blocks" ADD CONSTRAINT "pool_blocks_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_blocks" ADD CONSTRAINT "pool_blocks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_cards" ADD CONSTRAINT "pool_cards_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_cards" ADD CONSTRAINT "pool_cards_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_cards" ADD CONSTRAINT "pool_cards_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_consents" ADD CONSTRAINT "pool_consents_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pool_profiles" ADD CONSTRAINT "pool_profiles_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pool_profiles" ADD CONSTRAINT "pool_profiles_pinned_report_id_reports_id_fk" FOREIGN KEY ("pinned_report_id") REFERENCES "public"."reports"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_logs" ADD CONSTRAINT "search_logs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_interview_id_interviews_id_fk" FOREIGN KEY ("interview_id") REFERENCES "public"."interviews"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -448,7 +500,19 @@ CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_
 CREATE INDEX "custom_questions_opening_id_index_index" ON "custom_questions" USING btree ("opening_id","index");--> statement-breakpoint
 CREATE INDEX "openings_company_id_created_at_id_index" ON "openings" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "points_entries_user_id_created_at_id_index" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "downloads_company_id_created_at_id_index" ON "downloads" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "downloads_candidate_id_created_at_id_index" ON "downloads" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "downloads_report_id_index" ON "downloads" USING btree ("report_id");--> statement-breakpoint
+CREATE INDEX "pool_blocks_company_id_index" ON "pool_blocks" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "pool_cards_report_id_index" ON "pool_cards" USING btree ("report_id");--> statement-breakpoint
+CREATE INDEX "pool_cards_rank_id_index" ON "pool_cards" USING btree ("rank","id");--> statement-breakpoint
+CREATE INDEX "pool_cards_position_id_rank_id_index" ON "pool_cards" USING btree ("position_id","rank","id");--> statement-breakpoint
+CREATE INDEX "pool_cards_city_code_rank_id_index" ON "pool_cards" USING btree ("city_code","rank","id");--> statement-breakpoint
+CREATE INDEX "pool_cards_position_id_city_code_rank_id_index" ON "pool_cards" USING btree ("position_id","city_code","rank","id");--> statement-breakpoint
+CREATE INDEX "pool_cards_search_keys_index" ON "pool_cards" USING gin ("search_keys") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "pool_consents_candidate_id_granted_at_index" ON "pool_consents" USING btree ("candidate_id","granted_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "pool_consents_one_active_index" ON "pool_consents" USING btree ("candidate_id") WHERE "pool_consents"."revoked_at" is null;--> statement-breakpoint
 CREATE INDEX "pool_profiles_pinned_report_id_index" ON "pool_profiles" USING btree ("pinned_report_id");--> statement-breakpoint
+CREATE INDEX "search_logs_company_id_id_index" ON "search_logs" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "reports_candidate_id_created_at_id_index" ON "reports" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "report_shares_company_id_created_at_id_index" ON "report_shares" USING btree ("company_id","created_at","id");

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { CITIES, City } from '../../domain/city.ts';
 import { api, type Route } from '../../http/route.ts';
+import { candidateRoutes } from './candidate-routes.ts';
+import { employerRoutes } from './employer-routes.ts';
 
 export const poolRoutes: Route[] = [
   api.get(
@@ -8,4 +10,6 @@ export const poolRoutes: Route[] = [
     { operationId: 'listCities', access: 'authenticated', response: z.array(City) },
     () => CITIES,
   ),
+  ...candidateRoutes,
+  ...employerRoutes,
 ];
