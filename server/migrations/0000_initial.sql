@@ -192,6 +192,7 @@ CREATE TABLE "threads" (
 	"claimed_at" timestamp (3) with time zone,
 	"closed_at" timestamp (3) with time zone,
 	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"notified_sequence" integer DEFAULT 0 NOT NULL,
 	"last_message_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "threads_order_id_unique" UNIQUE("order_id")

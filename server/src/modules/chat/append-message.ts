@@ -4,12 +4,14 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { LocalizedText } from '../../domain/language.ts';
 import type { ResumeSections } from '../resumes/schemas.ts';
 import {
-  buildMemberCondition,
-  getActiveCompanyId,
+  getViewerParams,
+  isViewerMember,
   publishThreadChange,
   threadAudienceColumns,
+  viewerId,
   type Viewer,
 } from './membership.ts';
+import { notifyOwnerOfReply } from './reply-notification.ts';
 import type { MessageKind, MessageReceipt } from './schemas.ts';
 import { messages, threads } from './tables.ts';
 
@@ -28,10 +30,8 @@ export interface NewMessage {
 // row makes sequences commit in order, so a reader that asks for `after` never skips a message.
 const getAppendQuery = prepareOnce((db) => {
   const id = sql.placeholder('id');
-  const senderId = sql.placeholder('senderId');
   const sentAt = sql`${sql.placeholder('sentAt')}::timestamptz`;
-  const isSystemMessage = sql`${senderId}::uuid is null`;
-  const isMember = buildMemberCondition(senderId, sql.placeholder('companyId'));
+  const isSystemMessage = sql`${viewerId}::uuid is null`;
 
   const thread = db.$with('thread').as(
     db
@@ -40,7 +40,7 @@ const getAppendQuery = prepareOnce((db) => {
       .where(
         and(
           eq(threads.id, sql.placeholder('threadId')),
-          or(isSystemMessage, and(isMember, isNull(threads.closedAt))),
+          or(isSystemMessage, and(isViewerMember, isNull(threads.closedAt))),
           notExists(db.select({ id: messages.id }).from(messages).where(eq(messages.id, id))),
         ),
       )
@@ -55,7 +55,7 @@ const getAppendQuery = prepareOnce((db) => {
             id: sql`${id}::uuid`.as('id'),
             threadId: thread.id,
             sequence: thread.lastSequence,
-            senderId: sql`${senderId}::uuid`.as('sender_id'),
+            senderId: sql`${viewerId}::uuid`.as('sender_id'),
             kind: sql`${sql.placeholder('kind')}`.as('kind'),
             text: sql`${sql.placeholder('text')}`.as('text'),
             systemText: sql`${sql.placeholder('systemText')}::jsonb`.as('system_text'),
@@ -69,7 +69,12 @@ const getAppendQuery = prepareOnce((db) => {
       .onConflictDoNothing()
       .returning({ id: messages.id, sequence: messages.sequence, sentAt: messages.sentAt }),
   );
-  return db.with(thread, message).select().from(thread).crossJoin(message).prepare('append_message');
+  return db
+    .with(thread, message)
+    .select()
+    .from(thread)
+    .crossJoin(message)
+    .prepare('append_message');
 });
 
 /**
@@ -88,11 +93,13 @@ export async function appendMessage(
     reportId: null,
     resume: null,
     ...message,
-    senderId: sender?.id ?? null,
-    companyId: sender && getActiveCompanyId(sender),
+    ...getViewerParams(sender),
     sentAt: dependencies.clock.now(),
   });
   if (!row) return undefined;
   publishThreadChange(dependencies, row.thread, 'messages');
+  if (sender?.role === 'expert') {
+    await notifyOwnerOfReply(dependencies, row.thread, row.message.sequence);
+  }
   return row.message;
 }

@@ -1,31 +1,40 @@
 import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import { publishChange, type ChangeTopic } from '../../realtime/changes.ts';
 import type { Principal } from '../accounts/principal.ts';
-import { threads, type ThreadRow } from './tables.ts';
+import { threadReads, threads, type ThreadRow } from './tables.ts';
 
 export type Viewer = Pick<Principal, 'id' | 'role' | 'companyId'> &
   Partial<Pick<Principal, 'isCompanySuspended'>>;
 
-export function getActiveCompanyId(viewer: Viewer): string | null {
-  return viewer.isCompanySuspended ? null : viewer.companyId;
+export const viewerId = sql.placeholder('viewerId');
+export const viewerCompanyId = sql.placeholder('viewerCompanyId');
+
+/** The values of the two placeholders above. A suspended company counts as none. */
+export function getViewerParams(viewer: Viewer | null): Record<string, string | null> {
+  const hasCompany = viewer !== null && !viewer.isCompanySuspended;
+  return { viewerId: viewer?.id ?? null, viewerCompanyId: hasCompany ? viewer.companyId : null };
 }
 
 /**
  * A thread's members are its expert and its owner, and for an order the whole company.
  * Membership is derived on each request, so an owner who leaves the company loses it at once.
  */
-export function buildMemberCondition(
-  userId: string | Placeholder,
-  companyId: string | null | Placeholder,
-): SQL {
-  return sql`(
-    ${threads.expertId} = ${userId}
-    or (${threads.ownerId} = ${userId} and ${threads.companyId} is not distinct from ${companyId})
-    or (${threads.type} = 'order' and ${threads.companyId} = ${companyId})
+export const isViewerMember = sql`(
+    ${threads.expertId} = ${viewerId}
+    or (${threads.ownerId} = ${viewerId} and ${threads.companyId} is not distinct from ${viewerCompanyId})
+    or (${threads.type} = 'order' and ${threads.companyId} = ${viewerCompanyId})
   )`;
-}
+
+const getMemberThreadQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(threads)
+    .where(and(eq(threads.id, sql.placeholder('threadId')), isViewerMember))
+    .prepare('get_member_thread'),
+);
 
 /** Throws a 404 if `viewer` is not a member. */
 export async function getMemberThread(
@@ -33,11 +42,16 @@ export async function getMemberThread(
   viewer: Viewer,
   threadId: string,
 ): Promise<ThreadRow> {
-  const rows = await db
-    .select()
-    .from(threads)
-    .where(and(eq(threads.id, threadId), buildMemberCondition(viewer.id, getActiveCompanyId(viewer))));
+  const rows = await getMemberThreadQuery(db).execute({ threadId, ...getViewerParams(viewer) });
   return getRowOrNotFound(rows, 'thread');
+}
+
+/** The user's read position in the `threads` row of the enclosing query. */
+export function buildLastReadSequence(userId: string | Placeholder): SQL {
+  return sql`coalesce((
+    select ${threadReads.lastReadSequence} from ${threadReads}
+    where ${threadReads.threadId} = ${threads.id} and ${threadReads.userId} = ${userId}
+  ), 0)`;
 }
 
 export type ThreadAudience = Pick<ThreadRow, 'id' | 'type' | 'companyId' | 'expertId'> & {
@@ -64,5 +78,6 @@ export function publishThreadChange(
 ): void {
   if (expertId !== null) publishChange(dependencies, { userId: expertId }, topic, id);
   if (type === 'order' && companyId !== null) publishChange(dependencies, { companyId }, topic, id);
-  else if (activeOwnerId !== null) publishChange(dependencies, { userId: activeOwnerId }, topic, id);
+  else if (activeOwnerId !== null)
+    publishChange(dependencies, { userId: activeOwnerId }, topic, id);
 }

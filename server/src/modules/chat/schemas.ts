@@ -5,7 +5,7 @@ import { createTextSchema } from '../../http/validation.ts';
 import { FileLink } from '../files/schemas.ts';
 
 const MAX_MESSAGE_LENGTH = 4000;
-const MAX_SEQUENCE = 2 ** 31 - 1;
+export const MAX_SEQUENCE = 2 ** 31 - 1;
 
 export const MessageText = createTextSchema(MAX_MESSAGE_LENGTH);
 

@@ -1,5 +1,15 @@
 import { isNotNull, sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../db/columns.ts';
 import type { LocalizedText } from '../../domain/language.ts';
 import { companies, users } from '../accounts/tables.ts';
@@ -29,6 +39,8 @@ export const threads = pgTable(
     claimedAt: timestampColumn(),
     closedAt: timestampColumn(),
     lastSequence: integer().notNull().default(0),
+    /** The last reply that the owner was notified of. */
+    notifiedSequence: integer().notNull().default(0),
     lastMessageAt: createdAtColumn(),
     createdAt: createdAtColumn(),
   },

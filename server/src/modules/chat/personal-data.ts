@@ -1,0 +1,69 @@
+import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { Dependencies } from '../../dependencies.ts';
+import { publishChange } from '../../realtime/changes.ts';
+import { scheduleAssetRemoval } from '../files/service.ts';
+import { storedFiles } from '../files/tables.ts';
+import { publishThreadChange, threadAudienceColumns } from './membership.ts';
+import { messages, threadReads, threads } from './tables.ts';
+import { releaseExpertThreads } from './threads.ts';
+
+function buildPersonalThreadCondition(userId: string): SQL | undefined {
+  return and(eq(threads.ownerId, userId), ne(threads.type, 'order'));
+}
+
+/** The user's own threads in full, and what they wrote in any other. */
+export async function exportChatData({ db }: Dependencies, userId: string): Promise<object[]> {
+  const personalThreadIds = db
+    .select({ id: threads.id })
+    .from(threads)
+    .where(buildPersonalThreadCondition(userId));
+  return db
+    .select({
+      threadId: messages.threadId,
+      subject: threads.subject,
+      isOwn: sql<boolean>`${messages.senderId} is not distinct from ${userId}`,
+      text: messages.text,
+      systemText: messages.systemText,
+      fileName: storedFiles.name,
+      reportId: messages.reportId,
+      resume: messages.resume,
+      sentAt: messages.sentAt,
+    })
+    .from(messages)
+    .innerJoin(threads, eq(threads.id, messages.threadId))
+    .leftJoin(storedFiles, eq(storedFiles.id, messages.fileId))
+    .where(or(eq(messages.senderId, userId), inArray(messages.threadId, personalThreadIds)))
+    .orderBy(threads.createdAt, threads.id, messages.sequence);
+}
+
+/** Deletes the user's questions and coaching threads, and empties their messages in any other. */
+export async function eraseChatData(transaction: Dependencies, userId: string): Promise<void> {
+  const { db } = transaction;
+  const attachedFileIds = db
+    .select({ id: messages.fileId })
+    .from(messages)
+    .innerJoin(threads, eq(threads.id, messages.threadId))
+    .where(buildPersonalThreadCondition(userId));
+  const files = await db
+    .delete(storedFiles)
+    .where(inArray(storedFiles.id, attachedFileIds))
+    .returning({ id: storedFiles.id });
+  await scheduleAssetRemoval(
+    transaction,
+    files.map((file) => file.id),
+  );
+
+  const deletedThreads = await db
+    .delete(threads)
+    .where(buildPersonalThreadCondition(userId))
+    .returning(threadAudienceColumns);
+  for (const thread of deletedThreads) publishThreadChange(transaction, thread, 'threads');
+  if (deletedThreads.length > 0) publishChange(transaction, { role: 'expert' }, 'queue');
+
+  await db
+    .update(messages)
+    .set({ text: null, fileId: null, reportId: null, resume: null })
+    .where(eq(messages.senderId, userId));
+  await db.delete(threadReads).where(eq(threadReads.userId, userId));
+  await releaseExpertThreads(transaction, userId);
+}

@@ -1,0 +1,145 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getRowOrNotFound } from '../../http/errors.ts';
+import { buildNewestFirstClauses, buildPage, type Page } from '../../http/pagination.ts';
+import { isAudienceConnected } from '../../realtime/connections.ts';
+import { companies, users } from '../accounts/tables.ts';
+import { storedFiles } from '../files/tables.ts';
+import {
+  buildLastReadSequence,
+  getMemberThread,
+  getViewerParams,
+  isViewerMember,
+  viewerCompanyId,
+  viewerId,
+  type Viewer,
+} from './membership.ts';
+import type { Thread, ThreadQuery } from './schemas.ts';
+import { messages, threads } from './tables.ts';
+
+/** A badge shows "99+", so counting further would only slow the request. */
+const MAX_UNREAD_COUNT = 100;
+const EXCERPT_LENGTH = 120;
+
+const owners = alias(users, 'owners');
+const experts = alias(users, 'experts');
+
+const unreadCount = sql<number>`(
+  select count(*)::int from (
+    select 1 from ${messages} as unread
+    where unread.thread_id = ${threads.id}
+      and unread.sequence > ${buildLastReadSequence(viewerId)}
+      and unread.sender_id <> ${viewerId}
+    limit ${MAX_UNREAD_COUNT}
+  ) as capped
+)`;
+
+function selectThreads(db: Database) {
+  const lastMessage = db
+    .select({
+      kind: messages.kind,
+      senderId: messages.senderId,
+      excerpt: sql<
+        string | null
+      >`left(coalesce(${messages.text}, ${storedFiles.name}), ${EXCERPT_LENGTH})`.as('excerpt'),
+      systemText: messages.systemText,
+    })
+    .from(messages)
+    .leftJoin(storedFiles, eq(storedFiles.id, messages.fileId))
+    .where(eq(messages.threadId, threads.id))
+    .orderBy(desc(messages.sequence))
+    .limit(1)
+    .as('last_message');
+  return db
+    .select({
+      id: threads.id,
+      type: threads.type,
+      subject: threads.subject,
+      isPriority: threads.isPriority,
+      orderId: threads.orderId,
+      closedAt: threads.closedAt,
+      createdAt: threads.createdAt,
+      lastMessageAt: threads.lastMessageAt,
+      owner: { id: owners.id, displayName: owners.displayName },
+      expert: { id: experts.id, displayName: experts.displayName },
+      companyName: companies.name,
+      lastMessage: {
+        kind: lastMessage.kind,
+        senderId: lastMessage.senderId,
+        excerpt: lastMessage.excerpt,
+        systemText: lastMessage.systemText,
+      },
+      unreadCount,
+    })
+    .from(threads)
+    .innerJoin(owners, eq(owners.id, threads.ownerId))
+    .leftJoin(experts, eq(experts.id, threads.expertId))
+    .leftJoin(companies, eq(companies.id, threads.companyId))
+    .leftJoinLateral(lastMessage, sql`true`);
+}
+
+const getThreadQuery = prepareOnce((db) =>
+  selectThreads(db)
+    .where(and(eq(threads.id, sql.placeholder('threadId')), isViewerMember))
+    .prepare('get_thread'),
+);
+
+export async function getThread(
+  { db }: Dependencies,
+  viewer: Viewer,
+  threadId: string,
+): Promise<Thread> {
+  const rows = await getThreadQuery(db).execute({ threadId, ...getViewerParams(viewer) });
+  return getRowOrNotFound(rows, 'thread');
+}
+
+/** Selects the index that holds the viewer's threads in order. */
+function buildIndexCondition(viewer: Viewer): SQL {
+  if (viewer.role === 'expert') return eq(threads.expertId, viewerId);
+  if (viewer.companyId === null) return eq(threads.ownerId, viewerId);
+  return eq(threads.companyId, viewerCompanyId);
+}
+
+export async function listThreads(
+  { db }: Dependencies,
+  viewer: Viewer,
+  { cursor, limit, type }: ThreadQuery,
+): Promise<Page<Thread>> {
+  const page = buildNewestFirstClauses(threads.lastMessageAt, threads.id, cursor);
+  const rows = await selectThreads(db)
+    .where(
+      and(
+        buildIndexCondition(viewer),
+        isViewerMember,
+        type && eq(threads.type, type),
+        page.condition,
+      ),
+    )
+    .orderBy(...page.order)
+    .limit(limit + 1)
+    .execute(getViewerParams(viewer));
+  return buildPage(rows, limit, (row) => [row.lastMessageAt, row.id]);
+}
+
+/** Sums the 100 most recently active threads. */
+export async function countUnreadMessages(
+  dependencies: Dependencies,
+  viewer: Viewer,
+): Promise<{ unreadCount: number }> {
+  const { items } = await listThreads(dependencies, viewer, { limit: 100 });
+  return { unreadCount: items.reduce((sum, thread) => sum + thread.unreadCount, 0) };
+}
+
+/** Says whether the thread's expert is connected or, until it is claimed, whether any expert is. */
+export async function getThreadPresence(
+  dependencies: Dependencies,
+  viewer: Viewer,
+  threadId: string,
+): Promise<{ isExpertOnline: boolean }> {
+  const { expertId } = await getMemberThread(dependencies, viewer, threadId);
+  const audience = expertId === null ? { role: 'expert' as const } : { userId: expertId };
+  return { isExpertOnline: await isAudienceConnected(dependencies, audience) };
+}
