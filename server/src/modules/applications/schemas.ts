@@ -123,7 +123,6 @@ export const OwnApplication = z
     status: ApplicationStatus,
     interviewId: z.uuid().nullable(),
     reportId: z.uuid().nullable(),
-    createdAt: z.date(),
     activityAt: z.date(),
     reviewRequestedAt: z.date().nullable(),
     reviewedAt: z.date().nullable(),
