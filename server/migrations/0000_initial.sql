@@ -267,6 +267,15 @@ CREATE TABLE "interviews" (
 	CONSTRAINT "interviews_one_attempt_unique" UNIQUE("opening_id","candidate_id")
 );
 --> statement-breakpoint
+CREATE TABLE "invitation_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"application_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sent_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -412,6 +421,36 @@ CREATE TABLE "report_shares" (
 	CONSTRAINT "report_shares_report_company_unique" UNIQUE("report_id","company_id")
 );
 --> statement-breakpoint
+CREATE TABLE "credit_code_disputes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"credit_code" text NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"resolved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "join_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "join_requests_user_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "seats" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"role" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "seats_phone_unique" UNIQUE("phone","company_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_notes" ADD CONSTRAINT "application_notes_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -441,6 +480,8 @@ ALTER TABLE "answers" ADD CONSTRAINT "answers_interview_id_interviews_id_fk" FOR
 ALTER TABLE "interviews" ADD CONSTRAINT "interviews_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interviews" ADD CONSTRAINT "interviews_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interviews" ADD CONSTRAINT "interviews_opening_id_openings_id_fk" FOREIGN KEY ("opening_id") REFERENCES "public"."openings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_messages" ADD CONSTRAINT "invitation_messages_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_messages" ADD CONSTRAINT "invitation_messages_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_questions" ADD CONSTRAINT "custom_questions_opening_id_openings_id_fk" FOREIGN KEY ("opening_id") REFERENCES "public"."openings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "openings" ADD CONSTRAINT "openings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -465,6 +506,11 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_position_id_positions_id_fk" FOREI
 ALTER TABLE "resumes" ADD CONSTRAINT "resumes_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_code_disputes" ADD CONSTRAINT "credit_code_disputes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_code_disputes" ADD CONSTRAINT "credit_code_disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "failed_jobs_created_at_id_index" ON "failed_jobs" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "companies_created_at_id_index" ON "companies" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -496,10 +542,13 @@ CREATE INDEX "stored_files_owner_id_index" ON "stored_files" USING btree ("owner
 CREATE INDEX "webhook_deliveries_company_id_created_at_id_index" ON "webhook_deliveries" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "interviews_candidate_id_started_at_id_index" ON "interviews" USING btree ("candidate_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "interviews_status_expires_at_index" ON "interviews" USING btree ("status","expires_at");--> statement-breakpoint
+CREATE INDEX "invitation_messages_company_id_kind_created_at_index" ON "invitation_messages" USING btree ("company_id","kind","created_at");--> statement-breakpoint
+CREATE INDEX "invitation_messages_application_id_index" ON "invitation_messages" USING btree ("application_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "custom_questions_opening_id_index_index" ON "custom_questions" USING btree ("opening_id","index");--> statement-breakpoint
 CREATE INDEX "openings_company_id_created_at_id_index" ON "openings" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "openings_company_id_status_created_at_id_index" ON "openings" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "points_entries_user_id_created_at_id_index" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "downloads_company_id_created_at_id_index" ON "downloads" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "downloads_candidate_id_created_at_id_index" ON "downloads" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
@@ -516,4 +565,9 @@ CREATE UNIQUE INDEX "pool_consents_one_active_index" ON "pool_consents" USING bt
 CREATE INDEX "pool_profiles_pinned_report_id_index" ON "pool_profiles" USING btree ("pinned_report_id");--> statement-breakpoint
 CREATE INDEX "search_logs_company_id_id_index" ON "search_logs" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "reports_candidate_id_created_at_id_index" ON "reports" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "report_shares_company_id_created_at_id_index" ON "report_shares" USING btree ("company_id","created_at","id");
+CREATE INDEX "report_shares_company_id_created_at_id_index" ON "report_shares" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "credit_code_disputes_open_unique" ON "credit_code_disputes" USING btree ("user_id","company_id") WHERE "credit_code_disputes"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "credit_code_disputes_user_id_created_at_index" ON "credit_code_disputes" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "credit_code_disputes_status_created_at_id_index" ON "credit_code_disputes" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "join_requests_company_id_status_created_at_index" ON "join_requests" USING btree ("company_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "seats_company_id_index" ON "seats" USING btree ("company_id");

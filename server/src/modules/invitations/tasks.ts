@@ -1,3 +1,14 @@
-import type { Task } from '../../jobs/job.ts';
+import { createJobTask, type Task } from '../../jobs/job.ts';
+import { SEND_SEAT_OFFER, sendSeatOffer } from '../team/seats.ts';
+import {
+  SEND_INVITATION,
+  SEND_INVITATION_BATCH,
+  sendInvitation,
+  sendInvitationBatch,
+} from './messages.ts';
 
-export const invitationTasks: Task[] = [];
+export const invitationTasks: Task[] = [
+  createJobTask(SEND_INVITATION_BATCH, { run: sendInvitationBatch }),
+  createJobTask(SEND_INVITATION, { run: sendInvitation }),
+  createJobTask(SEND_SEAT_OFFER, { run: sendSeatOffer }),
+];

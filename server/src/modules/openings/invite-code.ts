@@ -16,29 +16,42 @@ export function createInviteCode(): string {
   return Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 }
 
-export function normalizeInviteCode(input: string): string {
+function normalizeInviteCode(input: string): string {
   return input
     .normalize('NFKC')
     .replace(/[\p{Cf}\s-]/gu, '')
     .toUpperCase();
 }
 
-/** `subject` is the user id or IP address whose attempts are counted. */
-export async function getOpeningByInviteCode(
-  dependencies: Dependencies,
+export function buildInviteUrl({ settings }: Dependencies, inviteCode: string): string {
+  return `${settings.publicUrl}/invite/${inviteCode}`;
+}
+
+/** A suspended company's codes match nothing. The caller limits the rate of attempts. */
+export async function findOpeningByInviteCode(
+  { db }: Dependencies,
   inviteCode: string,
-  subject: string,
-): Promise<OpeningRow> {
-  await consumeRateLimit(dependencies, INVITE_LOOKUPS, subject);
-  const [row] = await dependencies.db
+): Promise<OpeningRow | undefined> {
+  const [row] = await db
     .select({ opening: openings })
     .from(openings)
     .innerJoin(companies, eq(companies.id, openings.companyId))
     .where(
       and(eq(openings.inviteCode, normalizeInviteCode(inviteCode)), isNull(companies.suspendedAt)),
     );
-  if (!row) throw new NotFoundError('inviteCode', 'invite_not_found');
-  return row.opening;
+  return row?.opening;
+}
+
+/** Counts the attempt against `userId`. */
+export async function getOpeningByInviteCode(
+  dependencies: Dependencies,
+  inviteCode: string,
+  userId: string,
+): Promise<OpeningRow> {
+  await consumeRateLimit(dependencies, INVITE_LOOKUPS, userId);
+  const opening = await findOpeningByInviteCode(dependencies, inviteCode);
+  if (!opening) throw new NotFoundError('inviteCode', 'invite_not_found');
+  return opening;
 }
 
 export function isAcceptingCandidates(

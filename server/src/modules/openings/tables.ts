@@ -29,6 +29,7 @@ export const openings = pgTable(
   (table) => [
     check('question_count_in_range', sql`${table.questionCount} between 3 and 15`),
     index().on(table.companyId, table.createdAt, table.id),
+    index().on(table.companyId, table.status, table.createdAt, table.id),
   ],
 );
 

@@ -1,0 +1,84 @@
+import type { Request, Response } from 'express';
+import type { Dependencies } from '../../../dependencies.ts';
+import { Language, LANGUAGES } from '../../../domain/language.ts';
+import { consumeRateLimit, type RateLimit } from '../../../http/rate-limit.ts';
+import { findOpeningByInviteCode } from '../../openings/invite-code.ts';
+import { buildPublicInvite, type PublicInvite } from '../invites.ts';
+import { html, type Html } from './html.ts';
+import { renderLayout } from './layout.ts';
+import { PAGE_TEXTS } from './texts.ts';
+
+// Per IP address, and high enough for a hiring fair that scans one QR code on one network.
+const PAGE_VIEWS: RateLimit = { name: 'invite_page_views', maxCount: 3000, windowSec: 600 };
+const APP_SCHEME = 'spotlit';
+
+function renderFacts({ city, questionCount, deadline }: PublicInvite, language: Language): Html {
+  const texts = PAGE_TEXTS[language];
+  const deadlineText = deadline?.toLocaleString(texts.locale, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: 'Asia/Shanghai',
+  });
+  return html`<span class="chip">${city.name[language]}</span>
+    <span class="chip">${texts.formatQuestionCount(questionCount)}</span>
+    ${deadlineText !== undefined && html`<span class="chip">${texts.formatDeadline(deadlineText)}</span>`}`;
+}
+
+function renderInvite(invite: PublicInvite, language: Language): string {
+  const texts = PAGE_TEXTS[language];
+  const { company, title, inviteCode } = invite;
+  const badge = company.isVerified
+    ? html`<span class="chip success">${texts.verified}</span>`
+    : html`<span class="chip warning">${texts.unverified}</span>`;
+  const content = html`<section class="hero">
+      <p class="muted"><strong class="company">${company.name}</strong> ${texts.invitation}</p>
+      <h1>${title}</h1>
+      <p class="chips">${badge} ${renderFacts(invite, language)}</p>
+    </section>
+    ${!invite.isAccepting && html`<p class="notice warning">${texts.closed}</p>`}
+    <section class="card">
+      <p class="muted">${texts.inviteCode}</p>
+      <p class="code">${inviteCode}</p>
+    </section>
+    <a class="button" href="${APP_SCHEME}://invite/${inviteCode}">${texts.openApp}</a>
+    <section>
+      <h2>${texts.helpTitle}</h2>
+      <ol class="muted">
+        <li>${texts.installStep}</li>
+        <li>${texts.signInStep}</li>
+        <li>${texts.codeStep}</li>
+      </ol>
+    </section>
+    ${!company.isVerified && html`<p class="notice warning">${texts.unverifiedWarning}</p>`}`;
+  return renderLayout(language, `${title} · ${company.name}`, content);
+}
+
+function renderNotFound(language: Language): string {
+  const { notFoundTitle, notFoundBody } = PAGE_TEXTS[language];
+  const content = html`<section class="hero">
+    <h1>${notFoundTitle}</h1>
+    <p class="muted">${notFoundBody}</p>
+  </section>`;
+  return renderLayout(language, notFoundTitle, content);
+}
+
+/** The `language` parameter decides, then Accept-Language. */
+function selectLanguage(request: Request): Language {
+  return Language.catch('zh').parse(
+    request.query.language ?? request.acceptsLanguages(...LANGUAGES),
+  );
+}
+
+export async function sendInvitePage(
+  dependencies: Dependencies,
+  inviteCode: string,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  await consumeRateLimit(dependencies, PAGE_VIEWS, request.ip ?? '');
+  const language = selectLanguage(request);
+  const opening = await findOpeningByInviteCode(dependencies, inviteCode);
+  if (opening)
+    response.send(renderInvite(await buildPublicInvite(dependencies, opening), language));
+  else response.status(404).send(renderNotFound(language));
+}

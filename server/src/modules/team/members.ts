@@ -1,0 +1,145 @@
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
+import { runInTransaction } from '../../db/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { CompanyPrincipal } from '../../http/access.ts';
+import { ConflictError, getRowOrNotFound } from '../../http/errors.ts';
+import { publishChange } from '../../realtime/changes.ts';
+import { subscribeToCompany } from '../../realtime/connections.ts';
+import { lockUser } from '../accounts/service.ts';
+import { revokeUserSessions } from '../accounts/sessions.ts';
+import { users } from '../accounts/tables.ts';
+import { notifications } from '../notifications/tables.ts';
+import { lockCompany } from './company-lock.ts';
+import type { Team, TeamRole } from './schemas.ts';
+import { joinRequests, seats } from './tables.ts';
+
+/** Members and waiting seats together. It keeps the Team response bounded. */
+const MAX_TEAM_SIZE = 500;
+const MAX_JOIN_REQUEST_COUNT = 100;
+
+function listJoinRequests({ db }: Dependencies, companyId: string): Promise<Team['joinRequests']> {
+  const { id, name, createdAt } = joinRequests;
+  return db
+    .select({ id, name, createdAt, phone: users.phone })
+    .from(joinRequests)
+    .innerJoin(users, eq(users.id, joinRequests.userId))
+    .where(
+      and(
+        eq(joinRequests.companyId, companyId),
+        eq(joinRequests.status, 'pending'),
+        isNull(users.companyId),
+      ),
+    )
+    .orderBy(desc(createdAt))
+    .limit(MAX_JOIN_REQUEST_COUNT);
+}
+
+export async function getTeam(
+  dependencies: Dependencies,
+  { companyId, role }: CompanyPrincipal,
+): Promise<Team> {
+  const { db } = dependencies;
+  return {
+    members: await db
+      .select()
+      .from(users)
+      .where(and(eq(users.companyId, companyId), isNull(users.deletedAt)))
+      .orderBy(users.role, users.createdAt, users.id),
+    seats: await db
+      .select()
+      .from(seats)
+      .where(eq(seats.companyId, companyId))
+      .orderBy(desc(seats.createdAt)),
+    joinRequests: role === 'employer_admin' ? await listJoinRequests(dependencies, companyId) : [],
+  };
+}
+
+/** Call it after adding a member or a seat, in a transaction that holds the company's lock. */
+export async function assertWithinTeamSize({ db }: Dependencies, companyId: string): Promise<void> {
+  const memberCount = await db.$count(
+    users,
+    and(eq(users.companyId, companyId), isNull(users.deletedAt)),
+  );
+  const seatCount = await db.$count(seats, eq(seats.companyId, companyId));
+  if (memberCount + seatCount <= MAX_TEAM_SIZE) return;
+  throw new ConflictError('team_full', `team size exceeds ${MAX_TEAM_SIZE}`, {
+    maxTeamSize: MAX_TEAM_SIZE,
+  });
+}
+
+/** The transaction must hold the company's lock. */
+export async function addMember(
+  transaction: Dependencies,
+  companyId: string,
+  userId: string,
+  role: TeamRole,
+): Promise<void> {
+  const { db } = transaction;
+  const user = await lockUser(transaction, userId);
+  if (user.companyId !== null) {
+    throw new ConflictError('already_in_company', `user ${userId} already has a company`);
+  }
+  await db.update(users).set({ companyId, role }).where(eq(users.id, userId));
+  await db
+    .delete(seats)
+    .where(and(eq(seats.companyId, companyId), eq(seats.phone, user.phone ?? '')));
+  await db.delete(joinRequests).where(eq(joinRequests.userId, userId));
+  await assertWithinTeamSize(transaction, companyId);
+  subscribeToCompany(transaction, userId, companyId);
+  publishChange(transaction, { userId }, 'account');
+  publishChange(transaction, { companyId }, 'company');
+}
+
+/** Takes the company's lock, and refuses a change that would leave the company without an admin. */
+async function updateMember(
+  transaction: Dependencies,
+  companyId: string,
+  userId: string,
+  changes: { role: TeamRole; companyId?: null },
+): Promise<void> {
+  const { db } = transaction;
+  await lockCompany(transaction, companyId);
+  const isMember = and(eq(users.companyId, companyId), isNull(users.deletedAt));
+  const member = getRowOrNotFound(
+    await db
+      .select()
+      .from(users)
+      .where(and(isMember, eq(users.id, userId))),
+    'member',
+  );
+  if (member.role === 'employer_admin' && changes.role !== 'employer_admin') {
+    const otherAdminCount = await db.$count(
+      users,
+      and(isMember, eq(users.role, 'employer_admin'), ne(users.id, userId)),
+    );
+    if (otherAdminCount === 0)
+      throw new ConflictError('last_admin', `user ${userId} is the last admin`);
+  }
+  await db.update(users).set(changes).where(eq(users.id, userId));
+  publishChange(transaction, { companyId }, 'company');
+}
+
+export function setMemberRole(
+  dependencies: Dependencies,
+  companyId: string,
+  userId: string,
+  role: TeamRole,
+): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    await updateMember(transaction, companyId, userId, { role });
+    publishChange(transaction, { userId }, 'account');
+  });
+}
+
+/** Ends the member's sessions and sockets, and empties their inbox, which names candidates. */
+export function removeMember(
+  dependencies: Dependencies,
+  companyId: string,
+  userId: string,
+): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    await updateMember(transaction, companyId, userId, { role: 'recruiter', companyId: null });
+    await revokeUserSessions(transaction, userId);
+    await transaction.db.delete(notifications).where(eq(notifications.userId, userId));
+  });
+}
