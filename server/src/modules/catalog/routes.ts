@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { api, type Route } from '../../http/route.ts';
 import { CompetencyDefinition, loadCompetencyModel } from '../../scoring/competency-model.ts';
+import { getPositionList } from './position-list.ts';
 import { BankQuestion, Position, PositionSummary } from './schemas.ts';
-import { getPosition, listBankQuestions, listPositions } from './service.ts';
+import { getPosition, listBankQuestions } from './service.ts';
 
 const PositionParams = z.object({ positionId: z.uuid() });
 
@@ -11,11 +12,17 @@ export const catalogRoutes: Route[] = [
     '/positions',
     {
       operationId: 'listPositions',
+      summary: 'Lists every position. Answers 304 when If-None-Match holds the current ETag',
       access: 'authenticated',
       topics: ['catalog'],
       response: z.array(PositionSummary),
     },
-    ({ dependencies }) => listPositions(dependencies),
+    async ({ dependencies, request, response }) => {
+      const { etag, items } = await getPositionList(dependencies);
+      response.set({ ETag: etag, 'Cache-Control': 'private, no-cache' });
+      // Express answers a fresh request with 304 and drops the body, so none is serialized.
+      return request.fresh ? [] : items;
+    },
   ),
   api.get(
     '/positions/:positionId',
