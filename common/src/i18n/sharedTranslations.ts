@@ -10,6 +10,7 @@ import { operator } from './domains/operator';
 import { orders } from './domains/orders';
 import { points } from './domains/points';
 import { pool } from './domains/pool';
+import { reports } from './domains/reports';
 import { resumes } from './domains/resumes';
 import { services } from './domains/services';
 
@@ -17,6 +18,7 @@ const domains = [
   general,
   accounts,
   interviews,
+  reports,
   openings,
   applications,
   pool,

@@ -1,0 +1,91 @@
+import type { PositionSummary } from '../api/generated';
+import { getSearchIndex, type SearchEntry } from './searchIndex';
+import { containsTerm, normalizeSearchText, removeQualifiers, splitIntoTerms } from './searchText';
+
+type NameRule = [field: 'titles' | 'aliases', isMatch: (name: string, query: string) => boolean];
+
+const isEqual = (name: string, query: string) => name === query;
+const startsWithWords = (name: string, query: string) => name.startsWith(`${query} `);
+const startsWith = (name: string, query: string) => name.startsWith(query);
+const endsWithWords = (name: string, query: string) => name.endsWith(` ${query}`);
+
+/** Best first. An exact alias beats a partial word, so "nurse" lists nurses before "Nursery". */
+const NAME_RULES: NameRule[] = [
+  ['titles', isEqual],
+  ['titles', startsWithWords],
+  ['aliases', isEqual],
+  ['titles', endsWithWords],
+  ['titles', startsWith],
+  ['titles', containsTerm],
+  ['aliases', startsWith],
+  ['aliases', containsTerm],
+];
+
+const MAX_RESULT_COUNT = 100;
+const MIN_TERM_COVERAGE = 0.5;
+/** Of the best match's coverage, so that weak matches do not trail a good one. */
+const MIN_RELATIVE_COVERAGE = 0.7;
+
+function matchWholeQuery(index: SearchEntry[], query: string): SearchEntry[] {
+  return index
+    .filter(({ allNames }) => allNames.includes(query))
+    .flatMap((entry) => {
+      for (const [rank, [field, isMatch]] of NAME_RULES.entries()) {
+        const name = entry[field].find((candidate) => isMatch(candidate, query));
+        if (name !== undefined) return { entry, rank, nameLength: name.length };
+      }
+      return [];
+    })
+    .sort((left, right) => left.rank - right.rank || left.nameLength - right.nameLength)
+    .map(({ entry }) => entry);
+}
+
+/** The largest share of one name that `terms` account for. An alias counts a little less. */
+function measureNameFit({ titles, aliases }: SearchEntry, terms: string[]): number {
+  function measureShare(name: string): number {
+    const matchCount = terms.filter((term) => containsTerm(name, term)).length;
+    return matchCount ** 2 / splitIntoTerms(name).length;
+  }
+  return Math.max(...titles.map(measureShare), ...aliases.map((name) => measureShare(name) * 0.9));
+}
+
+/** Matches terms in any order. A rare term ("java") weighs more than a common one ("engineer"). */
+function matchTerms(index: SearchEntry[], query: string): SearchEntry[] {
+  const terms = [...new Set(splitIntoTerms(query))];
+  const weightByEntry = new Map<SearchEntry, number>();
+  let totalWeight = 0;
+  for (const term of terms) {
+    const entries = index.filter(
+      ({ allNames }) => allNames.includes(term) && containsTerm(allNames, term),
+    );
+    const weight = Math.log(1 + index.length / Math.max(1, entries.length));
+    // A pair of characters that spans two Chinese words matches nothing, and says little.
+    totalWeight += entries.length === 0 && term.length <= 2 ? weight / 4 : weight;
+    for (const entry of entries) weightByEntry.set(entry, (weightByEntry.get(entry) ?? 0) + weight);
+  }
+
+  const minWeight = Math.max(
+    totalWeight * MIN_TERM_COVERAGE,
+    Math.max(0, ...weightByEntry.values()) * MIN_RELATIVE_COVERAGE,
+  );
+  return [...weightByEntry]
+    .filter(([, weight]) => weight >= minWeight)
+    .map(([entry, weight]) => ({ entry, weight, fit: measureNameFit(entry, terms) }))
+    .sort((left, right) => right.weight - left.weight || right.fit - left.fit)
+    .map(({ entry }) => entry);
+}
+
+/** Searches titles and aliases in both languages. It is fast enough for every keystroke. */
+export function searchPositions(positions: PositionSummary[], text: string): PositionSummary[] {
+  const query = normalizeSearchText(text);
+  if (query === '') return [];
+
+  const index = getSearchIndex(positions);
+  const coreQuery = removeQualifiers(query);
+  const entries = new Set([
+    ...matchWholeQuery(index, query),
+    ...(coreQuery === query ? [] : matchWholeQuery(index, coreQuery)),
+    ...(coreQuery.length > 2 ? matchTerms(index, coreQuery) : []),
+  ]);
+  return [...entries].slice(0, MAX_RESULT_COUNT).map(({ position }) => position);
+}

@@ -1,0 +1,41 @@
+import type { PositionSummary } from '@spotlit/common/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useLanguage } from '@/i18n/language';
+
+import { INDUSTRY_ICONS } from './industryIcons';
+
+interface PositionRowProps {
+  position: PositionSummary;
+  /** Set where no industry header stands above the row. */
+  showsIndustry: boolean;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function PositionRow({
+  position,
+  showsIndustry,
+  isSelected,
+  onPress,
+}: PositionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const title = position.title[useLanguage()];
+  const questionCount = t('positions.questionCount', { count: position.questionCount });
+  const subtitle = showsIndustry
+    ? `${t(`labels.industry.${position.industry}`)} · ${questionCount}`
+    : questionCount;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon={INDUSTRY_ICONS[position.industry]}
+      trailing={isSelected ? <Icon name="checkmark-circle" size={22} color="brand" /> : undefined}
+      accessibilityLabel={`${title}, ${subtitle}`}
+      onPress={onPress}
+    />
+  );
+}

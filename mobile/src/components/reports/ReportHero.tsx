@@ -1,0 +1,60 @@
+import type { Report } from '@spotlit/common/api';
+import { countInterruptions } from '@spotlit/common/reports/summary';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { ScoreRing } from '@/components/ui/ScoreRing';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLanguage } from '@/i18n/language';
+
+import { ScoreSummaryLabel } from './ScoreSummaryLabel';
+
+export function ReportHero({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatDate } = useFormatter();
+  const { score, opening } = report;
+  const isCandidate = report.audience === 'candidate';
+  const interruptionCount = countInterruptions(report.answers);
+  const details = [
+    isCandidate && (opening?.company.name ?? t('reports.practice')),
+    t('positions.questionCount', { count: score.answerCount }),
+    formatDate(report.createdAt),
+  ];
+
+  return (
+    <Column gap="lg">
+      <ScoreRing score={score.overall} size="large" />
+      <Column gap="xs">
+        <Text variant="title" role="heading" align="center">
+          {opening?.title ?? report.position.title[language]}
+        </Text>
+        <Text variant="small" color="muted" align="center">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <ScoreSummaryLabel score={score} align="center" />
+      {!isCandidate && interruptionCount > 0 && (
+        <Row justify="center">
+          <StatusChip
+            icon="pause-circle-outline"
+            label={t('reports.totalInterruptions', { count: interruptionCount })}
+          />
+        </Row>
+      )}
+      {score.overall === null && (
+        <Notice title={t('reports.noOverallTitle')} message={t('reports.noOverallMessage')} />
+      )}
+      {score.overall !== null && score.scoredCount < score.answerCount && (
+        <Notice
+          tone="neutral"
+          message={t('reports.partial', { count: score.answerCount - score.scoredCount })}
+        />
+      )}
+    </Column>
+  );
+}
