@@ -1,21 +1,27 @@
 import Fuse from 'fuse.js';
 
 import type { PositionSummary } from '../api/generated';
-import { searchPositions } from './search';
-import { getSearchIndex } from './searchIndex';
+import { matchTerms, MAX_RESULT_COUNT, searchPositions } from './search';
+import { getSearchIndex, type SearchEntry } from './searchIndex';
 import { isChinese, normalizeSearchText, removeQualifiers } from './searchText';
 
 const MAX_WORD_COUNT = 5;
 const MAX_LENGTH_DIFFERENCE = 1;
 const MIN_CORRECTED_LENGTH = 3;
+const MAX_SIMILAR_NAME_COUNT = 5;
+const MIN_PARTIAL_COVERAGE = 0.4;
 /** Allows one wrong character in three. */
-const FUSE_OPTIONS = { threshold: 0.34, includeScore: true, ignoreFieldNorm: true };
+const FUSE_OPTIONS = { threshold: 0.34, ignoreFieldNorm: true };
 
 const sortCharacters = (word: string) => [...word].sort().join('');
 
-function countWords(positions: PositionSummary[]): Map<string, number> {
+function hasSimilarLength(left: string, right: string): boolean {
+  return Math.abs(left.length - right.length) <= MAX_LENGTH_DIFFERENCE;
+}
+
+function countWords(index: SearchEntry[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { allNames } of getSearchIndex(positions)) {
+  for (const { allNames } of index) {
     for (const word of allNames.split(' ')) counts.set(word, (counts.get(word) ?? 0) + 1);
   }
   return counts;
@@ -27,7 +33,7 @@ function correctWord(word: string, wordCounts: Map<string, number>): string {
   if (word.length < MIN_CORRECTED_LENGTH) return '';
 
   const candidates = [...wordCounts]
-    .filter(([candidate]) => Math.abs(candidate.length - word.length) <= MAX_LENGTH_DIFFERENCE)
+    .filter(([candidate]) => hasSimilarLength(candidate, word))
     .filter(([candidate]) => isChinese(word) || candidate[0] === word[0])
     .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
     .map(([candidate]) => candidate);
@@ -37,15 +43,35 @@ function correctWord(word: string, wordCounts: Map<string, number>): string {
   return anagram ?? new Fuse(candidates, FUSE_OPTIONS).search(word)[0]?.item ?? '';
 }
 
+/** Finds a typo that is itself a catalog word, as in "project manger". */
+function matchSimilarNames(index: SearchEntry[], query: string): PositionSummary[] {
+  const names = index.flatMap(({ position, titles, aliases }) =>
+    [...titles, ...aliases]
+      .filter((name) => hasSimilarLength(name, query))
+      .map((name) => ({ name, position })),
+  );
+  const fuse = new Fuse(names, { ...FUSE_OPTIONS, keys: ['name'] });
+  return fuse.search(query, { limit: MAX_SIMILAR_NAME_COUNT }).map(({ item }) => item.position);
+}
+
 /**
- * Corrects each misspelled word, drops the unknown ones, and searches again. It is slower than
- * searchPositions, so call it only when that finds nothing and typing has paused.
+ * Tolerates typos and unknown words. It is slower than searchPositions, so call it only when that
+ * finds nothing and typing has paused.
  */
 export function searchPositionsFuzzily(
   positions: PositionSummary[],
   text: string,
 ): PositionSummary[] {
-  const wordCounts = countWords(positions);
+  const index = getSearchIndex(positions);
   const words = removeQualifiers(normalizeSearchText(text)).split(' ').slice(0, MAX_WORD_COUNT);
-  return searchPositions(positions, words.map((word) => correctWord(word, wordCounts)).join(' '));
+  const query = words.join(' ');
+  if (query === '') return [];
+
+  const wordCounts = countWords(index);
+  const results = new Set([
+    ...searchPositions(positions, words.map((word) => correctWord(word, wordCounts)).join(' ')),
+    ...matchSimilarNames(index, query),
+    ...matchTerms(index, query, MIN_PARTIAL_COVERAGE).map(({ position }) => position),
+  ]);
+  return [...results].slice(0, MAX_RESULT_COUNT);
 }

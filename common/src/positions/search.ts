@@ -21,10 +21,9 @@ const NAME_RULES: NameRule[] = [
   ['aliases', containsTerm],
 ];
 
-const MAX_RESULT_COUNT = 100;
-const MIN_TERM_COVERAGE = 0.5;
-/** Of the best match's coverage, so that weak matches do not trail a good one. */
-const MIN_RELATIVE_COVERAGE = 0.7;
+export const MAX_RESULT_COUNT = 100;
+/** The share of the query's term weight that a position must match. */
+const MIN_COVERAGE = 0.8;
 
 function matchWholeQuery(index: SearchEntry[], query: string): SearchEntry[] {
   return index
@@ -50,7 +49,7 @@ function measureNameFit({ titles, aliases }: SearchEntry, terms: string[]): numb
 }
 
 /** Matches terms in any order. A rare term ("java") weighs more than a common one ("engineer"). */
-function matchTerms(index: SearchEntry[], query: string): SearchEntry[] {
+export function matchTerms(index: SearchEntry[], query: string, minCoverage: number): SearchEntry[] {
   const terms = [...new Set(splitIntoTerms(query))];
   const weightByEntry = new Map<SearchEntry, number>();
   let totalWeight = 0;
@@ -64,12 +63,8 @@ function matchTerms(index: SearchEntry[], query: string): SearchEntry[] {
     for (const entry of entries) weightByEntry.set(entry, (weightByEntry.get(entry) ?? 0) + weight);
   }
 
-  const minWeight = Math.max(
-    totalWeight * MIN_TERM_COVERAGE,
-    Math.max(0, ...weightByEntry.values()) * MIN_RELATIVE_COVERAGE,
-  );
   return [...weightByEntry]
-    .filter(([, weight]) => weight >= minWeight)
+    .filter(([, weight]) => weight >= totalWeight * minCoverage)
     .map(([entry, weight]) => ({ entry, weight, fit: measureNameFit(entry, terms) }))
     .sort((left, right) => right.weight - left.weight || right.fit - left.fit)
     .map(({ entry }) => entry);
@@ -85,7 +80,7 @@ export function searchPositions(positions: PositionSummary[], text: string): Pos
   const entries = new Set([
     ...matchWholeQuery(index, query),
     ...(coreQuery === query ? [] : matchWholeQuery(index, coreQuery)),
-    ...(coreQuery.length > 2 ? matchTerms(index, coreQuery) : []),
+    ...(coreQuery.length > 2 ? matchTerms(index, coreQuery, MIN_COVERAGE) : []),
   ]);
   return [...entries].slice(0, MAX_RESULT_COUNT).map(({ position }) => position);
 }
