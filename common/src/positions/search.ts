@@ -49,7 +49,11 @@ function measureNameFit({ titles, aliases }: SearchEntry, terms: string[]): numb
 }
 
 /** Matches terms in any order. A rare term ("java") weighs more than a common one ("engineer"). */
-export function matchTerms(index: SearchEntry[], query: string, minCoverage: number): SearchEntry[] {
+export function matchTerms(
+  index: SearchEntry[],
+  query: string,
+  minCoverage: number,
+): SearchEntry[] {
   const terms = [...new Set(splitIntoTerms(query))];
   const weightByEntry = new Map<SearchEntry, number>();
   let totalWeight = 0;
@@ -59,7 +63,7 @@ export function matchTerms(index: SearchEntry[], query: string, minCoverage: num
     );
     const weight = Math.log(1 + index.length / Math.max(1, entries.length));
     // A pair of characters that spans two Chinese words matches nothing, and says little.
-    totalWeight += entries.length === 0 && term.length <= 2 ? weight / 4 : weight;
+    totalWeight += entries.length === 0 && term.length <= 2 ? weight / 3 : weight;
     for (const entry of entries) weightByEntry.set(entry, (weightByEntry.get(entry) ?? 0) + weight);
   }
 

@@ -5,9 +5,9 @@ const SPACE_BETWEEN_HAN = /([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g;
 
 // Seniority, contract type and job-advertisement words, which no catalog title is chosen by.
 const ENGLISH_QUALIFIER =
-  /\b(?:senior|sr|junior|jr|lead|principal|trainee|intern|entry level|part time|full time|remote|freelance|experienced|hiring|jobs?|vacancy|an?|the|of|for|in|and|i{1,3})\b/g;
+  /\b(?:senior|sr|junior|jr|lead|principal|trainee|intern|entry level|part time|full time|night shift|day shift|remote|freelance|experienced|hiring|jobs?|vacancy|an?|the|of|for|in|and|i{1,3})\b/g;
 const CHINESE_QUALIFIER =
-  /招聘|急招|诚聘|高级|资深|初级|中级|实习生?|兼职|全职|应届生?|学徒|师傅|岗位|职位|人员/g;
+  /招聘|急招|诚聘|高级|资深|初级|中级|实习生?|兼职|全职|夜班|白班|应届生?|学徒|师傅|岗位|职位|人员/g;
 
 /** Ignores case, width, accents and punctuation. `+` and `#` stay, for C++ and C#. */
 export function normalizeSearchText(text: string): string {

@@ -10,7 +10,8 @@ interface ScoreNote {
 export type AnswerNote = 'unscored' | 'typed' | NonNullable<ReportAnswer['flag']>;
 
 /** What a reader must know beside a score. Empty for a complete, spoken, unflagged interview. */
-export function listScoreNotes(score: ScoreSummary): ScoreNote[] {
+export function listScoreNotes(score: ScoreSummary | null): ScoreNote[] {
+  if (!score) return [];
   const { answerCount: total, scoredCount, typedCount, flaggedCount } = score;
   const notes: ScoreNote[] = [];
   if (scoredCount < total) notes.push({ kind: 'partial', values: { count: scoredCount, total } });

@@ -11,7 +11,14 @@ function createAttempt(scores, summary = {}) {
   return {
     reportId: 'report-id',
     createdAt: new Date(0),
-    score: { overall: 50, answerCount: 3, scoredCount: 3, typedCount: 0, flaggedCount: 0, ...summary },
+    score: {
+      overall: 50,
+      answerCount: 3,
+      scoredCount: 3,
+      typedCount: 0,
+      flaggedCount: 0,
+      ...summary,
+    },
     competencyScores: Object.entries(scores).map(([competency, score]) => ({ competency, score })),
   };
 }

@@ -31,7 +31,12 @@ const NOTE_TONES: Record<AnswerNote, Tone> = {
   implausible_pace: 'danger',
 };
 
-export function AnswerCard({ answer, report, isExpanded, onToggle }: AnswerCardProps): ReactElement {
+export function AnswerCard({
+  answer,
+  report,
+  isExpanded,
+  onToggle,
+}: AnswerCardProps): ReactElement {
   const { t } = useTranslation();
   const { content } = answer;
   const summary = <AnswerSummary answer={answer} showsTakes={report.audience !== 'candidate'} />;
@@ -53,7 +58,11 @@ export function AnswerCard({ answer, report, isExpanded, onToggle }: AnswerCardP
           <Divider />
           <Column gap="xl" style={styles.body}>
             {listAnswerNotes(answer).map((note) => (
-              <Notice key={note} tone={NOTE_TONES[note]} message={t(`reports.answer.notes.${note}`)} />
+              <Notice
+                key={note}
+                tone={NOTE_TONES[note]}
+                message={t(`reports.answer.notes.${note}`)}
+              />
             ))}
             <AnswerFeedback content={content} language={report.language} />
           </Column>

@@ -14,7 +14,7 @@ import { NumberedList } from './NumberedList';
 import { ScoreBar } from './ScoreBar';
 
 interface AnswerFeedbackProps {
-  content: AnswerContent;
+  content: NonNullable<AnswerContent>;
   language: Language;
 }
 

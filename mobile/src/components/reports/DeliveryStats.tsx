@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 
 interface DeliveryStatsProps {
-  delivery: NonNullable<AnswerContent['delivery']>;
+  delivery: NonNullable<NonNullable<AnswerContent>['delivery']>;
   /** The interview's language, which decides the unit of pace. */
   language: Language;
 }
@@ -45,5 +45,9 @@ export function DeliveryStats({ delivery, language }: DeliveryStatsProps): React
 }
 
 const styles = StyleSheet.create({
-  stat: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.surfaceSecondary },
+  stat: {
+    padding: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceSecondary,
+  },
 });

@@ -26,9 +26,7 @@ function getLabelFrame(
   }
   if (side === 'bottom') return { left: 0, right: 0, top: y };
   const edges =
-    side === 'right'
-      ? { left: x, right: spacing.xs }
-      : { left: spacing.xs, right: chartWidth - x };
+    side === 'right' ? { left: x, right: spacing.xs } : { left: spacing.xs, right: chartWidth - x };
   return { ...edges, top: y - LABEL_HEIGHT / 2, justifyContent: 'center' };
 }
 
@@ -71,7 +69,14 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
           <Polygon key={index} points={points} fill="none" stroke={colors.border} />
         ))}
         {entries.map(({ name, end }) => (
-          <Line key={name} x1={center.x} y1={center.y} x2={end.x} y2={end.y} stroke={colors.surface} />
+          <Line
+            key={name}
+            x1={center.x}
+            y1={center.y}
+            x2={end.x}
+            y2={end.y}
+            stroke={colors.surface}
+          />
         ))}
         <Polygon
           points={polygon}

@@ -17,18 +17,20 @@ export function ReportHero({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDate } = useFormatter();
-  const { score, opening } = report;
+  const { score, opening, answers } = report;
+  const overall = score?.overall ?? null;
+  const unscoredCount = answers.filter((answer) => answer.score === null).length;
   const isCandidate = report.audience === 'candidate';
-  const interruptionCount = countInterruptions(report.answers);
+  const interruptionCount = countInterruptions(answers);
   const details = [
-    isCandidate && (opening?.company.name ?? t('reports.practice')),
-    t('positions.questionCount', { count: score.answerCount }),
+    isCandidate && (opening?.company?.name ?? t('reports.practice')),
+    t('positions.questionCount', { count: answers.length }),
     formatDate(report.createdAt),
   ];
 
   return (
     <Column gap="lg">
-      <ScoreRing score={score.overall} size="large" />
+      <ScoreRing score={overall} size="large" />
       <Column gap="xs">
         <Text variant="title" role="heading" align="center">
           {opening?.title ?? report.position.title[language]}
@@ -46,14 +48,11 @@ export function ReportHero({ report }: { report: Report }): ReactElement {
           />
         </Row>
       )}
-      {score.overall === null && (
+      {overall === null && (
         <Notice title={t('reports.noOverallTitle')} message={t('reports.noOverallMessage')} />
       )}
-      {score.overall !== null && score.scoredCount < score.answerCount && (
-        <Notice
-          tone="neutral"
-          message={t('reports.partial', { count: score.answerCount - score.scoredCount })}
-        />
+      {overall !== null && unscoredCount > 0 && (
+        <Notice tone="neutral" message={t('reports.partial', { count: unscoredCount })} />
       )}
     </Column>
   );

@@ -8,7 +8,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 
 interface ScoreSummaryLabelProps {
-  score: ScoreSummary;
+  score: ScoreSummary | null;
   /** `text` is one small line, for table cells. */
   variant?: 'chips' | 'text';
   align?: 'flex-start' | 'center';

@@ -42,7 +42,8 @@ export const coaching = defineTranslations({
       },
       totalTitle: 'How it adds up',
       total: {
-        answer: 'Each answer scores 0 to 100. Under 5 seconds scores 0; with no transcript, it is left out.',
+        answer:
+          'Each answer scores 0 to 100. Under 5 seconds scores 0; with no transcript, it is left out.',
         competency: 'A competency’s score is the average of its answers.',
         overall: 'The overall score is the average of the competency scores.',
       },

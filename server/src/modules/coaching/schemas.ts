@@ -34,10 +34,10 @@ export type CompetencyTrend = z.infer<typeof CompetencyTrend>;
 export const CoachingProgress = z
   .object({
     /** Partial scores are left out. Null without a complete one. */
-    overall: CoachingTrend.nullable(),
+    overall: CoachingTrend.or(z.null()),
     /** Lowest `recentScore` first. */
     competencies: z.array(CompetencyTrend),
-    focus: CoachingFocus.nullable(),
+    focus: CoachingFocus.or(z.null()),
   })
   .meta({ id: 'CoachingProgress' });
 export type CoachingProgress = z.infer<typeof CoachingProgress>;
@@ -56,6 +56,6 @@ const PreviousAttempt = z
 export type PreviousAttempt = z.infer<typeof PreviousAttempt>;
 
 export const ReportCoaching = z
-  .object({ previousAttempt: PreviousAttempt.nullable(), focus: CoachingFocus.nullable() })
+  .object({ previousAttempt: PreviousAttempt.or(z.null()), focus: CoachingFocus.or(z.null()) })
   .meta({ id: 'ReportCoaching' });
 export type ReportCoaching = z.infer<typeof ReportCoaching>;

@@ -7,7 +7,12 @@ import { positions } from '../catalog/tables.ts';
 import { interviews } from '../interviews/tables.ts';
 import { reports, scoreSummaryColumns } from '../reports/tables.ts';
 import type { CoachingFocus, CoachingProgress, ReportCoaching } from './schemas.ts';
-import { buildCompetencyTrends, buildOverallTrend, compareAttempts, type Attempt } from './trends.ts';
+import {
+  buildCompetencyTrends,
+  buildOverallTrend,
+  compareAttempts,
+  type Attempt,
+} from './trends.ts';
 
 /** No coaching query reads more of a candidate's reports or interviews than this. */
 const HISTORY_LIMIT = 100;
