@@ -59,7 +59,11 @@ export function listPositionTerms({ id, title, aliases }: PositionRow): string[]
   ];
 }
 
-async function publishCard(transaction: Dependencies, profile: PoolProfileRow): Promise<void> {
+/** The only writer of `poolCards`. The caller holds the lock on `profile`. */
+export async function publishCard(
+  transaction: Dependencies,
+  profile: PoolProfileRow,
+): Promise<void> {
   const { db } = transaction;
   const { candidateId, pinnedReportId, cityCode, experienceYears, headline, skills } = profile;
   if (!profile.optedIn || pinnedReportId === null || cityCode === null) {
@@ -94,7 +98,6 @@ async function publishCard(transaction: Dependencies, profile: PoolProfileRow): 
     .onConflictDoUpdate({ target: poolCards.candidateId, set: card });
 }
 
-/** The only writer of `poolCards`, so the card always follows the profile. */
 export async function updateProfile(
   transaction: Dependencies,
   candidateId: string,

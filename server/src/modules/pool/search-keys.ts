@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { sql, type SQL } from 'drizzle-orm';
 import type { ExperienceBand, PoolFilters } from './schemas.ts';
 
 /** A card's rank is its overall score. A partial score has this rank, below every complete one. */
@@ -30,4 +31,10 @@ function getTermId(term: string): number {
 
 export function listTermIds(terms: string[]): number[] {
   return [...new Set(terms)].map(getTermId);
+}
+
+/** True for a card of `rank` that has all of the terms. */
+export function buildTermsCondition(termIds: number[], rank: SQL): SQL {
+  const keys = termIds.map((termId) => sql`${termId}::bigint + ${rank}`);
+  return sql`search_keys @> array[${sql.join(keys, sql`, `)}]::bigint[]`;
 }

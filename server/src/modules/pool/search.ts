@@ -1,4 +1,4 @@
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
@@ -6,7 +6,13 @@ import { buildNotBlockedCondition } from './blocks.ts';
 import { loadCards, type CompanyMember } from './cards.ts';
 import { extractQueryTerms } from './keywords.ts';
 import type { PoolCard, PoolFilters } from './schemas.ts';
-import { listFilterTerms, listTermIds, MAX_RANK, PARTIAL_SCORE_RANK } from './search-keys.ts';
+import {
+  buildTermsCondition,
+  listFilterTerms,
+  listTermIds,
+  MAX_RANK,
+  PARTIAL_SCORE_RANK,
+} from './search-keys.ts';
 import { recordSearch } from './search-log.ts';
 import { poolCards } from './tables.ts';
 
@@ -25,11 +31,6 @@ interface MatchQuery {
   minRank: number;
   cursor: readonly [rank: number, id: string];
   matchCount: number;
-}
-
-function buildTermsCondition(termIds: number[], rank: SQL): SQL {
-  const keys = termIds.map((termId) => sql`${termId}::bigint + ${rank}`);
-  return sql`search_keys @> array[${sql.join(keys, sql`, `)}]::bigint[]`;
 }
 
 /** Reads a bounded number of cards in result order. It fills the page if matches are frequent. */
