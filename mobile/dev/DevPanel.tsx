@@ -3,6 +3,8 @@ import { useEffect, useState, type CSSProperties, type ReactElement } from 'reac
 
 import { useSignInStore } from '@/stores/signIn';
 
+import { RecognizerSettings } from './RecognizerSettings';
+
 /** Shows the text message that the dev server printed instead of sending. */
 function LatestMessage({ apiUrl }: { apiUrl: string }) {
   const codeRequest = useSignInStore((signIn) => signIn.codeRequest);
@@ -25,6 +27,7 @@ export function DevPanel({ apiUrl }: { apiUrl: string }): ReactElement | null {
     <details open={isAwaitingCode} style={panelStyle}>
       <summary>Dev</summary>
       <LatestMessage apiUrl={apiUrl} />
+      <RecognizerSettings />
     </details>
   );
 }

@@ -4,10 +4,16 @@ import type { Files, LocalFile } from '@/devices/interfaces/files';
 
 const blobStore = createStore('spotlit-files', 'blobs');
 
-async function readBlob({ location }: LocalFile): Promise<Blob> {
+export async function readBlob({ location }: LocalFile): Promise<Blob> {
   const blob = await get<Blob>(location, blobStore);
   if (!blob) throw new Error(`no file is stored at ${location}`);
   return blob;
+}
+
+export async function storeTemporaryBlob(blob: Blob, name: string): Promise<LocalFile> {
+  const location = `temporary/${crypto.randomUUID()}`;
+  await set(location, blob, blobStore);
+  return { location, name, mimeType: blob.type, size: blob.size };
 }
 
 async function pickFile(accept: string): Promise<LocalFile | null> {
@@ -20,10 +26,8 @@ async function pickFile(accept: string): Promise<LocalFile | null> {
   const file = input.files?.[0];
   if (!file) return null;
 
-  const location = `picked/${crypto.randomUUID()}`;
-  const mimeType = file.type || 'application/octet-stream';
-  await set(location, new Blob([await file.arrayBuffer()], { type: mimeType }), blobStore);
-  return { location, name: file.name, mimeType, size: file.size };
+  const type = file.type || 'application/octet-stream';
+  return storeTemporaryBlob(new Blob([await file.arrayBuffer()], { type }), file.name);
 }
 
 export const files: Files = {

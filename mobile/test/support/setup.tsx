@@ -21,6 +21,8 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
+  digest: async (_algorithm: string, bytes: Uint8Array) =>
+    new Uint8Array(jest.requireActual('node:crypto').hash('sha256', bytes, 'buffer')).buffer,
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 

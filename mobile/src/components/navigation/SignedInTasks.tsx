@@ -1,9 +1,11 @@
 import { useSyncCurrentUser } from '@/hooks/useSyncCurrentUser';
 import { useSyncLanguage } from '@/hooks/useSyncLanguage';
+import { useAnswerQueue } from '@/uploads/useAnswerQueue';
 
 /** Runs the hooks that work for the signed-in user on every screen. Remounts for each user. */
 export function SignedInTasks(): null {
   useSyncCurrentUser();
   useSyncLanguage();
+  useAnswerQueue();
   return null;
 }

@@ -11,11 +11,11 @@ import type { Files, LocalFile } from '../interfaces/files';
 const getUserDirectoryPath = (userId: string) => `users/${userId}/files`;
 
 // A persisted file's location is relative, because the iOS container path changes with an update.
-function resolveFile({ location }: LocalFile): File {
+export function resolveFile({ location }: LocalFile): File {
   return location.includes('://') ? new File(location) : new File(Paths.document, location);
 }
 
-function describeFile(uri: string, name?: string | null, mimeType?: string): LocalFile {
+export function describeFile(uri: string, name?: string | null, mimeType?: string): LocalFile {
   const file = new File(uri);
   return {
     location: uri,

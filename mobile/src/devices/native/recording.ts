@@ -1,3 +1,0 @@
-import type { Recording } from '../interfaces/recording';
-
-export const recording: Recording = {};

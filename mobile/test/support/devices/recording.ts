@@ -1,5 +1,0 @@
-import type { Recording } from '@/devices/interfaces/recording';
-
-export function createFakeRecording() {
-  return {} satisfies Recording;
-}
