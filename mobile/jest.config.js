@@ -28,5 +28,5 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   maxWorkers: '50%',
   // The first test of a file also loads and transforms the routes.
-  testTimeout: 120_000,
+  testTimeout: 180_000,
 };

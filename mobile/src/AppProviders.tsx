@@ -11,7 +11,7 @@ import { setSlowRequestToastVisible, showErrorToast } from '@/components/ui/toas
 import { DeviceAdaptersContext, type DeviceAdapters } from '@/devices/DeviceAdapters';
 import { useRealtime } from '@/hooks/useRealtime';
 import { restoreLanguage } from '@/i18n/language';
-import { queryPersistOptions } from '@/stores/queryPersistence';
+import { createQueryPersistOptions } from '@/stores/queryPersistence';
 import { expireSession, restoreSession, useSessionStore } from '@/stores/session';
 
 interface AppProvidersProps {
@@ -28,6 +28,7 @@ export function AppProviders({
 }: AppProvidersProps): ReactElement | null {
   const { network, secureStore } = deviceAdapters;
   const [queryClient] = useState(() => createQueryClient(showErrorToast));
+  const [persistOptions] = useState(createQueryPersistOptions);
   const [isRestored, setIsRestored] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
 
@@ -58,7 +59,7 @@ export function AppProviders({
   if (!isRestored || !(areFontsLoaded || fontError)) return null;
   return (
     <DeviceAdaptersContext value={deviceAdapters}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={queryPersistOptions}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         {children}
       </PersistQueryClientProvider>
     </DeviceAdaptersContext>

@@ -1,8 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+
+const STORAGE_KEY = 'queryCache';
 
 // Together these keep the entry under Android's limit of 2 MB, at 3 bytes per Chinese character.
 const MAX_QUERY_LENGTH = 16_000;
@@ -19,12 +24,18 @@ function serializeRecentQueries(persisted: PersistedClient): string {
   return JSON.stringify({ ...persisted, clientState: { queries, mutations: [] } });
 }
 
-export const queryPersistOptions = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'queryCache',
-    serialize: serializeRecentQueries,
-  }),
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: { shouldDehydrateQuery: isSmallQuery },
-};
+export function createQueryPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: STORAGE_KEY,
+      serialize: serializeRecentQueries,
+    }),
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: isSmallQuery },
+  };
+}
+
+export function removePersistedQueries(): Promise<void> {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}

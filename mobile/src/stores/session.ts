@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import type { SecureStore } from '@/devices/interfaces/secureStore';
 
 import { loadUserStores } from './createUserStore';
-import { queryPersistOptions } from './queryPersistence';
+import { removePersistedQueries } from './queryPersistence';
 
 const SESSION_KEY = 'session';
 
@@ -36,7 +36,7 @@ export async function restoreSession(sessionDependencies: SessionDependencies): 
   dependencies = sessionDependencies;
   const json = await dependencies.secureStore.getItem(SESSION_KEY);
   const session = json ? (JSON.parse(json) as Session) : null;
-  if (!session) await queryPersistOptions.persister.removeClient();
+  if (!session) await removePersistedQueries();
   await loadUserStores(session?.user.id ?? null);
   useSessionStore.setState(session ? { ...session, hasExpired: false } : SIGNED_OUT);
 }
@@ -63,7 +63,7 @@ export async function endSession(): Promise<void> {
   await Promise.all([
     loadUserStores(null),
     dependencies.secureStore.removeItem(SESSION_KEY),
-    queryPersistOptions.persister.removeClient(),
+    removePersistedQueries(),
   ]);
 }
 

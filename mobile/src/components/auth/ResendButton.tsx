@@ -1,8 +1,11 @@
 import { formatDuration } from '@spotlit/common/format';
+import { spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useCountdown } from '@/hooks/useCountdown';
 
 interface ResendButtonProps {
@@ -13,18 +16,16 @@ interface ResendButtonProps {
 export function ResendButton({ resendAtMs, onPress }: ResendButtonProps): ReactElement {
   const { t } = useTranslation();
   const remainingSeconds = useCountdown(resendAtMs);
-  const isCoolingDown = remainingSeconds > 0;
+  if (remainingSeconds === 0) {
+    return <Button title={t('auth.code.resend')} variant="ghost" size="small" onPress={onPress} />;
+  }
   return (
-    <Button
-      title={
-        isCoolingDown
-          ? t('auth.code.resendIn', { time: formatDuration(remainingSeconds) })
-          : t('auth.code.resend')
-      }
-      variant="ghost"
-      size="small"
-      disabled={isCoolingDown}
-      onPress={onPress}
-    />
+    <Text variant="small" color="muted" align="center" tabular style={styles.countdown}>
+      {t('auth.code.resendIn', { time: formatDuration(remainingSeconds) })}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+});

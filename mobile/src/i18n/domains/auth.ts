@@ -3,7 +3,7 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const auth = defineTranslations({
   en: {
     welcome: {
-      promise: 'Interview at any hour. Get seen for what you can do.',
+      promise: 'Interview at any hour.\nGet seen for what you can do.',
       candidateTitle: 'I’m looking for a job',
       candidateDescription: 'Practise with an AI interviewer and get a scored report',
       employerTitle: 'I’m hiring',
@@ -29,8 +29,9 @@ export const auth = defineTranslations({
       resent: 'We sent a new code',
     },
     profile: {
-      title: 'What should we call you?',
-      candidate: 'Use your real name. Employers see it only when you apply or share with them.',
+      title: 'What’s your name?',
+      candidate:
+        'Use your real name. Employers see it only if you apply, share a report or join the talent pool.',
       colleague: 'Your name appears beside your messages and decisions.',
       label: 'Full name',
       required: 'Enter your name',
@@ -77,7 +78,7 @@ export const auth = defineTranslations({
     },
     profile: {
       title: '怎么称呼你？',
-      candidate: '请填写真实姓名。只有在你应聘或主动分享时，企业才能看到。',
+      candidate: '请填写真实姓名。只有在你应聘、分享报告或加入人才库后，企业才能看到。',
       colleague: '你的姓名会显示在你发出的消息和操作记录旁。',
       label: '姓名',
       required: '请输入姓名',
