@@ -24,8 +24,8 @@ export function RoleCard({
 }: RoleCardProps): ReactElement {
   return (
     <Card variant={isPrimary ? 'hero' : 'secondary'} onPress={onPress} style={styles.card}>
-      <Row gap="lg">
-        <IconCircle name={icon} size={48} tone={isPrimary ? 'brand' : 'info'} />
+      <Row>
+        <IconCircle name={icon} size={44} tone={isPrimary ? 'brand' : 'info'} />
         <Column gap="none" fill>
           <Text variant="heading">{title}</Text>
           <Text variant="small" color="secondary">

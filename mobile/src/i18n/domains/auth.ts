@@ -5,9 +5,9 @@ export const auth = defineTranslations({
     welcome: {
       promise: 'Interview at any hour.\nGet seen for what you can do.',
       candidateTitle: 'I’m looking for a job',
-      candidateDescription: 'Practise with an AI interviewer and get a scored report',
+      candidateDescription: 'Practise with an AI interviewer, get scored',
       employerTitle: 'I’m hiring',
-      employerDescription: 'Run video interviews and find the people who fit',
+      employerDescription: 'Run video interviews and find who fits',
       staff: 'Staff sign-in',
     },
     phone: {
@@ -21,7 +21,7 @@ export const auth = defineTranslations({
     },
     code: {
       title: 'Enter the code',
-      description: 'We sent 6 digits to {{phone}}. The code works for 10 minutes.',
+      description: 'Sent to {{phone}}.\nIt works for 10 minutes.',
       label: 'Verification code',
       submit: 'Sign in',
       resend: 'Resend code',
@@ -53,15 +53,15 @@ export const auth = defineTranslations({
     welcome: {
       promise: '随时开始面试，让实力被看见。',
       candidateTitle: '我要找工作',
-      candidateDescription: '和 AI 面试官练习，获得能力评估报告',
+      candidateDescription: '和 AI 面试官练习，获得评估报告',
       employerTitle: '我要招人',
       employerDescription: '发起视频面试，找到合适的人才',
       staff: '员工登录',
     },
     phone: {
       title: '输入你的手机号',
-      candidate: '我们会发送短信验证码。首次登录将自动创建求职者账号。',
-      employer: '我们会发送短信验证码。首次登录将自动创建企业账号。',
+      candidate: '首次登录将自动创建求职者账号。',
+      employer: '首次登录将自动创建企业账号。',
       staff: '请使用开通员工账号时登记的手机号。',
       label: '手机号',
       country: '国家或地区',
@@ -69,7 +69,7 @@ export const auth = defineTranslations({
     },
     code: {
       title: '输入验证码',
-      description: '6 位验证码已发送至 {{phone}}，10 分钟内有效。',
+      description: '已发送至 {{phone}}\n10 分钟内有效',
       label: '验证码',
       submit: '登录',
       resend: '重新发送',
