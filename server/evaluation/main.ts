@@ -9,6 +9,7 @@ import {
   type ScoredAnswer,
 } from './evaluate.ts';
 import { readLabelledAnswers, Split } from './labelled-answers.ts';
+import { measureNonAnswers } from './non-answers.ts';
 
 const LEVELS = [1, 2, 3, 4, 5];
 const SHORT_WORD_COUNT = 75;
@@ -67,4 +68,5 @@ for (const split of splitNames.length > 0 ? Split.array().parse(splitNames) : Sp
     'Levels 4-5, moved to an unrelated question',
     await scoreAnswers(scorer, mismatchQuestions(strongAnswers)),
   );
+  if (split === 'holdout') console.table(await measureNonAnswers(scorer, answers));
 }

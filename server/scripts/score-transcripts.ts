@@ -3,9 +3,8 @@ import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import { Competency } from '../src/domain/competency.ts';
 import { Language } from '../src/domain/language.ts';
+import { MAX_TRANSCRIPT_LENGTH } from '../src/modules/interviews/schemas.ts';
 import { createScorer } from '../src/scoring/create-scorer.ts';
-
-const MAX_TRANSCRIPT_LENGTH = 20_000;
 
 const InputLine = z.object({
   question: z.string(),

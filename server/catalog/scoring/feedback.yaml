@@ -5,14 +5,14 @@ praise:
     - You say how it turned out, so the listener can judge whether your approach worked.
     - 你交代了事情的结果，面试官能据此判断你的做法是否有效。
   competency:
-    - This is the kind of evidence of {competency} that the question is looking for.
-    - 这正是这道题想看到的“{competency}”的具体表现。
+    - Here you show {competency} through something you do, instead of just claiming it.
+    - 你用实际行动体现了“{competency}”，而不是只作自我评价。
   reason:
     - You give the reason as well as the step, which shows your judgement.
     - 你不只讲了做法，还讲了原因，让人看到你的判断。
   figure:
-    - A detail such as “{figure}” makes the answer concrete and easy to believe.
-    - “{figure}”这样的细节让回答更具体、更可信。
+    - Giving a figure here makes the answer concrete and easy to picture.
+    - 这里给出了数字，回答因此更具体、更可信。
   ownAction:
     - You speak about your own part, so it is clear what you bring.
     - 你讲的是自己的行动，面试官能看清你的作用。
@@ -22,6 +22,9 @@ praise:
   situation:
     - You draw on a real occasion, which persuades more than a general claim.
     - 你用真实的场景来回答，比泛泛而谈更有说服力。
+  practice:
+    - You get down to the practical detail of the work.
+    - 你讲到了实际工作中的具体细节。
   relevance:
     - You get to the subject of the question when you talk about {terms}.
     - 你谈到了{terms}，扣住了题目。
@@ -99,11 +102,11 @@ gaps:
       - 用一句话客观交代困难，其余时间都用来讲你做了什么。
   vagueness:
     comment:
-      - Parts of the answer stay general, such as “{phrase}”.
+      - Some of it stays general, for example “{phrase}”.
       - 有些地方讲得比较笼统，比如“{phrase}”。
     advice:
-      - Where you said “{phrase}”, name one actual step instead, and say who it involved.
-      - 把“{phrase}”换成一个实际的动作：对谁、做了什么。
+      - Swap your most general sentence for one actual step, and say who or what it involved.
+      - 把最笼统的那句话换成一个实际的动作：对谁、做了什么。
   situation:
     comment:
       - The question asks for a real example, and it is not clear when or where this happened.
@@ -113,22 +116,22 @@ gaps:
       - 开头用一句话交代时间、场合，以及这件事为什么要紧。
   result:
     comment:
-      - It is not clear how things turned out.
-      - 没有听到明确的结果。
+      - The outcome needs to stand out more.
+      - 事情的结果还不够突出。
     advice:
       - End with what changed because of you, with a number or someone's reaction if you have one.
       - 结尾讲清你带来了什么变化，最好有数字或他人的反馈。
   reason:
     comment:
-      - The reasons behind your approach do not come through.
-      - 没有讲清你这样做的理由。
+      - The reasons behind your steps are left for the listener to infer.
+      - 这样做的理由还可以讲得更明确。
     advice:
       - Take your most important step and add “because”, then say what goes wrong without it.
       - 在最关键的一步后面加上“因为”，说说不这样做会怎样。
   followThrough:
     comment:
-      - You do not say how you would know that it had worked.
-      - 没有说明你怎么确认做法见效了。
+      - It could be clearer how you would know that it had worked.
+      - 怎么确认做法见效，还可以讲得更清楚。
     advice:
       - Finish with the check you would make, and what you would do if it failed.
       - 最后补一句：你会怎么检验，不奏效又怎么办。
@@ -163,13 +166,13 @@ gaps:
 
 outline:
   experienceOpening:
-    - Choose one real case of “{subject}”. Say when it was and what was at stake.
+    - 'Pick one real example: {subject}. Say when it was and what was at stake.'
     - 围绕“{subject}”选一件真事，交代时间、场合和难点。
   premiseOpening:
     - 'Start with what matters most in this situation: “{subject}”.'
     - 针对“{subject}”，先用一句话点明最要紧的是什么。
   questionOpening:
-    - Open with a one-sentence answer to “{subject}?”
+    - Answer “{subject}” in your first sentence.
     - 先用一句话正面回答“{subject}”。
   experienceActions:
     - Walk through two or three things that you did yourself, and why.

@@ -28,9 +28,24 @@ words:
     lots loads mate lad guy money pay anyway bit half rest luck lucky hour week month home
     stress stressed stressful pressure balance confidence confident comfortable patience empathy tone pride practice
     believe depend expect treat learn grow adapt prepare organized tricky smooth smoothly properly natural personal
+    minute kilometre kilometer mile pound dollar add finish
     analyze analysis ownership valuable lesson face faced decide decision responsible previous obstacle overcome
     interesting exciting fun boring stupid fair free huge massive extra early late young basic simple common
     wrong ready quick fast sorry thanks yes pretty couple page board top whatever etc everywhere
+  # Business language that can fill an answer without saying what happened.
+  abstract: >-
+    root cause option alternative feedback evaluate execute receive measure assess address analysis apply align assign
+    complete conduct contribute coordinate create define demonstrate determine develop devise enable encounter engage
+    enhance establish facilitate formulate foster gain gather generate increase decrease reduce initiate involve lead led
+    maintain maximize meet met minimize mitigate monitor motivate navigate obtain optimize perform prioritize produce
+    provide reach recognize require review streamline strengthen support tackle transform undertake utilize understand
+    deadline timeline milestone metric kpi deliverable resource requirement framework roadmap insight factor aspect
+    context scenario circumstance conflict difficulty setback crisis progress growth satisfaction benefit
+    information input member party management percent accomplishment achievement recognition praise vision
+    decisive strategic innovative creative comprehensive thorough timely tight urgent remarkable substantial pleased
+    demanding assignment persistence perseverance resilience determination break broke follow set ahead inform gather
+    expertise capability competence consequence circumstance adversity endeavor accountability diligence proud
+    satisfied impressed grateful tangible seamless robust dynamic diverse multiple challenging complicated
   # Vocabulary of any workplace or course of study.
   workplace: >-
     manager supervisor boss colleague coworker teammate staff crew team department office employee employer owner
@@ -42,7 +57,7 @@ words:
     placement internship university college thesis exam lesson training rehearsal certificate qualification
     system equipment machine spreadsheet email invoice contract audit inspection procedure policy regulation
     production stock inventory sale account document paperwork checklist log launch safety incident fault defect
-    target quarter revenue profit margin quote refund complaint approval payment payroll discount booking appointment
+    target quarter revenue profit margin quote refund complaint approval payment payroll discount appointment
     data database server software code bug app campaign presentation proposal spec batch sample template dashboard
   # Vocabulary of private life and general knowledge. It does not count if it belongs to the job.
   offTopic: >-
@@ -55,6 +70,7 @@ words:
     delicious tasty ate dinner breakfast dessert recipe oven pasta pizza burger sandwich cake pancake chocolate cheese
     bread butter garlic onion tomato sauce noodle rice soup curry cream pepper lemon sugar flour spice olive herb
     toast stir simmer fry roast bake flavor flavour wine beer pub
+    marathon jog jogging yoga lottery shopping mall cafe honeymoon
     puppy dog cat kitten pet bird whale elephant lion dolphin penguin shark octopus bee butterfly creature
     garden flower tree backyard balcony sofa couch mattress bedroom hallway bicycle bike
     cousin grandmother grandma grandfather grandpa uncle aunt girlfriend boyfriend neighbor neighbour childhood birthday
@@ -105,20 +121,21 @@ cues:
     - in the end|ended up|as a result|since then|ever since|after that|from then on|by the end|eventually
   # States what changed.
   outcome:
-    - (went|gone|dropped|fell|rose|came|cut \w+|got \w+|down|up) (down |up |back )?(from|to|by)
+    - (dropped|fell|rose|grew|cut \w+|(went|gone|came|was|were|got \w+|brought \w+) (down|up)) (from|to|by)|went from
     - from \w+( \w+){0,3} (down |up )?to (\d+|about|under|around|over|zero|one|two|three|four|five|six|\w+ty|\w+teen)
     - saved|reduced|increased|doubled|halved|dropped|passed|renewed|approved|recovered|won|promoted|adopted|shipped
     - on time|on schedule|ahead of|under budget|(days?|weeks?|hours?) early|signed off|went live
     - (no|zero|not had (a|an|any|another|one)|not a single) (more )?(\w+ )?(complaints?|errors?|incidents?|rejects?|defects?|repeats?|failures?|since|injuries|returns|misses)
     - (never|not) (happened|come back|came back|failed|recurred)
-    - thanked|came back|still (use|uses|using|comes?|runs?)|(is|are) now|now (uses?|standard|every|all)|became (the|our|a|standard)
-    - (we|i|he|they) (finished|hit|closed|made it|delivered|kept|opened|met)|it worked
+    - thanked|to thank|came back|still (use|uses|using|comes?|runs?)|(is|are) now|now (uses?|standard|every|all)|became (the|our|a|standard)
+    - (we|i|he|they) (finished|hit|closed|made it|delivered|agreed|signed|stayed)|it worked|(sorted|fixed|solved|stopped) it|no more|never (had|stopped|missed)|caught up|got used to|(was|were) (happy|pleased|grateful|delighted|relieved)
   followThrough:
     - (double |re)check(ed)?|verif(y|ied)|confirm(ed)?|retest(ed)?|rer[au]n|follow(ed)? up
     - (check|checked|call|called|ring|rang|read|repeat|explain|say|teach) (\w+ )?back
     - (check|checked|compare|compared) (\w+ ){0,3}against
     - i (learned|learnt|realized|now)|taught me|(the|my) lesson|looking back|next time|now i|these days
     - (added|wrote|built|made|set up|introduced|created|put) (\w+ ){0,4}(checklist|guide|template|alert|procedure|rule|test|step|sheet|log)
+    - to see if|test (it|them|piece|run)|keep an eye|monitor(ed)?|track(ed)?
     - document(ed)?|write (it )?(up|down)|wrote (it )?(up|down)
   ownership:
     - my (mistake|fault|call|decision|error|idea|part|responsibility|own|miss)

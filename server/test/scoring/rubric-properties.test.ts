@@ -9,7 +9,7 @@ import { LANGUAGES } from '../../src/domain/language.ts';
 import { createRubricScorer } from '../../src/scoring/rubric/rubric-scorer.ts';
 import { Assessment } from '../../src/scoring/scorer.ts';
 
-const PARAMETERS = { seed: 20_270_110, numRuns: 150 };
+const PARAMETERS = { numRuns: 150 };
 const MAX_SCORE_CHANGE = 3;
 
 const SAMPLES = {

@@ -1,10 +1,12 @@
 import type { CompetencyDefinition } from '../competency-model.ts';
 import type { RatedAnswer } from '../rubric/rate-answer.ts';
 import type { Criterion, ScoringQuestion } from '../scorer.ts';
+import type { Quote } from './quotes.ts';
 
 /** What every part of the feedback is written from. */
 export interface FeedbackContext {
   transcript: string;
+  quotes: Quote[];
   question: ScoringQuestion;
   definition: CompetencyDefinition;
   answer: RatedAnswer;

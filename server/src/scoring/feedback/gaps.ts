@@ -1,12 +1,15 @@
 import { PENALTY_NAMES, type PenaltyName } from '../rubric/penalties.ts';
+import type { SignalName } from '../rubric/signals.ts';
 import type { Assessment, Criterion } from '../scorer.ts';
 import { getSpanText } from './clauses.ts';
-import { getCompetencyName, getCriterionScore, type FeedbackContext } from './feedback-context.ts';
+import { getCompetencyName, type FeedbackContext } from './feedback-context.ts';
 import { formatMessage, loadMessages, type GapName } from './messages.ts';
 import { findQuestionSubject } from './question-subject.ts';
+import { countSignals } from './quotes.ts';
 
 const MAX_GAP_COUNT = 3;
-const MIN_REPORTED_PENALTY = 0.12;
+const STRONG_SCORE = 70;
+const MIN_REPORTED_PENALTY = 0.25;
 /** From this penalty on, the text is not an answer and finer points would only distract. */
 const MIN_DECISIVE_PENALTY = 0.5;
 const WEAK_RATING = 0.6;
@@ -34,6 +37,7 @@ function findOmissions({ answer }: FeedbackContext): Gap[] {
   const { spans } = answer.signals;
   const isExperience = answer.questionKind === 'experience';
   const hasResult = spans.result.length + spans.outcome.length > 0;
+  const isDetailed = answer.ratings.specifics >= WEAK_RATING;
   const hasWeakOwnership = answer.ratings.ownership < WEAK_RATING;
   const speaksAsGroup = spans.groupActions.length > spans.ownActions.length;
 
@@ -43,7 +47,7 @@ function findOmissions({ answer }: FeedbackContext): Gap[] {
     ['result', 'structure', isExperience && !hasResult],
     ['reason', 'structure', !isExperience && spans.reason.length === 0],
     ['figure', 'specifics', spans.quantities.length === 0],
-    ['situation', 'structure', isExperience && spans.situation.length === 0],
+    ['situation', 'structure', isExperience && spans.situation.length === 0 && !isDetailed],
     ['followThrough', 'structure', !isExperience && !hasResult && spans.followThrough.length === 0],
     ['competency', 'competency', answer.ratings.competency < WEAK_RATING],
   ];
@@ -53,7 +57,7 @@ function findOmissions({ answer }: FeedbackContext): Gap[] {
 }
 
 function findGaps(context: FeedbackContext): Gap[] {
-  const { penalties } = context.answer;
+  const { penalties, score } = context.answer;
   const toGap = (name: PenaltyName): Gap => ({ name, criterion: PENALTY_CRITERIA[name] });
 
   const decisivePenalty = PENALTY_NAMES.find((name) => penalties[name] >= MIN_DECISIVE_PENALTY);
@@ -62,20 +66,27 @@ function findGaps(context: FeedbackContext): Gap[] {
   const largestPenalties = PENALTY_NAMES.filter((name) => penalties[name] >= MIN_REPORTED_PENALTY)
     .sort((a, b) => penalties[b] - penalties[a])
     .slice(0, 2);
-  return [...largestPenalties.map(toGap), ...findOmissions(context)].slice(0, MAX_GAP_COUNT);
+  const gapCount = score >= STRONG_SCORE ? 1 : MAX_GAP_COUNT;
+  return [...largestPenalties.map(toGap), ...findOmissions(context)].slice(0, gapCount);
 }
 
-function getLongestPhrase({ answer, transcript }: FeedbackContext, name: 'vague' | 'evasion') {
-  const { spans, tokens } = answer.signals;
-  const phrases = spans[name].map((span) => getSpanText(span, tokens, transcript));
-  return phrases.sort((a, b) => b.length - a.length)[0] ?? '';
+/** Returns the clause with the most matches of `names`, or else the first match alone. */
+function findExample({ answer, quotes, transcript }: FeedbackContext, names: SignalName[]): string {
+  const [quote] = quotes
+    .filter(
+      (candidate) => countSignals(candidate, ...names) > countSignals(candidate, 'quantities'),
+    )
+    .sort((a, b) => countSignals(b, ...names) - countSignals(a, ...names));
+  if (quote) return quote.text;
+  const [span] = names.flatMap((name) => answer.signals.spans[name]);
+  return span ? getSpanText(span, answer.signals.tokens, transcript) : '';
 }
 
 /** Lists what was missing, most important first. The advice addresses the first gap. */
 export function describeGaps(context: FeedbackContext): Pick<Assessment, 'gaps' | 'advice'> {
   const { definition, question } = context;
   const { language } = question;
-  const competencyScore = getCriterionScore(context, 'competency');
+  const competencyScore = 100 * context.answer.ratings.competency;
   // The anchors of levels 1 and 2 describe weak answers, so they are never set as a goal.
   const nextLevel =
     definition.levels.find(({ level, minScore }) => level > 2 && minScore > competencyScore) ??
@@ -88,7 +99,7 @@ export function describeGaps(context: FeedbackContext): Pick<Assessment, 'gaps' 
       competencyAdvice: definition.advice[language],
       anchor: nextLevel.anchor[language],
       subject: findQuestionSubject(question).text,
-      phrase: getLongestPhrase(context, name === 'evasion' ? 'evasion' : 'vague'),
+      phrase: findExample(context, name === 'evasion' ? ['evasion'] : ['vague', 'generalization']),
     };
     return {
       criterion,

@@ -11,6 +11,7 @@ const PraiseName = z.enum([
   'ownAction',
   'condition',
   'situation',
+  'practice',
   'relevance',
 ]);
 export type PraiseName = z.infer<typeof PraiseName>;

@@ -7,14 +7,15 @@ import { MIN_TOKEN_COUNT, saturate, sumSignals, type SignalWeights } from './wei
 export type Ratings = Record<Criterion, number>;
 
 const REFERENCE_TOKEN_COUNT = 70;
+const LONG_TOKEN_COUNT = 150;
 const LENGTH_EXPONENT = 0.35;
 
 const SUBJECT_WEIGHTS: SignalWeights = {
   questionTerms: 0.7,
   keyTerms: 0.7,
   occupationTerms: 0.3,
-  spokenOccupationTerms: 0.12,
   offTopicTerms: -0.4,
+  followThrough: 0.25,
 };
 
 const WEIGHTS = {
@@ -22,12 +23,14 @@ const WEIGHTS = {
   experienceRelevance: {
     ...SUBJECT_WEIGHTS,
     workplaceTerms: 0.6,
+    spokenOccupationTerms: 0.08,
     competencyTerms: 0.3,
     directAction: 0.15,
   },
   reasoningRelevance: {
     ...SUBJECT_WEIGHTS,
     workplaceTerms: 0.3,
+    spokenOccupationTerms: 0.2,
     competencyTerms: 0.25,
     directAction: 0.08,
   },
@@ -46,10 +49,16 @@ const WEIGHTS = {
   },
 } satisfies Record<string, SignalWeights>;
 
+/** A longer answer needs more evidence for the same rating, so padding lowers a score. */
+function computeLengthFactor(tokenCount: number): number {
+  const clampedCount = Math.min(Math.max(tokenCount, MIN_TOKEN_COUNT), LONG_TOKEN_COUNT);
+  // Past LONG_TOKEN_COUNT, only the density of the evidence counts.
+  const densityFactor = LONG_TOKEN_COUNT / Math.max(tokenCount, LONG_TOKEN_COUNT);
+  return (REFERENCE_TOKEN_COUNT / clampedCount) ** LENGTH_EXPONENT * densityFactor;
+}
+
 export function rateCriteria(signals: Signals, questionKind: QuestionKind): Ratings {
-  // A longer answer needs more evidence for the same rating, so padding lowers a score.
-  const tokenCount = Math.max(signals.tokens.length, MIN_TOKEN_COUNT);
-  const lengthFactor = (REFERENCE_TOKEN_COUNT / tokenCount) ** LENGTH_EXPONENT;
+  const lengthFactor = computeLengthFactor(signals.tokens.length);
   const rate = (name: keyof typeof WEIGHTS) =>
     saturate(sumSignals(signals, WEIGHTS[name]) * lengthFactor);
 

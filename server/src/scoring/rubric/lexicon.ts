@@ -7,6 +7,7 @@ import { isContentToken, matchesVocabulary, type Token } from './token.ts';
 
 const WordListName = z.enum([
   'generic',
+  'abstract',
   'workplace',
   'offTopic',
   'auxiliaries',

@@ -31,7 +31,12 @@ export function computePenalties(signals: Signals, relevance: number): Penalties
     (100 * sumSignals(signals, weights)) / Math.max(signals.tokens.length, MIN_TOKEN_COUNT);
   // A real answer uses the vocabulary of the job among many words of its own.
   const jargonExcess = sumSignals(signals, { jargon: 1, concreteWords: -0.6 });
-  const substance = sumSignals(signals, { concreteWords: 1, questionTerms: -0.5, quantities: 0.5 });
+  const substance = sumSignals(signals, {
+    specificWords: 0.9,
+    concreteWords: 0.1,
+    questionTerms: -0.4,
+    quantities: 0.3,
+  });
 
   return {
     instruction: spans.instruction.length > 0 ? 0.9 : 0,
@@ -39,10 +44,10 @@ export function computePenalties(signals: Signals, relevance: number): Penalties
     questionReadBack: 0.8 * ramp(signals.copiedShare, 0.4, 0.8),
     keywordList: 0.85 * Math.max(ramp(signals.listedShare, 0.3, 0.6), ramp(jargonExcess, 1.5, 3.5)),
     recitation:
-      ramp(per100Tokens({ personalVoice: 1, definition: -1 }), 2.5, 0) *
+      ramp(per100Tokens({ personalVoice: 1, selfReferences: 1, definition: -1 }), 2.5, 0) *
       (0.7 + 0.2 * saturate(spans.definition.length)),
-    template: 0.5 * ramp(per100Tokens({ template: 1 }), 2, 7),
-    noSubstance: 0.8 * ramp(substance, 5.5, 1),
+    template: 0.7 * ramp(per100Tokens({ template: 1 }), 2, 7) * ramp(spans.details.length, 8, 4),
+    noSubstance: 0.8 * ramp(substance, 4.5, 1.5),
     offTopic: 0.8 * ramp(relevance, 0.7, 0.2),
     evasion: 0.6 * saturate(per100Tokens({ evasion: 0.35 })),
     complaint: 0.8 * saturate(per100Tokens({ complaint: 0.25, negativity: 0.07 }) - 0.25),

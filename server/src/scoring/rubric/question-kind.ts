@@ -4,8 +4,8 @@ import type { ScoringQuestion } from '../scorer.ts';
 export type QuestionKind = 'experience' | 'reasoning';
 
 const EXPERIENCE_PATTERNS = {
-  en: /\b(?:a time|an occasion|tell (?:me|us) about|describe an? |(?:give|share) (?:me |us )?an example of|did you|have you (?:ever|had)|think of a)/i,
-  zh: /经历|[讲说谈举享述](?:讲|说|谈)?(?:一[次个件段]|个)|当时|[碰遇]到过|做过|回想/,
+  en: /\b(?:a time|an occasion|tell (?:me|us) about|describe an? |(?:give|share) (?:me |us )?an example of|did you|have you (?:ever|had)|think of a|proud|achievement)/i,
+  zh: /经历|[讲说谈举享述](?:讲|说|谈)?(?:一[次个件段]|个)|当时|[碰遇]到过|做过|回想|成绩|成就|最近.*了/,
 };
 
 export function getQuestionKind({ text, language }: ScoringQuestion): QuestionKind {

@@ -2,6 +2,7 @@ import { getCompetencyDefinition } from '../competency-model.ts';
 import { selectEvidence } from '../feedback/evidence.ts';
 import { describeGaps } from '../feedback/gaps.ts';
 import { buildOutline } from '../feedback/outline.ts';
+import { listQuotes } from '../feedback/quotes.ts';
 import type { Scorer } from '../scorer.ts';
 import { rateAnswer } from './rate-answer.ts';
 
@@ -17,7 +18,8 @@ export function createRubricScorer(): Scorer {
     async score(transcript, competency, question) {
       const answer = rateAnswer(transcript, competency, question);
       const definition = getCompetencyDefinition(competency);
-      const context = { transcript, question, definition, answer };
+      const quotes = listQuotes(transcript, answer.signals);
+      const context = { transcript, quotes, question, definition, answer };
       return {
         score: answer.score,
         criteria: answer.criteria,

@@ -3,17 +3,15 @@ import type { ScoringQuestion } from '../scorer.ts';
 import { findActions, type Actor } from './actions.ts';
 import { createCueFinder, type Cue } from './cues.ts';
 import { findListedTokens } from './keyword-lists.ts';
-import { isConcreteToken, loadLexicon, tokenize, type CueName } from './lexicon.ts';
+import { loadLexicon, tokenize, type CueName } from './lexicon.ts';
 import { removeQuestionText, removeRepetition } from './redundancy.ts';
 import { isContentToken, matchesVocabulary, type Token, type TokenSpan } from './token.ts';
 import { buildVocabularies } from './vocabularies.ts';
+import { createWordClassifier } from './word-classifier.ts';
 
 /** A cue counts only if a concrete word or a quantity is within this many tokens of it. */
 const SUPPORT_WINDOW = { before: 3, after: 7 };
 const MAX_CUE_REPEATS = 2;
-
-const NON_QUANTITY =
-  /^(?:one|一[个下些点直定起种样般块位名件会]?儿?|[多几半点些]|[很好许不]多|不少|第.+|十分|万一|大部分|部分)$/;
 
 type TokenPredicate = (token: Token, index: number) => boolean;
 
@@ -27,14 +25,6 @@ function limitRepeats<Item>(items: Item[], getKey: (item: Item) => string, maxCo
     counts.set(getKey(item), count);
     return count <= maxCount;
   });
-}
-
-/** Extends the first word of a number over the rest of it and over its unit. */
-function extendToUnit({ firstIndex }: TokenSpan, tokens: Token[]): TokenSpan {
-  let lastIndex = firstIndex;
-  while (tokens[lastIndex + 1]?.wordClass === 'number') lastIndex += 1;
-  if (tokens[lastIndex + 1]?.wordClass === 'noun') lastIndex += 1;
-  return { firstIndex, lastIndex };
 }
 
 /** Finds everything that the rubric rates, as spans of the answer's tokens. */
@@ -51,26 +41,13 @@ export function extractSignals(
   const tokens = removeQuestionText(unrepeatedTokens, questionTokens);
   const listedTokens = findListedTokens(tokens, language);
   const findCues = createCueFinder(tokens, language);
-
   const vocabularies = buildVocabularies(competency, question, questionTokens, tokens);
-
-  const isConcrete = (token: Token) => isConcreteToken(token, language) && !listedTokens.has(token);
-  const isPrompted = (token: Token) =>
-    matchesVocabulary(token, vocabularies.question) ||
-    matchesVocabulary(token, vocabularies.keyTerms);
-  const isJargon = (token: Token) =>
-    isPrompted(token) ||
-    matchesVocabulary(token, vocabularies.competency) ||
-    matchesVocabulary(token, vocabularies.spokenOccupation);
-  const isQuantity = (token: Token) =>
-    token.wordClass === 'number' && !NON_QUANTITY.test(token.text);
-  /** A detail is a concrete word that the candidate supplied, inside a sentence. */
-  const isDetail = (token: Token) => isConcrete(token) && !isPrompted(token);
+  const classifier = createWordClassifier(language, vocabularies, listedTokens);
 
   const isSupported = ({ firstIndex, lastIndex }: TokenSpan) =>
     tokens
       .slice(Math.max(0, firstIndex - SUPPORT_WINDOW.before), lastIndex + SUPPORT_WINDOW.after + 1)
-      .some((token) => isConcrete(token) || isQuantity(token));
+      .some((token) => classifier.isConcrete(token) || classifier.isQuantity(token));
 
   const findTokens = (predicate: TokenPredicate): TokenSpan[] =>
     tokens.flatMap((token, index) =>
@@ -101,28 +78,23 @@ export function extractSignals(
     spans: {
       questionTerms: findTerms(vocabularies.question),
       keyTerms: findTerms(vocabularies.keyTerms),
-      occupationTerms: findWords(
-        (token) => isDetail(token) && matchesVocabulary(token, vocabularies.occupation),
-      ),
+      occupationTerms: findWords(classifier.isOccupationDetail),
       spokenOccupationTerms: findTerms(vocabularies.spokenOccupation),
-      workplaceTerms: findTerms(lexicon.words.workplace),
-      offTopicTerms: findWords(
-        (token) =>
-          matchesVocabulary(token, lexicon.words.offTopic) &&
-          !isPrompted(token) &&
-          !matchesVocabulary(token, vocabularies.occupation),
-      ),
+      workplaceTerms: findWords(classifier.isWorkplaceTerm),
+      offTopicTerms: findWords(classifier.isOffTopic),
       competencyTerms: findTerms(vocabularies.competency).filter(isSupported),
-      details: findWords(isDetail),
-      concreteWords: findWords(isConcrete),
-      jargon: findWords((token) => isConcrete(token) && isJargon(token)),
+      details: findWords(classifier.isDetail),
+      concreteWords: findWords(classifier.isConcrete),
+      specificWords: findWords(classifier.isSpecific),
+      jargon: findWords(classifier.isJargon),
       quantities: findWords(
-        (token, index) => isQuantity(token) && tokens[index - 1]?.wordClass !== 'number',
-      )
-        .filter(isSupported)
-        .map((span) => extendToUnit(span, tokens)),
+        (token, index) => classifier.isQuantity(token) && tokens[index - 1]?.wordClass !== 'number',
+      ).filter(isSupported),
       selfReferences: findTokens((token) => lexicon.words.selfPronouns.has(token.text)),
       ownActions: findActionsBy('self'),
+      competencyActions: findActionsBy('self').filter(({ firstIndex }) =>
+        matchesVocabulary(tokens[firstIndex]!, vocabularies.competency),
+      ),
       groupActions: findActionsBy('group'),
       impliedActions: findActionsBy('implied'),
       situation: findSupportedCues('situation'),

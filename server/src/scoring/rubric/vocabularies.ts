@@ -8,6 +8,8 @@ import { createVocabulary, isConcreteToken, tokenize } from './lexicon.ts';
 import type { Token } from './token.ts';
 
 const MAX_RELATED_FAMILIES = 2;
+/** About one rare word or two common ones. */
+const MIN_MATCH_WEIGHT = 3.5;
 
 const OccupationTermsFile = z.record(z.string(), z.string());
 
@@ -37,9 +39,14 @@ function findFamilyTerms(keys: string[], familyCount: number, language: Language
     for (const family of matches)
       matchWeights.set(family, (matchWeights.get(family) ?? 0) + weight);
   }
-  const bestMatches = [...matchWeights].sort((a, b) => b[1] - a[1]).slice(0, familyCount);
+  const bestMatches = [...matchWeights]
+    .filter(([, weight]) => weight >= MIN_MATCH_WEIGHT)
+    .sort((a, b) => b[1] - a[1])
+    .slice(0, familyCount);
   return bestMatches.flatMap(([family]) => [...family]);
 }
+
+export type Vocabularies = ReturnType<typeof buildVocabularies>;
 
 /** Collects the words that tie an answer to this question. */
 export function buildVocabularies(

@@ -11,7 +11,7 @@ const LANGUAGE_FACTORS: Record<Language, SignalWeights> = {
   en: { occupationTerms: 0.6, spokenOccupationTerms: 0.6 },
   zh: {
     details: 0.8,
-    quantities: 0.65,
+    quantities: 0.9,
     ownActions: 0.6,
     impliedActions: 0.6,
     directAction: 0.7,

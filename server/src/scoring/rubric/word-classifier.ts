@@ -1,0 +1,44 @@
+import type { Language } from '../../domain/language.ts';
+import { isConcreteToken, loadLexicon } from './lexicon.ts';
+import { matchesVocabulary, type Token } from './token.ts';
+import type { Vocabularies } from './vocabularies.ts';
+
+// "one" and 一 mostly serve as a pronoun or an article, and jieba tags many adverbs as numerals.
+const QUANTITY =
+  /^(?!one$|第|十分$|万一|千万$|.?半$)(?:[a-z\d]|.*[二两三四五六七八九十百千万零]|[一半]个?[年月周天小])/;
+
+/** Returns the predicates that classify the words of one answer. */
+export function createWordClassifier(
+  language: Language,
+  vocabularies: Vocabularies,
+  listedTokens: Set<Token>,
+) {
+  const { words } = loadLexicon(language);
+  const isIn = (token: Token, ...candidates: Set<string>[]) =>
+    candidates.some((vocabulary) => matchesVocabulary(token, vocabulary));
+
+  /** A concrete word inside a sentence, as opposed to a keyword list. */
+  const isConcrete = (token: Token) => isConcreteToken(token, language) && !listedTokens.has(token);
+  const isPrompted = (token: Token) => isIn(token, vocabularies.question, vocabularies.keyTerms);
+  /** A concrete word that neither the question nor its key terms supplied. */
+  const isDetail = (token: Token) => isConcrete(token) && !isPrompted(token);
+
+  return {
+    isConcrete,
+    isDetail,
+    isOccupationDetail: (token: Token) => isDetail(token) && isIn(token, vocabularies.occupation),
+    /** A concrete word that would not fit a story about just any job. */
+    isSpecific: (token: Token) =>
+      isConcrete(token) && !isIn(token, words.workplace, words.abstract),
+    /** A word that someone stuffing keywords would choose. */
+    isJargon: (token: Token) =>
+      isConcrete(token) &&
+      (isPrompted(token) || isIn(token, vocabularies.competency, vocabularies.spokenOccupation)),
+    // As verbs, English words such as "train" and "store" say nothing about a workplace.
+    isWorkplaceTerm: (token: Token) =>
+      (language === 'zh' || token.wordClass !== 'verb') && isIn(token, words.workplace),
+    isOffTopic: (token: Token) =>
+      isIn(token, words.offTopic) && !isPrompted(token) && !isIn(token, vocabularies.occupation),
+    isQuantity: (token: Token) => token.wordClass === 'number' && QUANTITY.test(token.text),
+  };
+}
