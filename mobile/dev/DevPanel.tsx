@@ -17,7 +17,7 @@ function LatestMessage({ apiUrl }: { apiUrl: string }) {
       .then((messages: { text: string }[]) => setText(messages[0]?.text));
   }, [apiUrl, codeRequest]);
 
-  return <p>{codeRequest ? text : 'The sign-in code appears here once you request one.'}</p>;
+  return <p>{text}</p>;
 }
 
 export function DevPanel({ apiUrl }: { apiUrl: string }): ReactElement | null {
@@ -26,8 +26,7 @@ export function DevPanel({ apiUrl }: { apiUrl: string }): ReactElement | null {
   return (
     <details open={isAwaitingCode} style={panelStyle}>
       <summary>Dev</summary>
-      <LatestMessage apiUrl={apiUrl} />
-      <RecognizerSettings />
+      {isAwaitingCode ? <LatestMessage apiUrl={apiUrl} /> : <RecognizerSettings />}
     </details>
   );
 }
