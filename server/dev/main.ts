@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import { createHttpTranscriber } from '../src/adapters/http-transcriber.ts';
 import { getModelSettings } from '../src/config.ts';
 import { createLogger } from '../src/logger.ts';
@@ -15,6 +16,7 @@ import { createSmsRouter } from './sms-router.ts';
 await runUntilSignal(async () => {
   const environment = readDevEnvironment();
   const speechModel = getModelSettings(environment, 'TRANSCRIBER');
+  await mkdir(environment.STORAGE_DIRECTORY, { recursive: true });
   await createDatabaseIfMissing(environment.DATABASE_URL);
   console.log('Preparing the database. The first start also loads the catalog.');
   await prepareDatabase(environment.DATABASE_URL);

@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { Registry } from 'prom-client';
 import type { Dependencies } from './dependencies.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { NotFoundError } from './http/errors.ts';
+import { observeRequests, serveMetrics } from './http/observability.ts';
 import { createRouter } from './http/router.ts';
 import { routes } from './routes.ts';
 
@@ -16,8 +17,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.disable('etag');
   app.set('trust proxy', settings.proxyCount);
 
+  const metricsRegistry = new Registry();
+  app.use(observeRequests(dependencies, metricsRegistry));
   app.use((_request, response, next) => {
-    response.setHeader('X-Request-Id', randomUUID());
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
@@ -31,6 +33,9 @@ export function createApp(dependencies: Dependencies): Express {
   );
   app.use(compression());
   app.use(createRouter(dependencies, routes));
+  if (settings.metricsToken) {
+    app.get('/metrics', serveMetrics(dependencies, metricsRegistry, settings.metricsToken));
+  }
   app.use(() => {
     throw new NotFoundError('route');
   });

@@ -23,6 +23,11 @@ await runUntilSignal(async () => {
     fromAddress: environment.SMS_FROM_ADDRESS,
     recipientTemplate: environment.SMS_RECIPIENT_TEMPLATE,
   });
+  const videoStore = createDiskVideoStore(environment.STORAGE_DIRECTORY);
+  // It is not created here: a missing directory usually means that the volume is not mounted.
+  await videoStore.assertWritable().catch((error: unknown) => {
+    throw new Error(`STORAGE_DIRECTORY is not a writable directory: ${String(error)}`);
+  });
 
   await prepareDatabase(environment.DATABASE_URL);
   const server = await startServer({
@@ -54,7 +59,7 @@ await runUntilSignal(async () => {
         secret: environment.PAYMENT_SECRET,
         notifyUrl: `${environment.PUBLIC_URL}/payments/notify`,
       }),
-      videoStore: createDiskVideoStore(environment.STORAGE_DIRECTORY),
+      videoStore,
       scorer: createScorer(languageModel ?? {}),
       transcriber: speechModel && createHttpTranscriber(speechModel),
     },

@@ -1,5 +1,5 @@
 import { constants } from 'node:fs';
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { access, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Holds videos, thumbnails and every other uploaded file. A write is on disk when it resolves. */
@@ -9,6 +9,7 @@ export interface VideoStore {
   /** Does nothing if the asset is absent. */
   remove(assetId: string): Promise<void>;
   getPath(assetId: string): string;
+  assertWritable(): Promise<void>;
 }
 
 export function createDiskVideoStore(rootDirectory: string): VideoStore {
@@ -47,5 +48,6 @@ export function createDiskVideoStore(rootDirectory: string): VideoStore {
       await writeFile(getPath(assetId), content, { flush: true });
     },
     remove: (assetId) => rm(getPath(assetId), { force: true }),
+    assertWritable: () => access(rootDirectory, constants.W_OK),
   };
 }
