@@ -3,7 +3,7 @@ import { createHttpTranscriber } from '../src/adapters/http-transcriber.ts';
 import { getModelSettings } from '../src/config.ts';
 import { createLogger } from '../src/logger.ts';
 import { users } from '../src/modules/accounts/tables.ts';
-import { runUntilSignal } from '../src/process.ts';
+import { logUnhandledRejections, runUntilSignal } from '../src/process.ts';
 import { prepareDatabase } from '../src/workflows/prepare-database.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { DEMO_PHONES } from './demo/accounts.ts';
@@ -46,5 +46,6 @@ await runUntilSignal(async () => {
   for (const [role, phone] of Object.entries(DEMO_PHONES)) {
     console.log(`  ${role.padEnd(10)} ${phone.replace('+86', '')}`);
   }
+  logUnhandledRejections(server.dependencies.logger);
   return server.stop;
 });

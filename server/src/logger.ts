@@ -20,5 +20,17 @@ export function serializeError(error: unknown): SerializedError {
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino(
+    {
+      level,
+      serializers: { err: serializeError },
+      hooks: {
+        // Given no message, pino would log err.message without passing it to the serializer.
+        logMethod(parameters, log) {
+          log.apply(this, parameters.length === 1 ? [parameters[0], ''] : parameters);
+        },
+      },
+    },
+    destination,
+  );
 }

@@ -7,7 +7,7 @@ import { createDiskVideoStore } from './adapters/video-store.ts';
 import { systemClock } from './clock.ts';
 import { getModelSettings, parseEnvironment, ProductionEnvironment } from './config.ts';
 import { createLogger } from './logger.ts';
-import { runUntilSignal } from './process.ts';
+import { logUnhandledRejections, runUntilSignal } from './process.ts';
 import { createScorer } from './scoring/create-scorer.ts';
 import { startServer } from './server.ts';
 import { DEFAULT_SETTINGS } from './settings.ts';
@@ -65,5 +65,6 @@ await runUntilSignal(async () => {
     },
   });
   logger.info({ port: server.port }, 'server is listening');
+  logUnhandledRejections(server.dependencies.logger);
   return server.stop;
 });

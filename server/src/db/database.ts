@@ -7,6 +7,24 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/**
+ * Drizzle (when BEGIN fails) and the socket.io adapter never release a client whose connection was
+ * lost, so each outage would shrink the pool.
+ */
+function reclaimLostClients(pool: pg.Pool): void {
+  const checkedOutClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (!checkedOutClients.has(client)) return;
+      client.release(true);
+      // The holder may still release it, and a second release throws.
+      client.release = () => undefined;
+    }),
+  );
+}
+
 export function createPool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -17,6 +35,7 @@ export function createPool(databaseUrl: string, maxSize: number, logger: Logger)
   const logError = (err: Error): void => logger.warn({ err }, 'database connection lost');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
+  reclaimLostClients(pool);
   return pool;
 }
 

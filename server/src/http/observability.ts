@@ -47,9 +47,19 @@ function registerGauges({ db, pool, realtime }: Dependencies, registry: Registry
   registerGauge('spotlit_jobs_due', 'Jobs that are due or running, on all processes', () =>
     db.$count(sql`graphile_worker.jobs`, sql`run_at <= now()`),
   );
-  registerGauge('spotlit_jobs_failed', 'Jobs that failed on every retry', () => db.$count(failedJobs));
-  registerGauge('spotlit_database_waiting', 'Queries waiting for a connection', () => pool.waitingCount);
-  registerGauge('spotlit_sockets', 'Open real-time connections', () => realtime.sockets.sockets.size);
+  registerGauge('spotlit_jobs_failed', 'Jobs that failed on every retry', () =>
+    db.$count(failedJobs),
+  );
+  registerGauge(
+    'spotlit_database_waiting',
+    'Queries waiting for a connection',
+    () => pool.waitingCount,
+  );
+  registerGauge(
+    'spotlit_sockets',
+    'Open real-time connections',
+    () => realtime.sockets.sockets.size,
+  );
 }
 
 export function serveMetrics(

@@ -38,7 +38,10 @@ async function startUpload(video = SAMPLE_VIDEO) {
 }
 
 async function readStoredVideo(answer) {
-  const [row] = await server.dependencies.db.select().from(answers).where(eq(answers.id, answer.id));
+  const [row] = await server.dependencies.db
+    .select()
+    .from(answers)
+    .where(eq(answers.id, answer.id));
   return readFileSync(server.dependencies.videoStore.getPath(row.videoAssetId));
 }
 
@@ -80,7 +83,11 @@ test('a server restart still gives a byte-identical video', async () => {
   const { answer, send } = await startUpload();
   const { databaseUrl, storageDirectory } = server;
   for (const chunk of [FIRST_CHUNK, LAST_CHUNK]) {
-    const process = await startDevServer({ databaseUrl, storageDirectory, settings: TEST_SETTINGS });
+    const process = await startDevServer({
+      databaseUrl,
+      storageDirectory,
+      settings: TEST_SETTINGS,
+    });
     await getBody(send({ ...chunk, url: process.url }));
     await process.stop();
   }
@@ -111,7 +118,9 @@ test('refuses a chunk that does not match its checksum', async () => {
 
 test('a chunk that the store fails to write is not acknowledged', async () => {
   const { candidate, interview, send } = await startUpload();
-  vi.spyOn(server.dependencies.videoStore, 'writeChunk').mockRejectedValueOnce(new Error('disk full'));
+  vi.spyOn(server.dependencies.videoStore, 'writeChunk').mockRejectedValueOnce(
+    new Error('disk full'),
+  );
 
   await send(FIRST_CHUNK);
 
@@ -133,7 +142,12 @@ test.each([
 
 test('refuses a video over 100 MB before any chunk, and names the limit', async () => {
   const { candidate, answer } = await startUpload();
-  const take = { takeId: randomUUID(), videoBytes: 2 ** 27, retakeUsed: false, interruptionCount: 0 };
+  const take = {
+    takeId: randomUUID(),
+    videoBytes: 2 ** 27,
+    retakeUsed: false,
+    interruptionCount: 0,
+  };
 
   const { status, body } = await request(candidate).put(`/answers/${answer.id}/take`).send(take);
 

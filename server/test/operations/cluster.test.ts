@@ -36,7 +36,12 @@ test('an upload moves between servers', async () => {
   const takeId = await submitTake(candidate, answer);
   await sendChunk(candidate, answer, { takeId, bytes: SAMPLE_VIDEO.subarray(0, 6000) });
 
-  const lastChunk = { takeId, offset: 6000, bytes: SAMPLE_VIDEO.subarray(6000), url: secondServer.url };
+  const lastChunk = {
+    takeId,
+    offset: 6000,
+    bytes: SAMPLE_VIDEO.subarray(6000),
+    url: secondServer.url,
+  };
 
   expect((await getBody(sendChunk(candidate, answer, lastChunk))).hasVideo).toBe(true);
 });

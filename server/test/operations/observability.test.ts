@@ -19,7 +19,9 @@ test('metrics count requests by operation', async () => {
 
   const { text } = await request({ token: METRICS_TOKEN }).get('/metrics');
 
-  expect(text).toContain('spotlit_http_request_duration_seconds_count{operation="getMe",status="401"} 1');
+  expect(text).toContain(
+    'spotlit_http_request_duration_seconds_count{operation="getMe",status="401"} 1',
+  );
 });
 
 test('metrics need their token', async () => {
@@ -33,9 +35,14 @@ test("the proxy's request id is kept", async () => {
 });
 
 test('the server is not ready while the store is unavailable', async () => {
-  vi.spyOn(server.dependencies.videoStore, 'assertWritable').mockRejectedValueOnce(new Error('ENOENT'));
+  vi.spyOn(server.dependencies.videoStore, 'assertWritable').mockRejectedValueOnce(
+    new Error('ENOENT'),
+  );
 
-  const statuses = [(await request().get('/readyz')).status, (await request().get('/readyz')).status];
+  const statuses = [
+    (await request().get('/readyz')).status,
+    (await request().get('/readyz')).status,
+  ];
 
   expect(statuses).toEqual([503, 200]);
 });
@@ -43,7 +50,9 @@ test('the server is not ready while the store is unavailable', async () => {
 test('a failed query is logged without its parameters', async () => {
   const { db, logger } = server.dependencies;
 
-  await db.execute(sql`select ${'13800138000'}::text from missing_table`).catch((err) => logger.error({ err }));
+  await db
+    .execute(sql`select ${'13800138000'}::text from missing_table`)
+    .catch((err) => logger.error({ err }));
 
   expect(logLines.at(-1)).toContain('missing_table');
   expect(logLines.at(-1)).not.toContain('13800138000');
@@ -53,7 +62,9 @@ test('the log of a sign-in and an interview holds no code, token, phone number o
   const phone = generatePhone();
   await request().post('/auth/request-code').send({ phone });
   const [code] = server.smsSender.listMessages(phone)[0].text.match(/\d{6}/);
-  const session = await getBody(request().post('/auth/verify').send({ phone, code, role: 'candidate' }));
+  const session = await getBody(
+    request().post('/auth/verify').send({ phone, code, role: 'candidate' }),
+  );
   const report = await createPracticeReport(session, [{ text: 'my secret answer' }]);
   const { videoUrl } = report.answers[0].content;
   await request().get(videoUrl);

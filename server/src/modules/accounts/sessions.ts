@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { eq, lt, sql } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.ts';
 import { createToken, hashToken } from '../../crypto.ts';
@@ -15,19 +16,37 @@ export interface SessionPrincipal extends Principal {
   sessionId: string;
 }
 
-const getSessionQuery = prepareOnce((db) =>
-  db
-    .select({ ...principalColumns, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt })
+/**
+ * Looks up, in one query, the tokens of all requests that arrive in one turn of the event loop.
+ * Nothing is cached, so a revocation applies at once on every server.
+ */
+const getSessionLoader = prepareOnce((db) => {
+  const query = db
+    .select({
+      ...principalColumns,
+      sessionId: sessions.id,
+      tokenHash: sessions.tokenHash,
+      lastUsedAt: sessions.lastUsedAt,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session'),
-);
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('find_sessions');
+  return new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await query.execute({ tokenHashes });
+      return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
+});
 
 export async function createSession({ db, clock }: Dependencies, userId: string): Promise<string> {
   const token = createToken();
-  await db.insert(sessions).values({ userId, tokenHash: hashToken(token), lastUsedAt: clock.now() });
+  await db
+    .insert(sessions)
+    .values({ userId, tokenHash: hashToken(token), lastUsedAt: clock.now() });
   return token;
 }
 
@@ -35,7 +54,7 @@ export async function authenticateToken(
   { db, clock }: Dependencies,
   token: string,
 ): Promise<SessionPrincipal | undefined> {
-  const [session] = await getSessionQuery(db).execute({ tokenHash: hashToken(token) });
+  const session = await getSessionLoader(db).load(hashToken(token));
   if (!session) return undefined;
 
   const now = clock.now();
