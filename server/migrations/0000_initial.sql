@@ -522,14 +522,16 @@ CREATE INDEX "applications_interview_id_index" ON "applications" USING btree ("i
 CREATE INDEX "applications_report_id_index" ON "applications" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "applications_company_id_updated_at_id_index" ON "applications" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "applications_new_reports_index" ON "applications" USING btree ("company_id","activity_at","id") WHERE status = 'completed';--> statement-breakpoint
-CREATE INDEX "applications_pending_review_index" ON "applications" USING btree ("opening_id") WHERE is_review_pending;--> statement-breakpoint
 CREATE INDEX "applications_search_terms_index" ON "applications" USING gin ("search_terms");--> statement-breakpoint
 CREATE INDEX "applications_date_index" ON "applications" USING btree ("opening_id","activity_at","id");--> statement-breakpoint
 CREATE INDEX "applications_status_date_index" ON "applications" USING btree ("opening_id","status","activity_at","id");--> statement-breakpoint
+CREATE INDEX "applications_review_date_index" ON "applications" USING btree ("opening_id","activity_at","id") WHERE is_review_pending;--> statement-breakpoint
 CREATE INDEX "applications_highest_index" ON "applications" USING btree ("opening_id","highest_score_rank","id");--> statement-breakpoint
 CREATE INDEX "applications_status_highest_index" ON "applications" USING btree ("opening_id","status","highest_score_rank","id");--> statement-breakpoint
+CREATE INDEX "applications_review_highest_index" ON "applications" USING btree ("opening_id","highest_score_rank","id") WHERE is_review_pending;--> statement-breakpoint
 CREATE INDEX "applications_lowest_index" ON "applications" USING btree ("opening_id","lowest_score_rank","id");--> statement-breakpoint
 CREATE INDEX "applications_status_lowest_index" ON "applications" USING btree ("opening_id","status","lowest_score_rank","id");--> statement-breakpoint
+CREATE INDEX "applications_review_lowest_index" ON "applications" USING btree ("opening_id","lowest_score_rank","id") WHERE is_review_pending;--> statement-breakpoint
 CREATE INDEX "questions_position_id_index" ON "questions" USING btree ("position_id");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "messages_file_id_index" ON "messages" USING btree ("file_id") WHERE "messages"."file_id" is not null;--> statement-breakpoint

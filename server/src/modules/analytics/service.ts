@@ -2,10 +2,10 @@ import { and, count, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle
 import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Competency } from '../../domain/competency.ts';
-import { getCompanyOpening } from '../applications/access.ts';
 import { funnelColumns } from '../applications/funnel.ts';
 import { applications } from '../applications/tables.ts';
 import { getPosition } from '../catalog/service.ts';
+import { getCompanyOpening } from '../openings/service.ts';
 import { openings } from '../openings/tables.ts';
 import { reports } from '../reports/tables.ts';
 import { buildHistogram, computeAverageScore, sumCounts, type ScoreCount } from './histogram.ts';
@@ -42,14 +42,19 @@ function countScores({ db }: Dependencies, isInScope: SQL): Promise<ScoreCount[]
     .groupBy(applications.score);
 }
 
-function computeCompetencyAverages({ db }: Dependencies, isInScope: SQL): Promise<Analytics['competencyAverages']> {
+function computeCompetencyAverages(
+  { db }: Dependencies,
+  isInScope: SQL,
+): Promise<Analytics['competencyAverages']> {
   const competency = sql<Competency>`entry.competency`;
   const score = sql<number>`round(avg(entry.score))::int`;
   return db
     .select({ competency, score, reportCount: count() })
     .from(applications)
     .innerJoin(reports, eq(reports.id, applications.reportId))
-    .crossJoin(sql`jsonb_to_recordset(${reports.competencyScores}) as entry(competency text, score int)`)
+    .crossJoin(
+      sql`jsonb_to_recordset(${reports.competencyScores}) as entry(competency text, score int)`,
+    )
     .where(and(isInScope, hasCompleteScore))
     .groupBy(competency)
     .orderBy(desc(score), competency);

@@ -1,18 +1,17 @@
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
-import type { CompanyPrincipal } from '../../http/access.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import { users } from '../accounts/tables.ts';
 import { openings } from '../openings/tables.ts';
 import { reports } from '../reports/tables.ts';
-import { isCompanyApplication } from './access.ts';
+import { isCompanyApplication, type Reviewer } from './access.ts';
 import { applicationSummaryColumns } from './listing.ts';
 import type { ApplicationDetail } from './schemas.ts';
 import { applicationRatings, applications } from './tables.ts';
 
 export async function getApplicationDetail(
   { db }: Dependencies,
-  viewer: CompanyPrincipal,
+  viewer: Reviewer,
   applicationId: string,
 ): Promise<ApplicationDetail> {
   const colleagueColumns = { id: users.id, displayName: users.displayName };

@@ -2,10 +2,10 @@ import { and, avg, eq, isNull } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/rows.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { CompanyPrincipal } from '../../http/access.ts';
 import { users } from '../accounts/tables.ts';
 import { notifyUser } from '../notifications/service.ts';
-import { getCompanyOpening, isCompanyApplication, lockCompletedApplication } from './access.ts';
+import { getCompanyOpening } from '../openings/service.ts';
+import { isCompanyApplication, lockCompletedApplication, type Reviewer } from './access.ts';
 import { updateApplication } from './progress.ts';
 import { applicationRatings, applications, type ApplicationRow } from './tables.ts';
 
@@ -74,16 +74,22 @@ export function requestHumanReview(
 /** Null removes the reviewer's rating. A rating answers a pending request for human review. */
 export function rateApplication(
   dependencies: Dependencies,
-  { id: reviewerId, companyId }: CompanyPrincipal,
+  { id: reviewerId, companyId }: Reviewer,
   applicationId: string,
   rating: number | null,
 ): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     const { db, clock } = transaction;
-    const application = await lockCompletedApplication(transaction, isCompanyApplication(companyId, applicationId));
+    const application = await lockCompletedApplication(
+      transaction,
+      isCompanyApplication(companyId, applicationId),
+    );
     const isForApplication = eq(applicationRatings.applicationId, applicationId);
-    await db.delete(applicationRatings).where(and(isForApplication, eq(applicationRatings.reviewerId, reviewerId)));
-    if (rating !== null) await db.insert(applicationRatings).values({ applicationId, reviewerId, rating });
+    await db
+      .delete(applicationRatings)
+      .where(and(isForApplication, eq(applicationRatings.reviewerId, reviewerId)));
+    if (rating !== null)
+      await db.insert(applicationRatings).values({ applicationId, reviewerId, rating });
 
     const { humanRating } = getOnlyRow(
       await db

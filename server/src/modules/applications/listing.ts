@@ -1,14 +1,25 @@
 import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
-import { buildNewestFirstClauses, buildPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildNewestFirstClauses,
+  buildPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { getPosition } from '../catalog/service.ts';
 import { isAcceptingCandidates } from '../openings/invite-code.ts';
+import { getCompanyOpening } from '../openings/service.ts';
 import { openings } from '../openings/tables.ts';
 import type { CompetencyScore } from '../reports/schemas.ts';
 import { reports, scoreSummaryColumns } from '../reports/tables.ts';
-import { getCompanyApplication, getCompanyOpening } from './access.ts';
+import { getCompanyApplication } from './access.ts';
 import { buildFilterClauses, decodeSortKey, getSortKey } from './filter.ts';
-import type { ApplicationFilter, ApplicationOverview, ApplicationSummary, NewReport } from './schemas.ts';
+import type {
+  ApplicationFilter,
+  ApplicationOverview,
+  ApplicationSummary,
+  NewReport,
+} from './schemas.ts';
 import { applications } from './tables.ts';
 
 /** Selects an `ApplicationSummary` from `applications` left-joined with `reports`. */
@@ -74,7 +85,11 @@ export async function findNextApplicationId(
   filter: ApplicationFilter,
 ): Promise<string | null> {
   const current = await getCompanyApplication(dependencies, companyId, applicationId);
-  const { condition, order } = buildFilterClauses(current.openingId, filter, getSortKey(current, filter.sort));
+  const { condition, order } = buildFilterClauses(
+    current.openingId,
+    filter,
+    getSortKey(current, filter.sort),
+  );
   const [next] = await dependencies.db
     .select({ id: applications.id })
     .from(applications)
@@ -105,7 +120,10 @@ export async function getApplicationOverview(
     },
     statusCounts,
     totalCount: statusCounts.reduce((sum, row) => sum + row.count, 0),
-    pendingReviewCount: await db.$count(applications, and(isInOpening, eq(applications.isReviewPending, true))),
+    pendingReviewCount: await db.$count(
+      applications,
+      and(isInOpening, eq(applications.isReviewPending, true)),
+    ),
   };
 }
 
@@ -121,7 +139,13 @@ export async function listNewReports(
     .from(applications)
     .innerJoin(openings, eq(openings.id, applications.openingId))
     .innerJoin(reports, eq(reports.id, applications.reportId))
-    .where(and(eq(applications.companyId, companyId), eq(applications.status, 'completed'), page.condition))
+    .where(
+      and(
+        eq(applications.companyId, companyId),
+        eq(applications.status, 'completed'),
+        page.condition,
+      ),
+    )
     .orderBy(...page.order)
     .limit(limit + 1);
   return buildPage(rows, limit, (row) => [row.activityAt, row.id]);

@@ -1,18 +1,27 @@
 import { and, eq } from 'drizzle-orm';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { CompanyPrincipal } from '../../http/access.ts';
 import { ForbiddenError } from '../../http/errors.ts';
-import { buildNewestFirstClauses, buildPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildNewestFirstClauses,
+  buildPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { users } from '../accounts/tables.ts';
-import { getCompanyApplication, isCompanyApplication, lockCompletedApplication } from './access.ts';
+import {
+  getCompanyApplication,
+  isCompanyApplication,
+  lockCompletedApplication,
+  type Reviewer,
+} from './access.ts';
 import type { Note, NoteRequest } from './schemas.ts';
 import { applicationNotes } from './tables.ts';
 
 export async function listNotes(
   dependencies: Dependencies,
-  viewer: CompanyPrincipal,
+  viewer: Reviewer,
   applicationId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Note>> {
@@ -36,7 +45,7 @@ export async function listNotes(
 
 export function addNote(
   dependencies: Dependencies,
-  { id: authorId, companyId }: CompanyPrincipal,
+  { id: authorId, companyId }: Reviewer,
   applicationId: string,
   note: NoteRequest,
 ): Promise<void> {
@@ -52,12 +61,15 @@ export function addNote(
 
 export async function deleteNote(
   dependencies: Dependencies,
-  { id: userId, companyId }: CompanyPrincipal,
+  { id: userId, companyId }: Reviewer,
   { applicationId, noteId }: { applicationId: string; noteId: string },
 ): Promise<void> {
   const { db } = dependencies;
   await getCompanyApplication(dependencies, companyId, applicationId);
-  const isNote = and(eq(applicationNotes.id, noteId), eq(applicationNotes.applicationId, applicationId));
+  const isNote = and(
+    eq(applicationNotes.id, noteId),
+    eq(applicationNotes.applicationId, applicationId),
+  );
   const [note] = await db.select().from(applicationNotes).where(isNote);
   if (!note) return;
   if (note.authorId !== userId) {

@@ -39,7 +39,7 @@ export const ApplicationSummary = z
     status: ApplicationStatus,
     decisionVersion: z.int(),
     reportId: z.uuid().nullable(),
-    score: ScoreSummary.nullable(),
+    score: z.union([ScoreSummary, z.null()]),
     humanRating: z.number().nullable(),
     isReviewPending: z.boolean(),
     /** When the latest stage was reached. */
@@ -87,7 +87,7 @@ export const DecisionChange = z
   .object({
     applicationId: z.uuid(),
     /** Null takes the decision back. */
-    decision: Decision.nullable(),
+    decision: z.union([Decision, z.null()]),
     decisionVersion: z.int32().min(0),
   })
   .meta({ id: 'ApplicationDecisionChange' });
@@ -110,7 +110,13 @@ export const NoteRequest = z.object({ id: z.uuid(), text: createTextSchema(2000)
 export type NoteRequest = z.infer<typeof NoteRequest>;
 
 export const Note = z
-  .object({ id: z.uuid(), author: Colleague, isOwn: z.boolean(), text: z.string(), createdAt: z.date() })
+  .object({
+    id: z.uuid(),
+    author: Colleague,
+    isOwn: z.boolean(),
+    text: z.string(),
+    createdAt: z.date(),
+  })
   .meta({ id: 'ApplicationNote' });
 export type Note = z.infer<typeof Note>;
 

@@ -1,11 +1,14 @@
-import { z } from 'zod';
 import { createPageSchema, PageQuery } from '../../http/pagination.ts';
 import { api, type Route } from '../../http/route.ts';
+import { OpeningParams } from '../openings/schemas.ts';
 import { exportApplications } from './export.ts';
 import { getApplicationOverview, listApplications, listNewReports } from './listing.ts';
-import { ApplicationFilter, ApplicationOverview, ApplicationSummary, NewReport } from './schemas.ts';
-
-const OpeningParams = z.object({ openingId: z.uuid() });
+import {
+  ApplicationFilter,
+  ApplicationOverview,
+  ApplicationSummary,
+  NewReport,
+} from './schemas.ts';
 
 export const tableRoutes: Route[] = [
   api.get(
@@ -18,7 +21,8 @@ export const tableRoutes: Route[] = [
       query: ApplicationFilter.extend(PageQuery.shape),
       response: createPageSchema(ApplicationSummary),
     },
-    ({ dependencies, user, params, query }) => listApplications(dependencies, user.companyId, params.openingId, query),
+    ({ dependencies, user, params, query }) =>
+      listApplications(dependencies, user.companyId, params.openingId, query),
   ),
   api.get(
     '/openings/:openingId/applications/overview',
@@ -29,7 +33,8 @@ export const tableRoutes: Route[] = [
       params: OpeningParams,
       response: ApplicationOverview,
     },
-    ({ dependencies, user, params }) => getApplicationOverview(dependencies, user.companyId, params.openingId),
+    ({ dependencies, user, params }) =>
+      getApplicationOverview(dependencies, user.companyId, params.openingId),
   ),
   api.get(
     '/openings/:openingId/applications/export',

@@ -1,5 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, customType, index, integer, pgTable, primaryKey, real, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  customType,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  real,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../db/columns.ts';
 import { companies, users } from '../accounts/tables.ts';
 import { interviews } from '../interviews/tables.ts';
@@ -101,7 +113,6 @@ export const applications = pgTable(
     index('applications_new_reports_index')
       .on(table.companyId, table.activityAt, table.id)
       .where(sql`status = 'completed'`),
-    index('applications_pending_review_index').on(table.openingId).where(sql`is_review_pending`),
     index().using('gin', table.searchTerms),
     ...Object.entries({
       date: table.activityAt,
@@ -109,7 +120,15 @@ export const applications = pgTable(
       lowest: table.lowestScoreRank,
     }).flatMap(([name, sortKey]) => [
       index(`applications_${name}_index`).on(table.openingId, sortKey, table.id),
-      index(`applications_status_${name}_index`).on(table.openingId, table.status, sortKey, table.id),
+      index(`applications_status_${name}_index`).on(
+        table.openingId,
+        table.status,
+        sortKey,
+        table.id,
+      ),
+      index(`applications_review_${name}_index`)
+        .on(table.openingId, sortKey, table.id)
+        .where(sql`is_review_pending`),
     ]),
   ],
 );
@@ -130,7 +149,10 @@ export const applicationNotes = pgTable(
     text: text().notNull(),
     createdAt: createdAtColumn(),
   },
-  (table) => [index().on(table.applicationId, table.createdAt, table.id), index().on(table.authorId)],
+  (table) => [
+    index().on(table.applicationId, table.createdAt, table.id),
+    index().on(table.authorId),
+  ],
 );
 
 /** One row per reviewer, so that nobody overwrites a colleague's rating. */
