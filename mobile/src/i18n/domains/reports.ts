@@ -64,12 +64,6 @@ export const reports = defineTranslations({
       subtitle: 'Every interview, and what it taught you',
       emptyTitle: 'No reports yet',
       emptyMessage: 'Finish an interview to get a score and feedback on every answer.',
-      status: {
-        created: 'Not started',
-        in_progress: 'In progress',
-        uploading: 'Uploading',
-        scoring: 'Scoring',
-      },
       failure: {
         expired: 'Timed out · tap to continue',
         upload: 'Upload failed · tap to retry',
@@ -144,12 +138,6 @@ export const reports = defineTranslations({
       subtitle: '每一场面试，都有收获',
       emptyTitle: '还没有报告',
       emptyMessage: '完成一场面试，即可获得评分和逐题点评。',
-      status: {
-        created: '未开始',
-        in_progress: '进行中',
-        uploading: '上传中',
-        scoring: '评分中',
-      },
       failure: {
         expired: '已超时，点按继续',
         upload: '上传失败，点按重试',

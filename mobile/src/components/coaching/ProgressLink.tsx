@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+
+export function ProgressLink(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="trending-up"
+      title={t('coaching.progress.title')}
+      subtitle={t('coaching.progress.hint')}
+      onPress={() => router.push('/progress')}
+    />
+  );
+}

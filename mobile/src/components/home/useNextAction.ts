@@ -1,0 +1,21 @@
+import { useCoachingProgress, useLatestInterviews, useLatestInvite } from '@spotlit/common/queries/reports';
+import { chooseNextAction, type NextAction } from '@spotlit/common/reports/nextAction';
+
+export const HOME_INTERVIEW_COUNT = 3;
+
+/** Returns null during the first load. A query that fails or is offline counts as empty. */
+export function useNextAction(): NextAction | null {
+  const unfinished = useLatestInterviews('not_done', HOME_INTERVIEW_COUNT);
+  const finished = useLatestInterviews('done', HOME_INTERVIEW_COUNT);
+  const invites = useLatestInvite();
+  const progress = useCoachingProgress();
+  if ([unfinished, finished, invites, progress].some(({ isLoading }) => isLoading)) return null;
+
+  return chooseNextAction({
+    unfinishedInterviews: unfinished.data?.items ?? [],
+    invites: invites.data?.items ?? [],
+    focus: progress.data?.focus ?? null,
+    // Unknown counts as true, so that a returning candidate is never called new.
+    hasReport: finished.data?.items.length !== 0,
+  });
+}

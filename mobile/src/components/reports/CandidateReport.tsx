@@ -1,0 +1,41 @@
+import type { Report } from '@spotlit/common/api';
+import { useReportCoaching } from '@spotlit/common/queries/reports';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AttemptComparison } from '@/components/coaching/AttemptComparison';
+import { FocusCard } from '@/components/coaching/FocusCard';
+import { ProgressLink } from '@/components/coaching/ProgressLink';
+import { getPracticeHref } from '@/components/positions/getPracticeHref';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+
+import { DeleteReportButton } from './DeleteReportButton';
+import { ReportView } from './ReportView';
+
+/** The report as its own candidate sees it, with coaching and actions. */
+export function CandidateReport({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const { previousAttempt, focus } = useReportCoaching(report.id).data ?? {};
+  return (
+    <ReportView
+      report={report}
+      header={previousAttempt && <AttemptComparison previousAttempt={previousAttempt} />}
+      footer={
+        <>
+          <Section title={t('coaching.next.title')}>
+            {focus && <FocusCard focus={focus} />}
+            <ListRow
+              icon="refresh"
+              title={t('coaching.next.again')}
+              onPress={() => router.push(getPracticeHref(report.position.id))}
+            />
+            <ProgressLink />
+          </Section>
+          <DeleteReportButton report={report} />
+        </>
+      }
+    />
+  );
+}
