@@ -1,15 +1,20 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
-import type { ListNotificationsResponse } from '../api/generated';
+import { listNotifications, type ListNotificationsResponse } from '../api/generated';
 import {
   countUnreadNotificationsOptions,
-  listNotificationsInfiniteOptions,
+  listNotificationsInfiniteQueryKey,
   markNotificationsReadMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function useNotifications(): PagedQuery<ListNotificationsResponse> {
-  return useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...cursorPagination });
+  return useInfiniteQuery({
+    queryKey: listNotificationsInfiniteQueryKey(),
+    queryFn: async ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
+      (await listNotifications({ query: { cursor: pageParam }, signal })).data,
+    ...cursorPagination,
+  });
 }
 
 /** Returns 0 until the count has loaded. */

@@ -1,17 +1,18 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type {
-  CoachingProgress,
-  ListInterviewsResponse,
-  ListUpcomingInvitesResponse,
-  Report,
-  ReportCoaching,
+import {
+  listInterviews,
+  type CoachingProgress,
+  type ListInterviewsResponse,
+  type ListUpcomingInvitesResponse,
+  type Report,
+  type ReportCoaching,
 } from '../api/generated';
 import {
   getCoachingProgressOptions,
   getReportCoachingOptions,
   getReportOptions,
-  listInterviewsInfiniteOptions,
+  listInterviewsInfiniteQueryKey,
   listInterviewsOptions,
   listUpcomingInvitesOptions,
 } from '../api/generated/@tanstack/react-query.gen';
@@ -32,7 +33,12 @@ export function useCoachingProgress(): UseQueryResult<CoachingProgress> {
 
 /** The candidate's interviews in every state, newest first. */
 export function useInterviewHistory(): PagedQuery<ListInterviewsResponse> {
-  return useInfiniteQuery({ ...listInterviewsInfiniteOptions(), ...cursorPagination });
+  return useInfiniteQuery({
+    queryKey: listInterviewsInfiniteQueryKey(),
+    queryFn: async ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
+      (await listInterviews({ query: { cursor: pageParam }, signal })).data,
+    ...cursorPagination,
+  });
 }
 
 export function useLatestInterviews(

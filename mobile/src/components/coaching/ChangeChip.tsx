@@ -7,7 +7,9 @@ export function ChangeChip({ change }: { change: number }): ReactElement {
   const { t } = useTranslation();
   const amount = Math.abs(change);
   if (change > 0) {
-    return <StatusChip tone="success" icon="arrow-up" label={t('coaching.change.up', { amount })} />;
+    return (
+      <StatusChip tone="success" icon="arrow-up" label={t('coaching.change.up', { amount })} />
+    );
   }
   if (change < 0) {
     return (

@@ -23,7 +23,12 @@ export function HomeTiles(): ReactElement {
   return (
     <Row gap="sm" align="stretch" wrap>
       {TILES.map(({ name, href, icon, tone }) => (
-        <Card key={name} variant="secondary" onPress={() => router.navigate(href)} style={styles.tile}>
+        <Card
+          key={name}
+          variant="secondary"
+          onPress={() => router.navigate(href)}
+          style={styles.tile}
+        >
           <IconCircle name={icon} tone={tone} />
           <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
             {t(`home.tiles.${name}`)}

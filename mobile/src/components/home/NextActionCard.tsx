@@ -33,7 +33,9 @@ export function NextActionCard(): ReactElement {
   if (next.kind === 'invite') {
     const { title, company, inviteCode } = next.invite;
     const message = t('home.hero.invite.message', { company: company?.name });
-    return <ActionCard {...content} title={title} message={message} href={`/invite/${inviteCode}`} />;
+    return (
+      <ActionCard {...content} title={title} message={message} href={`/invite/${inviteCode}`} />
+    );
   }
   if ('interview' in next) {
     const { id, opening, position } = next.interview;

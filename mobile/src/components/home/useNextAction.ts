@@ -1,5 +1,12 @@
-import { useCoachingProgress, useLatestInterviews, useLatestInvite } from '@spotlit/common/queries/reports';
+import {
+  useCoachingProgress,
+  useLatestInterviews,
+  useLatestInvite,
+} from '@spotlit/common/queries/reports';
 import { chooseNextAction, type NextAction } from '@spotlit/common/reports/nextAction';
+
+import { getCombinedStatus, getFailureReason } from '@/uploads/interviewProgress';
+import { useQueueStore } from '@/uploads/queueStore';
 
 export const HOME_INTERVIEW_COUNT = 3;
 
@@ -9,10 +16,15 @@ export function useNextAction(): NextAction | null {
   const finished = useLatestInterviews('done', HOME_INTERVIEW_COUNT);
   const invites = useLatestInvite();
   const progress = useCoachingProgress();
+  const localInterviews = useQueueStore(({ interviews }) => interviews);
   if ([unfinished, finished, invites, progress].some(({ isLoading }) => isLoading)) return null;
 
   return chooseNextAction({
-    unfinishedInterviews: unfinished.data?.items ?? [],
+    unfinishedInterviews: (unfinished.data?.items ?? []).map((interview) => ({
+      ...interview,
+      status: getCombinedStatus(interview, localInterviews[interview.id]),
+      failureReason: getFailureReason(interview, localInterviews[interview.id]),
+    })),
     invites: invites.data?.items ?? [],
     focus: progress.data?.focus ?? null,
     // Unknown counts as true, so that a returning candidate is never called new.

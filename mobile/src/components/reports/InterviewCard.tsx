@@ -12,6 +12,8 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/i18n/language';
+import { getFailureReason } from '@/uploads/interviewProgress';
+import { useLocalInterview, useLocalInterviewStatus } from '@/uploads/queueHooks';
 
 import { ScoreSummaryLabel } from './ScoreSummaryLabel';
 
@@ -28,7 +30,9 @@ export function InterviewCard({ interview }: { interview: InterviewSummary }): R
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatRelativeTime } = useFormatter();
-  const { id, status, failureReason, reportId, score } = interview;
+  const { id, reportId, score } = interview;
+  const status = useLocalInterviewStatus(interview);
+  const failureReason = getFailureReason(interview, useLocalInterview(id));
   const source = interview.company?.name ?? t('reports.practice');
 
   return (
@@ -49,7 +53,7 @@ export function InterviewCard({ interview }: { interview: InterviewSummary }): R
             <StatusChip
               tone={STATUS_STYLES[status].tone}
               label={
-                status === 'failed' && failureReason
+                failureReason
                   ? t(`reports.list.failure.${failureReason}`)
                   : t(`labels.interviewStatus.${status}`)
               }
