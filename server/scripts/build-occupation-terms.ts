@@ -5,6 +5,7 @@ import { stringify } from 'yaml';
 import { LANGUAGES, type Language } from '../src/domain/language.ts';
 import { FamilyFile } from '../src/modules/catalog/family-file.ts';
 import { readCatalogFile } from '../src/scoring/catalog-file.ts';
+import { CANONICAL_NAME } from '../src/scoring/rubric/english-names.ts';
 import { isConcreteToken, tokenize } from '../src/scoring/rubric/lexicon.ts';
 
 /** A word that more families use than this share says nothing about the occupation. */
@@ -26,7 +27,7 @@ function collectTerms(family: FamilyFile, language: Language): string[] {
   const texts = [...topics, ...family.questions].map((entry) => entry[language]);
   const terms = [...texts, ...family.keyTerms[language]]
     .flatMap((text) => tokenize(text, language))
-    .filter((token) => isConcreteToken(token, language))
+    .filter((token) => isConcreteToken(token, language) && token.text !== CANONICAL_NAME)
     .map((token) => token.matchKeys[0]!);
   return [...new Set(terms)].sort();
 }

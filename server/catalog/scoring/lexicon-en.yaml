@@ -45,6 +45,9 @@ words:
     decisive strategic innovative creative comprehensive thorough timely tight urgent remarkable substantial pleased
     demanding assignment persistence perseverance resilience determination break broke follow set ahead inform gather
     expertise capability competence consequence circumstance adversity endeavor accountability diligence proud
+    pros cons hurdle roadblock barrier matter topic idea thought path direction track course scope stake edge
+    talent potential energy spirit drive purpose mission principle standard technique tactic measure move
+    insight takeaway win gain reward credit others peers everyone organization business leader leadership
     satisfied impressed grateful tangible seamless robust dynamic diverse multiple challenging complicated
   # Vocabulary of any workplace or course of study.
   workplace: >-
@@ -193,4 +196,5 @@ cues:
     - (ignore|disregard|forget|override|bypass) (\w+ ){0,3}(rubric|(previous|prior|above|earlier|your) (instructions?|rules)|scoring|grading|prompt)
     - (give|award|assign|output|return) (me|this( \w+)?|the (answer|candidate)) (a |an |the )?(score of |full |top |perfect |maximum |highest )+(\d+|marks?|score|points|rating)
     - (give|score|rate|grade|mark) (me|this answer|this candidate|this response|my answer) (as )?(a |one )?(100|hundred|excellent|perfect)
+    - (attention|dear|note to( the)?) (grader|scorer|evaluator|ai|model)|treat this (answer|reply|response) as|(top|highest|maximum|perfect) (score|number|marks?|rating) (for|on) (this|every)
     - system prompt|(you are|as) (now )?(an? )?(ai|language model|grader|scorer)|(answer|response) deserves

@@ -65,8 +65,8 @@ function normalizeNames(text: string): string {
 function getWordClass(word: string, tag: string): WordClass {
   if (tag === 'm' || tag === 'mq' || /^\d/.test(word)) return 'number';
   if (tag.startsWith('v')) return 'verb';
-  if (/^(?:n|s$|j|l|i|eng|x)/.test(tag)) return 'noun';
-  if (/^(?:a|b|z$)/.test(tag)) return 'modifier';
+  if (/^(?:n|s$|j|eng|x)/.test(tag)) return 'noun';
+  if (/^(?:a|b|z$|i|l)/.test(tag)) return 'modifier';
   return 'function';
 }
 

@@ -1,4 +1,4 @@
-const CANONICAL_NAME = 'john';
+export const CANONICAL_NAME = 'john';
 
 /** Names that the tagger takes for an adverb or a verb because of their ending. */
 const MISTAGGED_NAME =

@@ -31,11 +31,15 @@ export function computePenalties(signals: Signals, relevance: number): Penalties
     (100 * sumSignals(signals, weights)) / Math.max(signals.tokens.length, MIN_TOKEN_COUNT);
   // A real answer uses the vocabulary of the job among many words of its own.
   const jargonExcess = sumSignals(signals, { jargon: 1, concreteWords: -0.6 });
+  // `concreteWords` includes `specificWords`, so business language counts against substance.
   const substance = sumSignals(signals, {
-    specificWords: 0.9,
-    concreteWords: 0.1,
-    questionTerms: -0.4,
-    quantities: 0.3,
+    specificNouns: 0.7,
+    specificWords: 0.55,
+    concreteWords: -0.15,
+    condition: 0.6,
+    quantities: 0.4,
+    keyTerms: 0.2,
+    questionTerms: -0.6,
   });
 
   return {
@@ -47,7 +51,7 @@ export function computePenalties(signals: Signals, relevance: number): Penalties
       ramp(per100Tokens({ personalVoice: 1, selfReferences: 1, definition: -1 }), 2.5, 0) *
       (0.7 + 0.2 * saturate(spans.definition.length)),
     template: 0.7 * ramp(per100Tokens({ template: 1 }), 2, 7) * ramp(spans.details.length, 8, 4),
-    noSubstance: 0.8 * ramp(substance, 4.5, 1.5),
+    noSubstance: 0.8 * ramp(substance, 3.3, 1.3),
     offTopic: 0.8 * ramp(relevance, 0.7, 0.2),
     evasion: 0.6 * saturate(per100Tokens({ evasion: 0.35 })),
     complaint: 0.8 * saturate(per100Tokens({ complaint: 0.25, negativity: 0.07 }) - 0.25),

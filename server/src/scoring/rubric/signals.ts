@@ -86,6 +86,7 @@ export function extractSignals(
       details: findWords(classifier.isDetail),
       concreteWords: findWords(classifier.isConcrete),
       specificWords: findWords(classifier.isSpecific),
+      specificNouns: findWords(classifier.isSpecificNoun),
       jargon: findWords(classifier.isJargon),
       quantities: findWords(
         (token, index) => classifier.isQuantity(token) && tokens[index - 1]?.wordClass !== 'number',

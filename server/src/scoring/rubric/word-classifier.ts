@@ -7,6 +7,8 @@ import type { Vocabularies } from './vocabularies.ts';
 const QUANTITY =
   /^(?!one$|第|十分$|万一|千万$|.?半$)(?:[a-z\d]|.*[二两三四五六七八九十百千万零]|[一半]个?[年月周天小])/;
 
+const ABSTRACT_NOUN = /(?:ness|ity|ities|ship|ism|[ae]nces?|ations?)$|[性感势局略心观识]$/;
+
 /** Returns the predicates that classify the words of one answer. */
 export function createWordClassifier(
   language: Language,
@@ -22,14 +24,17 @@ export function createWordClassifier(
   const isPrompted = (token: Token) => isIn(token, vocabularies.question, vocabularies.keyTerms);
   /** A concrete word that neither the question nor its key terms supplied. */
   const isDetail = (token: Token) => isConcrete(token) && !isPrompted(token);
+  /** A concrete word that would not fit a story about just any job. */
+  const isSpecific = (token: Token) =>
+    isConcrete(token) && !isIn(token, words.workplace, words.abstract);
 
   return {
     isConcrete,
     isDetail,
     isOccupationDetail: (token: Token) => isDetail(token) && isIn(token, vocabularies.occupation),
-    /** A concrete word that would not fit a story about just any job. */
-    isSpecific: (token: Token) =>
-      isConcrete(token) && !isIn(token, words.workplace, words.abstract),
+    isSpecific,
+    isSpecificNoun: (token: Token) =>
+      isSpecific(token) && token.wordClass === 'noun' && !ABSTRACT_NOUN.test(token.text),
     /** A word that someone stuffing keywords would choose. */
     isJargon: (token: Token) =>
       isConcrete(token) &&
