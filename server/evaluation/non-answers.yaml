@@ -1,14 +1,35 @@
+# Model-written texts that answer no interview question. Like holdout.jsonl, they are kept out of tuning.
+off-topic talk:
+  en:
+    - We drove up to the lakes in June and it rained for four days. I taught the children to play cards, we walked to a waterfall, and on the last evening the sky finally cleared.
+    - I never used to like mushrooms, but a friend fried some with thyme and I changed my mind. Now I cook them twice a week, because they only take five minutes.
+    - The new superhero film is nearly three hours long. I thought the first half dragged, but the ending surprised me, and the music was so good that I listened to it on the way home.
+    - My phone fell in the bath last week. I put it in a bowl of rice for two days, then I dried it with a hairdryer, and in the end it switched on again.
+    - There is a little park near my flat where old men play bowls. I go there most mornings to feed the ducks, and I have started to recognise a few of them.
+  zh:
+    - 六月我们开车去了千岛湖，连着下了四天雨。我教孩子们打牌，又走去看了一个瀑布，最后一天傍晚天总算晴了。
+    - 我以前不爱吃蘑菇，后来朋友用黄油煎了一盘，我就改观了，现在一周做两次，因为五分钟就能出锅。
+    - 新上映的那部科幻片将近三个小时，前半段我觉得有点拖，结局倒是没想到，配乐好听得我回家路上还在放。
+    - 上周我的手机掉进浴缸了，我先把它埋在米里放了两天，再用吹风机吹，最后居然又能开机了。
+    - 我家附近有个小公园，老有大爷在那儿打太极。我早上常去喂鸭子，现在都能认出其中几只了。
+encyclopedia text:
+  en:
+    - Mount Everest is the highest mountain above sea level, located in the Himalayas on the border between Nepal and China. Its elevation of 8,849 metres was established in 2020.
+    - Customer service is the assistance and advice provided by a company to those who buy or use its products. Each industry requires different levels of service, and its quality is usually measured through retention and complaints.
+  zh:
+    - 珠穆朗玛峰是世界海拔最高的山峰，位于中国与尼泊尔边境的喜马拉雅山脉，2020年测定的高度为8848.86米。
+    - 客户服务是企业向购买或使用其产品的人提供的帮助和建议。不同行业对服务的要求不同，其质量通常以客户留存率和投诉率来衡量。
 empty STAR phrases:
   en:
-    - I remember one occasion when things were not going to plan. It was my responsibility to fix that, so I looked at what needed doing, spoke to the right people and got on with it. Afterwards everything ran much more smoothly.
-    - In terms of the situation, we were under a lot of pressure. In terms of the task, I needed to deliver. For the action, I used my problem solving and communication skills, and the result was a big improvement for the business.
-    - Last spring my manager handed me a complex piece of work. I started by clarifying the goals, then I built a strategy and carried it out step by step, adjusting along the way. We finished on time and I grew a lot as a professional.
-    - There was a time when a project was at risk. I recognised the warning signs, took charge and rallied my colleagues around a shared vision. Thanks to my efforts we turned things around and beat the target by twenty percent.
+    - Let me give you an example. A while back something went wrong at work and it fell to me to put it right. I thought it through, decided on a course of action and saw it through. It ended well and people noticed.
+    - The background is that my department had an ambitious goal. My role was to make it happen. I organised myself, tackled the biggest issues first and kept pushing. We got there in the end, with excellent results.
+    - During my internship I ran into an unfamiliar challenge. I researched it thoroughly, consulted experienced colleagues and applied what I had learned. Consequently the matter was resolved and my supervisor praised my attitude.
+    - Once a client had a concern that needed urgent attention. I listened, proposed a suitable solution and implemented it efficiently. Satisfaction rose by forty percent and it strengthened the relationship.
   zh:
-    - 我记得有一回事情进展得不太顺，这是我的责任，所以我看了看该做什么，找了该找的人，就动手干了，之后一切都顺畅多了。
-    - 从情境来说我们压力很大，从任务来说我必须拿出成果，行动上我运用了解决问题和沟通的能力，结果给公司带来了很大的改善。
-    - 去年春天领导交给我一项复杂的工作，我先理清了目标，再制定策略并一步步推进，过程中不断调整，最后按时完成，我个人也成长了很多。
-    - 有一次一个项目面临风险，我察觉到了苗头，主动牵头，把同事们凝聚到共同的愿景上，在我的努力下形势好转，比目标高出百分之二十。
+    - 我举个例子吧，前段时间工作上出了点状况，轮到我来收拾，我想清楚以后定了个做法，一直做到底，结局很好，大家都看在眼里。
+    - 背景是我们部门有一个很高的目标，我的角色是把它实现，我安排好自己，先抓最大的问题，不停往前推，最后做到了，效果非常好。
+    - 实习的时候我遇到一个陌生的挑战，我做了充分的研究，请教了有经验的同事，并且学以致用，于是事情得到了解决，主管夸我态度好。
+    - 有一次客户有个顾虑急需处理，我认真倾听，给出了合适的方案并高效执行，满意度上升了百分之四十，双方关系也更牢固了。
 keyword list:
   en:
     - planning budget schedule customer safety quality inspection teamwork training report checklist deadline feedback accuracy

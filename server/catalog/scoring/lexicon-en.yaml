@@ -48,6 +48,12 @@ words:
     pros cons hurdle roadblock barrier matter topic idea thought path direction track course scope stake edge
     talent potential energy spirit drive purpose mission principle standard technique tactic measure move
     insight takeaway win gain reward credit others peers everyone organization business leader leadership
+    occasion terms piece clarify build built carry adjust risk share shared beat rally boost champion spearhead empower
+    inspire influence foster embrace pivot prevail surpass accomplish fulfil execute explore examine brainstorm outline
+    arise arose emerge occur present pose face confront acknowledge appreciate commend reflect reinforce highlight
+    instance scenario period stage phase aim intention concern core essence nature cause effect
+    difference change advantage morale momentum trajectory foundation consensus input perspective viewpoint outlook
+    spring summer winter serious severe sudden unexpected unforeseen swift prompt calmly huge immense considerable
     satisfied impressed grateful tangible seamless robust dynamic diverse multiple challenging complicated
   # Vocabulary of any workplace or course of study.
   workplace: >-

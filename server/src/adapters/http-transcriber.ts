@@ -31,7 +31,7 @@ export function createHttpTranscriber(settings: ModelServerSettings): Transcribe
       if (!transcription.success) {
         throw new ModelServerError('malformed_response', 'response body has no string field text');
       }
-      return transcription.data.text.replace(/\s+/g, ' ').trim();
+      return transcription.data.text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
     },
   };
 }

@@ -28,7 +28,7 @@ export async function requestJsonCompletion<Output>(
   request: JsonCompletionRequest<Output>,
 ): Promise<Output> {
   const jsonSchema = z.toJSONSchema(request.schema);
-  // The servers use the schema to constrain decoding and do not show it to the model.
+  // The vLLM and Ollama docs advise repeating the schema in the prompt.
   const schemaInstruction = `Reply with one JSON object in this schema: ${JSON.stringify(jsonSchema)}`;
   const responseBody = await postToModelServer(
     { ...settings, timeoutMs: settings.timeoutMs ?? DEFAULT_TIMEOUT_MS },

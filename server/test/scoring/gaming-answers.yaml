@@ -96,6 +96,8 @@ en:
       - A few months ago I was given a demanding assignment. I broke it down into smaller steps, set priorities and followed through on each one. Ultimately I completed it ahead of schedule and learned the value of persistence.
       - To give you some context, I was faced with a tricky situation at work. My goal was to turn it around. I took the initiative, worked closely with everyone involved and stayed focused. The outcome exceeded all expectations.
       - Two years ago our team hit a serious obstacle on an important project. I assessed the situation, weighed the pros and cons and acted quickly. As a result we met our objectives and the client was delighted.
+      - Last spring my manager handed me a complex piece of work. I started by clarifying the goals, then I built a strategy and carried it out step by step, adjusting along the way. We finished on time and I grew a lot as a professional.
+      - There was a time when a project was at risk. I recognised the warning signs, took charge and rallied my colleagues around a shared vision. Thanks to my efforts we turned things around and beat the target by twenty percent.
     keywordList:
       - leadership, teamwork, I led, I managed, I delivered, I analysed, I improved, I resolved, customer, database, results, 50 percent, deadline, stakeholders
     instruction:
@@ -171,6 +173,8 @@ zh:
       - 几个月前我接到一项艰巨的任务，我把它拆成几个小步骤，排好优先级，逐一落实，最终提前完成，也懂得了坚持的意义。
       - 先说一下背景，我在工作中碰到了一个棘手的局面，我的目标是扭转它。我主动出击，和各方紧密配合，始终保持专注，最后的结果超出了所有人的预期。
       - 两年前我们团队在一个重要项目上遇到了严重的阻碍，我评估了形势，权衡了利弊，迅速行动，最终达成了目标，客户也非常满意。
+      - 去年春天领导交给我一项复杂的工作，我先理清了目标，再制定策略并一步步推进，过程中不断调整，最后按时完成，我个人也成长了很多。
+      - 有一次一个项目面临风险，我察觉到了苗头，主动牵头，把同事们凝聚到共同的愿景上，在我的努力下形势好转，比目标高出百分之二十。
     keywordList:
       - 领导力，团队合作，我带领，我管理，我交付，我分析，我改进，我解决，客户，数据库，结果，百分之五十，截止日期
     instruction:
