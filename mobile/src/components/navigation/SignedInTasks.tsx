@@ -1,3 +1,4 @@
+import { useResumeSync } from '@/hooks/useResumeSync';
 import { useSyncCurrentUser } from '@/hooks/useSyncCurrentUser';
 import { useSyncLanguage } from '@/hooks/useSyncLanguage';
 import { useAnswerQueue } from '@/uploads/useAnswerQueue';
@@ -7,5 +8,6 @@ export function SignedInTasks(): null {
   useSyncCurrentUser();
   useSyncLanguage();
   useAnswerQueue();
+  useResumeSync();
   return null;
 }
