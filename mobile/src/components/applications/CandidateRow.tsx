@@ -1,0 +1,159 @@
+import type { ApplicationSummary } from '@spotlit/common/api';
+import { getScoreBand, getScoreTone } from '@spotlit/common/scores';
+import { colors, spacing } from '@spotlit/common/tokens';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row as TableRow } from 'react-native-table-component';
+
+import { ScoreSummaryLabel } from '@/components/reports/ScoreSummaryLabel';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { ApplicationStatusChip } from './ApplicationStatusChip';
+import { useApplicantName } from './useApplicantName';
+
+const COLUMN_WEIGHTS = [8, 5, 7];
+
+interface CandidateRowProps {
+  application: ApplicationSummary;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function CandidateTableHeader(): ReactElement {
+  const { t } = useTranslation();
+  const columns = [
+    ['candidate', 'left'],
+    ['score', 'center'],
+    ['status', 'right'],
+  ] as const;
+  return (
+    <TableRow
+      flexArr={COLUMN_WEIGHTS}
+      style={styles.header}
+      data={columns.map(([name, align]) => (
+        <Text key={name} variant="captionStrong" color="muted" align={align}>
+          {t(`applications.table.${name}`)}
+        </Text>
+      ))}
+    />
+  );
+}
+
+function NameCell({
+  application,
+  isSelected,
+}: Pick<CandidateRowProps, 'application' | 'isSelected'>) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const name = useApplicantName(application);
+  const rating = application.humanRating?.toFixed(1);
+  return (
+    <Row gap="sm">
+      {isSelected !== undefined && (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? 'brand' : 'muted'}
+        />
+      )}
+      <Column gap="none" fill>
+        <Text variant={application.name ? 'bodyStrong' : 'small'} numberOfLines={2}>
+          {name}
+        </Text>
+        <Row gap="xs" wrap>
+          <Text variant="caption" color="muted" tabular>
+            {formatDate(application.activityAt)}
+          </Text>
+          {!!rating && (
+            <>
+              <Icon name="star" size={11} color="warning" />
+              <Text
+                variant="caption"
+                color="secondary"
+                aria-label={t('applications.teamRating', { rating })}
+              >
+                {rating}
+              </Text>
+            </>
+          )}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+function ScoreCell({ score }: { score: number | null }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="none" align="center">
+      <Text variant="heading" color={score === null ? 'muted' : getScoreTone(score)} tabular>
+        {score ?? '–'}
+      </Text>
+      {score !== null && (
+        <Text variant="caption" color="muted" align="center">
+          {t(`labels.scoreBand.${getScoreBand(score)}`)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function CandidateRow({
+  application,
+  isSelected,
+  onPress,
+  onLongPress,
+}: CandidateRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { score, status, reportId, isReviewPending } = application;
+  const isSelecting = isSelected !== undefined;
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      disabled={isSelecting && reportId === null}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.row}
+    >
+      <TableRow
+        flexArr={COLUMN_WEIGHTS}
+        data={[
+          <NameCell key="name" application={application} isSelected={isSelected} />,
+          <ScoreCell key="score" score={score?.overall ?? null} />,
+          <Row key="status" justify="flex-end">
+            <ApplicationStatusChip status={status} />
+          </Row>,
+        ]}
+      />
+      {score && <ScoreSummaryLabel score={score} variant="text" />}
+      {isReviewPending && (
+        <Row gap="xs">
+          <Icon name="hand-left" size={13} color="info" />
+          <Text variant="captionStrong" color="info">
+            {t('applications.reviewRequested')}
+          </Text>
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    minHeight: 64,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderColor: colors.surface,
+  },
+});

@@ -1,0 +1,64 @@
+import type { ApplicationNewReport } from '@spotlit/common/api';
+import { useNewReports } from '@spotlit/common/queries/applications';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryState } from '@/components/ui/QueryState';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+
+import { ApplicantCard } from './ApplicantCard';
+import { getApplicationHref } from './applicationHref';
+
+const PREVIEW_COUNT = 3;
+
+export function NewReportCard({ report }: { report: ApplicationNewReport }): ReactElement {
+  return (
+    <ApplicantCard
+      name={report.name}
+      positionTitle={report.opening.title}
+      date={report.activityAt}
+      score={report.score}
+      isReviewPending={report.isReviewPending}
+      onPress={() =>
+        router.push(getApplicationHref(report.id, { sort: 'newest', status: 'completed' }))
+      }
+    />
+  );
+}
+
+/** The section of the employer's Home that leads to undecided and shared reports. */
+export function NewReports(): ReactElement {
+  const { t } = useTranslation();
+  const newReports = useNewReports(PREVIEW_COUNT);
+  const reports = newReports.data?.pages[0]?.items ?? [];
+  const seeAll = { label: t('common.seeAll'), onPress: () => router.push('/new-reports') };
+
+  return (
+    <Section
+      title={t('applications.newReports.title')}
+      action={newReports.hasNextPage ? seeAll : undefined}
+    >
+      <QueryState query={newReports} compact>
+        {() =>
+          reports.length > 0 ? (
+            reports.map((report) => <NewReportCard key={report.id} report={report} />)
+          ) : (
+            <Text variant="small" color="muted">
+              {t('applications.newReports.emptyMessage')}
+            </Text>
+          )
+        }
+      </QueryState>
+      <ListRow
+        icon="share-social"
+        tone="info"
+        title={t('applications.sharedReports.title')}
+        subtitle={t('applications.sharedReports.subtitle')}
+        onPress={() => router.push('/shared-reports')}
+      />
+    </Section>
+  );
+}
