@@ -1,10 +1,122 @@
-import type { ReactElement } from 'react';
+import type { CompanySetup } from '@spotlit/common/api';
+import { isApiError } from '@spotlit/common/api/errors';
+import { useCreateCompany } from '@spotlit/common/queries/accounts';
+import { useJoinOptions } from '@spotlit/common/queries/team';
+import { spacing } from '@spotlit/common/tokens';
+import { Formik } from 'formik';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { object, string } from 'yup';
 
-import { TabHeader } from '@/components/ui/Header';
+import { SignOutButton } from '@/components/auth/SignOutButton';
+import { ClaimNotices } from '@/components/company/ClaimNotices';
+import { CompanyFields } from '@/components/company/CompanyFields';
+import { SeatOfferCard } from '@/components/company/SeatOfferCard';
+import { TakenCodeActions } from '@/components/company/TakenCodeActions';
+import { Button } from '@/components/ui/Button';
+import { FormDraft } from '@/components/ui/FormDraft';
+import { Intro } from '@/components/ui/Intro';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useDraft } from '@/hooks/useDraft';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
+
+type SetupValues = Record<keyof CompanySetup, string>;
+
+const EMPTY_VALUES: SetupValues = { name: '', industry: '', size: '', creditCode: '' };
 
 export default function CompanySetupScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.company')} />} />;
+  const scrollRef = useRef<ScrollView>(null);
+  const { data: options, refetch } = useJoinOptions();
+  const createCompany = useCreateCompany();
+  const { draft, saveDraft, clearDraft } = useDraft<SetupValues>('companySetup');
+  const offers = options?.seats ?? [];
+  const requiredText = string().trim().required(t('common.required'));
+
+  async function submitSetup(values: SetupValues): Promise<void> {
+    try {
+      await createCompany.mutateAsync({ body: values as CompanySetup });
+      clearDraft();
+    } catch (error) {
+      if (!isCreditCodeError(error)) throw error;
+      // The error and its actions render below the last field.
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    }
+  }
+
+  return (
+    <Formik
+      initialValues={draft ?? EMPTY_VALUES}
+      validationSchema={object({
+        name: requiredText,
+        industry: requiredText,
+        size: requiredText,
+        creditCode: requiredText,
+      })}
+      onSubmit={submitSetup}
+    >
+      {({ values: { creditCode }, submitForm }) => {
+        const error =
+          createCompany.variables?.body.creditCode === creditCode ? createCompany.error : null;
+        const submitButton = (
+          <Button
+            title={t('company.setup.submit')}
+            variant={offers.length > 0 ? 'secondary' : 'primary'}
+            loading={createCompany.isSuccess}
+            onPress={submitForm}
+          />
+        );
+        return (
+          <Screen
+            glow
+            scrollRef={scrollRef}
+            contentStyle={styles.content}
+            footer={offers.length === 0 && submitButton}
+            onRefresh={refetch}
+          >
+            <FormDraft onChange={saveDraft} />
+            {offers.length > 0 ? (
+              <>
+                <Intro
+                  title={t('company.setup.offerTitle')}
+                  description={t('company.setup.offerDescription')}
+                />
+                {offers.map((offer) => (
+                  <SeatOfferCard key={offer.id} offer={offer} />
+                ))}
+                <Section title={t('company.setup.ownCompany')} />
+              </>
+            ) : (
+              <Intro
+                title={t('company.setup.title')}
+                description={t('company.setup.description')}
+              />
+            )}
+            {options && <ClaimNotices {...options} />}
+            <CompanyFields
+              creditCodeError={isCreditCodeError(error) ? getErrorMessage(error) : undefined}
+            />
+            {isApiError(error, 'credit_code_taken') && (
+              <TakenCodeActions
+                creditCode={creditCode}
+                onClaimSent={() => scrollRef.current?.scrollTo({ y: 0 })}
+              />
+            )}
+            {offers.length > 0 && submitButton}
+            <SignOutButton />
+          </Screen>
+        );
+      }}
+    </Formik>
+  );
 }
+
+function isCreditCodeError(error: unknown): boolean {
+  return isApiError(error) && error.code.startsWith('credit_code_');
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.section },
+});

@@ -14,7 +14,7 @@ import type { Team, TeamRole } from './schemas.ts';
 import { joinRequests, seats } from './tables.ts';
 
 /** Members and waiting seats together. It keeps the Team response bounded. */
-const MAX_TEAM_SIZE = 500;
+const MAX_TEAM_SIZE = 200;
 const MAX_JOIN_REQUEST_COUNT = 100;
 
 function listJoinRequests({ db }: Dependencies, companyId: string): Promise<Team['joinRequests']> {

@@ -1,0 +1,45 @@
+import type { JoinOptions } from '@spotlit/common/api';
+import { useCancelJoinRequest } from '@spotlit/common/queries/team';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+
+const DISPUTE_TONES = { open: 'info', upheld: 'success', dismissed: 'warning' } as const;
+
+/** The state of the user's request to join and of their latest dispute. */
+export function ClaimNotices({ joinRequest, dispute }: Omit<JoinOptions, 'seats'>): ReactElement {
+  const { t } = useTranslation();
+  const cancelJoinRequest = useCancelJoinRequest();
+  const isPending = joinRequest?.status === 'pending';
+  return (
+    <>
+      {joinRequest && (
+        <Notice
+          tone={isPending ? 'info' : 'warning'}
+          icon={isPending ? 'time' : undefined}
+          title={t(`company.claim.${joinRequest.status}.title`, { name: joinRequest.company.name })}
+          message={t(`company.claim.${joinRequest.status}.message`)}
+        >
+          <Row>
+            <Button
+              title={t(isPending ? 'company.claim.cancelRequest' : 'company.claim.dismiss')}
+              variant="secondary"
+              size="small"
+              onPress={() => cancelJoinRequest.mutateAsync({})}
+            />
+          </Row>
+        </Notice>
+      )}
+      {dispute && (
+        <Notice
+          tone={DISPUTE_TONES[dispute.status]}
+          title={t(`company.claim.${dispute.status}.title`)}
+          message={t(`company.claim.${dispute.status}.message`, { creditCode: dispute.creditCode })}
+        />
+      )}
+    </>
+  );
+}

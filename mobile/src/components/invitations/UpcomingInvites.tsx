@@ -1,0 +1,83 @@
+import type { UpcomingInvite } from '@spotlit/common/api';
+import { useUpcomingInvites } from '@spotlit/common/queries/invitations';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { VerificationChip } from '@/components/company/VerificationChip';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon, IconCircle } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryState } from '@/components/ui/QueryState';
+import { Section } from '@/components/ui/Section';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLanguage } from '@/i18n/language';
+
+function InviteCard({ invite }: { invite: UpcomingInvite }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatDate } = useFormatter();
+  const { company, deadline } = invite;
+  return (
+    <Card onPress={() => router.push(`/invite/${invite.inviteCode}`)}>
+      <Row>
+        <IconCircle name="videocam" tone="brand" size={44} />
+        <Column gap="none" fill>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {invite.title}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {company.name} · {invite.city.name[language]}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+      <Row gap="sm" wrap>
+        <VerificationChip isVerified={company.isVerified} />
+        {deadline && (
+          <StatusChip
+            icon="time-outline"
+            label={t('openings.until', { date: formatDate(deadline) })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+/** The Home section. Without invitations, it is only the way to Enter invite code. */
+export function UpcomingInvites(): ReactElement {
+  const { t } = useTranslation();
+  const query = useUpcomingInvites();
+  const invites = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const codeRow = (
+    <ListRow
+      icon="ticket"
+      title={t('invitations.code.title')}
+      subtitle={t('invitations.upcoming.codeHint')}
+      onPress={() => router.push('/invite')}
+    />
+  );
+  if (invites.length === 0 && !query.isError) return codeRow;
+
+  return (
+    <Section title={t('invitations.upcoming.title')}>
+      <QueryState query={query} compact>
+        {() => invites.map((invite) => <InviteCard key={invite.inviteCode} invite={invite} />)}
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          title={t('invitations.upcoming.more')}
+          variant="ghost"
+          size="small"
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+      {codeRow}
+    </Section>
+  );
+}
