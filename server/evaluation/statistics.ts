@@ -1,3 +1,5 @@
+import { getElement } from '../src/scoring/get-element.ts';
+
 export function computeMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
@@ -16,7 +18,7 @@ export function computeRankCorrelation(xValues: number[], yValues: number[]): nu
   const xDeviations = computeRanks(xValues).map((rank) => rank - meanRank);
   const yDeviations = computeRanks(yValues).map((rank) => rank - meanRank);
   const meanProduct = (a: number[], b: number[]) =>
-    computeMean(a.map((value, index) => value * b[index]!));
+    computeMean(a.map((value, index) => value * getElement(b, index)));
   return (
     meanProduct(xDeviations, yDeviations) /
     Math.sqrt(meanProduct(xDeviations, xDeviations) * meanProduct(yDeviations, yDeviations))

@@ -5,6 +5,7 @@ import { stringify } from 'yaml';
 import { LANGUAGES, type Language } from '../src/domain/language.ts';
 import { FamilyFile } from '../src/modules/catalog/family-file.ts';
 import { readCatalogFile } from '../src/scoring/catalog-file.ts';
+import { getElement } from '../src/scoring/get-element.ts';
 import { CANONICAL_NAME } from '../src/scoring/rubric/english-names.ts';
 import { isConcreteToken, tokenize } from '../src/scoring/rubric/lexicon.ts';
 
@@ -28,7 +29,7 @@ function collectTerms(family: FamilyFile, language: Language): string[] {
   const terms = [...texts, ...family.keyTerms[language]]
     .flatMap((text) => tokenize(text, language))
     .filter((token) => isConcreteToken(token, language) && token.text !== CANONICAL_NAME)
-    .map((token) => token.matchKeys[0]!);
+    .map((token) => token.stem);
   return [...new Set(terms)].sort();
 }
 
@@ -38,11 +39,11 @@ for (const language of LANGUAGES) {
   for (const term of termLists.flat()) familyCounts.set(term, (familyCounts.get(term) ?? 0) + 1);
 
   const isDistinctive = (term: string) =>
-    familyCounts.get(term)! <= MAX_FAMILY_SHARE * families.length;
+    (familyCounts.get(term) ?? 0) <= MAX_FAMILY_SHARE * families.length;
   const termsByFamily = Object.fromEntries(
     families.map(({ family }, index) => [
       family,
-      termLists[index]!.filter(isDistinctive).join(' '),
+      getElement(termLists, index).filter(isDistinctive).join(' '),
     ]),
   );
   writeFileSync(

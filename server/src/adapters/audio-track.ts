@@ -41,9 +41,11 @@ export async function extractAudioTrack(videoPath: string): Promise<File> {
     }
     await output.finalize();
 
+    const { buffer } = output.target;
+    if (!buffer) throw new Error('output.target.buffer is null after finalize');
     return isWebm
-      ? new File([output.target.buffer!], 'answer.webm', { type: 'audio/webm' })
-      : new File([output.target.buffer!], 'answer.m4a', { type: 'audio/mp4' });
+      ? new File([buffer], 'answer.webm', { type: 'audio/webm' })
+      : new File([buffer], 'answer.m4a', { type: 'audio/mp4' });
   } finally {
     input.dispose();
   }

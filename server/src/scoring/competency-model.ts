@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Competency } from '../domain/competency.ts';
 import { Language, LocalizedText } from '../domain/language.ts';
 import { readCatalogFile, TextPair } from './catalog-file.ts';
+import { getElement } from './get-element.ts';
 
 /** The lowest score of each level, from level 1 to level 5. */
 export const LEVEL_MIN_SCORES = [0, 20, 40, 60, 80] as const;
@@ -36,7 +37,7 @@ const CompetencyEntry = z
     ...entry,
     levels: anchors.map((anchor, index) => ({
       level: index + 1,
-      minScore: LEVEL_MIN_SCORES[index]!,
+      minScore: getElement(LEVEL_MIN_SCORES, index),
       anchor,
     })),
   }));

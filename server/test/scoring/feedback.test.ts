@@ -111,3 +111,9 @@ test.each([
 
   expect(outline[0]).toBe(expected);
 });
+
+test('tells a one-word answer that it holds too little', async () => {
+  const { gaps } = await assess('Fine.');
+
+  expect(gaps[0]?.comment).toBe('There is too little here to show your problem solving.');
+});

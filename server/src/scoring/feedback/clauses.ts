@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/language.ts';
+import { getElement } from '../get-element.ts';
 import type { Token, TokenSpan } from '../rubric/token.ts';
 
 const MIN_CLAUSE_TOKENS = 5;
@@ -37,18 +38,18 @@ export function splitClauses(tokens: Token[], transcript: string, language: Lang
   const gaps = tokens.map((token, index) => transcript.slice(tokens[index - 1]?.end, token.start));
 
   const isBoundary = (index: number, clauseLength: number): boolean => {
-    const gap = gaps[index]!;
+    const gap = getElement(gaps, index);
     if (SENTENCE_END.test(gap)) return true;
     if (clauseLength < MIN_CLAUSE_TOKENS) return false;
     if (PUNCTUATION.test(gap)) return true;
     const nextGaps = gaps.slice(index, index + PUNCTUATION_LOOKAHEAD);
     if (nextGaps.some((nextGap) => PUNCTUATION.test(nextGap))) return false;
-    if (cannotEndClause.test(tokens[index - 1]!.text)) return false;
+    if (cannotEndClause.test(getElement(tokens, index - 1).text)) return false;
 
-    const nextWords = `${tokens[index]!.text} ${tokens[index + 1]?.text}`;
+    const nextWords = `${getElement(tokens, index).text} ${tokens[index + 1]?.text}`;
     if (DROPPED_CONNECTIVE.test(gap) || strong.test(nextWords)) return true;
     const followsCompletedVerb =
-      tokens[index - 1]!.text === '了' && tokens[index]!.wordClass === 'verb';
+      getElement(tokens, index - 1).text === '了' && getElement(tokens, index).wordClass === 'verb';
     return clauseLength >= LONG_CLAUSE_TOKENS && (weak.test(nextWords) || followsCompletedVerb);
   };
 
@@ -56,7 +57,7 @@ export function splitClauses(tokens: Token[], transcript: string, language: Lang
   let firstIndex = 0;
   for (let index = 1; index <= tokens.length; index += 1) {
     if (index < tokens.length && !isBoundary(index, index - firstIndex)) continue;
-    while (firstIndex < index - 1 && LEADING_CONNECTIVE.test(tokens[firstIndex]!.text)) {
+    while (firstIndex < index - 1 && LEADING_CONNECTIVE.test(getElement(tokens, firstIndex).text)) {
       firstIndex += 1;
     }
     // A longer run is left out, because any cut would fall in the middle of a phrase.
@@ -68,7 +69,7 @@ export function splitClauses(tokens: Token[], transcript: string, language: Lang
 
 /** Returns the exact text of the transcript that `span` covers. */
 export function getSpanText(span: TokenSpan, tokens: Token[], transcript: string): string {
-  const { end } = tokens[span.lastIndex]!;
+  const { end } = getElement(tokens, span.lastIndex);
   const percentSignLength = /[%％]/.test(transcript.charAt(end)) ? 1 : 0;
-  return transcript.slice(tokens[span.firstIndex]!.start, end + percentSignLength);
+  return transcript.slice(getElement(tokens, span.firstIndex).start, end + percentSignLength);
 }

@@ -13,7 +13,7 @@ export interface FeedbackContext {
 }
 
 export function getCriterionScore({ answer }: FeedbackContext, criterion: Criterion): number {
-  return answer.criteria.find((entry) => entry.criterion === criterion)!.score;
+  return answer.criterionScores[criterion];
 }
 
 /** Returns the competency's name as it appears inside a sentence. */

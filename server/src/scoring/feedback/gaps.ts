@@ -1,3 +1,4 @@
+import { getElement } from '../get-element.ts';
 import { PENALTY_NAMES, type PenaltyName } from '../rubric/penalties.ts';
 import type { SignalName } from '../rubric/signals.ts';
 import type { Assessment, Criterion } from '../scorer.ts';
@@ -90,7 +91,7 @@ export function describeGaps(context: FeedbackContext): Pick<Assessment, 'gaps' 
   // The anchors of levels 1 and 2 describe weak answers, so they are never set as a goal.
   const nextLevel =
     definition.levels.find(({ level, minScore }) => level > 2 && minScore > competencyScore) ??
-    definition.levels.at(-1)!;
+    getElement(definition.levels, -1);
 
   const gaps = findGaps(context).map(({ name, criterion }) => {
     const message = loadMessages().gaps[name];
@@ -113,7 +114,7 @@ export function describeGaps(context: FeedbackContext): Pick<Assessment, 'gaps' 
     advice:
       gaps[0]?.advice ??
       formatMessage(loadMessages().adviceWithoutGaps, language, {
-        anchor: definition.levels.at(-1)!.anchor[language],
+        anchor: getElement(definition.levels, -1).anchor[language],
       }),
   };
 }

@@ -49,7 +49,7 @@ const FeedbackFile = z.strictObject({
 
 let messages: z.infer<typeof FeedbackFile> | undefined;
 
-export function loadMessages() {
+export function loadMessages(): z.infer<typeof FeedbackFile> {
   return (messages ??= FeedbackFile.parse(readCatalogFile('scoring/feedback.yaml')));
 }
 

@@ -27,7 +27,7 @@ export function findQuestionSubject({ text, language }: ScoringQuestion): Questi
   const premise = PREMISE_PATTERNS[language]
     .map((pattern) => pattern.exec(questionText)?.[1])
     .find((match) => match !== undefined);
-  const subject = premise ?? questionText.split(/[?？。]|\.(?: |$)/)[0]!;
+  const subject = premise ?? questionText.replace(/(?:[?？。]|\.(?: |$)).*/s, '');
   const maxLength = MAX_SUBJECT_LENGTH[language];
   return {
     text: subject.length > maxLength ? `${[...subject].slice(0, maxLength).join('')}…` : subject,

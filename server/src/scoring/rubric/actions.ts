@@ -1,3 +1,4 @@
+import { getElement } from '../get-element.ts';
 import type { Lexicon } from './lexicon.ts';
 import { matchesVocabulary, type Token, type TokenSpan } from './token.ts';
 
@@ -45,7 +46,7 @@ export function findActions(tokens: Token[], { words }: Lexicon): Action[] {
       firstIndex: index,
       lastIndex: index,
       actor: index - subject.index <= SUBJECT_SCOPE ? subject.actor : 'implied',
-      verbKey: token.matchKeys.at(-1)!,
+      verbKey: getElement(token.matchKeys, -1),
     });
   });
   return actions;

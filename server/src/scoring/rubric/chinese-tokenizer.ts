@@ -1,5 +1,6 @@
 import { Jieba } from '@node-rs/jieba';
 import { dict } from '@node-rs/jieba/dict.js';
+import { getElement } from '../get-element.ts';
 import type { Token, WordClass } from './token.ts';
 
 /** `offsets[i]` is the transcript offset of `text[i]`. */
@@ -94,10 +95,11 @@ export function tokenizeChinese(transcript: string): Token[] {
       if (part !== ' ') {
         tokens.push({
           text: part,
+          stem: part,
           matchKeys: getMatchKeys(part),
           wordClass: part === '我' ? 'function' : getWordClass(part, tag),
-          start: offsets[textIndex]!,
-          end: offsets[textIndex + part.length - 1]! + 1,
+          start: getElement(offsets, textIndex),
+          end: getElement(offsets, textIndex + part.length - 1) + 1,
         });
       }
       textIndex += part.length;

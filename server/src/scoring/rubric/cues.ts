@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/language.ts';
+import { getElement } from '../get-element.ts';
 import { loadLexicon, WORD_SEPARATORS, type CueName } from './lexicon.ts';
 import type { Token, TokenSpan } from './token.ts';
 
@@ -15,7 +16,7 @@ export function createCueFinder(tokens: Token[], language: Language): (name: Cue
   return (name) =>
     Array.from(text.matchAll(loadLexicon(language).cues[name]), (match) => ({
       text: match[0],
-      firstIndex: tokenIndexByOffset[match.index]!,
-      lastIndex: tokenIndexByOffset[match.index + match[0].length - 1]!,
+      firstIndex: getElement(tokenIndexByOffset, match.index),
+      lastIndex: getElement(tokenIndexByOffset, match.index + match[0].length - 1),
     }));
 }

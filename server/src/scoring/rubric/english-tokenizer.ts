@@ -113,9 +113,11 @@ export function tokenizeEnglish(text: string): Token[] {
   return words.map((word, wordIndex) => {
     const partIndex = firstPartIndexes[wordIndex] ?? -1;
     const wordClass = /^\d/.test(word.text) ? 'number' : WORD_CLASSES[tags[partIndex] ?? ''];
+    const stem = stems[partIndex] ?? word.text;
     return {
       ...word,
-      matchKeys: [stems[partIndex] ?? word.text, lemmas[partIndex] ?? word.text],
+      stem,
+      matchKeys: [stem, lemmas[partIndex] ?? word.text],
       wordClass: wordClass ?? 'function',
     };
   });

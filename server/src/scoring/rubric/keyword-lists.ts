@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/language.ts';
+import { getElement } from '../get-element.ts';
 import { isContentToken, type Token } from './token.ts';
 
 const MIN_LIST_LENGTH = { en: 5, zh: 6 };
@@ -17,7 +18,7 @@ export function findListedTokens(tokens: Token[], language: Language): Set<Token
   const runs: Token[][] = [[]];
   for (const token of tokens) {
     if (CONJUNCTIONS.has(token.text)) continue;
-    if (isListItem(token, language)) runs.at(-1)!.push(token);
+    if (isListItem(token, language)) getElement(runs, -1).push(token);
     else runs.push([]);
   }
   return new Set(runs.filter((run) => run.length >= MIN_LIST_LENGTH[language]).flat());

@@ -50,7 +50,7 @@ export function tokenize(text: string, language: Language): Token[] {
 /** Returns the keys under which a token matches one of `words`. */
 export function createVocabulary(words: string[], language: Language): Set<string> {
   if (language === 'zh') return new Set(words);
-  const stems = tokenizeEnglish(words.join(' ')).map((token) => token.matchKeys[0]!);
+  const stems = tokenizeEnglish(words.join(' ')).map((token) => token.stem);
   return new Set([...words, ...stems]);
 }
 

@@ -1,9 +1,9 @@
 import type { Competency } from '../../domain/competency.ts';
 import { Criterion, type ScoringQuestion } from '../scorer.ts';
 import { rateCriteria, type Ratings } from './criteria.ts';
-import { computePenalties } from './penalties.ts';
-import { getQuestionKind } from './question-kind.ts';
-import { extractSignals } from './signals.ts';
+import { computePenalties, type Penalties } from './penalties.ts';
+import { getQuestionKind, type QuestionKind } from './question-kind.ts';
+import { extractSignals, type Signals } from './signals.ts';
 
 const CRITERION_WEIGHTS: Ratings = {
   relevance: 0.1,
@@ -13,10 +13,22 @@ const CRITERION_WEIGHTS: Ratings = {
   competency: 0.15,
 };
 
-export type RatedAnswer = ReturnType<typeof rateAnswer>;
+export interface RatedAnswer {
+  score: number;
+  /** From 0 to 100, after the penalties. */
+  criterionScores: Record<Criterion, number>;
+  ratings: Ratings;
+  penalties: Penalties;
+  signals: Signals;
+  questionKind: QuestionKind;
+}
 
 /** The score is the weighted mean of the criterion scores, which already include the penalties. */
-export function rateAnswer(transcript: string, competency: Competency, question: ScoringQuestion) {
+export function rateAnswer(
+  transcript: string,
+  competency: Competency,
+  question: ScoringQuestion,
+): RatedAnswer {
   const questionKind = getQuestionKind(question);
   const signals = extractSignals(transcript, competency, question);
   const ratings = rateCriteria(signals, questionKind);
@@ -26,12 +38,12 @@ export function rateAnswer(transcript: string, competency: Competency, question:
     1,
   );
 
-  const criteria = Criterion.options.map((criterion) => ({
-    criterion,
-    score: Math.round(100 * ratings[criterion] * retainedShare),
-  }));
-  const score = Math.round(
-    criteria.reduce((sum, { criterion, score }) => sum + score * CRITERION_WEIGHTS[criterion], 0),
-  );
-  return { score, criteria, ratings, penalties, signals, questionKind };
+  const criterionScores = { ...ratings };
+  let weightedScore = 0;
+  for (const criterion of Criterion.options) {
+    criterionScores[criterion] = Math.round(100 * ratings[criterion] * retainedShare);
+    weightedScore += criterionScores[criterion] * CRITERION_WEIGHTS[criterion];
+  }
+  const score = Math.round(weightedScore);
+  return { score, criterionScores, ratings, penalties, signals, questionKind };
 }

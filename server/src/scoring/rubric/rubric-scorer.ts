@@ -3,7 +3,7 @@ import { selectEvidence } from '../feedback/evidence.ts';
 import { describeGaps } from '../feedback/gaps.ts';
 import { buildOutline } from '../feedback/outline.ts';
 import { listQuotes } from '../feedback/quotes.ts';
-import type { Scorer } from '../scorer.ts';
+import { Criterion, type Scorer } from '../scorer.ts';
 import { rateAnswer } from './rate-answer.ts';
 
 /** Reports store this value. Increase it with any change to the weights or the lexicons. */
@@ -22,7 +22,10 @@ export function createRubricScorer(): Scorer {
       const context = { transcript, quotes, question, definition, answer };
       return {
         score: answer.score,
-        criteria: answer.criteria,
+        criteria: Criterion.options.map((criterion) => ({
+          criterion,
+          score: answer.criterionScores[criterion],
+        })),
         evidence: selectEvidence(context),
         ...describeGaps(context),
         outline: buildOutline(context),

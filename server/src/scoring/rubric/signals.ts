@@ -1,4 +1,6 @@
 import type { Competency } from '../../domain/competency.ts';
+import type { Language } from '../../domain/language.ts';
+import { getElement } from '../get-element.ts';
 import type { ScoringQuestion } from '../scorer.ts';
 import { findActions, type Actor } from './actions.ts';
 import { createCueFinder, type Cue } from './cues.ts';
@@ -15,8 +17,37 @@ const MAX_CUE_REPEATS = 2;
 
 type TokenPredicate = (token: Token, index: number) => boolean;
 
-export type SignalName = keyof Signals['spans'];
-export type Signals = ReturnType<typeof extractSignals>;
+export type SignalName =
+  | CueName
+  | 'questionTerms'
+  | 'keyTerms'
+  | 'occupationTerms'
+  | 'spokenOccupationTerms'
+  | 'workplaceTerms'
+  | 'offTopicTerms'
+  | 'competencyTerms'
+  | 'details'
+  | 'concreteWords'
+  | 'specificWords'
+  | 'specificNouns'
+  | 'jargon'
+  | 'quantities'
+  | 'selfReferences'
+  | 'ownActions'
+  | 'competencyActions'
+  | 'groupActions'
+  | 'impliedActions';
+
+export interface Signals {
+  language: Language;
+  /** The answer's tokens, without repetition or text copied from the question. */
+  tokens: Token[];
+  /** The shares of the tokens that were repeated, copied, or in keyword lists. */
+  repeatedShare: number;
+  copiedShare: number;
+  listedShare: number;
+  spans: Record<SignalName, TokenSpan[]>;
+}
 
 function limitRepeats<Item>(items: Item[], getKey: (item: Item) => string, maxCount = 1): Item[] {
   const counts = new Map<string, number>();
@@ -32,7 +63,7 @@ export function extractSignals(
   transcript: string,
   competency: Competency,
   question: ScoringQuestion,
-) {
+): Signals {
   const { language } = question;
   const lexicon = loadLexicon(language);
   const questionTokens = tokenize(question.text, language);
@@ -54,14 +85,14 @@ export function extractSignals(
       predicate(token, index) ? { firstIndex: index, lastIndex: index } : [],
     );
   const findWords = (predicate: TokenPredicate) =>
-    limitRepeats(findTokens(predicate), (span) => tokens[span.firstIndex]!.matchKeys[0]!);
+    limitRepeats(findTokens(predicate), (span) => getElement(tokens, span.firstIndex).stem);
   const findTerms = (vocabulary: Set<string>) =>
     findWords((token) => isContentToken(token) && matchesVocabulary(token, vocabulary));
   const findSupportedCues = (name: CueName): Cue[] =>
     limitRepeats(findCues(name).filter(isSupported), (cue) => cue.text, MAX_CUE_REPEATS);
 
   const actions = findActions(tokens, lexicon).filter(
-    (action) => isSupported(action) && !listedTokens.has(tokens[action.firstIndex]!),
+    (action) => isSupported(action) && !listedTokens.has(getElement(tokens, action.firstIndex)),
   );
   const findActionsBy = (actor: Actor): TokenSpan[] =>
     limitRepeats(
@@ -94,7 +125,7 @@ export function extractSignals(
       selfReferences: findTokens((token) => lexicon.words.selfPronouns.has(token.text)),
       ownActions: findActionsBy('self'),
       competencyActions: findActionsBy('self').filter(({ firstIndex }) =>
-        matchesVocabulary(tokens[firstIndex]!, vocabularies.competency),
+        matchesVocabulary(getElement(tokens, firstIndex), vocabularies.competency),
       ),
       groupActions: findActionsBy('group'),
       impliedActions: findActionsBy('implied'),

@@ -3,7 +3,9 @@ export type WordClass = 'noun' | 'verb' | 'modifier' | 'number' | 'function';
 /** A word of the transcript. Tokens carry no case, punctuation, filler words or gender. */
 export interface Token {
   text: string;
-  /** Two tokens mean the same if they share a key: the stem, or a pair of Han characters. */
+  /** The Porter stem of an English word; a Chinese word as it is. */
+  stem: string;
+  /** Two tokens mean the same if they share a key: the stem, the lemma or a pair of Han characters. */
   matchKeys: string[];
   wordClass: WordClass;
   /** Offsets in the transcript; `end` is exclusive. */

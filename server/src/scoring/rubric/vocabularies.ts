@@ -46,7 +46,15 @@ function findFamilyTerms(keys: string[], familyCount: number, language: Language
   return bestMatches.flatMap(([family]) => [...family]);
 }
 
-export type Vocabularies = ReturnType<typeof buildVocabularies>;
+export interface Vocabularies {
+  question: Set<string>;
+  keyTerms: Set<string>;
+  /** The words of the job families closest to the question and its key terms. */
+  occupation: Set<string>;
+  /** The words of the job family closest to the answer. Empty if there are key terms. */
+  spokenOccupation: Set<string>;
+  competency: Set<string>;
+}
 
 /** Collects the words that tie an answer to this question. */
 export function buildVocabularies(
@@ -54,7 +62,7 @@ export function buildVocabularies(
   { language, keyTerms }: ScoringQuestion,
   questionTokens: Token[],
   answerTokens: Token[],
-) {
+): Vocabularies {
   const collectKeys = (tokens: Token[]) =>
     tokens.filter((token) => isConcreteToken(token, language)).flatMap((token) => token.matchKeys);
   const questionKeys = collectKeys(questionTokens);

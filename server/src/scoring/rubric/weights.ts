@@ -24,7 +24,7 @@ export function sumSignals({ spans, language }: Signals, weights: SignalWeights)
   const names = Object.keys(weights) as SignalName[];
   return names.reduce(
     (sum, name) =>
-      sum + spans[name].length * weights[name]! * (LANGUAGE_FACTORS[language][name] ?? 1),
+      sum + spans[name].length * (weights[name] ?? 0) * (LANGUAGE_FACTORS[language][name] ?? 1),
     0,
   );
 }

@@ -7,14 +7,26 @@ import type { Vocabularies } from './vocabularies.ts';
 const QUANTITY =
   /^(?!one$|第|十分$|万一|千万$|.?半$)(?:[a-z\d]|.*[二两三四五六七八九十百千万零]|[一半]个?[年月周天小])/;
 
+// Endings that mark a quality or an idea.
 const ABSTRACT_NOUN = /(?:ness|ity|ities|ship|ism|[ae]nces?|ations?)$|[性感势局略心观识]$/;
+
+type PredicateName =
+  | 'isConcrete'
+  | 'isDetail'
+  | 'isOccupationDetail'
+  | 'isSpecific'
+  | 'isSpecificNoun'
+  | 'isJargon'
+  | 'isWorkplaceTerm'
+  | 'isOffTopic'
+  | 'isQuantity';
 
 /** Returns the predicates that classify the words of one answer. */
 export function createWordClassifier(
   language: Language,
   vocabularies: Vocabularies,
   listedTokens: Set<Token>,
-) {
+): Record<PredicateName, (token: Token) => boolean> {
   const { words } = loadLexicon(language);
   const isIn = (token: Token, ...candidates: Set<string>[]) =>
     candidates.some((vocabulary) => matchesVocabulary(token, vocabulary));

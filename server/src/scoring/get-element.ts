@@ -1,0 +1,8 @@
+/** Returns `elements.at(index)`, and throws if `index` is out of range. */
+export function getElement<Element>(elements: readonly Element[], index: number): Element {
+  const element = elements.at(index);
+  if (element === undefined) {
+    throw new RangeError(`index ${index} is out of range for length ${elements.length}`);
+  }
+  return element;
+}
