@@ -1,7 +1,7 @@
 import {
   useQuery,
   type QueryFunctionContext,
-  type QueryPersister,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -20,6 +20,8 @@ interface PositionList {
 
 const CATALOG_STALE_MS = 10 * 60_000;
 
+const selectPositions = ({ positions }: PositionList) => positions;
+
 async function fetchPositionList(context: QueryFunctionContext): Promise<PositionList> {
   const cached = context.client.getQueryData<PositionList>(context.queryKey);
   const response = await listPositions({
@@ -31,20 +33,15 @@ async function fetchPositionList(context: QueryFunctionContext): Promise<Positio
   return { positions: response.data, etag: response.headers.etag };
 }
 
-const selectPositions = ({ positions }: PositionList) => positions;
-
-/** The whole catalog. `persister` keeps it between launches. */
-export function usePositionList(
-  persister?: QueryPersister<PositionList>,
-): UseQueryResult<PositionSummary[]> {
-  return useQuery({
-    queryKey: [...listPositionsQueryKey(), 'withEtag'] as readonly unknown[],
+/** The whole catalog. A refetch sends the ETag, and keeps the cached list on a 304. */
+export function getPositionListOptions(): UseQueryOptions<PositionList, Error, PositionSummary[]> {
+  return {
+    queryKey: [...listPositionsQueryKey(), 'withEtag'],
     queryFn: fetchPositionList,
     select: selectPositions,
     staleTime: CATALOG_STALE_MS,
     structuralSharing: false,
-    persister,
-  });
+  };
 }
 
 export function useRecentPositions(): UseQueryResult<PositionSummary[]> {

@@ -22,7 +22,7 @@ interface RadarGeometry {
 export const MIN_RADAR_AXES = 3;
 
 const RING_FRACTIONS = [1, 0.75, 0.5, 0.25];
-const LABEL_GAP = 10;
+const LABEL_GAP = 12;
 
 export function formatSvgPoints(points: Point[]): string {
   return points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');

@@ -19,11 +19,12 @@ export function AttemptComparison({
   previousAttempt,
 }: {
   previousAttempt: CoachingPreviousAttempt;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const { score, createdAt, overallChange, competencyChanges } = previousAttempt;
+  if (overallChange === null && competencyChanges.length === 0) return null;
 
   const summary = (
     <Row gap="sm" style={styles.summary}>

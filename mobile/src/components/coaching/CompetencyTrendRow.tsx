@@ -3,7 +3,7 @@ import { layOutTrend } from '@spotlit/common/reports/trendLine';
 import { getScoreTone } from '@spotlit/common/scores';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Card } from '@/components/ui/Card';
@@ -31,7 +31,9 @@ export function CompetencyTrendRow({ trend }: { trend: CoachingCompetencyTrend }
               {t('coaching.progress.singleResult')}
             </Text>
           ) : (
-            <ChangeChip change={trend.change} />
+            <>
+<Text variant="small" color="muted">{t('coaching.progress.range', { first: scores.at(0), last: scores.at(-1) })}</Text>
+<ChangeChip change={trend.change} /></>
           )}
         </Column>
         {scores.length > 1 && (
@@ -49,13 +51,8 @@ export function CompetencyTrendRow({ trend }: { trend: CoachingCompetencyTrend }
             </Svg>
           </View>
         )}
-        <View style={styles.score}>
-          <ScoreRing score={trend.recentScore} />
-        </View>
+<ScoreRing score={trend.recentScore} />
       </Row>
     </Card>
   );
 }
-
-// As wide as the longest score word, so that the sparklines of all rows align.
-const styles = StyleSheet.create({ score: { minWidth: 68 } });

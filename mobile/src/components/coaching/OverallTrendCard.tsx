@@ -28,8 +28,7 @@ export function OverallTrendCard({ trend }: { trend: CoachingTrend }): ReactElem
   const latestScore = trend.points.at(-1)?.score ?? trend.recentScore;
   return (
     <Card variant="secondary">
-      <Row justify="space-between">
-        <Column gap="none" fill>
+<Column gap="none">
           <Text variant="label" color="muted">
             {t('coaching.progress.latest')}
           </Text>
@@ -40,14 +39,13 @@ export function OverallTrendCard({ trend }: { trend: CoachingTrend }): ReactElem
             </Text>
           </Row>
         </Column>
-        {trend.change !== null && <ChangeChip change={trend.change} />}
-      </Row>
       {trend.points.length > 1 && <OverallChart points={trend.points} />}
-      <Text variant="small" color="muted">
+<Row gap="sm">{trend.change !== null && <ChangeChip change={trend.change} />}
+<Text variant="small" color="muted" style={styles.hint}>
         {trend.points.length > 1
           ? t('coaching.progress.overallHint', { total: trend.points.length })
           : t('coaching.progress.noTrend')}
-      </Text>
+      </Text></Row>
     </Card>
   );
 }
@@ -108,4 +106,4 @@ function OverallChart({ points }: Pick<CoachingTrend, 'points'>) {
   );
 }
 
-const styles = StyleSheet.create({ dates: { paddingLeft: AXIS_WIDTH } });
+const styles = StyleSheet.create({ hint: { flex: 1 }, dates: { paddingLeft: AXIS_WIDTH } });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PositionSummary } from '@spotlit/common/api';
-import { usePositionList } from '@spotlit/common/queries/positions';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { getPositionListOptions } from '@spotlit/common/queries/positions';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
@@ -16,5 +16,5 @@ const { persisterFn } = experimental_createQueryPersister({
 
 /** The whole catalog: the stored copy at once, then revalidated by its ETag. */
 export function usePositions(): UseQueryResult<PositionSummary[]> {
-  return usePositionList(persisterFn);
+  return useQuery({ ...getPositionListOptions(), persister: persisterFn });
 }

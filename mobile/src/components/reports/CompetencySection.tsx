@@ -32,7 +32,7 @@ export function CompetencySection({ scores }: { scores: CompetencyScore[] }): Re
           ))
         )}
       </Card>
-      {extremes && (
+      {hasRadar && extremes && (
         <Row align="stretch">
           <ExtremeCard icon="trophy" title={t('reports.strongest')} {...extremes.strongest} />
           <ExtremeCard icon="barbell" title={t('reports.weakest')} {...extremes.weakest} />

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 const INITIAL_WIDTH = 320;
 const MAX_RADIUS = 110;
 const SIDE_LABEL_WIDTH = 82;
+const SIDE_LABEL_SHIFT = 0.12;
 const LABEL_HEIGHT = 56;
 const VERTICAL_MARGIN = 46;
 const TEXT_ALIGNMENTS = { top: 'center', bottom: 'center', left: 'right', right: 'left' } as const;
@@ -19,15 +20,17 @@ const TEXT_ALIGNMENTS = { top: 'center', bottom: 'center', left: 'right', right:
 function getLabelFrame(
   side: keyof typeof TEXT_ALIGNMENTS,
   { x, y }: Point,
-  chartWidth: number,
+  center: Point,
 ): ViewStyle {
   if (side === 'top') {
     return { left: 0, right: 0, top: y - LABEL_HEIGHT, justifyContent: 'flex-end' };
   }
   if (side === 'bottom') return { left: 0, right: 0, top: y };
   const edges =
-    side === 'right' ? { left: x, right: spacing.xs } : { left: spacing.xs, right: chartWidth - x };
-  return { ...edges, top: y - LABEL_HEIGHT / 2, justifyContent: 'center' };
+    side === 'right' ? { left: x, right: spacing.xs } : { left: spacing.xs, right: 2 * center.x - x };
+  // The higher or lower an axis ends, the further its label moves to clear the outer ring.
+  const shiftY = (y - center.y) * SIDE_LABEL_SHIFT;
+  return { ...edges, top: y + shiftY - LABEL_HEIGHT / 2, justifyContent: 'center' };
 }
 
 export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElement {
@@ -40,7 +43,7 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
   const { axes, rings, polygon } = buildRadarGeometry(values, center, radius);
   const height = Math.max(
     ...axes.map(
-      ({ end, labelSide }) => end.y + (labelSide === 'bottom' ? VERTICAL_MARGIN : LABEL_HEIGHT / 2),
+      ({ end }) => end.y + VERTICAL_MARGIN,
     ),
   );
   const entries = scores.map(({ competency, score }, index) => ({
@@ -100,7 +103,7 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
       {entries.map(({ name, score, labelAnchor, labelSide }) => {
         const textProps = { align: TEXT_ALIGNMENTS[labelSide], maxFontSizeMultiplier: 1.1 };
         return (
-          <View key={name} style={[styles.label, getLabelFrame(labelSide, labelAnchor, width)]}>
+          <View key={name} style={[styles.label, getLabelFrame(labelSide, labelAnchor, center)]}>
             <Text
               {...textProps}
               variant="caption"
