@@ -4,7 +4,6 @@ import {
   listInterviews,
   type CoachingProgress,
   type ListInterviewsResponse,
-  type ListUpcomingInvitesResponse,
   type Report,
   type ReportCoaching,
 } from '../api/generated';
@@ -14,7 +13,6 @@ import {
   getReportOptions,
   listInterviewsInfiniteQueryKey,
   listInterviewsOptions,
-  listUpcomingInvitesOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 import { cursorPagination, type PagedQuery } from '../api/queryClient';
 
@@ -46,8 +44,4 @@ export function useLatestInterviews(
   limit: number,
 ): UseQueryResult<ListInterviewsResponse> {
   return useQuery(listInterviewsOptions({ query: { filter, limit } }));
-}
-
-export function useLatestInvite(): UseQueryResult<ListUpcomingInvitesResponse> {
-  return useQuery(listUpcomingInvitesOptions({ query: { limit: 1 } }));
 }

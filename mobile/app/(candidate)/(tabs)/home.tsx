@@ -1,3 +1,4 @@
+import { useUpcomingInvites } from '@spotlit/common/queries/invitations';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -5,10 +6,12 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { NextActionCard } from '@/components/home/NextActionCard';
 import { RecentReports } from '@/components/home/RecentReports';
+import { UpcomingInvites } from '@/components/invitations/UpcomingInvites';
 import { Screen } from '@/components/ui/Screen';
 
 export default function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
+  const hasInvites = !!useUpcomingInvites().data?.pages[0]?.items.length;
   return (
     <Screen
       glow
@@ -17,6 +20,7 @@ export default function HomeScreen(): ReactElement {
     >
       <NextActionCard />
       <HomeTiles />
+{hasInvites && <UpcomingInvites />}
       <RecentReports />
     </Screen>
   );

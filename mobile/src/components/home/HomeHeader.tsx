@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { InboxButton } from '@/components/notifications/InboxButton';
+import { PointsChip } from '@/components/points/PointsChip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/stores/session';
@@ -21,7 +22,8 @@ export function HomeHeader(): ReactElement {
           {displayName}
         </Text>
       </Column>
-      <InboxButton />
+      <PointsChip />
+<InboxButton />
     </Row>
   );
 }

@@ -1,8 +1,7 @@
+import { useUpcomingInvites } from '@spotlit/common/queries/invitations';
 import {
   useCoachingProgress,
-  useLatestInterviews,
-  useLatestInvite,
-} from '@spotlit/common/queries/reports';
+  useLatestInterviews } from '@spotlit/common/queries/reports';
 import { chooseNextAction, type NextAction } from '@spotlit/common/reports/nextAction';
 
 import { getCombinedStatus, getFailureReason } from '@/uploads/interviewProgress';
@@ -14,7 +13,7 @@ export const HOME_INTERVIEW_COUNT = 3;
 export function useNextAction(): NextAction | null {
   const unfinished = useLatestInterviews('not_done', HOME_INTERVIEW_COUNT);
   const finished = useLatestInterviews('done', HOME_INTERVIEW_COUNT);
-  const invites = useLatestInvite();
+  const invites = useUpcomingInvites();
   const progress = useCoachingProgress();
   const localInterviews = useQueueStore(({ interviews }) => interviews);
   if ([unfinished, finished, invites, progress].some(({ isLoading }) => isLoading)) return null;
@@ -25,7 +24,7 @@ export function useNextAction(): NextAction | null {
       status: getCombinedStatus(interview, localInterviews[interview.id]),
       failureReason: getFailureReason(interview, localInterviews[interview.id]),
     })),
-    invites: invites.data?.items ?? [],
+    invites: invites.data?.pages[0]?.items ?? [],
     focus: progress.data?.focus ?? null,
     // Unknown counts as true, so that a returning candidate is never called new.
     hasReport: finished.data?.items.length !== 0,

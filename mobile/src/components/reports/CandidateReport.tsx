@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CandidateReportActions } from '@/components/applications/CandidateReportActions';
 import { AttemptComparison } from '@/components/coaching/AttemptComparison';
 import { FocusCard } from '@/components/coaching/FocusCard';
 import { ProgressLink } from '@/components/coaching/ProgressLink';
@@ -33,7 +34,8 @@ export function CandidateReport({ report }: { report: Report }): ReactElement {
             />
             <ProgressLink />
           </Section>
-          <DeleteReportButton report={report} />
+          <CandidateReportActions report={report} />
+<DeleteReportButton report={report} />
         </>
       }
     />

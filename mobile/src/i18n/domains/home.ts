@@ -3,6 +3,8 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const home = defineTranslations({
   en: {
     greeting: 'Good to see you',
+    points_one: '{{count}} point',
+    points_other: '{{count}} points',
     recentReports: 'Recent reports',
     noReports: 'Your scores will appear here',
     tiles: {
@@ -50,6 +52,7 @@ export const home = defineTranslations({
   },
   zh: {
     greeting: '你好',
+    points_other: '{{count}} 积分',
     recentReports: '最近的报告',
     noReports: '你的得分会显示在这里',
     tiles: {
