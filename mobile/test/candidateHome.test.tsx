@@ -1,3 +1,5 @@
+import './support/reducedMotion';
+
 import type { InterviewSummary } from '@spotlit/common/api';
 import { screen } from '@testing-library/react-native';
 
@@ -10,7 +12,9 @@ const buildUnfinished = (overrides: Partial<InterviewSummary>) =>
 
 function stubInterviews(interviews: InterviewSummary[]) {
   stubApi('listInterviews', ({ query: { filter } }) => ({
-    items: interviews.filter(({ status }) => !filter || (status === 'done') === (filter === 'done')),
+    items: interviews.filter(
+      ({ status }) => !filter || (status === 'done') === (filter === 'done'),
+    ),
     nextCursor: null,
   }));
 }
@@ -56,7 +60,9 @@ describe('Home', () => {
 
     await renderRoute('/home');
 
-    expect(await screen.findByRole('button', { name: 'Notifications, 3 unread' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Notifications, 3 unread' }),
+    ).toBeOnTheScreen();
   });
 
   test.each([

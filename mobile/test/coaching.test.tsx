@@ -1,3 +1,5 @@
+import './support/reducedMotion';
+
 import { screen } from '@testing-library/react-native';
 
 import { stubApi } from './support/api';
@@ -43,7 +45,14 @@ test('expands a competency to its levels and their score ranges', async () => {
   const text = { en: 'Plans ahead.', zh: '提前规划。' };
   const levels = [0, 80].map((minScore, index) => ({ level: index + 1, minScore, anchor: text }));
   stubApi('listCompetencies', [
-    { competency: 'planning', name: text, definition: text, levels, advice: text, outlineStep: text },
+    {
+      competency: 'planning',
+      name: text,
+      definition: text,
+      levels,
+      advice: text,
+      outlineStep: text,
+    },
   ]);
   await renderRoute('/scoring');
 

@@ -1,8 +1,16 @@
+import './support/reducedMotion';
+
 import type { Report } from '@spotlit/common/api';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError, stubApiPending } from './support/api';
-import { advanceTime, emitChange, getPathname, pressButton, renderRoute } from './support/renderRoute';
+import {
+  advanceTime,
+  emitChange,
+  getPathname,
+  pressButton,
+  renderRoute,
+} from './support/renderRoute';
 import { answerContent, buildAnswer, buildReport, completeScore } from './support/reports';
 import { admin } from './support/users';
 

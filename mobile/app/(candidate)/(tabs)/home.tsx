@@ -20,7 +20,7 @@ export default function HomeScreen(): ReactElement {
     >
       <NextActionCard />
       <HomeTiles />
-{hasInvites && <UpcomingInvites />}
+      {hasInvites && <UpcomingInvites />}
       <RecentReports />
     </Screen>
   );

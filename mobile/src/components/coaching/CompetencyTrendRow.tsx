@@ -32,8 +32,11 @@ export function CompetencyTrendRow({ trend }: { trend: CoachingCompetencyTrend }
             </Text>
           ) : (
             <>
-<Text variant="small" color="muted">{t('coaching.progress.range', { first: scores.at(0), last: scores.at(-1) })}</Text>
-<ChangeChip change={trend.change} /></>
+              <Text variant="small" color="muted">
+                {t('coaching.progress.range', { first: scores.at(0), last: scores.at(-1) })}
+              </Text>
+              <ChangeChip change={trend.change} />
+            </>
           )}
         </Column>
         {scores.length > 1 && (
@@ -51,7 +54,7 @@ export function CompetencyTrendRow({ trend }: { trend: CoachingCompetencyTrend }
             </Svg>
           </View>
         )}
-<ScoreRing score={trend.recentScore} />
+        <ScoreRing score={trend.recentScore} />
       </Row>
     </Card>
   );

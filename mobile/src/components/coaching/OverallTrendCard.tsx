@@ -28,24 +28,26 @@ export function OverallTrendCard({ trend }: { trend: CoachingTrend }): ReactElem
   const latestScore = trend.points.at(-1)?.score ?? trend.recentScore;
   return (
     <Card variant="secondary">
-<Column gap="none">
-          <Text variant="label" color="muted">
-            {t('coaching.progress.latest')}
+      <Column gap="none">
+        <Text variant="label" color="muted">
+          {t('coaching.progress.latest')}
+        </Text>
+        <Row gap="sm" align="baseline">
+          <Text variant="display">{latestScore}</Text>
+          <Text variant="label" color={getScoreTone(latestScore)}>
+            {t(`labels.scoreBand.${getScoreBand(latestScore)}`)}
           </Text>
-          <Row gap="sm" align="baseline">
-            <Text variant="display">{latestScore}</Text>
-            <Text variant="label" color={getScoreTone(latestScore)}>
-              {t(`labels.scoreBand.${getScoreBand(latestScore)}`)}
-            </Text>
-          </Row>
-        </Column>
+        </Row>
+      </Column>
       {trend.points.length > 1 && <OverallChart points={trend.points} />}
-<Row gap="sm">{trend.change !== null && <ChangeChip change={trend.change} />}
-<Text variant="small" color="muted" style={styles.hint}>
-        {trend.points.length > 1
-          ? t('coaching.progress.overallHint', { total: trend.points.length })
-          : t('coaching.progress.noTrend')}
-      </Text></Row>
+      <Row gap="sm">
+        {trend.change !== null && <ChangeChip change={trend.change} />}
+        <Text variant="small" color="muted" style={styles.hint}>
+          {trend.points.length > 1
+            ? t('coaching.progress.overallHint', { total: trend.points.length })
+            : t('coaching.progress.noTrend')}
+        </Text>
+      </Row>
     </Card>
   );
 }

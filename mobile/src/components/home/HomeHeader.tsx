@@ -23,7 +23,7 @@ export function HomeHeader(): ReactElement {
         </Text>
       </Column>
       <PointsChip />
-<InboxButton />
+      <InboxButton />
     </Row>
   );
 }

@@ -1,7 +1,5 @@
 import { useUpcomingInvites } from '@spotlit/common/queries/invitations';
-import {
-  useCoachingProgress,
-  useLatestInterviews } from '@spotlit/common/queries/reports';
+import { useCoachingProgress, useLatestInterviews } from '@spotlit/common/queries/reports';
 import { chooseNextAction, type NextAction } from '@spotlit/common/reports/nextAction';
 
 import { getCombinedStatus, getFailureReason } from '@/uploads/interviewProgress';

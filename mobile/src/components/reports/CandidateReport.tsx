@@ -35,7 +35,7 @@ export function CandidateReport({ report }: { report: Report }): ReactElement {
             <ProgressLink />
           </Section>
           <CandidateReportActions report={report} />
-<DeleteReportButton report={report} />
+          <DeleteReportButton report={report} />
         </>
       }
     />

@@ -27,7 +27,9 @@ function getLabelFrame(
   }
   if (side === 'bottom') return { left: 0, right: 0, top: y };
   const edges =
-    side === 'right' ? { left: x, right: spacing.xs } : { left: spacing.xs, right: 2 * center.x - x };
+    side === 'right'
+      ? { left: x, right: spacing.xs }
+      : { left: spacing.xs, right: 2 * center.x - x };
   // The higher or lower an axis ends, the further its label moves to clear the outer ring.
   const shiftY = (y - center.y) * SIDE_LABEL_SHIFT;
   return { ...edges, top: y + shiftY - LABEL_HEIGHT / 2, justifyContent: 'center' };
@@ -41,11 +43,7 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
   const center = { x: width / 2, y: radius + VERTICAL_MARGIN };
   const values = scores.map(({ score }) => score);
   const { axes, rings, polygon } = buildRadarGeometry(values, center, radius);
-  const height = Math.max(
-    ...axes.map(
-      ({ end }) => end.y + VERTICAL_MARGIN,
-    ),
-  );
+  const height = Math.max(...axes.map(({ end }) => end.y + VERTICAL_MARGIN));
   const entries = scores.map(({ competency, score }, index) => ({
     ...axes[index]!,
     name: t(`labels.competency.${competency}`),

@@ -11,7 +11,8 @@ export const coaching = defineTranslations({
     next: { title: 'What to do next', again: 'Practise this position again' },
     focus: {
       eyebrow: 'Your biggest opportunity',
-      message: 'You’re at {{score}} out of 100. Take a round of {{position}} questions aimed at it.',
+      message:
+        'You’re at {{score}} out of 100. Take a round of {{position}} questions aimed at it.',
       action: 'Practise this skill',
     },
     progress: {
