@@ -142,6 +142,6 @@ test("does not let an expert close an undelivered order's thread", async () => {
   await getBody(claimThread(expert, thread));
 
   expect((await request(expert).post(`/threads/${thread.id}/close`)).body.code).toBe(
-    'order_not_delivered',
+    'thread_has_open_order',
   );
 });

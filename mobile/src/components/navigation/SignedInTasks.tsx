@@ -1,6 +1,7 @@
 import { useResumeSync } from '@/hooks/useResumeSync';
 import { useSyncCurrentUser } from '@/hooks/useSyncCurrentUser';
 import { useSyncLanguage } from '@/hooks/useSyncLanguage';
+import { useOutboxSender } from '@/outbox/useOutboxSender';
 import { useAnswerQueue } from '@/uploads/useAnswerQueue';
 
 /** Runs the hooks that work for the signed-in user on every screen. Remounts for each user. */
@@ -9,5 +10,6 @@ export function SignedInTasks(): null {
   useSyncLanguage();
   useAnswerQueue();
   useResumeSync();
+  useOutboxSender();
   return null;
 }

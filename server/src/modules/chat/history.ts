@@ -56,7 +56,7 @@ function prepareMessagesQuery(db: Database, direction: 'older' | 'newer') {
         contentType: storedFiles.contentType,
         byteCount: storedFiles.byteCount,
       },
-      report: { id: reports.id, overall: reports.overall },
+      reportId: page.reportId,
       positionTitle: positions.title,
     })
     .from(page)
@@ -91,7 +91,7 @@ export async function listMessages(
   if (rows.length === 0) await getMemberThread(dependencies, viewer, threadId);
 
   const pageRows = isForward ? rows.slice(0, limit) : rows.slice(-limit);
-  const items = pageRows.map(({ file, report, positionTitle, ...message }) => ({
+  const items = pageRows.map(({ file, reportId, positionTitle, ...message }) => ({
     ...message,
     file: file && {
       ...file,
@@ -101,7 +101,7 @@ export async function listMessages(
         viewer.id,
       ),
     },
-    report: report && positionTitle && { ...report, positionTitle },
+    report: reportId !== null && positionTitle ? { id: reportId, positionTitle } : null,
   }));
   return { items, hasMore: rows.length > limit };
 }

@@ -38,7 +38,7 @@ export const Message = z
     systemText: z.object(LocalizedText.shape).nullable(),
     file: z.object(FileLink.shape).nullable(),
     report: z
-      .object({ id: z.uuid(), positionTitle: LocalizedText, overall: z.int().nullable() })
+      .object({ id: z.uuid(), positionTitle: LocalizedText })
       .nullable(),
     sentAt: z.date(),
   })

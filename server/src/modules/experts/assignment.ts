@@ -98,7 +98,7 @@ export function closeThread(
     const thread = await lockClaimedThread(transaction, expertId, threadId);
     if (thread.closedAt !== null) return;
     if (thread.type === 'order') {
-      throw new ConflictError('order_not_delivered', `thread ${threadId} closes with its order`);
+      throw new ConflictError('thread_has_open_order', `thread ${threadId} closes with its order`);
     }
     await updateThreads(transaction, eq(threads.id, threadId), {
       closedAt: transaction.clock.now(),

@@ -1,3 +1,4 @@
+import { useUnreadMessageCount } from '@spotlit/common/queries/chat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,12 +6,13 @@ import { RoleTabs } from '@/components/navigation/RoleTabs';
 
 export default function EmployerTabsLayout(): ReactElement {
   const { t } = useTranslation();
+  const unreadCount = useUnreadMessageCount();
   return (
     <RoleTabs
       tabs={[
         { name: 'home', label: t('common.tabs.home'), icon: 'home' },
         { name: 'talent', label: t('common.tabs.talent'), icon: 'people' },
-        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles' },
+        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles', badgeCount: unreadCount },
         { name: 'company', label: t('common.tabs.company'), icon: 'business' },
       ]}
       centerAction={{ label: t('common.tabs.newPosition'), icon: 'add', href: '/openings/new' }}

@@ -1,3 +1,4 @@
+import { useUnreadMessageCount } from '@spotlit/common/queries/chat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,11 +6,12 @@ import { RoleTabs } from '@/components/navigation/RoleTabs';
 
 export default function ExpertTabsLayout(): ReactElement {
   const { t } = useTranslation();
+  const unreadCount = useUnreadMessageCount();
   return (
     <RoleTabs
       tabs={[
         { name: 'queue', label: t('common.tabs.queue'), icon: 'file-tray-full' },
-        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles' },
+        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles', badgeCount: unreadCount },
         { name: 'me', label: t('common.tabs.me'), icon: 'person' },
       ]}
     />

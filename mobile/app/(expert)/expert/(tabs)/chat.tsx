@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ThreadListScreen } from '@/components/chat/ThreadListScreen';
 import { TabHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
 
 export default function ExpertChatScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.chat')} />} />;
+  return <ThreadListScreen header={<TabHeader title={t('common.tabs.chat')} subtitle={t('expert.chat.subtitle')} />} />;
 }
