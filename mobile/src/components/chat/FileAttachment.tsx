@@ -1,4 +1,4 @@
-import type { FileLink } from '@spotlit/common/api';
+import type { Message } from '@spotlit/common/api';
 import { resolveApiUrl } from '@spotlit/common/api/client';
 import { isDisplayableImage } from '@spotlit/common/chat';
 import { formatFileSize } from '@spotlit/common/format';
@@ -16,7 +16,7 @@ import { useUploadProgress } from '@/outbox/outboxStore';
 import { ATTACHMENT_WIDTH, AttachmentCard } from './AttachmentCard';
 import { ImageViewer } from './ImageViewer';
 
-export function FileAttachment({ file }: { file: FileLink }): ReactElement {
+export function FileAttachment({ file }: { file: NonNullable<Message['file']> }): ReactElement {
   const { sharing } = useDeviceAdapters();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [hasImageError, setHasImageError] = useState(false);
