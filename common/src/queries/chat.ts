@@ -3,7 +3,6 @@ import { useInfiniteQuery, useMutation, useQuery, type UseQueryResult } from '@t
 import type {
   GetAttachedResumeData,
   GetThreadPresenceResponse,
-  ListInterviewsResponse,
   ListThreadsResponse,
   ResumeSections,
   Thread,
@@ -15,7 +14,6 @@ import {
   getAttachedResumeOptions,
   getThreadOptions,
   getThreadPresenceOptions,
-  listInterviewsOptions,
   listThreadsInfiniteOptions,
   markThreadReadMutation,
 } from '../api/generated/@tanstack/react-query.gen';
@@ -45,11 +43,6 @@ export function useThreadPresence(threadId: string, isEnabled: boolean): UseQuer
 
 export function useAttachedResume(path: GetAttachedResumeData['path']): UseQueryResult<ResumeSections> {
   return useQuery(getAttachedResumeOptions({ path }));
-}
-
-/** The candidate's latest finished interviews. */
-export function useAttachableReports(): UseQueryResult<ListInterviewsResponse> {
-  return useQuery(listInterviewsOptions({ query: { filter: 'done', limit: 30 } }));
 }
 
 export function useAskExpert(): ApiMutation<typeof askExpertMutation> {

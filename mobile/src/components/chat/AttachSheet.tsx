@@ -1,5 +1,5 @@
 import { MAX_ATTACHMENT_MEGABYTES } from '@spotlit/common/chat';
-import { useAttachableReports } from '@spotlit/common/queries/chat';
+import { useLatestInterviews } from '@spotlit/common/queries/reports';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,13 +16,14 @@ import { useLanguage } from '@/i18n/language';
 import { enqueueMessage, type OutboxContent } from '@/outbox/outboxStore';
 import { useCurrentUser } from '@/stores/session';
 
+const MAX_REPORT_COUNT = 30;
 const LIMIT = { maxMegabytes: MAX_ATTACHMENT_MEGABYTES };
 
 function ReportOptions({ onSelect }: { onSelect: (content: OutboxContent) => void }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDateTime } = useFormatter();
-  const interviews = useAttachableReports();
+  const interviews = useLatestInterviews('done', MAX_REPORT_COUNT);
 
   return (
     <QueryState query={interviews} compact>

@@ -81,6 +81,7 @@ export const chat = defineTranslations({
       uploading: 'Uploading {{name}}',
       removed: 'This content was deleted',
       resumeVersion: 'Version of {{date}}',
+      resumeCopy: 'As it was when it was sent',
     },
   },
   zh: {
@@ -161,6 +162,7 @@ export const chat = defineTranslations({
       uploading: '正在上传 {{name}}',
       removed: '内容已删除',
       resumeVersion: '{{date}}的版本',
+      resumeCopy: '发送时的版本',
     },
   },
 });
