@@ -13,7 +13,10 @@ export function isDisplayableImage(contentType: string): boolean {
 }
 
 /** Returns each message once, in the thread's order. */
-export function mergeMessages<Item extends Pick<Message, 'sequence'>>(first: Item[], second: Item[]): Item[] {
+export function mergeMessages<Item extends Pick<Message, 'sequence'>>(
+  first: Item[],
+  second: Item[],
+): Item[] {
   const messagesBySequence = new Map([...first, ...second].map((item) => [item.sequence, item]));
   return [...messagesBySequence.values()].sort((left, right) => left.sequence - right.sequence);
 }

@@ -22,7 +22,11 @@ test('merges any two runs into one ascending run without duplicates', () => {
 });
 
 test('starts a new day at local midnight', () => {
-  const rows = buildMessageRows([createMessage('lin', 1, 23, 58), createMessage('lin', 1, 23, 59), createMessage('lin', 2, 0, 0)]);
+  const rows = buildMessageRows([
+    createMessage('lin', 1, 23, 58),
+    createMessage('lin', 1, 23, 59),
+    createMessage('lin', 2, 0, 0),
+  ]);
 
   expect(rows.map((row) => row.isFirstOfDay)).toEqual([true, false, true]);
 });
@@ -33,7 +37,9 @@ test.each([
   ['another sender', createMessage('grace', 1, 9, 0), true],
   ['a system message', createMessage(null, 1, 9, 0), true],
 ])('decides whether %s starts a group', (_name, message, expected) => {
-  expect(buildMessageRows([createMessage('lin', 1, 9, 0), message])[1]?.isFirstOfGroup).toBe(expected);
+  expect(buildMessageRows([createMessage('lin', 1, 9, 0), message])[1]?.isFirstOfGroup).toBe(
+    expected,
+  );
 });
 
 test.each([

@@ -25,7 +25,11 @@ test('messages written offline are sent on reconnect, in order', async ({ page, 
   await context.setOffline(false);
 
   await expect(page.getByText(/· Sent$/)).toHaveCount(2);
-  expect(await listTexts(expert, threadId)).toEqual([QUESTION, 'The offer is 18k', 'I hoped for 22k']);
+  expect(await listTexts(expert, threadId)).toEqual([
+    QUESTION,
+    'The offer is 18k',
+    'I hoped for 22k',
+  ]);
 });
 
 test('a failed message is resent with a tap', async ({ page }) => {
@@ -50,7 +54,10 @@ test('a message whose response was lost appears once', async ({ page }) => {
   expect(await listTexts(expert, threadId)).toEqual([QUESTION, 'The offer is 18k']);
 });
 
-test('replies that arrived while offline appear on reconnect, in order', async ({ page, context }) => {
+test('replies that arrived while offline appear on reconnect, in order', async ({
+  page,
+  context,
+}) => {
   const { expert, threadId } = await openConversation(page);
   await context.setOffline(true);
   const replies = ['Step 1: find the market rate', 'Step 2: name a range'];

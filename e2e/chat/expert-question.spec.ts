@@ -20,12 +20,20 @@ test("an expert answers an employer's question and closes it", async ({ page, br
   await expertPage.getByRole('button', { name: `Claim: ${question}` }).click();
   await expect(page.getByText('Online now', { exact: true })).toBeVisible();
   await typeAndSend(expertPage, 'Please send me the contract.');
-  await expect(page.getByText('Please send me the contract.').filter({ visible: true })).toBeVisible();
+  await expect(
+    page.getByText('Please send me the contract.').filter({ visible: true }),
+  ).toBeVisible();
 
   await page.getByRole('button', { name: 'Attach' }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Document/ }).click();
-  await (await fileChooser).setFiles({ name: '劳动合同.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') });
+  await (
+    await fileChooser
+  ).setFiles({
+    name: '劳动合同.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7'),
+  });
   const download = expertPage.waitForEvent('download');
   await expertPage.getByRole('button', { name: /^劳动合同\.pdf/ }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toBe('%PDF-1.7');
@@ -33,7 +41,7 @@ test("an expert answers an employer's question and closes it", async ({ page, br
   await expertPage.getByRole('button', { name: 'Manage conversation' }).click();
   await expertPage.getByRole('button', { name: /^Close conversation/ }).click();
   await expertPage.getByRole('button', { name: 'Close conversation', exact: true }).click();
-  await expect(page.getByText('This conversation is closed.')).toBeVisible();
+  await expect(page.getByText('No new messages can be sent here.')).toBeVisible();
   await expertPage.close();
 });
 

@@ -44,7 +44,11 @@ test('an employer asks an expert', async ({ page, context, language, t, capture 
   const content = CONTENT[language];
   const employer = await createEmployer({ language });
   const expert = await createExpert(content.expertName, language);
-  const pressButton = (key: string) => page.getByRole('button', { name: t(key), exact: true }).last().click();
+  const pressButton = (key: string) =>
+    page
+      .getByRole('button', { name: t(key), exact: true })
+      .last()
+      .click();
 
   await openApp(page, employer, '/employer/chat');
   await expect(page.getByText(t('chat.list.emptyTitle'))).toBeVisible();
@@ -66,7 +70,12 @@ test('an employer asks an expert', async ({ page, context, language, t, capture 
   const expertPage = await context.browser()!.newPage();
   await openApp(expertPage, expert, '/expert/queue');
   await expect(expertPage.getByText(t('expert.queue.subtitle'))).toBeVisible();
-  await sendFile(employer, threadId, content.fileName, new Blob([new Uint8Array(240_000)], { type: 'application/pdf' }));
+  await sendFile(
+    employer,
+    threadId,
+    content.fileName,
+    new Blob([new Uint8Array(240_000)], { type: 'application/pdf' }),
+  );
   await page.getByRole('button', { name: content.question }).click();
   await expect(page.getByText(t('chat.status.online'), { exact: true })).toBeVisible();
   await capture('thread');
@@ -81,22 +90,40 @@ test('an employer asks an expert', async ({ page, context, language, t, capture 
   await context.setOffline(true);
   await pressButton('chat.composer.attach');
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('chat.attach.document') }).last().click();
-  await (await fileChooser).setFiles({ name: content.fileName, mimeType: 'application/pdf', buffer: Buffer.alloc(90_000) });
+  await page
+    .getByRole('button', { name: t('chat.attach.document') })
+    .last()
+    .click();
+  await (
+    await fileChooser
+  ).setFiles({ name: content.fileName, mimeType: 'application/pdf', buffer: Buffer.alloc(90_000) });
   await expect(page.getByText(t('chat.message.waiting'))).toBeVisible();
   await capture('thread-offline');
 });
 
-test('a candidate attaches a report, a resume and a photo', async ({ page, language, t, capture }) => {
+test('a candidate attaches a report, a resume and a photo', async ({
+  page,
+  language,
+  t,
+  capture,
+}) => {
   const content = CONTENT[language];
   const candidate = await createCandidate({ language });
   const expert = await createExpert(content.expertName, language);
   await callDevRoute('/fixtures/report', { candidateId: candidate.user.id });
-  const sections = { summary: content.summary, experience: [], education: [], projects: [], skills: ['Go', 'PostgreSQL'] };
+  const sections = {
+    summary: content.summary,
+    experience: [],
+    education: [],
+    projects: [],
+    skills: ['Go', 'PostgreSQL'],
+  };
   await api.saveResume({ client: candidate.client, body: { sections, baseVersion: 0 } });
   const threadId = await askQuestion(candidate, content.candidateQuestion, expert);
   await sendContent(candidate, threadId, { kind: 'resume' });
-  const image = new Blob([await readFile('server/dev/media/thumbnail.jpg')], { type: 'image/jpeg' });
+  const image = new Blob([await readFile('server/dev/media/thumbnail.jpg')], {
+    type: 'image/jpeg',
+  });
   await sendFile(expert, threadId, 'example.jpg', image);
 
   await openApp(page, candidate, `/threads/${threadId}`);
@@ -104,7 +131,11 @@ test('a candidate attaches a report, a resume and a photo', async ({ page, langu
   await capture('attach');
   await page.getByRole('button', { name: t('chat.attach.report') }).click();
   await capture('attach-report');
-  await page.getByRole('dialog', { name: t('chat.attach.report') }).getByRole('img').first().click();
+  await page
+    .getByRole('dialog', { name: t('chat.attach.report') })
+    .getByRole('img')
+    .first()
+    .click();
   await capture('thread-attachments');
   await page.getByRole('button', { name: 'example.jpg' }).click();
   await capture('image');

@@ -4,7 +4,10 @@ import { randomUUID } from 'node:crypto';
 
 import { callDevRoute, loadAccount, type Account } from './accounts';
 
-export async function createExpert(displayName = 'Grace Chen', language: api.Language = 'en'): Promise<Account> {
+export async function createExpert(
+  displayName = 'Grace Chen',
+  language: api.Language = 'en',
+): Promise<Account> {
   const options = { role: 'expert', displayName, language };
   return loadAccount((await callDevRoute<{ token: string }>('/fixtures/account', options)).token);
 }
@@ -17,7 +20,11 @@ export async function askQuestion(owner: Account, text: string, expert?: Account
   return threadId;
 }
 
-export async function sendContent({ client }: Account, threadId: string, body: api.MessageContent): Promise<void> {
+export async function sendContent(
+  { client }: Account,
+  threadId: string,
+  body: api.MessageContent,
+): Promise<void> {
   await api.sendMessage({ client, path: { threadId, messageId: randomUUID() }, body });
 }
 

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type {
   GetAttachedResumeData,
@@ -17,12 +22,16 @@ import {
   listThreadsInfiniteOptions,
   markThreadReadMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
+import type { ApiMutation, PagedQuery } from '../api/queryClient';
+import { typedCursorPagination } from '../applications/pagination';
 
 const PRESENCE_INTERVAL_MS = 15_000;
 
 export function useThreads(type: ThreadType | undefined): PagedQuery<ListThreadsResponse> {
-  return useInfiniteQuery({ ...listThreadsInfiniteOptions({ query: { type } }), ...cursorPagination });
+  return useInfiniteQuery({
+    ...listThreadsInfiniteOptions({ query: { type } }),
+    ...typedCursorPagination,
+  });
 }
 
 export function useUnreadMessageCount(): number {
@@ -33,7 +42,10 @@ export function useThread(threadId: string): UseQueryResult<Thread> {
   return useQuery(getThreadOptions({ path: { threadId } }));
 }
 
-export function useThreadPresence(threadId: string, isEnabled: boolean): UseQueryResult<GetThreadPresenceResponse> {
+export function useThreadPresence(
+  threadId: string,
+  isEnabled: boolean,
+): UseQueryResult<GetThreadPresenceResponse> {
   return useQuery({
     ...getThreadPresenceOptions({ path: { threadId } }),
     enabled: isEnabled,
@@ -41,7 +53,9 @@ export function useThreadPresence(threadId: string, isEnabled: boolean): UseQuer
   });
 }
 
-export function useAttachedResume(path: GetAttachedResumeData['path']): UseQueryResult<ResumeSections> {
+export function useAttachedResume(
+  path: GetAttachedResumeData['path'],
+): UseQueryResult<ResumeSections> {
   return useQuery(getAttachedResumeOptions({ path }));
 }
 

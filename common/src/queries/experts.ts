@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { ExpertColleague, ListExpertQueueResponse, ThreadType } from '../api/generated';
 import {
@@ -8,10 +13,14 @@ import {
   listExpertColleaguesOptions,
   listExpertQueueInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
+import type { ApiMutation, PagedQuery } from '../api/queryClient';
+import { typedCursorPagination } from '../applications/pagination';
 
 export function useExpertQueue(type: ThreadType | undefined): PagedQuery<ListExpertQueueResponse> {
-  return useInfiniteQuery({ ...listExpertQueueInfiniteOptions({ query: { type } }), ...cursorPagination });
+  return useInfiniteQuery({
+    ...listExpertQueueInfiniteOptions({ query: { type } }),
+    ...typedCursorPagination,
+  });
 }
 
 export function useExpertColleagues(): UseQueryResult<ExpertColleague[]> {

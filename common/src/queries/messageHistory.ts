@@ -32,10 +32,14 @@ export function useMessageHistory(threadId: string): UseQueryResult<MessageHisto
       const cached = client.getQueryData<MessageHistory>(queryKey);
       if (cached && Date.now() - cached.loadedAtMs < MAX_HISTORY_AGE_MS) {
         const after = cached.messages.at(-1)?.sequence ?? 0;
-        const { data } = await listMessages({ ...request, query: { after, limit: CATCH_UP_LIMIT } });
+        const { data } = await listMessages({
+          ...request,
+          query: { after, limit: CATCH_UP_LIMIT },
+        });
         // An older page may have been added during the request.
         const current = client.getQueryData<MessageHistory>(queryKey) ?? cached;
-        if (!data.hasMore) return { ...current, messages: mergeMessages(current.messages, data.items) };
+        if (!data.hasMore)
+          return { ...current, messages: mergeMessages(current.messages, data.items) };
       }
       const { data } = await listMessages(request);
       return { messages: data.items, hasOlder: data.hasMore, loadedAtMs: Date.now() };
@@ -52,7 +56,11 @@ export function useLoadOlderMessages(threadId: string): UseMutationResult<void, 
       queryClient.setQueryData<MessageHistory>(getHistoryKey(threadId), (history) => {
         // If the history was loaded afresh meanwhile, this page would leave a gap.
         if (history?.messages[0]?.sequence !== before) return history;
-        return { ...history, messages: mergeMessages(data.items, history.messages), hasOlder: data.hasMore };
+        return {
+          ...history,
+          messages: mergeMessages(data.items, history.messages),
+          hasOlder: data.hasMore,
+        };
       });
     },
     meta: { hasInlineError: true },

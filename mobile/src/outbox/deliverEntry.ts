@@ -1,17 +1,23 @@
 import { sendFileMessage, sendMessage, type MessageReceipt } from '@spotlit/common/api';
 import { isApiError } from '@spotlit/common/api/errors';
+import i18next from 'i18next';
 
+import { showToast } from '@/components/ui/toast';
 import type { Files } from '@/devices/interfaces/files';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
-import { setDelivery, useUploadProgress, type OutboxEntry } from './outboxStore';
+import { removeEntries, setDelivery, useUploadProgress, type OutboxEntry } from './outboxStore';
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
-async function requestSend(files: Files, { id, threadId, content }: OutboxEntry): Promise<MessageReceipt> {
+async function requestSend(
+  files: Files,
+  { id, threadId, content }: OutboxEntry,
+): Promise<MessageReceipt> {
   const path = { threadId, messageId: id };
   if (content.kind !== 'file') {
-    const body = content.kind === 'report' ? { kind: content.kind, reportId: content.report.id } : content;
+    const body =
+      content.kind === 'report' ? { kind: content.kind, reportId: content.report.id } : content;
     return (await sendMessage({ path, body })).data;
   }
 
@@ -32,7 +38,7 @@ function isTransientFailure(error: unknown): boolean {
   return error.status === undefined || error.status === 429 || error.status >= 500;
 }
 
-/** Sends one entry and records the outcome in the outbox. Never rejects. */
+/** Sends one entry and records the outcome in the outbox. */
 export async function deliverEntry(files: Files, entry: OutboxEntry): Promise<void> {
   const isThisEntry = ({ id }: OutboxEntry) => id === entry.id;
   try {
@@ -45,6 +51,10 @@ export async function deliverEntry(files: Files, entry: OutboxEntry): Promise<vo
         ({ threadId, delivery }) => threadId === entry.threadId && delivery.status === 'sending',
         { status: 'failed' },
       );
+    } else if (isApiError(error, 'not_found') && entry.content.kind !== 'report') {
+      // The user has lost the thread, so no screen could show this entry or delete it.
+      showToast(i18next.t('chat.message.threadLost'), { tone: 'danger' });
+      await removeEntries(files, isThisEntry);
     } else {
       setDelivery(isThisEntry, { status: 'failed', rejection: getErrorMessage(error) });
     }

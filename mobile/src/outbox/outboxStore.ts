@@ -41,11 +41,15 @@ type EntryFilter = (entry: OutboxEntry) => boolean;
 export function setDelivery(matches: EntryFilter, delivery: Delivery): void {
   const { entries } = useOutbox.getState();
   if (!entries.some(matches)) return;
-  useOutbox.setState({ entries: entries.map((entry) => (matches(entry) ? { ...entry, delivery } : entry)) });
+  useOutbox.setState({
+    entries: entries.map((entry) => (matches(entry) ? { ...entry, delivery } : entry)),
+  });
 }
 
 export function retryTransientFailures(): void {
-  setDelivery(({ delivery }) => delivery.status === 'failed' && !delivery.rejection, { status: 'sending' });
+  setDelivery(({ delivery }) => delivery.status === 'failed' && !delivery.rejection, {
+    status: 'sending',
+  });
 }
 
 export function resendEntry(entryId: string): void {
@@ -81,7 +85,9 @@ export function useUnsentMessageCount(threadId?: string): number {
   return useOutbox(
     ({ entries }) =>
       entries.filter(
-        (entry) => entry.delivery.status !== 'sent' && (threadId === undefined || entry.threadId === threadId),
+        (entry) =>
+          entry.delivery.status !== 'sent' &&
+          (threadId === undefined || entry.threadId === threadId),
       ).length,
   );
 }

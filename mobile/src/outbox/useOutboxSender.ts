@@ -22,7 +22,7 @@ function startSender(files: Files, queryClient: QueryClient): () => void {
     for (const entry of useOutbox.getState().entries) {
       if (entry.delivery.status !== 'sending' || busyThreadIds.has(entry.threadId)) continue;
       busyThreadIds.add(entry.threadId);
-      void deliverEntry(files, entry).then(() => {
+      void deliverEntry(files, entry).finally(() => {
         busyThreadIds.delete(entry.threadId);
         void invalidateTopics(queryClient, ['messages']);
         sendNextEntries();

@@ -6,7 +6,10 @@ import { getPathname, pressButton, renderRoute } from '../support/renderRoute';
 import { expert } from '../support/users';
 
 async function openQueue(): Promise<void> {
-  stubApi('listExpertQueue', { items: [{ ...thread, isPriority: true, isHandedOver: false }], nextCursor: null });
+  stubApi('listExpertQueue', {
+    items: [{ ...thread, isPriority: true, isHandedOver: false }],
+    nextCursor: null,
+  });
   await renderRoute('/expert/queue', { user: expert });
 }
 
@@ -50,7 +53,9 @@ test('says when a colleague claimed the item first', async () => {
 });
 
 test('hands a thread over to a colleague', async () => {
-  stubApi('listExpertColleagues', [{ id: 'colleague-id', displayName: 'Marcus Li', openThreadCount: 1 }]);
+  stubApi('listExpertColleagues', [
+    { id: 'colleague-id', displayName: 'Marcus Li', openThreadCount: 1 },
+  ]);
   stubApi('handOverThread', undefined);
   await openActions();
 

@@ -124,6 +124,16 @@ test('gives the reason for a refusal and does not retry it', async () => {
   expect(getRequests('sendMessage')).toHaveLength(1);
 });
 
+test('drops a message for a lost thread and says so', async () => {
+  await openThread();
+  stubApiError('sendMessage', 404, 'not_found');
+
+  await sendText('Hello');
+
+  expect(await screen.findByText(/no longer in that conversation/)).toBeOnTheScreen();
+  expect(screen.queryByText('Hello')).toBeNull();
+});
+
 test('deletes a failed message after confirmation', async () => {
   await openThread();
   stubApiError('sendMessage', 409, 'thread_closed');
@@ -152,7 +162,10 @@ test("deletes the phone's copy of a file once it is sent", async () => {
   await attachDocument();
   await advanceTime(100);
 
-  expect(devices.files.deleteFile).toHaveBeenCalledWith({ ...DOCUMENT, location: 'candidate-id/合同.pdf' });
+  expect(devices.files.deleteFile).toHaveBeenCalledWith({
+    ...DOCUMENT,
+    location: 'candidate-id/合同.pdf',
+  });
 });
 
 test('refuses a file over 20 MB without uploading it', async () => {

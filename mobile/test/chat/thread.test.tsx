@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError } from '../support/api';
 import { stubThread } from '../support/chat';
-import { advanceTime, emitChange, fillField, getPathname, pressButton, renderRoute } from '../support/renderRoute';
+import {
+  advanceTime,
+  emitChange,
+  fillField,
+  getPathname,
+  pressButton,
+  renderRoute,
+} from '../support/renderRoute';
 import { admin, expert } from '../support/users';
 
 const THREAD_HREF = '/threads/thread-id';
@@ -77,12 +84,22 @@ test('offers an SVG attachment as a download', async () => {
 
   await pressButton('logo.svg, 1 KB');
 
-  expect(devices.sharing.shareFile).toHaveBeenCalledWith({ name: 'logo.svg', mimeType: 'image/svg+xml', url: 'http://api.test/file' });
+  expect(devices.sharing.shareFile).toHaveBeenCalledWith({
+    name: 'logo.svg',
+    mimeType: 'image/svg+xml',
+    url: 'http://api.test/file',
+  });
 });
 
 test('opens the attached version of a resume', async () => {
   stubThread().addMessage({ kind: 'resume' });
-  stubApi('getAttachedResume', { summary: 'Backend developer', experience: [], education: [], projects: [], skills: [] });
+  stubApi('getAttachedResume', {
+    summary: 'Backend developer',
+    experience: [],
+    education: [],
+    projects: [],
+    skills: [],
+  });
   await renderRoute(THREAD_HREF);
 
   await pressButton(/^Resume, Version of/);
@@ -95,7 +112,7 @@ test('replaces the composer in a closed thread', async () => {
 
   await renderRoute(THREAD_HREF);
 
-  expect(await screen.findByText('This conversation is closed.')).toBeOnTheScreen();
+  expect(await screen.findByText('No new messages can be sent here.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
@@ -115,7 +132,11 @@ test.each([
   ['an employer', admin, '/orders/order-id'],
   ['an expert', expert, '/expert-orders/order-id'],
 ])("links %s from an order's thread to the order", async (_name, user, expected) => {
-  stubThread({ type: 'order', orderId: 'order-id', subject: { en: 'Background check', zh: '背景调查' } });
+  stubThread({
+    type: 'order',
+    orderId: 'order-id',
+    subject: { en: 'Background check', zh: '背景调查' },
+  });
   await renderRoute(THREAD_HREF, { user });
 
   await pressButton(/Background check/);

@@ -20,7 +20,12 @@ export const thread: Thread = {
   closedAt: null,
   createdAt: TIME,
   lastMessageAt: TIME,
-  lastMessage: { kind: 'text', senderId: threadExpert.id, excerpt: 'Name a range', systemText: null },
+  lastMessage: {
+    kind: 'text',
+    senderId: threadExpert.id,
+    excerpt: 'Name a range',
+    systemText: null,
+  },
   unreadCount: 0,
 };
 
@@ -31,7 +36,16 @@ export function stubThread(overrides: Partial<Thread> = {}) {
   function addMessage(values: Partial<Message>): Message {
     const sequence = messages.length + 1;
     const content = { text: null, systemText: null, file: null, report: null };
-    const message: Message = { id: `message-${sequence}`, threadId: thread.id, sequence, kind: 'text', sender: threadExpert, sentAt: TIME, ...content, ...values };
+    const message: Message = {
+      id: `message-${sequence}`,
+      threadId: thread.id,
+      sequence,
+      kind: 'text',
+      sender: threadExpert,
+      sentAt: TIME,
+      ...content,
+      ...values,
+    };
     messages.push(message);
     return message;
   }

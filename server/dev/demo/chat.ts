@@ -11,12 +11,21 @@ export async function seedChat(
   { admin, recruiter, candidate, expert }: DemoAccounts,
 ): Promise<void> {
   /** A question with no replies stays in the queue. */
-  async function createQuestion(owner: Account, question: string, replies: string[] = []): Promise<void> {
+  async function createQuestion(
+    owner: Account,
+    question: string,
+    replies: string[] = [],
+  ): Promise<void> {
     const threadId = randomUUID();
     await askExpert(dependencies, owner, { threadId, text: question });
     if (replies.length > 0) await claimThread(dependencies, expert, threadId);
     for (const text of replies) {
-      await sendMessage(dependencies, expert, { threadId, messageId: randomUUID() }, { kind: 'text', text });
+      await sendMessage(
+        dependencies,
+        expert,
+        { threadId, messageId: randomUUID() },
+        { kind: 'text', text },
+      );
     }
   }
 
@@ -27,5 +36,8 @@ export async function seedChat(
   await createQuestion(candidate, 'How do I explain a one-year gap in my work history?', [
     'Give the reason in one sentence, then say what you did to stay current. What did you do that year?',
   ]);
-  await createQuestion(recruiter, 'A new hire has not signed their contract after three weeks. What is our risk?');
+  await createQuestion(
+    recruiter,
+    'A new hire has not signed their contract after three weeks. What is our risk?',
+  );
 }

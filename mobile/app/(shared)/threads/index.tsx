@@ -9,5 +9,11 @@ import { useCurrentUser } from '@/stores/session';
 export default function ThreadsScreen(): ReactElement {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
-  return <ThreadListScreen header={<Header title={t('common.tabs.chat')} actions={role !== 'expert' && <AskExpertButton />} />} />;
+  return (
+    <ThreadListScreen
+      header={
+        <Header title={t('common.tabs.chat')} actions={role !== 'expert' && <AskExpertButton />} />
+      }
+    />
+  );
 }

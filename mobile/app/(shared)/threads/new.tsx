@@ -42,12 +42,22 @@ export default function AskExpertScreen(): ReactElement {
       {({ values, isSubmitting, setFieldValue, submitForm }) => (
         <Screen
           header={<Header title={t('chat.askExpert')} />}
-          footer={<Button title={t('chat.ask.submit')} loading={isSubmitting} onPress={submitForm} />}
+          footer={
+            <Button title={t('chat.ask.submit')} loading={isSubmitting} onPress={submitForm} />
+          }
         >
           <FormDraft onChange={saveDraft} />
           <Intro title={t('chat.ask.title')} description={t('chat.ask.description')} />
-          <FormTextField multiline name="text" label={t('chat.ask.label')} placeholder={t('chat.ask.placeholder')} maxLength={MAX_MESSAGE_LENGTH} />
-          {values.text === '' && <QuestionExamples onSelect={(text) => void setFieldValue('text', text)} />}
+          <FormTextField
+            multiline
+            name="text"
+            label={t('chat.ask.label')}
+            placeholder={t('chat.ask.placeholder')}
+            maxLength={MAX_MESSAGE_LENGTH}
+          />
+          {values.text === '' && (
+            <QuestionExamples onSelect={(text) => void setFieldValue('text', text)} />
+          )}
         </Screen>
       )}
     </Formik>

@@ -6,5 +6,12 @@ import { IconButton } from '@/components/ui/IconButton';
 
 export function AskExpertButton(): ReactElement {
   const { t } = useTranslation();
-  return <IconButton icon="create-outline" variant="brand" label={t('chat.askExpert')} onPress={() => router.push('/threads/new')} />;
+  return (
+    <IconButton
+      icon="create-outline"
+      variant="brand"
+      label={t('chat.askExpert')}
+      onPress={() => router.push('/threads/new')}
+    />
+  );
 }

@@ -29,7 +29,12 @@ function ReportOptions({ onSelect }: { onSelect: (content: OutboxContent) => voi
     <QueryState query={interviews} compact>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState compact icon="stats-chart" title={t('chat.attach.noReports')} message={t('chat.attach.noReportsHint')} />
+          <EmptyState
+            compact
+            icon="stats-chart"
+            title={t('chat.attach.noReports')}
+            message={t('chat.attach.noReportsHint')}
+          />
         ) : (
           items.map(({ reportId, position, score, startedAt }) => {
             if (reportId === null) return null;
@@ -83,8 +88,21 @@ export function AttachSheet({ threadId, visible, onClose }: AttachSheetProps): R
   return (
     <>
       <Sheet visible={visible} title={t('chat.composer.attach')} onClose={onClose}>
-        <ListRow variant="plain" icon="image" title={t('chat.attach.photo')} subtitle={t('chat.attach.limit', LIMIT)} onPress={() => void sendPickedFile(files.pickImage()).catch(showErrorToast)} />
-        <ListRow variant="plain" icon="document" tone="info" title={t('chat.attach.document')} subtitle={t('chat.attach.limit', LIMIT)} onPress={() => void sendPickedFile(files.pickDocument()).catch(showErrorToast)} />
+        <ListRow
+          variant="plain"
+          icon="image"
+          title={t('chat.attach.photo')}
+          subtitle={t('chat.attach.limit', LIMIT)}
+          onPress={() => void sendPickedFile(files.pickImage()).catch(showErrorToast)}
+        />
+        <ListRow
+          variant="plain"
+          icon="document"
+          tone="warning"
+          title={t('chat.attach.document')}
+          subtitle={t('chat.attach.limit', LIMIT)}
+          onPress={() => void sendPickedFile(files.pickDocument()).catch(showErrorToast)}
+        />
         {user.role === 'candidate' && (
           <>
             <ListRow
@@ -98,11 +116,22 @@ export function AttachSheet({ threadId, visible, onClose }: AttachSheetProps): R
                 setIsChoosingReport(true);
               }}
             />
-            <ListRow variant="plain" icon="document-text" tone="warning" title={t('chat.attach.resume')} subtitle={t('chat.attach.resumeHint')} onPress={() => sendContent({ kind: 'resume' })} />
+            <ListRow
+              variant="plain"
+              icon="document-text"
+              tone="info"
+              title={t('chat.attach.resume')}
+              subtitle={t('chat.attach.resumeHint')}
+              onPress={() => sendContent({ kind: 'resume' })}
+            />
           </>
         )}
       </Sheet>
-      <Sheet visible={isChoosingReport} title={t('chat.attach.report')} onClose={() => setIsChoosingReport(false)}>
+      <Sheet
+        visible={isChoosingReport}
+        title={t('chat.attach.report')}
+        onClose={() => setIsChoosingReport(false)}
+      >
         <ReportOptions onSelect={sendContent} />
       </Sheet>
     </>

@@ -19,7 +19,13 @@ interface AttachmentCardProps {
   onPress?: () => unknown;
 }
 
-export function AttachmentCard({ icon, tone, title, subtitle, onPress }: AttachmentCardProps): ReactElement {
+export function AttachmentCard({
+  icon,
+  tone,
+  title,
+  subtitle,
+  onPress,
+}: AttachmentCardProps): ReactElement {
   const { isPending, handlePress } = useAsyncPress(() => onPress?.());
   const content = (
     <>
@@ -37,7 +43,12 @@ export function AttachmentCard({ icon, tone, title, subtitle, onPress }: Attachm
 
   if (!onPress) return <View style={styles.card}>{content}</View>;
   return (
-    <Touchable aria-label={`${title}, ${subtitle}`} disabled={isPending} onPress={handlePress} style={styles.card}>
+    <Touchable
+      aria-label={`${title}, ${subtitle}`}
+      disabled={isPending}
+      onPress={handlePress}
+      style={styles.card}
+    >
       {content}
       <Icon name="chevron-forward" size={16} color="muted" />
     </Touchable>
@@ -45,5 +56,12 @@ export function AttachmentCard({ icon, tone, title, subtitle, onPress }: Attachm
 }
 
 const styles = StyleSheet.create({
-  card: { width: ATTACHMENT_WIDTH, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  card: {
+    width: ATTACHMENT_WIDTH,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
 });

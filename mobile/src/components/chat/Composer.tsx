@@ -34,7 +34,12 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
         </Text>
       )}
       <Row gap="sm" align="flex-end">
-        <IconButton icon="add" variant="glass" label={t('chat.composer.attach')} onPress={() => setIsAttaching(true)} />
+        <IconButton
+          icon="add"
+          variant="glass"
+          label={t('chat.composer.attach')}
+          onPress={() => setIsAttaching(true)}
+        />
         <View style={styles.box}>
           <Input
             multiline
@@ -47,9 +52,19 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
             style={[styles.input, draft === '' && styles.emptyInput]}
           />
         </View>
-        <IconButton icon="arrow-up" variant="brand" label={t('chat.composer.send')} disabled={text === ''} onPress={sendText} />
+        <IconButton
+          icon="arrow-up"
+          variant="brand"
+          label={t('chat.composer.send')}
+          disabled={text === ''}
+          onPress={sendText}
+        />
       </Row>
-      <AttachSheet threadId={threadId} visible={isAttaching} onClose={() => setIsAttaching(false)} />
+      <AttachSheet
+        threadId={threadId}
+        visible={isAttaching}
+        onClose={() => setIsAttaching(false)}
+      />
     </>
   );
 }

@@ -24,14 +24,29 @@ export function FileAttachment({ file }: { file: NonNullable<Message['file']> })
   const shareFile = () => sharing.shareFile({ name: file.name, mimeType: file.contentType, url });
 
   if (!isDisplayableImage(file.contentType) || hasImageError) {
-    return <AttachmentCard icon="document" tone="info" title={file.name} subtitle={formatFileSize(file.byteCount)} onPress={shareFile} />;
+    return (
+      <AttachmentCard
+        icon="document"
+        tone="warning"
+        title={file.name}
+        subtitle={formatFileSize(file.byteCount)}
+        onPress={shareFile}
+      />
+    );
   }
   return (
     <>
       <Touchable aria-label={file.name} onPress={() => setIsViewerOpen(true)}>
         <Image source={{ uri: url }} onError={() => setHasImageError(true)} style={styles.image} />
       </Touchable>
-      {isViewerOpen && <ImageViewer uri={url} name={file.name} onShare={shareFile} onClose={() => setIsViewerOpen(false)} />}
+      {isViewerOpen && (
+        <ImageViewer
+          uri={url}
+          name={file.name}
+          onShare={shareFile}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -42,7 +57,11 @@ interface PendingFileProps {
   isSending: boolean;
 }
 
-export function PendingFileAttachment({ entryId, file, isSending }: PendingFileProps): ReactElement {
+export function PendingFileAttachment({
+  entryId,
+  file,
+  isSending,
+}: PendingFileProps): ReactElement {
   const { t } = useTranslation();
   const { files } = useDeviceAdapters();
   const progress = useUploadProgress((progressById) => progressById[entryId] ?? 0);
@@ -57,11 +76,20 @@ export function PendingFileAttachment({ entryId, file, isSending }: PendingFileP
       {imageUri ? (
         <Image accessible aria-label={file.name} source={{ uri: imageUri }} style={styles.image} />
       ) : (
-        <AttachmentCard icon="document" tone="info" title={file.name} subtitle={formatFileSize(file.size)} />
+        <AttachmentCard
+          icon="document"
+          tone="warning"
+          title={file.name}
+          subtitle={formatFileSize(file.size)}
+        />
       )}
       {isSending && (
         <View style={imageUri ? styles.imageProgress : styles.cardProgress}>
-          <ProgressBar progress={progress} height={4} label={t('chat.message.uploading', { name: file.name })} />
+          <ProgressBar
+            progress={progress}
+            height={4}
+            label={t('chat.message.uploading', { name: file.name })}
+          />
         </View>
       )}
     </>

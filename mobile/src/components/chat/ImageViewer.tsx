@@ -22,9 +22,19 @@ export function ImageViewer({ uri, name, onShare, onClose }: ImageViewerProps): 
   return (
     <Modal animationType="fade" statusBarTranslucent onRequestClose={onClose}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
-        <Header title={name} onBack={onClose} actions={<IconButton icon="share-outline" label={t('common.share')} onPress={onShare} />} />
+        <Header
+          title={name}
+          onBack={onClose}
+          actions={<IconButton icon="share-outline" label={t('common.share')} onPress={onShare} />}
+        />
         <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
-          <Image accessible aria-label={name} source={{ uri }} resizeMode="contain" style={styles.fill} />
+          <Image
+            accessible
+            aria-label={name}
+            source={{ uri }}
+            resizeMode="contain"
+            style={styles.fill}
+          />
         </ScrollView>
       </View>
     </Modal>

@@ -28,7 +28,14 @@ export function MessageBody({ message }: { message: DisplayedMessage }): ReactEl
   // The keys reset these components' state when FlashList reuses the cell for another message.
   if (file) return <FileAttachment key={id} file={file} />;
   if (outboxEntry?.content.kind === 'file') {
-    return <PendingFileAttachment key={id} entryId={id} file={outboxEntry.content.file} isSending={outboxEntry.delivery.status === 'sending'} />;
+    return (
+      <PendingFileAttachment
+        key={id}
+        entryId={id}
+        file={outboxEntry.content.file}
+        isSending={outboxEntry.delivery.status === 'sending'}
+      />
+    );
   }
   if (report) {
     return (
@@ -48,7 +55,9 @@ export function MessageBody({ message }: { message: DisplayedMessage }): ReactEl
         tone="info"
         title={t('chat.attach.resume')}
         subtitle={t('chat.message.resumeVersion', { date: formatDate(message.sentAt) })}
-        onPress={outboxEntry ? undefined : () => router.push(`/threads/${threadId}/resume?messageId=${id}`)}
+        onPress={
+          outboxEntry ? undefined : () => router.push(`/threads/${threadId}/resume?messageId=${id}`)
+        }
       />
     );
   }

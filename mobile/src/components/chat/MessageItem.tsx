@@ -26,7 +26,11 @@ function Bubble({ row, showsSenderName }: MessageItemProps): ReactElement {
   const isFailed = message.outboxEntry?.delivery.status === 'failed';
 
   return (
-    <Column gap="xs" align={isOwn ? 'flex-end' : 'flex-start'} style={isFirstOfGroup ? styles.groupStart : styles.groupContinuation}>
+    <Column
+      gap="xs"
+      align={isOwn ? 'flex-end' : 'flex-start'}
+      style={isFirstOfGroup ? styles.groupStart : styles.groupContinuation}
+    >
       {showsSenderName && isFirstOfGroup && !isOwn && (
         <Text variant="captionStrong" color="muted" numberOfLines={1}>
           {message.sender?.displayName ?? t('chat.deletedUser')}
@@ -75,7 +79,15 @@ const styles = StyleSheet.create({
   groupStart: { paddingTop: spacing.md },
   groupContinuation: { paddingTop: spacing.xs },
   bubble: { maxWidth: '84%', borderRadius: radii.card + 2, borderWidth: 1, overflow: 'hidden' },
-  own: { borderBottomRightRadius: spacing.xs, borderColor: colors.brandBorder, backgroundColor: tones.brand.tint },
-  other: { borderBottomLeftRadius: spacing.xs, borderColor: colors.border, backgroundColor: colors.surfaceSecondary },
+  own: {
+    borderBottomRightRadius: spacing.xs,
+    borderColor: colors.brandBorder,
+    backgroundColor: tones.brand.tint,
+  },
+  other: {
+    borderBottomLeftRadius: spacing.xs,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceSecondary,
+  },
   failed: { borderColor: colors.danger },
 });

@@ -40,8 +40,14 @@ export function MessageList({ threadId, showsSenderNames }: MessageListProps): R
     if (lastEntryId) listRef.current?.scrollToEnd();
   }, [lastEntryId]);
 
-  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    setIsNearEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE);
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    setIsNearEnd(
+      contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE,
+    );
   }
 
   function loadOlderMessages(): void {
@@ -63,7 +69,12 @@ export function MessageList({ threadId, showsSenderNames }: MessageListProps): R
       {olderMessages.isPending ? (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />
       ) : (
-        <Button variant="ghost" size="small" title={t('chat.thread.loadOlder')} onPress={loadOlderMessages} />
+        <Button
+          variant="ghost"
+          size="small"
+          title={t('chat.thread.loadOlder')}
+          onPress={loadOlderMessages}
+        />
       )}
     </View>
   );
@@ -90,7 +101,12 @@ export function MessageList({ threadId, showsSenderNames }: MessageListProps): R
       />
       {!isNearEnd && (
         <View style={styles.jumpButton}>
-          <IconButton icon="arrow-down" variant="glass" label={t('chat.thread.jumpToLatest')} onPress={() => listRef.current?.scrollToEnd()} />
+          <IconButton
+            icon="arrow-down"
+            variant="glass"
+            label={t('chat.thread.jumpToLatest')}
+            onPress={() => listRef.current?.scrollToEnd()}
+          />
         </View>
       )}
     </View>

@@ -16,7 +16,13 @@ import { removeEntries, resendEntry } from '@/outbox/outboxStore';
 
 import type { DisplayedMessage } from './useThreadMessages';
 
-function FailedStatus({ entryId, rejection }: { entryId: string; rejection?: string }): ReactElement {
+function FailedStatus({
+  entryId,
+  rejection,
+}: {
+  entryId: string;
+  rejection?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const { files } = useDeviceAdapters();
   const confirm = useConfirm();
@@ -33,7 +39,12 @@ function FailedStatus({ entryId, rejection }: { entryId: string; rejection?: str
 
   return (
     <Row gap="none" justify="flex-end" style={styles.failedRow}>
-      <IconButton icon="trash-outline" color="muted" label={t('chat.message.discard')} onPress={discardEntry} />
+      <IconButton
+        icon="trash-outline"
+        color="muted"
+        label={t('chat.message.discard')}
+        onPress={discardEntry}
+      />
       <Touchable onPress={() => resendEntry(entryId)} style={styles.resendButton}>
         <Text variant="captionStrong" color="danger" align="right">
           {t('chat.message.failed')}
@@ -48,13 +59,20 @@ function FailedStatus({ entryId, rejection }: { entryId: string; rejection?: str
   );
 }
 
-export function MessageStatus({ message, isOwn }: { message: DisplayedMessage; isOwn: boolean }): ReactElement {
+export function MessageStatus({
+  message,
+  isOwn,
+}: {
+  message: DisplayedMessage;
+  isOwn: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const isOnline = useIsOnline();
   const delivery = message.outboxEntry?.delivery;
 
-  if (delivery?.status === 'failed') return <FailedStatus entryId={message.id} rejection={delivery.rejection} />;
+  if (delivery?.status === 'failed')
+    return <FailedStatus entryId={message.id} rejection={delivery.rejection} />;
 
   const isSending = delivery?.status === 'sending';
   const time = formatTime(message.sentAt);
@@ -66,7 +84,13 @@ export function MessageStatus({ message, isOwn }: { message: DisplayedMessage; i
       <Text variant="caption" color="muted">
         {isOwn ? ownLabel : time}
       </Text>
-      {isOwn && <Icon name={isSending ? 'time-outline' : 'checkmark'} size={14} color={isSending ? 'muted' : 'brand'} />}
+      {isOwn && (
+        <Icon
+          name={isSending ? 'time-outline' : 'checkmark'}
+          size={14}
+          color={isSending ? 'muted' : 'brand'}
+        />
+      )}
     </Row>
   );
 }

@@ -45,7 +45,12 @@ export function ThreadHeader(props: ThreadHeaderProps): ReactElement {
         <Text variant="heading" role="heading" numberOfLines={1}>
           {name ?? t(isExpert ? 'chat.deletedUser' : 'chat.hrExpert')}
         </Text>
-        <Text variant="caption" color={isOnline ? 'success' : 'muted'} numberOfLines={1} aria-live="polite">
+        <Text
+          variant="caption"
+          color={isOnline ? 'success' : 'muted'}
+          numberOfLines={1}
+          aria-live="polite"
+        >
           {isExpert ? (thread.companyName ?? t('expert.candidate')) : t(`chat.status.${statusKey}`)}
         </Text>
       </Column>

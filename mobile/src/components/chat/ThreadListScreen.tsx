@@ -19,7 +19,10 @@ function NoThreads(): ReactElement {
     role === 'expert'
       ? {
           message: t('expert.chat.emptyMessage'),
-          action: { label: t('expert.chat.openQueue'), onPress: () => router.navigate('/expert/queue') },
+          action: {
+            label: t('expert.chat.openQueue'),
+            onPress: () => router.navigate('/expert/queue'),
+          },
         }
       : {
           message: t(role === 'candidate' ? 'chat.list.emptyCandidate' : 'chat.list.emptyEmployer'),
@@ -43,7 +46,11 @@ export function ThreadListScreen({ header }: { header: ReactElement }): ReactEle
   );
 
   return (
-    <Screen scroll={false} header={header} toolbar={<ThreadTypeFilter value={type} onChange={setType} />}>
+    <Screen
+      scroll={false}
+      header={header}
+      toolbar={<ThreadTypeFilter value={type} onChange={setType} />}
+    >
       <PagedList
         query={threads}
         gap={0}

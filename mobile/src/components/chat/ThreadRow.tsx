@@ -27,8 +27,10 @@ function usePreview({ id, lastMessage, unreadCount }: Thread): { text: string; c
   const { draft } = useThreadDraft(id);
   const unsentCount = useUnsentMessageCount(id);
 
-  if (unsentCount > 0) return { text: t('chat.list.unsent', { count: unsentCount }), color: 'warning' };
-  if (draft && unreadCount === 0) return { text: t('chat.list.draft', { text: draft }), color: 'brand' };
+  if (unsentCount > 0)
+    return { text: t('chat.list.unsent', { count: unsentCount }), color: 'warning' };
+  if (draft && unreadCount === 0)
+    return { text: t('chat.list.draft', { text: draft }), color: 'brand' };
 
   const color = unreadCount > 0 ? 'primary' : 'muted';
   if (!lastMessage) return { text: '', color };
@@ -50,10 +52,14 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
 
   const { icon, tone } = THREAD_APPEARANCE[thread.type];
   const { owner, expert, closedAt, lastMessageAt, unreadCount } = thread;
-  const expertName = expert ? (expert.displayName ?? t('chat.hrExpert')) : !closedAt && t('chat.status.waiting');
+  const expertName = expert
+    ? (expert.displayName ?? t('chat.hrExpert'))
+    : !closedAt && t('chat.status.waiting');
   const details = [
     closedAt && t('chat.status.closed'),
-    ...(role === 'expert' ? [owner.displayName, thread.companyName] : [t(`labels.threadType.${thread.type}`), expertName]),
+    ...(role === 'expert'
+      ? [owner.displayName, thread.companyName]
+      : [t(`labels.threadType.${thread.type}`), expertName]),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -61,7 +67,9 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
 
   return (
     <Touchable
-      aria-label={[thread.subject[language], details, preview.text, unreadLabel].filter(Boolean).join(', ')}
+      aria-label={[thread.subject[language], details, preview.text, unreadLabel]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.push(`/threads/${thread.id}`)}
       style={styles.row}
     >
@@ -91,6 +99,10 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  body: { paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.surfaceSecondary },
+  body: {
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surfaceSecondary,
+  },
   fill: { flex: 1 },
 });

@@ -13,7 +13,8 @@ interface ThreadTypeFilterProps {
 export function ThreadTypeFilter({ value, onChange }: ThreadTypeFilterProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
-  const types: ThreadType[] = role === 'candidate' ? ['expert', 'coaching'] : ['expert', 'coaching', 'order'];
+  const types: ThreadType[] =
+    role === 'candidate' ? ['expert', 'coaching'] : ['expert', 'coaching', 'order'];
   const options = [
     { value: undefined, label: t('common.all') },
     ...types.map((type) => ({ value: type, label: t(`chat.filters.${type}`) })),

@@ -37,11 +37,17 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
           {...THREAD_APPEARANCE.order}
           title={thread.subject[language]}
           subtitle={t(isExpert && isOpen ? 'chat.thread.workOnOrder' : 'chat.thread.viewOrder')}
-          onPress={() => router.navigate(isExpert ? `/expert-orders/${orderId}` : `/orders/${orderId}`)}
+          onPress={() =>
+            router.navigate(isExpert ? `/expert-orders/${orderId}` : `/orders/${orderId}`)
+          }
         />
       )}
       {isQueued && (
-        <Notice icon="hourglass-outline" tone="brand" message={t(isExpertOnline ? 'chat.status.queuedOnline' : 'chat.status.queuedAway')} />
+        <Notice
+          icon="hourglass-outline"
+          tone="brand"
+          message={t(isExpertOnline ? 'chat.status.queuedOnline' : 'chat.status.queuedAway')}
+        />
       )}
     </>
   );
@@ -50,7 +56,13 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
       <Text variant="small" color="muted" align="center">
         {t('chat.thread.closed')}
       </Text>
-      {!isExpert && <Button variant="secondary" title={t('chat.thread.askAgain')} onPress={() => router.push('/threads/new')} />}
+      {!isExpert && (
+        <Button
+          variant="secondary"
+          title={t('chat.thread.askAgain')}
+          onPress={() => router.push('/threads/new')}
+        />
+      )}
     </>
   );
 

@@ -30,7 +30,10 @@ function toDisplayedMessage(outboxEntry: OutboxEntry, sender: Message['sender'])
 }
 
 /** The thread's history followed by its outbox entries. An entry goes once the history covers it. */
-export function useMessageRows(threadId: string, messages: Message[]): MessageRow<DisplayedMessage>[] {
+export function useMessageRows(
+  threadId: string,
+  messages: Message[],
+): MessageRow<DisplayedMessage>[] {
   const { files } = useDeviceAdapters();
   const { id, displayName } = useCurrentUser();
   const entries = useOutbox((outbox) => outbox.entries);
@@ -41,7 +44,8 @@ export function useMessageRows(threadId: string, messages: Message[]): MessageRo
     // The id also matches an entry whose response was lost.
     return ({ delivery, ...entry }: OutboxEntry) =>
       entry.threadId === threadId &&
-      (messageIds.has(entry.id) || (delivery.status === 'sent' && delivery.sequence <= lastSequence));
+      (messageIds.has(entry.id) ||
+        (delivery.status === 'sent' && delivery.sequence <= lastSequence));
   }, [messages, threadId]);
 
   useEffect(() => {

@@ -30,8 +30,13 @@ export function QueueCard({ item }: { item: ExpertQueueItem }): ReactElement {
     <Card variant="secondary">
       <Row gap="sm">
         <Row gap="xs" wrap fill>
-          <StatusChip {...THREAD_APPEARANCE[item.type]} label={t(`labels.threadType.${item.type}`)} />
-          {item.isPriority && <StatusChip tone="warning" icon="flash" label={t('expert.priority')} />}
+          <StatusChip
+            {...THREAD_APPEARANCE[item.type]}
+            label={t(`labels.threadType.${item.type}`)}
+          />
+          {item.isPriority && (
+            <StatusChip tone="warning" icon="flash" label={t('expert.priority')} />
+          )}
           {item.isHandedOver && <StatusChip label={t('expert.queue.handedOver')} />}
         </Row>
         <Text variant="caption" color="muted">

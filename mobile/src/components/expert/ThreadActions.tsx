@@ -25,7 +25,9 @@ export function ThreadActions({ thread }: { thread: Thread }): ReactElement {
     closeSheet();
     const isConfirmed = await confirm({
       title: colleague
-        ? t('expert.actions.confirmColleague', { name: colleague.displayName ?? t('chat.hrExpert') })
+        ? t('expert.actions.confirmColleague', {
+            name: colleague.displayName ?? t('chat.hrExpert'),
+          })
         : t('expert.actions.confirmQueue'),
       message: t('expert.actions.confirmMessage'),
       confirmLabel: t('expert.actions.handOver'),
@@ -49,15 +51,42 @@ export function ThreadActions({ thread }: { thread: Thread }): ReactElement {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('expert.actions.title')} onPress={() => setOpenSheet('actions')} />
-      <Sheet visible={openSheet === 'actions'} title={t('expert.actions.title')} onClose={closeSheet}>
-        <ListRow variant="plain" icon="swap-horizontal" title={t('expert.actions.handOver')} subtitle={t('expert.actions.handOverHint')} onPress={() => setOpenSheet('handover')} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('expert.actions.title')}
+        onPress={() => setOpenSheet('actions')}
+      />
+      <Sheet
+        visible={openSheet === 'actions'}
+        title={t('expert.actions.title')}
+        onClose={closeSheet}
+      >
+        <ListRow
+          variant="plain"
+          icon="swap-horizontal"
+          title={t('expert.actions.handOver')}
+          subtitle={t('expert.actions.handOverHint')}
+          onPress={() => setOpenSheet('handover')}
+        />
         {thread.type !== 'order' && (
-          <ListRow variant="plain" icon="checkmark-done" tone="success" title={t('expert.actions.close')} subtitle={t('expert.actions.closeHint')} onPress={() => void confirmClosing()} />
+          <ListRow
+            variant="plain"
+            icon="checkmark-done"
+            tone="success"
+            title={t('expert.actions.close')}
+            subtitle={t('expert.actions.closeHint')}
+            onPress={() => void confirmClosing()}
+          />
         )}
       </Sheet>
-      <Sheet visible={openSheet === 'handover'} title={t('expert.actions.handOver')} onClose={closeSheet}>
-        <HandoverOptions onSelect={(colleague) => void confirmHandover(colleague).catch(showErrorToast)} />
+      <Sheet
+        visible={openSheet === 'handover'}
+        title={t('expert.actions.handOver')}
+        onClose={closeSheet}
+      >
+        <HandoverOptions
+          onSelect={(colleague) => void confirmHandover(colleague).catch(showErrorToast)}
+        />
       </Sheet>
     </>
   );

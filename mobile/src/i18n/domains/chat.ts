@@ -24,7 +24,8 @@ export const chat = defineTranslations({
     },
     ask: {
       title: 'What can we help with?',
-      description: 'An HR expert will answer in a private conversation. You can add files once it starts.',
+      description:
+        'An HR expert will answer in a private conversation. You can add files once it starts.',
       label: 'Your question',
       placeholder: 'Describe the situation and what you want to know',
       required: 'Write your question first',
@@ -53,7 +54,7 @@ export const chat = defineTranslations({
     thread: {
       viewOrder: 'View order',
       workOnOrder: 'Post progress or deliver',
-      closed: 'This conversation is closed.',
+      closed: 'No new messages can be sent here.',
       askAgain: 'Ask another question',
       loadOlder: 'Load earlier messages',
       jumpToLatest: 'Jump to latest',
@@ -79,9 +80,10 @@ export const chat = defineTranslations({
       discardTitle: 'Delete this message?',
       discardMessage: 'It hasn’t been sent and will be removed from this phone.',
       uploading: 'Uploading {{name}}',
+      threadLost: 'Your message wasn’t sent: you’re no longer in that conversation.',
       removed: 'This content was deleted',
       resumeVersion: 'Version of {{date}}',
-      resumeCopy: 'As it was when it was sent',
+      resumeCopy: 'The version that was sent',
     },
   },
   zh: {
@@ -134,7 +136,7 @@ export const chat = defineTranslations({
     thread: {
       viewOrder: '查看订单',
       workOnOrder: '更新进度或交付',
-      closed: '本次对话已结束。',
+      closed: '此对话不能再发送消息。',
       askAgain: '再问一个问题',
       loadOlder: '加载更早的消息',
       jumpToLatest: '回到最新消息',
@@ -160,6 +162,7 @@ export const chat = defineTranslations({
       discardTitle: '删除这条消息？',
       discardMessage: '消息尚未发出，将从本机删除。',
       uploading: '正在上传 {{name}}',
+      threadLost: '消息未发出：你已不在该对话中。',
       removed: '内容已删除',
       resumeVersion: '{{date}}的版本',
       resumeCopy: '发送时的版本',

@@ -37,9 +37,7 @@ export const Message = z
     text: z.string().nullable(),
     systemText: z.object(LocalizedText.shape).nullable(),
     file: z.object(FileLink.shape).nullable(),
-    report: z
-      .object({ id: z.uuid(), positionTitle: LocalizedText })
-      .nullable(),
+    report: z.object({ id: z.uuid(), positionTitle: LocalizedText }).nullable(),
     sentAt: z.date(),
   })
   .meta({ id: 'Message' });

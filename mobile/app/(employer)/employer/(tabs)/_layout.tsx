@@ -12,7 +12,12 @@ export default function EmployerTabsLayout(): ReactElement {
       tabs={[
         { name: 'home', label: t('common.tabs.home'), icon: 'home' },
         { name: 'talent', label: t('common.tabs.talent'), icon: 'people' },
-        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles', badgeCount: unreadCount },
+        {
+          name: 'chat',
+          label: t('common.tabs.chat'),
+          icon: 'chatbubbles',
+          badgeCount: unreadCount,
+        },
         { name: 'company', label: t('common.tabs.company'), icon: 'business' },
       ]}
       centerAction={{ label: t('common.tabs.newPosition'), icon: 'add', href: '/openings/new' }}

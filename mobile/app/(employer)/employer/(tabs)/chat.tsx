@@ -7,5 +7,15 @@ import { TabHeader } from '@/components/ui/Header';
 
 export default function EmployerChatScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ThreadListScreen header={<TabHeader title={t('common.tabs.chat')} subtitle={t('chat.list.subtitle')} actions={<AskExpertButton />} />} />;
+  return (
+    <ThreadListScreen
+      header={
+        <TabHeader
+          title={t('common.tabs.chat')}
+          subtitle={t('chat.list.subtitle')}
+          actions={<AskExpertButton />}
+        />
+      }
+    />
+  );
 }

@@ -11,7 +11,12 @@ export default function ExpertTabsLayout(): ReactElement {
     <RoleTabs
       tabs={[
         { name: 'queue', label: t('common.tabs.queue'), icon: 'file-tray-full' },
-        { name: 'chat', label: t('common.tabs.chat'), icon: 'chatbubbles', badgeCount: unreadCount },
+        {
+          name: 'chat',
+          label: t('common.tabs.chat'),
+          icon: 'chatbubbles',
+          badgeCount: unreadCount,
+        },
         { name: 'me', label: t('common.tabs.me'), icon: 'person' },
       ]}
     />

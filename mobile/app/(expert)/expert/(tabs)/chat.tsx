@@ -6,5 +6,9 @@ import { TabHeader } from '@/components/ui/Header';
 
 export default function ExpertChatScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ThreadListScreen header={<TabHeader title={t('common.tabs.chat')} subtitle={t('expert.chat.subtitle')} />} />;
+  return (
+    <ThreadListScreen
+      header={<TabHeader title={t('common.tabs.chat')} subtitle={t('expert.chat.subtitle')} />}
+    />
+  );
 }

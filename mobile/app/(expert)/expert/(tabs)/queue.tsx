@@ -34,7 +34,10 @@ export default function ExpertQueueScreen(): ReactElement {
             tone="success"
             title={t('expert.queue.emptyTitle')}
             message={t('expert.queue.emptyMessage')}
-            action={{ label: t('expert.queue.openChats'), onPress: () => router.navigate('/expert/chat') }}
+            action={{
+              label: t('expert.queue.openChats'),
+              onPress: () => router.navigate('/expert/chat'),
+            }}
           />
         }
       />

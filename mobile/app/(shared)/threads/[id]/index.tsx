@@ -13,7 +13,8 @@ export default function ThreadScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const thread = useThread(id);
 
-  if (thread.data && !isApiError(thread.error, 'not_found')) return <ThreadView key={id} thread={thread.data} />;
+  if (thread.data && !isApiError(thread.error, 'not_found'))
+    return <ThreadView key={id} thread={thread.data} />;
   return (
     <Screen scroll={false} header={<Header />}>
       <QueryState query={thread} skeleton={<MessageSkeleton />}>

@@ -14,7 +14,9 @@ export default function AttachedResumeScreen(): ReactElement {
   const resume = useAttachedResume({ threadId: id, messageId });
 
   return (
-    <Screen header={<Header title={t('chat.attach.resume')} subtitle={t('chat.message.resumeCopy')} />}>
+    <Screen
+      header={<Header title={t('chat.attach.resume')} subtitle={t('chat.message.resumeCopy')} />}
+    >
       <QueryState query={resume}>{(sections) => <ResumePreview sections={sections} />}</QueryState>
     </Screen>
   );
