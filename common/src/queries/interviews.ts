@@ -30,7 +30,7 @@ export function useStartPracticeInterview(): ApiMutation<typeof startPracticeInt
   return useMutation({
     ...startPracticeInterviewMutation(),
     onSuccess: (interview) => cacheInterview(queryClient, interview),
-    meta: { invalidates: ['interviews'] },
+    meta: { invalidates: ['interviews'], hasInlineError: true },
   });
 }
 
@@ -39,13 +39,13 @@ export function useStartOpeningInterview(): ApiMutation<typeof startOpeningInter
   return useMutation({
     ...startOpeningInterviewMutation(),
     onSuccess: (interview) => cacheInterview(queryClient, interview),
-    meta: { invalidates: ['interviews'] },
+    meta: { invalidates: ['interviews'], hasInlineError: true },
   });
 }
 
 export function useDeleteInterview(): ApiMutation<typeof deleteInterviewMutation> {
   return useMutation({
     ...deleteInterviewMutation(),
-    meta: { invalidates: ['interviews', 'reports'] },
+    meta: { invalidates: ['interviews', 'reports'], hasInlineError: true },
   });
 }

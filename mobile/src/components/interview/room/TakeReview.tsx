@@ -1,0 +1,111 @@
+import type { Answer, Interview } from '@spotlit/common/api';
+import { formatDuration } from '@spotlit/common/format';
+import { MIN_ANSWER_SECONDS } from '@spotlit/common/interviews';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useDeviceAdapters } from '@/devices/DeviceAdapters';
+import type { LocalFile } from '@/devices/interfaces/files';
+import { submitAnswer } from '@/uploads/answerActions';
+import type { LocalTake } from '@/uploads/queueStore';
+
+import { Tile, TileLabel, tileStyles } from '../Tile';
+import { QuestionText } from './QuestionText';
+import { RoomScreen } from './RoomScreen';
+import { TypedTranscriptField } from './TypedTranscriptField';
+
+/** The file is shorter than the measured duration by the time that the camera takes to start. */
+const CAMERA_LATENCY_SECONDS = 0.5;
+
+interface TakeReviewProps {
+  interview: Interview;
+  answer: Answer;
+  take: LocalTake;
+  isRetakeUsed: boolean;
+  onRetake: () => void;
+}
+
+function TakePlayer({ video }: { video: LocalFile }) {
+  const { t } = useTranslation();
+  const { files, playback } = useDeviceAdapters();
+  const [uri, setUri] = useState<string>();
+  useEffect(() => void files.getDisplayUri(video).then(setUri), [files, video]);
+
+  if (!uri) return null;
+  return (
+    <playback.VideoPlayer
+      uri={uri}
+      contentFit="cover"
+      accessibilityLabel={t('interview.review.player')}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function TakeReview({
+  interview,
+  answer,
+  take,
+  isRetakeUsed,
+  onRetake,
+}: TakeReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const answerKey = { interviewId: interview.id, answerId: answer.id };
+  const isTooShort = take.durationSeconds - CAMERA_LATENCY_SECONDS < MIN_ANSWER_SECONDS;
+
+  return (
+    <RoomScreen
+      scroll
+      interview={interview}
+      questionIndex={answer.index}
+      footer={
+        <>
+          <Text variant="caption" color="muted" align="center">
+            {t(`interview.review.${isRetakeUsed ? 'retakeUsed' : 'retakeHint'}`)}
+          </Text>
+          <Row gap="sm" align="stretch">
+            {!isRetakeUsed && (
+              <Button title={t('interview.review.retake')} variant="secondary" onPress={onRetake} style={styles.retake} />
+            )}
+            <Button
+              title={t('interview.review.submit')}
+              onPress={() => submitAnswer(answerKey)}
+              style={styles.submit}
+            />
+          </Row>
+        </>
+      }
+    >
+      <Tile style={styles.player}>
+        <TakePlayer video={take.video} />
+        <Row style={tileStyles.topRow} justify="center">
+          <TileLabel
+            text={t('interview.review.take', {
+              number: isRetakeUsed ? 2 : 1,
+              duration: formatDuration(take.durationSeconds),
+            })}
+          />
+        </Row>
+      </Tile>
+      {isTooShort && (
+        <Notice
+          tone="warning"
+          message={t('interview.review.tooShort', { seconds: MIN_ANSWER_SECONDS })}
+        />
+      )}
+      <QuestionText answer={answer} isCompact />
+      <TypedTranscriptField interview={interview} answerKey={answerKey} take={take} />
+    </RoomScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flexGrow: 1, minHeight: 200 },
+  retake: { minWidth: '32%' },
+  submit: { flex: 1 },
+});
