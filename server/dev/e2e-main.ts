@@ -5,6 +5,7 @@ import { createPointsFixtureRouter } from './fixtures/points.ts';
 import { createPaymentRouter } from './payment-router.ts';
 import { createSmsRouter } from './sms-router.ts';
 import { SAMPLE_FAMILY_PATHS, startTemporaryServer } from './temporary-server.ts';
+import { createTranscriptRouter } from './transcript-router.ts';
 
 await runUntilSignal(async () => {
   const server = await startTemporaryServer({
@@ -17,6 +18,7 @@ await runUntilSignal(async () => {
     },
     createDevRouters: (dependencies, fakes) => [
       createSmsRouter(fakes.smsSender),
+      createTranscriptRouter(),
       createPaymentRouter(fakes.paymentGateway),
       createCoreFixtureRouter(dependencies, fakes),
       createPointsFixtureRouter(dependencies),

@@ -12,6 +12,7 @@ import { startDevServer } from './dev-server.ts';
 import { readDevEnvironment } from './environment.ts';
 import { createPaymentRouter } from './payment-router.ts';
 import { createSmsRouter } from './sms-router.ts';
+import { createTranscriptRouter } from './transcript-router.ts';
 
 await runUntilSignal(async () => {
   const environment = readDevEnvironment();
@@ -36,6 +37,7 @@ await runUntilSignal(async () => {
     adapters: { transcriber: speechModel && createHttpTranscriber(speechModel) },
     createDevRouters: (_dependencies, fakes) => [
       createSmsRouter(fakes.smsSender),
+      createTranscriptRouter(),
       createPaymentRouter(fakes.paymentGateway),
     ],
   });

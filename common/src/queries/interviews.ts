@@ -6,11 +6,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Interview } from '../api/generated';
+import type { Interview, Invite, Position } from '../api/generated';
 import {
   deleteInterviewMutation,
   getInterviewOptions,
   getInterviewQueryKey,
+  getInviteOptions,
+  getPositionOptions,
   startOpeningInterviewMutation,
   startPracticeInterviewMutation,
 } from '../api/generated/@tanstack/react-query.gen';
@@ -23,6 +25,14 @@ export function cacheInterview(queryClient: QueryClient, interview: Interview): 
 
 export function useInterview(interviewId: string): UseQueryResult<Interview> {
   return useQuery(getInterviewOptions({ path: { interviewId } }));
+}
+
+export function usePosition(positionId: string): UseQueryResult<Position> {
+  return useQuery(getPositionOptions({ path: { positionId } }));
+}
+
+export function useInvite(inviteCode: string): UseQueryResult<Invite> {
+  return useQuery(getInviteOptions({ path: { inviteCode } }));
 }
 
 export function useStartPracticeInterview(): ApiMutation<typeof startPracticeInterviewMutation> {

@@ -19,7 +19,10 @@ export function DeletedInterview({ interviewId }: { interviewId: string }): Reac
         icon="trash-outline"
         tone="neutral"
         title={t('errors.interview_deleted')}
-        action={{ label: t('interview.processing.goHome'), onPress: () => router.dismissTo('/home') }}
+        action={{
+          label: t('interview.processing.goHome'),
+          onPress: () => router.dismissTo('/home'),
+        }}
       />
     </Screen>
   );

@@ -9,7 +9,9 @@ const DOWNLOAD_POLL_MS = 3000;
 /** Undefined until known. While a model can be downloaded, it watches for its arrival. */
 export function useRecognizerAvailability(language: Language): RecognizerAvailability | undefined {
   const { recognizer } = useDeviceAdapters().recording;
-  const [byLanguage, setByLanguage] = useState<Partial<Record<Language, RecognizerAvailability>>>({});
+  const [byLanguage, setByLanguage] = useState<Partial<Record<Language, RecognizerAvailability>>>(
+    {},
+  );
   const isDownloadable = byLanguage[language] === 'downloadable';
 
   useEffect(() => {

@@ -109,7 +109,8 @@ export const interview = defineTranslations({
       uploadingMessage:
         'Carry on using Spotlit while they upload. We’ll tell you when your report is ready.',
       transcribingTitle: 'Turning speech into text',
-      transcribingMessage: 'This happens on your phone and can take a couple of minutes. Keep Spotlit open.',
+      transcribingMessage:
+        'This happens on your phone and can take a couple of minutes. Keep Spotlit open.',
       offlineTitle: 'Waiting for a connection',
       offlineMessage:
         'Your answers are saved on this phone. They’ll upload as soon as you’re back online.',

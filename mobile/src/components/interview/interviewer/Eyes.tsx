@@ -24,16 +24,41 @@ function OpenEye() {
       </Defs>
       <Path d={EYE_OUTLINE} fill={palette.eyeWhite} />
       <G clipPath={`url(#${clipId})`}>
-        <Circle cx="175" cy="159.8" r="6.5" fill={palette.iris} stroke={palette.ink} strokeWidth={0.8} />
+        <Circle
+          cx="175"
+          cy="159.8"
+          r="6.5"
+          fill={palette.iris}
+          stroke={palette.ink}
+          strokeWidth={0.8}
+        />
         <Circle cx="175" cy="159.8" r="3.2" fill={palette.ink} />
-        <Path d="M161 161C165 152.5 181 151 187 163" {...LINE} stroke={palette.ink} strokeWidth={5} opacity={0.15} />
+        <Path
+          d="M161 161C165 152.5 181 151 187 163"
+          {...LINE}
+          stroke={palette.ink}
+          strokeWidth={5}
+          opacity={0.15}
+        />
       </G>
       <Path
         d="M156.5 158C159 158.5 160.5 157.5 162.5 155.5C170 149.5 183 151.5 187.5 163.5C181 153 167 152.5 161.5 161.8C159.5 161.3 157.5 160 156.5 158Z"
         fill={palette.ink}
       />
-      <Path d="M162 153C169 147 181 148 186 156" {...LINE} stroke={palette.skinLine} strokeWidth={0.9} opacity={0.6} />
-      <Path d="M162 162.5C167 167.5 177 168 184 165" {...LINE} stroke={palette.skinLine} strokeWidth={0.9} opacity={0.7} />
+      <Path
+        d="M162 153C169 147 181 148 186 156"
+        {...LINE}
+        stroke={palette.skinLine}
+        strokeWidth={0.9}
+        opacity={0.6}
+      />
+      <Path
+        d="M162 162.5C167 167.5 177 168 184 165"
+        {...LINE}
+        stroke={palette.skinLine}
+        strokeWidth={0.9}
+        opacity={0.7}
+      />
     </>
   );
 }
@@ -47,7 +72,10 @@ function EyeAndBrow({ isClosed, areBrowsRaised }: EyesProps) {
         transform={`translate(0 ${areBrowsRaised ? -1.5 : 0})`}
       />
       {isClosed ? (
-        <Path d="M157 160C166 165 178 166 187.5 163C179 169 165 168.5 157 160Z" fill={palette.ink} />
+        <Path
+          d="M157 160C166 165 178 166 187.5 163C179 169 165 168.5 157 160Z"
+          fill={palette.ink}
+        />
       ) : (
         <OpenEye />
       )}

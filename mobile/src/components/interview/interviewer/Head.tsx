@@ -90,8 +90,18 @@ export function Head(): ReactElement {
       </Defs>
 
       <Path d="M144 158C138 148 129 152 130 165C131 177 136 189 146 190Z" fill={palette.skin} />
-      <Path d="M141 163C137 157 133 160 134 166C135 173 138 179 142 180Z" fill={palette.skinShade} />
-      <Circle cx="140" cy="188" r="3.6" fill={palette.blouse} stroke={palette.gold} strokeWidth={1} />
+      <Path
+        d="M141 163C137 157 133 160 134 166C135 173 138 179 142 180Z"
+        fill={palette.skinShade}
+      />
+      <Circle
+        cx="140"
+        cy="188"
+        r="3.6"
+        fill={palette.blouse}
+        stroke={palette.gold}
+        strokeWidth={1}
+      />
 
       <Path
         d="M141 150C141 102 164 78 200 78C236 78 259 102 259 150C259 176 256 196 246 214C236 232 216 248 200 248C184 248 164 232 154 214C144 196 141 176 141 150Z"

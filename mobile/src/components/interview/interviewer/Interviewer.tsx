@@ -75,7 +75,9 @@ export function Interviewer({ activity }: { activity: InterviewerActivity }): Re
   useEffect(() => {
     if (isMotionReduced) return;
     const { swayDegrees, swayMs, nodOffset, nodPauseMs } = HEAD_MOTION[activity];
-    sway.set(withRepeat(withSequence(moveTo(swayDegrees, swayMs), moveTo(-swayDegrees, swayMs)), -1));
+    sway.set(
+      withRepeat(withSequence(moveTo(swayDegrees, swayMs), moveTo(-swayDegrees, swayMs)), -1),
+    );
     const nods = withSequence(
       moveTo(0, NOD_MS),
       withDelay(nodPauseMs, moveTo(nodOffset, NOD_MS)),

@@ -11,7 +11,10 @@ interface LayerProps {
   children: ReactNode;
 }
 
-export function Layer({ bounds = { x: 0, y: 0, ...FIGURE_SIZE }, children }: LayerProps): ReactElement {
+export function Layer({
+  bounds = { x: 0, y: 0, ...FIGURE_SIZE },
+  children,
+}: LayerProps): ReactElement {
   const { x, y, width, height } = bounds;
   return (
     <View

@@ -55,7 +55,14 @@ export function Mouth({ halfWidth, opening, smile }: MouthShape): ReactElement {
         </G>
       )}
       <Path d={upperLip} fill={palette.lipUpper} />
-      <Path d={lipLine} fill="none" stroke={palette.mouth} strokeWidth={0.9} strokeLinecap="round" opacity={0.7} />
+      <Path
+        d={lipLine}
+        fill="none"
+        stroke={palette.mouth}
+        strokeWidth={0.9}
+        strokeLinecap="round"
+        opacity={0.7}
+      />
     </Layer>
   );
 }

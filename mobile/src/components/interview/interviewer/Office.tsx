@@ -65,7 +65,16 @@ export function Office(): ReactElement {
           opacity={0.7}
         />
         <Path d="M58 44v276M0 150h122" stroke={palette.wall} strokeWidth={5} />
-        <Rect x="-20" y="44" width="142" height="276" rx="8" fill="none" stroke={palette.wall} strokeWidth={7} />
+        <Rect
+          x="-20"
+          y="44"
+          width="142"
+          height="276"
+          rx="8"
+          fill="none"
+          stroke={palette.wall}
+          strokeWidth={7}
+        />
         <Rect x="-20" y="318" width="150" height="8" rx="3" fill={palette.wallLight} />
       </G>
 

@@ -1,5 +1,4 @@
-import { useStartOpeningInterview } from '@spotlit/common/queries/interviews';
-import { useInvite } from '@spotlit/common/queries/invitations';
+import { useInvite, useStartOpeningInterview } from '@spotlit/common/queries/interviews';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,5 @@
 import { PRACTICE_QUESTION_COUNTS } from '@spotlit/common/interviews';
-import { useStartPracticeInterview } from '@spotlit/common/queries/interviews';
-import { usePosition } from '@spotlit/common/queries/positions';
+import { usePosition, useStartPracticeInterview } from '@spotlit/common/queries/interviews';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,9 +24,7 @@ export function PracticePrep({ positionId, focusCompetency }: PracticePrepProps)
   const position = query.data;
   if (!position) return <PendingScreen title={t('interview.prep.title')} query={query} />;
 
-  const focus = position.competencies.find(
-    (competency) => competency === focusCompetency,
-  );
+  const focus = position.competencies.find((competency) => competency === focusCompetency);
   return (
     <PrepForm
       title={position.title[appLanguage]}

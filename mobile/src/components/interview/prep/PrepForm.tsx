@@ -81,7 +81,10 @@ export function PrepForm({
         {renderQuestionCount(t('interview.prep.limits', { seconds: MAX_ANSWER_SECONDS }))}
         <SegmentedControl
           label={t('interview.prep.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`interview.prep.languages.${value}`) }))}
+          options={LANGUAGES.map((value) => ({
+            value,
+            label: t(`interview.prep.languages.${value}`),
+          }))}
           value={language}
           onChange={setLanguage}
         />

@@ -18,7 +18,8 @@ import { ProcessingHero } from './ProcessingHero';
 
 function MainAction({ interview, hasFailed }: { interview: Interview; hasFailed: boolean }) {
   const { t } = useTranslation();
-  if (hasFailed) return <Button title={t('common.retry')} onPress={() => requestRetry(interview)} />;
+  if (hasFailed)
+    return <Button title={t('common.retry')} onPress={() => requestRetry(interview)} />;
   if (interview.reportId) {
     return (
       <Button

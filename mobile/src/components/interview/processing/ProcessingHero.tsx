@@ -94,7 +94,11 @@ export function ProcessingHero({ interview }: { interview: Interview }): ReactEl
   const progress = getUploadProgress(interview, local);
   const connectedState = progress < 1 ? 'uploading' : 'transcribing';
   const state = isOnline ? connectedState : 'offline';
-  const icons = { uploading: undefined, transcribing: 'text', offline: 'cloud-offline-outline' } as const;
+  const icons = {
+    uploading: undefined,
+    transcribing: 'text',
+    offline: 'cloud-offline-outline',
+  } as const;
   return (
     <>
       <Hero

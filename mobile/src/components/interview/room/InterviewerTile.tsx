@@ -37,7 +37,11 @@ function VoiceBar({ height, periodMs }: (typeof VOICE_BARS)[number]) {
   return <Animated.View style={[styles.voiceBar, { height }, animatedStyle]} />;
 }
 
-export function InterviewerTile({ activity, status, selfView }: InterviewerTileProps): ReactElement {
+export function InterviewerTile({
+  activity,
+  status,
+  selfView,
+}: InterviewerTileProps): ReactElement {
   const { t } = useTranslation();
   const isSpeaking = activity === 'speaking';
   return (

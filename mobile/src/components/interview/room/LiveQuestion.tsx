@@ -106,7 +106,11 @@ export function LiveQuestion({
           </Tile>
         }
       />
-      <ScrollView indicatorStyle="white" style={styles.panel} contentContainerStyle={styles.panelContent}>
+      <ScrollView
+        indicatorStyle="white"
+        style={styles.panel}
+        contentContainerStyle={styles.panelContent}
+      >
         {cameraStatus === 'failed' && (
           <Notice
             tone="danger"

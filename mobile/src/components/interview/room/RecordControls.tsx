@@ -135,7 +135,12 @@ export function RecordingControls({ deadlineMs, onStop }: RecordingControlsProps
 const styles = StyleSheet.create({
   mainControl: { flex: 2 },
   sideControl: { flex: 1 },
-  sideSlot: { height: RING.diameter, minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  sideSlot: {
+    height: RING.diameter,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   record: { width: 62, height: 62, borderRadius: radii.pill, backgroundColor: colors.danger },
   stop: { width: 30, height: 30, borderRadius: spacing.sm, backgroundColor: colors.danger },
 });

@@ -129,7 +129,11 @@ export function RoomScreen({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: 48, paddingLeft: spacing.sm, paddingRight: spacing.md + sizes.touchTarget },
+  titleRow: {
+    minHeight: 48,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md + sizes.touchTarget,
+  },
   segments: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
   answeredSegment: { backgroundColor: colors.brand },

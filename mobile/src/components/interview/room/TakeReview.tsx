@@ -70,7 +70,12 @@ export function TakeReview({
           </Text>
           <Row gap="sm" align="stretch">
             {!isRetakeUsed && (
-              <Button title={t('interview.review.retake')} variant="secondary" onPress={onRetake} style={styles.retake} />
+              <Button
+                title={t('interview.review.retake')}
+                variant="secondary"
+                onPress={onRetake}
+                style={styles.retake}
+              />
             )}
             <Button
               title={t('interview.review.submit')}

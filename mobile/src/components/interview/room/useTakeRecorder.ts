@@ -15,9 +15,7 @@ const REQUIRED_MEGABYTES = 150;
 const LIMIT_TOLERANCE_SECONDS = 2;
 
 type RecorderState =
-  | { phase: 'ready' }
-  | { phase: 'recording'; deadlineMs: number }
-  | { phase: 'saving' };
+  { phase: 'ready' } | { phase: 'recording'; deadlineMs: number } | { phase: 'saving' };
 
 interface RecorderOptions {
   answerKey: AnswerKey;
@@ -34,7 +32,12 @@ interface TakeRecorder {
 }
 
 /** Records one take. Only a stop by the candidate or by the time limit produces one. */
-export function useTakeRecorder({ answerKey, cameraRef, isVisible, onSaved }: RecorderOptions): TakeRecorder {
+export function useTakeRecorder({
+  answerKey,
+  cameraRef,
+  isVisible,
+  onSaved,
+}: RecorderOptions): TakeRecorder {
   const { t } = useTranslation();
   const devices = useDeviceAdapters();
   const userId = useCurrentUser().id;
@@ -74,7 +77,9 @@ export function useTakeRecorder({ answerKey, cameraRef, isVisible, onSaved }: Re
     try {
       const { answerFiles, speech } = devices.recording;
       if ((await answerFiles.getFreeBytes()) < REQUIRED_MEGABYTES * 2 ** 20) {
-        showToast(t('interview.room.noSpace', { megabytes: REQUIRED_MEGABYTES }), { tone: 'danger' });
+        showToast(t('interview.room.noSpace', { megabytes: REQUIRED_MEGABYTES }), {
+          tone: 'danger',
+        });
         return;
       }
       await speech.stop();
