@@ -60,7 +60,7 @@ test('resume', async ({ page, t, language, capture }) => {
     projects: [],
   };
   await api.saveResume({ client: candidate.client, body: { sections, baseVersion: 0 } });
-  await page.getByText(sections.experience[0].title).waitFor();
+  await page.getByText(sections.experience[0].title, { exact: true }).waitFor();
   await capture('edit', { height: 1250 });
 
   await page.getByRole('radio', { name: t('resume.views.preview') }).click();

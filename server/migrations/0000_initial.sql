@@ -209,9 +209,10 @@ CREATE TABLE "stored_files" (
 --> statement-breakpoint
 CREATE TABLE "integrations" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
-	"client_id" text NOT NULL,
-	"secret_hash" text NOT NULL,
+	"client_id" text,
+	"secret_hash" text,
 	"webhook_url" text,
+	"encrypted_webhook_secret" text,
 	CONSTRAINT "integrations_client_id_unique" UNIQUE("client_id")
 );
 --> statement-breakpoint
@@ -220,6 +221,8 @@ CREATE TABLE "webhook_deliveries" (
 	"company_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"data" jsonb NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"attempts" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -542,6 +545,7 @@ CREATE INDEX "threads_expert_id_last_message_at_id_index" ON "threads" USING btr
 CREATE INDEX "threads_queue_index" ON "threads" USING btree ((not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "stored_files_owner_id_index" ON "stored_files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_company_id_created_at_id_index" ON "webhook_deliveries" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "webhook_deliveries_created_at_index" ON "webhook_deliveries" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "interviews_candidate_id_started_at_id_index" ON "interviews" USING btree ("candidate_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "interviews_status_expires_at_index" ON "interviews" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE INDEX "invitation_messages_company_id_kind_created_at_index" ON "invitation_messages" USING btree ("company_id","kind","created_at");--> statement-breakpoint
