@@ -6,7 +6,11 @@ import type { OpeningRow } from '../../src/modules/openings/tables.ts';
  * Bulk-inserts applicants without videos, for tests and benchmarks. Of each ten, two are invited,
  * one has started and seven have a report: one of those is shortlisted and one rejected.
  */
-export async function insertApplicants({ db }: Dependencies, opening: OpeningRow, applicantCount: number): Promise<void> {
+export async function insertApplicants(
+  { db }: Dependencies,
+  opening: OpeningRow,
+  applicantCount: number,
+): Promise<void> {
   await db.execute(sql`
     with applicant as materialized (
       select n, gen_random_uuid() as user_id, gen_random_uuid() as interview_id,

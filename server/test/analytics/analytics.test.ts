@@ -23,12 +23,21 @@ beforeAll(async () => {
   await withdraw(await addApplicant(hiring, { score: 15 }));
 
   const { companyId } = hiring.admin;
-  await insertApplicants(server.dependencies, await insertOpening(server.dependencies, companyId), 10);
+  await insertApplicants(
+    server.dependencies,
+    await insertOpening(server.dependencies, companyId),
+    10,
+  );
   await addApplicant(await createHiring());
 });
 
 test('the funnel counts every stage reached, also by a withdrawn application', async () => {
-  expect((await getAnalytics(hiring)).funnel).toEqual({ invited: 4, started: 4, completed: 4, shortlisted: 1 });
+  expect((await getAnalytics(hiring)).funnel).toEqual({
+    invited: 4,
+    started: 4,
+    completed: 4,
+    shortlisted: 1,
+  });
 });
 
 test('the histogram holds complete scores only', async () => {
@@ -38,7 +47,12 @@ test('the histogram holds complete scores only', async () => {
 });
 
 test('the average rounds half up and says what it leaves out', async () => {
-  expect(await getAnalytics(hiring)).toMatchObject({ averageScore: 71, completeCount: 2, partialCount: 1, typedCount: 1 });
+  expect(await getAnalytics(hiring)).toMatchObject({
+    averageScore: 71,
+    completeCount: 2,
+    partialCount: 1,
+    typedCount: 1,
+  });
 });
 
 test('competency averages leave out partial scores', async () => {
@@ -59,7 +73,10 @@ test("the position scope adds only the same company's openings", async () => {
 });
 
 test('an opening without applicants has no average', async () => {
-  expect(await getAnalytics(await createHiring())).toMatchObject({ averageScore: null, competencyAverages: [] });
+  expect(await getAnalytics(await createHiring())).toMatchObject({
+    averageScore: null,
+    competencyAverages: [],
+  });
 });
 
 test('getFunnels gives zeros for an opening without applicants', async () => {

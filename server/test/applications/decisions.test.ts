@@ -2,7 +2,14 @@ import { beforeEach, expect, test } from 'vitest';
 import { startInterview } from '../../dev/factories/interviews.ts';
 import { decideApplications } from '../../src/modules/applications/decisions.ts';
 import { createCandidate, createRecruiter } from '../support/accounts.ts';
-import { addApplicant, createHiring, decide, getApplication, listApplications, withdraw } from '../support/applications.ts';
+import {
+  addApplicant,
+  createHiring,
+  decide,
+  getApplication,
+  listApplications,
+  withdraw,
+} from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -24,7 +31,10 @@ function decideAll(targets, decision) {
 test('records who shortlisted', async () => {
   await getBody(decide(admin, application, 'shortlisted'));
 
-  expect(await getApplication(admin, application)).toMatchObject({ status: 'shortlisted', decidedBy: { displayName: 'Zhao Min' } });
+  expect(await getApplication(admin, application)).toMatchObject({
+    status: 'shortlisted',
+    decidedBy: { displayName: 'Zhao Min' },
+  });
 });
 
 test('undo returns the application to review', async () => {
@@ -32,13 +42,20 @@ test('undo returns the application to review', async () => {
 
   await getBody(decide(admin, application, null, 1));
 
-  expect(await getApplication(admin, application)).toMatchObject({ status: 'completed', decidedBy: null, decidedAt: null });
+  expect(await getApplication(admin, application)).toMatchObject({
+    status: 'completed',
+    decidedBy: null,
+    decidedAt: null,
+  });
 });
 
 test('of two recruiters who disagree at once, one succeeds and the other is told', async () => {
   const recruiter = await createRecruiter(admin);
 
-  const responses = await Promise.all([decide(admin, application, 'shortlisted'), decide(recruiter, application, 'rejected')]);
+  const responses = await Promise.all([
+    decide(admin, application, 'shortlisted'),
+    decide(recruiter, application, 'rejected'),
+  ]);
 
   const [accepted, refused] = responses.toSorted((left, right) => left.status - right.status);
   expect([refused.status, refused.body.code]).toEqual([409, 'decision_conflict']);
@@ -90,7 +107,9 @@ test('refuses a decision before the interview is finished', async () => {
 test('refuses a decision on a withdrawn application', async () => {
   await withdraw(application);
 
-  expect((await decide(admin, application, 'shortlisted')).body.code).toBe('application_not_reviewable');
+  expect((await decide(admin, application, 'shortlisted')).body.code).toBe(
+    'application_not_reviewable',
+  );
 });
 
 test('records a decision without a user', async () => {
@@ -98,7 +117,10 @@ test('records a decision without a user', async () => {
     { applicationId: application.id, decision: 'shortlisted' },
   ]);
 
-  expect(await getApplication(admin, application)).toMatchObject({ status: 'shortlisted', decidedBy: null });
+  expect(await getApplication(admin, application)).toMatchObject({
+    status: 'shortlisted',
+    decidedBy: null,
+  });
 });
 
 test('the candidate sees the decision', async () => {

@@ -4,7 +4,14 @@ import { insertApplicants } from '../../dev/factories/applicants.ts';
 import { ApplicationSort } from '../../src/modules/applications/schemas.ts';
 import { applications } from '../../src/modules/applications/tables.ts';
 import { createCandidate } from '../support/accounts.ts';
-import { addApplicant, createHiring, decide, listApplications, listNames, requestReview } from '../support/applications.ts';
+import {
+  addApplicant,
+  createHiring,
+  decide,
+  listApplications,
+  listNames,
+  requestReview,
+} from '../support/applications.ts';
 import { connectSocket, getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -15,7 +22,11 @@ describe('an opening with four reports', () => {
 
   beforeAll(async () => {
     hiring = await createHiring();
-    middle = await addApplicant(hiring, { displayName: '王小明', score: 60, phone: '+8613800138000' });
+    middle = await addApplicant(hiring, {
+      displayName: '王小明',
+      score: 60,
+      phone: '+8613800138000',
+    });
     partial = await addApplicant(hiring, { displayName: 'Partial', score: 95, isPartial: true });
     top = await addApplicant(hiring, { displayName: "Anna O'Neil", score: 80, source: 'typed' });
     const low = await addApplicant(hiring, { displayName: 'Low', score: 20 });
@@ -32,11 +43,14 @@ describe('an opening with four reports', () => {
     expect(await listNames(hiring, { sort })).toEqual(expectedNames);
   });
 
-  test.each(ApplicationSort.options)('leaves a partial score out of minScore, sorted by %s', async (sort) => {
-    const names = await listNames(hiring, { sort, minScore: 60 });
+  test.each(ApplicationSort.options)(
+    'leaves a partial score out of minScore, sorted by %s',
+    async (sort) => {
+      const names = await listNames(hiring, { sort, minScore: 60 });
 
-    expect(names.toSorted()).toEqual(["Anna O'Neil", '王小明']);
-  });
+      expect(names.toSorted()).toEqual(["Anna O'Neil", '王小明']);
+    },
+  );
 
   test('filters by status', async () => {
     expect(await listNames(hiring, { status: 'rejected' })).toEqual(['Low']);
@@ -74,7 +88,9 @@ describe('an opening with four reports', () => {
   });
 
   test('counts the applications', async () => {
-    const overview = await getBody(request(hiring.admin).get(`/openings/${hiring.opening.id}/applications/overview`));
+    const overview = await getBody(
+      request(hiring.admin).get(`/openings/${hiring.opening.id}/applications/overview`),
+    );
 
     expect(overview).toMatchObject({ totalCount: 4, pendingReviewCount: 1 });
     expect(overview.statusCounts).toContainEqual({ status: 'completed', count: 3 });
@@ -94,7 +110,9 @@ describe('an opening with four reports', () => {
   });
 
   test('the last candidate has no next one', async () => {
-    expect(await getNext(top, { sort: 'oldest', status: 'completed' })).toEqual({ applicationId: null });
+    expect(await getNext(top, { sort: 'oldest', status: 'completed' })).toEqual({
+      applicationId: null,
+    });
   });
 });
 
@@ -105,7 +123,9 @@ test.each(ApplicationSort.options)('pages through every row once, sorted by %s',
 
   let cursor;
   do {
-    const page = await getBody(request(admin).get(`/openings/${opening.id}/applications`).query({ sort, cursor }));
+    const page = await getBody(
+      request(admin).get(`/openings/${opening.id}/applications`).query({ sort, cursor }),
+    );
     ids.push(...page.items.map(({ id }) => id));
     cursor = page.nextCursor;
   } while (cursor);

@@ -2,10 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertOpening } from '../../dev/factories/openings.ts';
-import { eraseApplicationsData, exportApplicationsData } from '../../src/modules/applications/personal-data.ts';
+import {
+  eraseApplicationsData,
+  exportApplicationsData,
+} from '../../src/modules/applications/personal-data.ts';
 import { applications } from '../../src/modules/applications/tables.ts';
 import { createRecruiter } from '../support/accounts.ts';
-import { addApplicant, createHiring, getApplication, listApplications, rate, requestReview, withdraw } from '../support/applications.ts';
+import {
+  addApplicant,
+  createHiring,
+  getApplication,
+  listApplications,
+  rate,
+  requestReview,
+  withdraw,
+} from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -48,7 +59,9 @@ describe('notes', () => {
   });
 
   test('the author deletes a note', async () => {
-    await request(admin).delete(`${notesPath}/${await addNote()}`).expect(204);
+    await request(admin)
+      .delete(`${notesPath}/${await addNote()}`)
+      .expect(204);
 
     expect(await listNotes(admin)).toEqual([]);
   });
@@ -56,7 +69,9 @@ describe('notes', () => {
   test('a colleague cannot delete a note', async () => {
     const noteId = await addNote();
 
-    await request(await createRecruiter(admin)).delete(`${notesPath}/${noteId}`).expect(403);
+    await request(await createRecruiter(admin))
+      .delete(`${notesPath}/${noteId}`)
+      .expect(403);
   });
 
   test('the candidate cannot read notes', async () => {
@@ -70,7 +85,10 @@ describe('ratings', () => {
     await getBody(rate(admin, application, 5));
     await getBody(rate(await createRecruiter(admin), application, 4));
 
-    expect(await getApplication(admin, application)).toMatchObject({ humanRating: 4.5, ownRating: 5 });
+    expect(await getApplication(admin, application)).toMatchObject({
+      humanRating: 4.5,
+      ownRating: 5,
+    });
   });
 
   test('removing the only rating leaves none', async () => {
@@ -94,7 +112,10 @@ describe('human review', () => {
   test('a request flags the application with its reason', async () => {
     await getBody(requestReview(application, 'The transcript is wrong.'));
 
-    expect(await getApplication(admin, application)).toMatchObject({ isReviewPending: true, reviewReason: 'The transcript is wrong.' });
+    expect(await getApplication(admin, application)).toMatchObject({
+      isReviewPending: true,
+      reviewReason: 'The transcript is wrong.',
+    });
   });
 
   test('two requests notify the team once', async () => {
@@ -109,7 +130,9 @@ describe('human review', () => {
     await getBody(rate(admin, application, 4));
 
     expect((await getApplication(admin, application)).isReviewPending).toBe(false);
-    expect(await listNotificationTitles(application.candidate)).toContain('A person reviewed your interview');
+    expect(await listNotificationTitles(application.candidate)).toContain(
+      'A person reviewed your interview',
+    );
   });
 
   test("a candidate cannot ask for another's application", async () => {
@@ -127,7 +150,13 @@ describe('withdrawal', () => {
     await withdraw(application);
 
     expect(await getApplication(admin, application)).toMatchObject({
-      status: 'withdrawn', name: null, phone: null, candidateId: null, score: null, ratings: [], reviewReason: null,
+      status: 'withdrawn',
+      name: null,
+      phone: null,
+      candidateId: null,
+      score: null,
+      ratings: [],
+      reviewReason: null,
     });
   });
 
@@ -152,7 +181,9 @@ describe('personal data', () => {
     const { companyId } = admin;
     const { id: openingId } = await insertOpening(server.dependencies, companyId);
     const invitation = { invitedPhone: application.candidate.phone, invitedName: 'Lin Yue' };
-    await db.insert(applications).values({ ...invitation, openingId, companyId, progress: 'invited', updatedAt: new Date() });
+    await db
+      .insert(applications)
+      .values({ ...invitation, openingId, companyId, progress: 'invited', updatedAt: new Date() });
 
     await eraseApplicationsData(server.dependencies, application.candidate.id);
 
@@ -162,7 +193,9 @@ describe('personal data', () => {
   });
 
   test('the export lists the applications', async () => {
-    expect(await exportApplicationsData(server.dependencies, application.candidate.id)).toMatchObject({
+    expect(
+      await exportApplicationsData(server.dependencies, application.candidate.id),
+    ).toMatchObject({
       applications: [{ opening: { title: 'Backend Developer' }, status: 'completed' }],
     });
   });

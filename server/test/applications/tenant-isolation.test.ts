@@ -15,7 +15,11 @@ beforeAll(async () => {
   hiring = await createHiring();
   application = await addApplicant(hiring);
   outsider = await createAdmin();
-  await getBody(request(hiring.admin).post(resolvePath('/applications/:application/notes')).send({ id: noteId, text: 'Strong.' }));
+  await getBody(
+    request(hiring.admin)
+      .post(resolvePath('/applications/:application/notes'))
+      .send({ id: noteId, text: 'Strong.' }),
+  );
 });
 
 function resolvePath(template) {
@@ -54,14 +58,18 @@ test('another company cannot add a note', async () => {
 });
 
 test('another company cannot delete a note', async () => {
-  await request(outsider).delete(resolvePath(`/applications/:application/notes/${noteId}`)).expect(404);
+  await request(outsider)
+    .delete(resolvePath(`/applications/:application/notes/${noteId}`))
+    .expect(404);
 });
 
 test('another company cannot play a video', async () => {
   const report = await getBody(request(hiring.admin).get(resolvePath('/reports/:report')));
   const [videoPath] = report.answers[0].content.videoUrl.split('?');
 
-  await request().get(signPath(server.dependencies, videoPath, outsider.id)).expect(404);
+  await request()
+    .get(signPath(server.dependencies, videoPath, outsider.id))
+    .expect(404);
 });
 
 test("another company's new reports are empty", async () => {

@@ -10,7 +10,9 @@ useTestServer();
 let hiring, application, candidate, recipient, reportPath, sharePath;
 
 beforeEach(async () => {
-  hiring = await createHiring({ customQuestions: [{ text: 'Why us?', competency: 'communication' }] });
+  hiring = await createHiring({
+    customQuestions: [{ text: 'Why us?', competency: 'communication' }],
+  });
   application = await addApplicant(hiring);
   candidate = application.candidate;
   recipient = await createAdmin({ name: 'Northwind' });
@@ -19,12 +21,15 @@ beforeEach(async () => {
 });
 
 const share = () => getBody(request(candidate).put(sharePath));
-const listSharedReports = async (account) => (await getBody(request(account).get('/shared-reports'))).items;
+const listSharedReports = async (account) =>
+  (await getBody(request(account).get('/shared-reports'))).items;
 
 test('a report shared twice is listed once for the company', async () => {
   await Promise.all([share(), share()]);
 
-  expect(await listSharedReports(recipient)).toMatchObject([{ candidateName: 'Lin Yue', score: { overall: 50 } }]);
+  expect(await listSharedReports(recipient)).toMatchObject([
+    { candidateName: 'Lin Yue', score: { overall: 50 } },
+  ]);
 });
 
 test('a third company sees no share', async () => {
@@ -36,7 +41,9 @@ test('a third company sees no share', async () => {
 test('the candidate sees who has the report', async () => {
   await share();
 
-  expect(await getBody(request(candidate).get(`${reportPath}/shares`))).toMatchObject([{ company: { name: 'Northwind', isVerified: false } }]);
+  expect(await getBody(request(candidate).get(`${reportPath}/shares`))).toMatchObject([
+    { company: { name: 'Northwind', isVerified: false } },
+  ]);
 });
 
 test("the recipient sees neither the first company's name nor its question", async () => {
@@ -87,7 +94,9 @@ test('refuses a share with a suspended company', async () => {
 test('the personal data export lists the shares', async () => {
   await share();
 
-  expect(await exportSharesData(server.dependencies, candidate.id)).toMatchObject({ shares: [{ companyName: 'Northwind' }] });
+  expect(await exportSharesData(server.dependencies, candidate.id)).toMatchObject({
+    shares: [{ companyName: 'Northwind' }],
+  });
 });
 
 test('erasure revokes the shares', async () => {
@@ -99,7 +108,8 @@ test('erasure revokes the shares', async () => {
 });
 
 describe('company search', () => {
-  const searchCompanies = (search) => getBody(request(candidate).get('/share-recipients').query({ search }));
+  const searchCompanies = (search) =>
+    getBody(request(candidate).get('/share-recipients').query({ search }));
 
   test('lists verified companies first, and no suspended one', async () => {
     await createAdmin({ name: '星河科技' });

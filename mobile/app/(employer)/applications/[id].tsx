@@ -35,7 +35,7 @@ export default function ApplicationScreen(): ReactElement {
       glow={!!application?.reportId}
       header={
         <Header
-          title={name}
+          title={application && name}
           subtitle={
             application?.name && application.phone ? formatPhone(application.phone) : undefined
           }

@@ -18,6 +18,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 type Histogram = Analytics['histogram'];
 
 const CHART_HEIGHT = 190;
+/** Leaves room above the tallest bar for its count. */
+const LABEL_HEADROOM = 1.15;
 const CHART_THEME = {
   background: colors.transparent,
   plotBackground: colors.transparent,
@@ -53,6 +55,10 @@ export function ScoreHistogram({ histogram }: { histogram: Histogram }): ReactEl
           width={windowWidth - 2 * (spacing.screen + spacing.lg)}
           height={CHART_HEIGHT}
           theme={CHART_THEME}
+          yDomain={[0, Math.max(...histogram.map(({ count }) => count)) * LABEL_HEADROOM]}
+          formatYLabel={(count) =>
+            count > 0 && Number.isInteger(count) ? formatNumber(count) : ''
+          }
           barRadius={4}
           barWidthRatio={0.8}
           labelStrategy="show"

@@ -18,6 +18,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 
+import { ExportButton } from './ExportButton';
+
 interface FilterProps {
   filter: ApplicationFilter;
   onChange: (filter: ApplicationFilter) => void;
@@ -128,6 +130,7 @@ export function CandidateFilters({
           badgeCount={Number(isSorted) + Number(filter.minScore !== undefined)}
           onPress={() => setIsSheetVisible(true)}
         />
+        <ExportButton opening={overview.opening} filter={filter} />
       </Row>
       <StatusFilter overview={overview} filter={filter} onChange={onChange} />
       <Sheet

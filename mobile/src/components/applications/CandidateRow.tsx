@@ -1,4 +1,5 @@
 import type { ApplicationSummary } from '@spotlit/common/api';
+import { listScoreNotes } from '@spotlit/common/reports/summary';
 import { getScoreBand, getScoreTone } from '@spotlit/common/scores';
 import { colors, spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
@@ -16,7 +17,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { ApplicationStatusChip } from './ApplicationStatusChip';
 import { useApplicantName } from './useApplicantName';
 
-const COLUMN_WEIGHTS = [8, 5, 7];
+const COLUMN_WEIGHTS = [9, 5, 7];
+const CHECK_SIZE = 24;
 
 interface CandidateRowProps {
   application: ApplicationSummary;
@@ -59,7 +61,7 @@ function NameCell({
       {isSelected !== undefined && (
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
+          size={CHECK_SIZE}
           color={isSelected ? 'brand' : 'muted'}
         />
       )}
@@ -114,6 +116,7 @@ export function CandidateRow({
   const { t } = useTranslation();
   const { score, status, reportId, isReviewPending } = application;
   const isSelecting = isSelected !== undefined;
+  const hasNotes = isReviewPending || (score !== null && listScoreNotes(score).length > 0);
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
@@ -133,20 +136,25 @@ export function CandidateRow({
           </Row>,
         ]}
       />
-      {score && <ScoreSummaryLabel score={score} variant="text" />}
-      {isReviewPending && (
-        <Row gap="xs">
-          <Icon name="hand-left" size={13} color="info" />
-          <Text variant="captionStrong" color="info">
-            {t('applications.reviewRequested')}
-          </Text>
-        </Row>
+      {hasNotes && (
+        <Column gap="xs" style={isSelecting && styles.indented}>
+          {score && <ScoreSummaryLabel score={score} variant="text" />}
+          {isReviewPending && (
+            <Row gap="xs">
+              <Icon name="hand-left" size={13} color="info" />
+              <Text variant="captionStrong" color="info">
+                {t('applications.reviewRequested')}
+              </Text>
+            </Row>
+          )}
+        </Column>
       )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  indented: { paddingLeft: CHECK_SIZE + spacing.sm },
   header: { paddingBottom: spacing.sm, borderBottomWidth: 1, borderColor: colors.border },
   row: {
     minHeight: 64,

@@ -1,32 +1,26 @@
 import type { ApplicationOverview, ApplicationSummary } from '@spotlit/common/api';
-import type { ApplicationFilter } from '@spotlit/common/applications/filter';
-import { fetchApplicationsCsv } from '@spotlit/common/queries/applications';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpeningMenu } from '@/components/openings/OpeningMenu';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 
 import type { Selection } from './useSelection';
 
 interface CandidatesHeaderProps {
   overview: ApplicationOverview | undefined;
-  filter: ApplicationFilter;
   loadedRows: ApplicationSummary[];
   selection: Selection;
 }
 
 export function CandidatesHeader({
   overview,
-  filter,
   loadedRows,
   selection,
 }: CandidatesHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
   if (!overview) return <Header title={t('applications.table.title')} />;
 
   if (selection.rows) {
@@ -48,35 +42,23 @@ export function CandidatesHeader({
 
   const { opening, totalCount } = overview;
 
-  async function exportTable(): Promise<void> {
-    await sharing.shareFile({
-      name: `${opening.title} ${format(new Date(), 'yyyy-MM-dd')}.csv`,
-      mimeType: 'text/csv',
-      content: await fetchApplicationsCsv(opening.id, filter),
-    });
-  }
-
   return (
     <Header
       title={opening.title}
-      subtitle={t(`applications.table.${opening.isAcceptingCandidates ? 'open' : 'closed'}`, {
+      subtitle={t(`applications.table.${opening.isAccepting ? 'open' : 'closed'}`, {
         count: totalCount,
       })}
       actions={
-        loadedRows.length > 0 && (
-          <>
-            <IconButton
-              icon="download-outline"
-              label={t('applications.table.export')}
-              onPress={exportTable}
-            />
+        <>
+          {loadedRows.length > 0 && (
             <IconButton
               icon="checkmark-circle-outline"
               label={t('applications.table.select')}
               onPress={() => selection.select([])}
             />
-          </>
-        )
+          )}
+          <OpeningMenu opening={opening} />
+        </>
       }
     />
   );

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -29,7 +28,7 @@ export function NewReportCard({ report }: { report: ApplicationNewReport }): Rea
   );
 }
 
-/** The section of the employer's Home that leads to undecided and shared reports. */
+/** The section of the employer's Home with the latest reports that await a decision. */
 export function NewReports(): ReactElement {
   const { t } = useTranslation();
   const newReports = useNewReports(PREVIEW_COUNT);
@@ -52,13 +51,6 @@ export function NewReports(): ReactElement {
           )
         }
       </QueryState>
-      <ListRow
-        icon="share-social"
-        tone="info"
-        title={t('applications.sharedReports.title')}
-        subtitle={t('applications.sharedReports.subtitle')}
-        onPress={() => router.push('/shared-reports')}
-      />
     </Section>
   );
 }

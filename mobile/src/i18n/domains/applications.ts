@@ -2,7 +2,7 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 
 export const applications = defineTranslations({
   en: {
-    anonymous: 'Candidate',
+    anonymous: 'Anonymous',
     reviewRequested: 'Human review requested',
     teamRating: 'Team rating {{rating}} of 5',
     verified: 'Verified',
@@ -32,8 +32,7 @@ export const applications = defineTranslations({
       selected_other: '{{count}} selected',
       selectionLimit: 'You can decide on up to {{maxCount}} candidates at a time.',
       emptyTitle: 'No candidates yet',
-      emptyMessage:
-        'Invite people by phone number, or share the link. Their reports appear here as they finish.',
+      emptyMessage: 'Invite people by phone or share the link. Reports arrive as they finish.',
       emptyAction: 'Invite candidates',
       noMatchTitle: 'No one matches',
       noMatchMessage: 'Try another name, or fewer filters.',
@@ -69,7 +68,7 @@ export const applications = defineTranslations({
       nextSteps: 'Next steps',
       call: 'Call',
       backgroundCheck: 'Order a background check',
-      backgroundCheckHint: 'The candidate is asked for consent first',
+      backgroundCheckHint: 'Needs their consent',
       remind: 'Send reminders',
       invited: {
         title: 'Not started yet',
@@ -118,15 +117,15 @@ export const applications = defineTranslations({
       hints: {
         invited: 'You haven’t started yet.',
         started: 'Finish the interview to send your application.',
-        completed: 'A person on the hiring team decides, never the AI.',
-        shortlisted: 'The hiring team has your number for the next step.',
+        completed: 'A person decides, never the AI.',
+        shortlisted: 'The hiring team may call you about what comes next.',
         rejected: 'The hiring team isn’t moving forward this time.',
         withdrawn: 'You deleted this interview.',
       },
       requestReview: 'Request human review',
       requestReviewHint: 'Ask a person to check your score',
       requestReviewMessage:
-        '{{company}} will be asked to watch your answers and rate them in person. You can ask once, and your AI score stays as it is.',
+        '{{company}} will be asked to watch your answers and rate them themselves. You can ask once, and your AI score stays as it is.',
       reason: 'What should they know? (optional)',
       reasonPlaceholder: 'For example: the transcript of answer 2 is wrong',
       send: 'Send request',
@@ -134,7 +133,7 @@ export const applications = defineTranslations({
     },
     share: {
       title: 'Share to employer',
-      hint: 'Only the company you choose sees it',
+      hint: 'You choose who sees it',
       search: 'Company name or credit code',
       suggestions: 'Companies you applied to',
       promptTitle: 'Find a company',
@@ -157,7 +156,7 @@ export const applications = defineTranslations({
     },
   },
   zh: {
-    anonymous: '候选人',
+    anonymous: '匿名候选人',
     reviewRequested: '申请人工复核',
     teamRating: '团队评分 {{rating}}（满分 5）',
     verified: '已认证',

@@ -18,7 +18,9 @@ export function buildHistogram(scoreCounts: ScoreCount[]): Analytics['histogram'
   return Array.from({ length: BIN_COUNT }, (_, index) => {
     const minScore = index * BIN_WIDTH;
     const maxScore = index === BIN_COUNT - 1 ? MAX_SCORE : minScore + BIN_WIDTH - 1;
-    const count = sumCounts(scoreCounts.filter(({ score }) => score >= minScore && score <= maxScore));
+    const count = sumCounts(
+      scoreCounts.filter(({ score }) => score >= minScore && score <= maxScore),
+    );
     return { minScore, maxScore, count };
   });
 }

@@ -14,6 +14,7 @@ export const analyticsRoutes: Route[] = [
       query: z.object({ scope: AnalyticsScope.default('opening') }),
       response: Analytics,
     },
-    ({ dependencies, user, params, query }) => getAnalytics(dependencies, user.companyId, params.openingId, query.scope),
+    ({ dependencies, user, params, query }) =>
+      getAnalytics(dependencies, user.companyId, params.openingId, query.scope),
   ),
 ];

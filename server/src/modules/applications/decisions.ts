@@ -60,7 +60,12 @@ export function decideApplications(
     for (const change of changes) {
       const application = rows.find(({ id }) => id === change.applicationId);
       if (!application) throw new NotFoundError('application');
-      const { id, decision, decisionVersion } = await applyChange(transaction, application, change, userId);
+      const { id, decision, decisionVersion } = await applyChange(
+        transaction,
+        application,
+        change,
+        userId,
+      );
       results.push({ applicationId: id, decision, decisionVersion });
     }
     return results;

@@ -12,7 +12,10 @@ export const funnelColumns = {
 };
 
 /** The result has an entry for each of `openingIds`. Checks no access. */
-export async function getFunnels({ db }: Dependencies, openingIds: string[]): Promise<Map<string, Funnel>> {
+export async function getFunnels(
+  { db }: Dependencies,
+  openingIds: string[],
+): Promise<Map<string, Funnel>> {
   const rows = await db
     .select({ openingId: applications.openingId, funnel: funnelColumns })
     .from(applications)

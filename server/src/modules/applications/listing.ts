@@ -6,7 +6,6 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
-import { getPosition } from '../catalog/service.ts';
 import { isAcceptingCandidates } from '../openings/invite-code.ts';
 import { getCompanyOpening } from '../openings/service.ts';
 import { openings } from '../openings/tables.ts';
@@ -113,11 +112,7 @@ export async function getApplicationOverview(
     .where(isInOpening)
     .groupBy(applications.status);
   return {
-    opening: {
-      ...opening,
-      position: await getPosition(dependencies, opening.positionId),
-      isAcceptingCandidates: isAcceptingCandidates(opening, clock.now()),
-    },
+    opening: { ...opening, isAccepting: isAcceptingCandidates(opening, clock.now()) },
     statusCounts,
     totalCount: statusCounts.reduce((sum, row) => sum + row.count, 0),
     pendingReviewCount: await db.$count(

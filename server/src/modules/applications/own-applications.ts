@@ -1,7 +1,12 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
-import { buildNewestFirstClauses, buildPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildNewestFirstClauses,
+  buildPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { companies, companySummaryColumns } from '../accounts/tables.ts';
 import { openings } from '../openings/tables.ts';
 import type { OwnApplication } from './schemas.ts';
@@ -44,6 +49,10 @@ export async function getOwnApplication(
   candidateId: string,
   reportId: string,
 ): Promise<OwnApplication> {
-  const rows = await selectOwnApplications(dependencies, candidateId, eq(applications.reportId, reportId));
+  const rows = await selectOwnApplications(
+    dependencies,
+    candidateId,
+    eq(applications.reportId, reportId),
+  );
   return getRowOrNotFound(rows, 'application');
 }

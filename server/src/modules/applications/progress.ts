@@ -8,7 +8,12 @@ import { enqueueWebhookEvent } from '../integration/webhook-events.ts';
 import type { OpeningRow } from '../openings/tables.ts';
 import { getCompleteScore } from '../reports/aggregation.ts';
 import type { ReportRow } from '../reports/tables.ts';
-import { applicationNotes, applicationRatings, applications, type ApplicationRow } from './tables.ts';
+import {
+  applicationNotes,
+  applicationRatings,
+  applications,
+  type ApplicationRow,
+} from './tables.ts';
 
 type ApplicationChanges = Partial<typeof applications.$inferInsert>;
 
@@ -33,7 +38,9 @@ export async function updateApplication(
   applicationId: string,
   changes: ApplicationChanges,
 ): Promise<ApplicationRow> {
-  const identity = changes.candidateId ? await getCandidateIdentity(transaction, changes.candidateId) : {};
+  const identity = changes.candidateId
+    ? await getCandidateIdentity(transaction, changes.candidateId)
+    : {};
   const application = getOnlyRow(
     await transaction.db
       .update(applications)
@@ -43,7 +50,8 @@ export async function updateApplication(
   );
   const { companyId, candidateId, openingId, externalId, progress, decision } = application;
   publishChange(transaction, { companyId }, 'applications', applicationId);
-  if (candidateId) publishChange(transaction, { userId: candidateId }, 'applications', applicationId);
+  if (candidateId)
+    publishChange(transaction, { userId: candidateId }, 'applications', applicationId);
   await enqueueWebhookEvent(transaction, companyId, 'application.updated', {
     applicationId,
     openingId,
@@ -87,7 +95,14 @@ export async function createApplication(
   return getOnlyRow(
     await db
       .insert(applications)
-      .values({ openingId, companyId, candidateId, progress: 'invited', createdAt: now, updatedAt: now })
+      .values({
+        openingId,
+        companyId,
+        candidateId,
+        progress: 'invited',
+        createdAt: now,
+        updatedAt: now,
+      })
       .returning(),
   );
 }
@@ -96,10 +111,15 @@ async function getInterviewApplication(
   { db }: Dependencies,
   interviewId: string,
 ): Promise<ApplicationRow> {
-  return getOnlyRow(await db.select().from(applications).where(eq(applications.interviewId, interviewId)));
+  return getOnlyRow(
+    await db.select().from(applications).where(eq(applications.interviewId, interviewId)),
+  );
 }
 
-export async function completeApplication(transaction: Dependencies, report: ReportRow): Promise<void> {
+export async function completeApplication(
+  transaction: Dependencies,
+  report: ReportRow,
+): Promise<void> {
   const { id, companyId, openingId, externalId } = await getInterviewApplication(
     transaction,
     report.interviewId,
@@ -120,7 +140,10 @@ export async function completeApplication(transaction: Dependencies, report: Rep
 }
 
 /** Leaves an anonymous row that keeps only the stages it reached. */
-export async function anonymizeApplication(transaction: Dependencies, applicationId: string): Promise<void> {
+export async function anonymizeApplication(
+  transaction: Dependencies,
+  applicationId: string,
+): Promise<void> {
   await updateApplication(transaction, applicationId, {
     progress: 'withdrawn',
     invitedName: null,
@@ -140,7 +163,10 @@ export async function anonymizeApplication(transaction: Dependencies, applicatio
   await db.delete(applicationRatings).where(eq(applicationRatings.applicationId, applicationId));
 }
 
-export async function withdrawApplication(transaction: Dependencies, interviewId: string): Promise<void> {
+export async function withdrawApplication(
+  transaction: Dependencies,
+  interviewId: string,
+): Promise<void> {
   const { id } = await getInterviewApplication(transaction, interviewId);
   await anonymizeApplication(transaction, id);
 }

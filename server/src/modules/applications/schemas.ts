@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../http/validation.ts';
 import { CompanySummary } from '../accounts/schemas.ts';
-import { PositionReference } from '../catalog/schemas.ts';
+import { OpeningStatus } from '../openings/schemas.ts';
 import { ScoreSummary } from '../reports/schemas.ts';
 
 const MAX_DECISION_COUNT = 100;
@@ -71,10 +71,7 @@ export type ApplicationDetail = z.infer<typeof ApplicationDetail>;
 
 export const ApplicationOverview = z
   .object({
-    opening: OpeningReference.extend({
-      position: PositionReference,
-      isAcceptingCandidates: z.boolean(),
-    }),
+    opening: OpeningReference.extend({ status: OpeningStatus, isAccepting: z.boolean() }),
     totalCount: z.int(),
     pendingReviewCount: z.int(),
     /** A status with no application is left out. */

@@ -7,7 +7,11 @@ import { reportShares } from './tables.ts';
 
 export async function exportSharesData({ db }: Dependencies, userId: string): Promise<object> {
   const shares = await db
-    .select({ reportId: reportShares.reportId, companyName: companies.name, createdAt: reportShares.createdAt })
+    .select({
+      reportId: reportShares.reportId,
+      companyName: companies.name,
+      createdAt: reportShares.createdAt,
+    })
     .from(reportShares)
     .innerJoin(reports, eq(reports.id, reportShares.reportId))
     .innerJoin(companies, eq(companies.id, reportShares.companyId))
@@ -17,7 +21,13 @@ export async function exportSharesData({ db }: Dependencies, userId: string): Pr
 
 export async function eraseSharesData(transaction: Dependencies, userId: string): Promise<void> {
   const { db } = transaction;
-  const reportIds = db.select({ id: reports.id }).from(reports).where(eq(reports.candidateId, userId));
-  const shares = await db.delete(reportShares).where(inArray(reportShares.reportId, reportIds)).returning();
+  const reportIds = db
+    .select({ id: reports.id })
+    .from(reports)
+    .where(eq(reports.candidateId, userId));
+  const shares = await db
+    .delete(reportShares)
+    .where(inArray(reportShares.reportId, reportIds))
+    .returning();
   for (const { companyId } of shares) publishChange(transaction, { companyId }, 'shares');
 }

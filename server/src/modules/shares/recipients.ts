@@ -12,12 +12,17 @@ function buildNameCondition(search: string): SQL | undefined {
 }
 
 /** With an empty `search`, suggests the companies to which the candidate has applied. */
-export function searchShareRecipients({ db }: Dependencies, candidateId: string, search: string): Promise<ShareRecipient[]> {
+export function searchShareRecipients(
+  { db }: Dependencies,
+  candidateId: string,
+  search: string,
+): Promise<ShareRecipient[]> {
   const knownCompanyIds = db
     .select({ id: applications.companyId })
     .from(applications)
     .where(eq(applications.candidateId, candidateId));
-  const isMatch = search === '' ? inArray(companies.id, knownCompanyIds) : buildNameCondition(search);
+  const isMatch =
+    search === '' ? inArray(companies.id, knownCompanyIds) : buildNameCondition(search);
   return db
     .select({
       ...companySummaryColumns,

@@ -19,7 +19,13 @@ export const shareRoutes: Route[] = [
   ),
   api.get(
     '/reports/:reportId/shares',
-    { operationId: 'listReportShares', access: 'candidate', topics: ['shares'], params: ShareParams.pick({ reportId: true }), response: z.array(ReportShare) },
+    {
+      operationId: 'listReportShares',
+      access: 'candidate',
+      topics: ['shares'],
+      params: ShareParams.pick({ reportId: true }),
+      response: z.array(ReportShare),
+    },
     ({ dependencies, user, params }) => listReportShares(dependencies, user.id, params.reportId),
   ),
   api.put(
@@ -34,7 +40,13 @@ export const shareRoutes: Route[] = [
   ),
   api.get(
     '/shared-reports',
-    { operationId: 'listSharedReports', access: 'companyMember', topics: ['shares'], query: PageQuery, response: createPageSchema(SharedReport) },
+    {
+      operationId: 'listSharedReports',
+      access: 'companyMember',
+      topics: ['shares'],
+      query: PageQuery,
+      response: createPageSchema(SharedReport),
+    },
     ({ dependencies, user, query }) => listSharedReports(dependencies, user.companyId, query),
   ),
 ];

@@ -11,7 +11,9 @@ export const ShareRecipient = CompanySummary.extend({
 }).meta({ id: 'ShareRecipient' });
 export type ShareRecipient = z.infer<typeof ShareRecipient>;
 
-export const ReportShare = z.object({ company: CompanySummary, createdAt: z.date() }).meta({ id: 'ReportShare' });
+export const ReportShare = z
+  .object({ company: CompanySummary, createdAt: z.date() })
+  .meta({ id: 'ReportShare' });
 export type ReportShare = z.infer<typeof ReportShare>;
 
 export const SharedReport = z

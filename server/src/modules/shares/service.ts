@@ -2,7 +2,12 @@ import { and, desc, eq, isNull } from 'drizzle-orm';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
-import { buildNewestFirstClauses, buildPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildNewestFirstClauses,
+  buildPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { companies, companySummaryColumns, users } from '../accounts/tables.ts';
@@ -28,33 +33,57 @@ function publishShareChange(dependencies: Dependencies, userId: string, companyI
   publishChange(dependencies, { companyId }, 'shares');
 }
 
-async function assertShareable({ db }: Dependencies, { reportId, companyId }: ShareParams): Promise<void> {
+async function assertShareable(
+  { db }: Dependencies,
+  { reportId, companyId }: ShareParams,
+): Promise<void> {
   const isActiveCompany = and(eq(companies.id, companyId), isNull(companies.suspendedAt));
   if ((await db.$count(companies, isActiveCompany)) === 0) throw new NotFoundError('company');
 
   // Revoking such a share would appear to end an access that the application still gives.
-  const isApplication = and(eq(applications.reportId, reportId), eq(applications.companyId, companyId));
+  const isApplication = and(
+    eq(applications.reportId, reportId),
+    eq(applications.companyId, companyId),
+  );
   if ((await db.$count(applications, isApplication)) > 0) {
-    throw new ConflictError('report_already_visible', `report ${reportId} is for an opening of company ${companyId}`);
+    throw new ConflictError(
+      'report_already_visible',
+      `report ${reportId} is for an opening of company ${companyId}`,
+    );
   }
   if ((await db.$count(reportShares, eq(reportShares.reportId, reportId))) >= MAX_SHARE_COUNT) {
-    throw new ConflictError('too_many_shares', `report ${reportId} has ${MAX_SHARE_COUNT} shares`, { maxCount: MAX_SHARE_COUNT });
+    throw new ConflictError('too_many_shares', `report ${reportId} has ${MAX_SHARE_COUNT} shares`, {
+      maxCount: MAX_SHARE_COUNT,
+    });
   }
 }
 
-export async function shareReport(dependencies: Dependencies, candidateId: string, share: ShareParams): Promise<void> {
+export async function shareReport(
+  dependencies: Dependencies,
+  candidateId: string,
+  share: ShareParams,
+): Promise<void> {
   await consumeRateLimit(dependencies, REPORT_SHARES, candidateId);
   await runInTransaction(dependencies, async (transaction) => {
     const { reportId, companyId } = share;
-    getRowOrNotFound(await selectOwnReport(transaction, candidateId, reportId).for('no key update'), 'report');
+    getRowOrNotFound(
+      await selectOwnReport(transaction, candidateId, reportId).for('no key update'),
+      'report',
+    );
     if (await isReportSharedWith(transaction, reportId, companyId)) return;
     await assertShareable(transaction, share);
-    await transaction.db.insert(reportShares).values({ ...share, createdAt: transaction.clock.now() });
+    await transaction.db
+      .insert(reportShares)
+      .values({ ...share, createdAt: transaction.clock.now() });
     publishShareChange(transaction, candidateId, companyId);
   });
 }
 
-export async function revokeShare(dependencies: Dependencies, candidateId: string, { reportId, companyId }: ShareParams): Promise<void> {
+export async function revokeShare(
+  dependencies: Dependencies,
+  candidateId: string,
+  { reportId, companyId }: ShareParams,
+): Promise<void> {
   getRowOrNotFound(await selectOwnReport(dependencies, candidateId, reportId), 'report');
   const revokedShares = await dependencies.db
     .delete(reportShares)
@@ -63,7 +92,11 @@ export async function revokeShare(dependencies: Dependencies, candidateId: strin
   if (revokedShares.length > 0) publishShareChange(dependencies, candidateId, companyId);
 }
 
-export async function listReportShares(dependencies: Dependencies, candidateId: string, reportId: string): Promise<ReportShare[]> {
+export async function listReportShares(
+  dependencies: Dependencies,
+  candidateId: string,
+  reportId: string,
+): Promise<ReportShare[]> {
   getRowOrNotFound(await selectOwnReport(dependencies, candidateId, reportId), 'report');
   return dependencies.db
     .select({ company: companySummaryColumns, createdAt: reportShares.createdAt })
@@ -73,7 +106,11 @@ export async function listReportShares(dependencies: Dependencies, candidateId: 
     .orderBy(desc(reportShares.createdAt));
 }
 
-export async function listSharedReports({ db }: Dependencies, companyId: string, { cursor, limit }: PageQuery): Promise<Page<SharedReport>> {
+export async function listSharedReports(
+  { db }: Dependencies,
+  companyId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<SharedReport>> {
   const page = buildNewestFirstClauses(reportShares.createdAt, reportShares.id, cursor);
   const rows = await db
     .select({

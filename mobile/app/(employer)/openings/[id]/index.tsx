@@ -40,14 +40,7 @@ export default function CandidatesScreen(): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={
-        <CandidatesHeader
-          overview={overview}
-          filter={filter}
-          loadedRows={rows}
-          selection={selection}
-        />
-      }
+      header={<CandidatesHeader overview={overview} loadedRows={rows} selection={selection} />}
       footer={selection.rows && <BulkDecisionBar selection={selection} />}
     >
       <PagedList
