@@ -1,9 +1,9 @@
 import { useCities } from '@spotlit/common/queries/pool';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField, type FieldProps } from '@/components/ui/Field';
-import { SelectField } from '@/components/ui/SelectField';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { useLanguage } from '@/i18n/language';
 
@@ -15,35 +15,43 @@ interface CityFieldProps extends FieldProps {
   anyLabel?: string;
 }
 
+/** A press while the list is loading opens the sheet as soon as it has loaded. */
 export function CityField({ value, onChange, anyLabel, ...field }: CityFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const cities = useCities();
-
-  if (!cities.data) {
-    return (
-      <PickerField
-        {...field}
-        valueText={undefined}
-        placeholder={t(cities.error ? 'common.retry' : 'common.loading')}
-        icon={cities.error ? 'refresh' : undefined}
-        error={cities.error ? getErrorMessage(cities.error) : field.error}
-        onPress={() => void cities.refetch()}
-      />
-    );
-  }
-
-  const options = cities.data.map(({ code, name }) => ({
+  const { data: cities, error, isPaused, refetch } = useCities();
+  const [isOpen, setIsOpen] = useState(false);
+  const options = (cities ?? []).map(({ code, name }) => ({
     value: code,
     label: name[language],
     keywords: `${code} ${name.en} ${name.zh}市`,
   }));
+  const pendingText = t(
+    isPaused ? 'common.offlineTitle' : error ? 'common.retry' : 'common.loading',
+  );
+
+  function openSheet(): void {
+    if (error) void refetch();
+    setIsOpen(true);
+  }
+
   return (
-    <SelectField
-      {...field}
-      options={anyLabel ? [{ value: '', label: anyLabel }, ...options] : options}
-      value={value}
-      onChange={onChange}
-    />
+    <>
+      <PickerField
+        {...field}
+        valueText={options.find((option) => option.value === value)?.label}
+        placeholder={cities ? anyLabel : pendingText}
+        error={error && !cities ? getErrorMessage(error) : field.error}
+        onPress={openSheet}
+      />
+      <OptionSheet
+        visible={isOpen && cities !== undefined}
+        title={field.label}
+        options={anyLabel ? [{ value: '', label: anyLabel }, ...options] : options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   );
 }

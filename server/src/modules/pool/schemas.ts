@@ -39,7 +39,7 @@ export const PoolProfile = z
     experienceYears: z.int(),
     headline: z.string(),
     skills: z.array(z.string()),
-    pinnedReport: PoolReportOption.nullable(),
+    pinnedReport: z.union([PoolReportOption, z.null()]),
     consentGrantedAt: z.date().nullable(),
   })
   .meta({ id: 'PoolProfile' });
@@ -121,7 +121,7 @@ export const DownloadedProfile = z
     ...SavedCandidate.shape,
     candidateId: z.uuid(),
     phone: z.string().nullable(),
-    resume: ResumeSections.nullable(),
+    resume: z.union([ResumeSections, z.null()]),
     report: Report,
     /** False once the candidate has deleted the report, left the pool or blocked the company. */
     hasVideoAccess: z.boolean(),

@@ -1,0 +1,30 @@
+import { usePoolDownloaders } from '@spotlit/common/queries/pool';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CompanyBlockRow } from '@/components/pool/CompanyBlockRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+
+export default function PoolDownloadersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = usePoolDownloaders();
+  return (
+    <Screen scroll={false} header={<Header title={t('pool.downloaders.title')} />}>
+      <PagedList
+        query={query}
+        keyExtractor={({ company }) => company.id}
+        renderItem={(downloader) => <CompanyBlockRow {...downloader} />}
+        empty={
+          <EmptyState
+            icon="download-outline"
+            title={t('pool.downloaders.emptyTitle')}
+            message={t('pool.downloaders.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
