@@ -69,6 +69,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     paymentGateway: createFakePaymentGateway({
       secret: settings.paymentSecret,
       getServerUrl: () => url,
+      getPublicUrl: () => settings.publicUrl,
     }),
   };
 

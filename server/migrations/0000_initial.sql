@@ -315,6 +315,57 @@ CREATE TABLE "openings" (
 	CONSTRAINT "question_count_in_range" CHECK ("openings"."question_count" between 3 and 15)
 );
 --> statement-breakpoint
+CREATE TABLE "order_updates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"channel" text,
+	"url" text,
+	"candidate_name" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"placed_by" uuid NOT NULL,
+	"details" jsonb NOT NULL,
+	"amount_fen" integer NOT NULL,
+	"status" text NOT NULL,
+	"previous_order_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"payment_url" text,
+	"payment_refused_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"report_file_id" uuid,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancellation_reason" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "orders_previous_order_id_unique" UNIQUE("previous_order_id"),
+	CONSTRAINT "order_amount_positive" CHECK ("orders"."amount_fen" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"transaction_id" text NOT NULL,
+	"outcome" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"amount_fen" integer NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"refund_reason" text,
+	"refunded_at" timestamp (3) with time zone,
+	"refunded_by" uuid,
+	CONSTRAINT "payments_transaction_outcome_unique" UNIQUE("transaction_id","outcome")
+);
+--> statement-breakpoint
+CREATE TABLE "prices" (
+	"code" text PRIMARY KEY NOT NULL,
+	"amount_fen" integer NOT NULL,
+	CONSTRAINT "price_positive" CHECK ("prices"."amount_fen" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "points_balances" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"balance" integer NOT NULL,
@@ -416,6 +467,29 @@ CREATE TABLE "resumes" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "consent_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"requested_by" uuid NOT NULL,
+	"candidate_id" uuid NOT NULL,
+	"candidate_name" text,
+	"position_id" uuid NOT NULL,
+	"check_types" text[] NOT NULL,
+	"answer" text,
+	"answered_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "consent_requests_order_id_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "background_check_consents" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"request_id" uuid NOT NULL,
+	"granted_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "report_shares" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"report_id" uuid NOT NULL,
@@ -489,6 +563,11 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "custom_questions" ADD CONSTRAINT "custom_questions_opening_id_openings_id_fk" FOREIGN KEY ("opening_id") REFERENCES "public"."openings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "openings" ADD CONSTRAINT "openings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "openings" ADD CONSTRAINT "openings_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_updates" ADD CONSTRAINT "order_updates_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_placed_by_users_id_fk" FOREIGN KEY ("placed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_report_file_id_stored_files_id_fk" FOREIGN KEY ("report_file_id") REFERENCES "public"."stored_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_refunded_by_users_id_fk" FOREIGN KEY ("refunded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_balances" ADD CONSTRAINT "points_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "downloads" ADD CONSTRAINT "downloads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -507,6 +586,11 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_interview_id_interviews_id_fk" FOR
 ALTER TABLE "reports" ADD CONSTRAINT "reports_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resumes" ADD CONSTRAINT "resumes_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consent_requests" ADD CONSTRAINT "consent_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consent_requests" ADD CONSTRAINT "consent_requests_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consent_requests" ADD CONSTRAINT "consent_requests_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consent_requests" ADD CONSTRAINT "consent_requests_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "background_check_consents" ADD CONSTRAINT "background_check_consents_request_id_consent_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."consent_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_code_disputes" ADD CONSTRAINT "credit_code_disputes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -555,6 +639,15 @@ CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_
 CREATE INDEX "custom_questions_opening_id_index_index" ON "custom_questions" USING btree ("opening_id","index");--> statement-breakpoint
 CREATE INDEX "openings_company_id_created_at_id_index" ON "openings" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "openings_company_id_status_created_at_id_index" ON "openings" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "order_updates_order_id_created_at_index" ON "order_updates" USING btree ("order_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_company_id_created_at_id_index" ON "orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_placed_by_index" ON "orders" USING btree ("placed_by");--> statement-breakpoint
+CREATE INDEX "orders_report_file_id_index" ON "orders" USING btree ("report_file_id");--> statement-breakpoint
+CREATE INDEX "orders_unpaid_index" ON "orders" USING btree ("expires_at") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_applied_index" ON "payments" USING btree ("order_id") WHERE outcome = 'paid' and refund_reason is null;--> statement-breakpoint
+CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "payments_refund_due_index" ON "payments" USING btree ("received_at","id") WHERE refund_reason is not null and refunded_at is null;--> statement-breakpoint
+CREATE INDEX "payments_refunded_index" ON "payments" USING btree ("received_at","id") WHERE refunded_at is not null;--> statement-breakpoint
 CREATE INDEX "points_entries_user_id_created_at_id_index" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "downloads_company_id_created_at_id_index" ON "downloads" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "downloads_candidate_id_created_at_id_index" ON "downloads" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
@@ -571,6 +664,9 @@ CREATE UNIQUE INDEX "pool_consents_one_active_index" ON "pool_consents" USING bt
 CREATE INDEX "pool_profiles_pinned_report_id_index" ON "pool_profiles" USING btree ("pinned_report_id");--> statement-breakpoint
 CREATE INDEX "search_logs_company_id_id_index" ON "search_logs" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "reports_candidate_id_created_at_id_index" ON "reports" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "consent_requests_company_id_created_at_id_index" ON "consent_requests" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "consent_requests_candidate_id_created_at_id_index" ON "consent_requests" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "background_check_consents_request_id_index" ON "background_check_consents" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "report_shares_company_id_created_at_id_index" ON "report_shares" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_code_disputes_open_unique" ON "credit_code_disputes" USING btree ("user_id","company_id") WHERE "credit_code_disputes"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "credit_code_disputes_user_id_created_at_index" ON "credit_code_disputes" USING btree ("user_id","created_at");--> statement-breakpoint

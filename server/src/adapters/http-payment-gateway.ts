@@ -1,7 +1,7 @@
 import axios from 'axios';
-import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import type { PaymentGateway } from './payment-gateway.ts';
+import { createSignedHeaders } from './payment-signature.ts';
 
 interface HttpPaymentGatewayOptions {
   url: string;
@@ -10,23 +10,20 @@ interface HttpPaymentGatewayOptions {
 }
 
 const CHARGE_TIMEOUT_MS = 8000;
+const MAX_RESPONSE_BYTES = 64 * 1024;
 
 const ChargeResponse = z.object({ paymentUrl: z.url({ protocol: /^https?$/ }) });
 
+/** docs/payments.md specifies the protocol. */
 export function createHttpPaymentGateway(options: HttpPaymentGatewayOptions): PaymentGateway {
   return {
     async createCharge(orderId, amountFen) {
       const body = JSON.stringify({ orderId, amountFen, notifyUrl: options.notifyUrl });
-      const sentAt = new Date();
       const response = await axios.post(options.url, body, {
-        headers: {
-          'content-type': 'application/json',
-          'webhook-id': orderId,
-          'webhook-timestamp': Math.floor(sentAt.getTime() / 1000),
-          'webhook-signature': new Webhook(options.secret).sign(orderId, sentAt, body),
-        },
+        headers: createSignedHeaders(options.secret, body),
         timeout: CHARGE_TIMEOUT_MS,
         maxRedirects: 0,
+        maxContentLength: MAX_RESPONSE_BYTES,
       });
       return ChargeResponse.parse(response.data);
     },

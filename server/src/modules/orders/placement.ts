@@ -1,0 +1,85 @@
+import { eq } from 'drizzle-orm';
+import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ConflictError } from '../../http/errors.ts';
+import type { Role } from '../accounts/schemas.ts';
+import { describeOrder, notifyAdmins } from './messages.ts';
+import { computeAmountFen, PACK_DOWNLOAD_COUNTS } from './prices.ts';
+import type { OrderDetails, OrderPlacement, QuotaPack } from './schemas.ts';
+import { publishOrderStatus } from './state.ts';
+import { orders } from './tables.ts';
+
+const PAYMENT_TIMEOUT_MS = 30 * MINUTE_MS;
+
+export interface Buyer {
+  id: string;
+  role: Role;
+  companyId: string;
+}
+
+interface NewOrder extends OrderPlacement {
+  details: OrderDetails;
+  previousOrderId?: string;
+}
+
+/** Does nothing if the company has placed this order already. */
+export function placeOrder(
+  dependencies: Dependencies,
+  buyer: Buyer,
+  { orderId, amountFen, details, previousOrderId }: NewOrder,
+): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    const { db, clock } = transaction;
+    const { companyId } = buyer;
+    const createdAt = clock.now();
+    const [order] = await db
+      .insert(orders)
+      .values({
+        id: orderId,
+        companyId,
+        placedBy: buyer.id,
+        details,
+        amountFen,
+        previousOrderId,
+        status: 'pending_payment',
+        createdAt,
+        expiresAt: addMilliseconds(createdAt, PAYMENT_TIMEOUT_MS),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!order) {
+      const [existingOrder] = await db.select().from(orders).where(eq(orders.id, orderId));
+      if (existingOrder?.companyId === companyId && existingOrder.details.type === details.type)
+        return;
+      throw new ConflictError('order_id_taken', `orderId ${orderId} belongs to another order`);
+    }
+
+    const currentAmountFen = await computeAmountFen(transaction, details);
+    if (amountFen !== currentAmountFen) {
+      throw new ConflictError(
+        'price_changed',
+        `amountFen ${amountFen} != current price ${currentAmountFen}`,
+      );
+    }
+    await publishOrderStatus(transaction, order);
+    if (buyer.role === 'employer_admin') return;
+    await notifyAdmins(transaction, companyId, null, {
+      title: {
+        en: 'An order needs your payment within 30 minutes',
+        zh: '有订单需要你在 30 分钟内付款',
+      },
+      body: describeOrder(details),
+      target: { type: 'order', id: orderId },
+    });
+  });
+}
+
+export function placeQuotaOrder(
+  dependencies: Dependencies,
+  buyer: Buyer,
+  { pack, ...placement }: OrderPlacement & { pack: QuotaPack },
+): Promise<void> {
+  const details = { type: 'quota', pack, downloadCount: PACK_DOWNLOAD_COUNTS[pack] } as const;
+  return placeOrder(dependencies, buyer, { ...placement, details });
+}

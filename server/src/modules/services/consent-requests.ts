@@ -1,0 +1,153 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import { addMilliseconds, DAY_MS, SECOND_MS } from '../../clock.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getRowOrNotFound } from '../../http/errors.ts';
+import {
+  buildNewestFirstClauses,
+  buildPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
+import { consumeRateLimit } from '../../http/rate-limit.ts';
+import { publishChange } from '../../realtime/changes.ts';
+import { getCompany } from '../accounts/companies.ts';
+import type { Principal } from '../accounts/principal.ts';
+import { companies, companySummaryColumns } from '../accounts/tables.ts';
+import { getPosition } from '../catalog/service.ts';
+import { positions } from '../catalog/tables.ts';
+import { notifyUser } from '../notifications/service.ts';
+import type { Buyer } from '../orders/placement.ts';
+import { orders } from '../orders/tables.ts';
+import { listCheckCandidates } from './candidates.ts';
+import type { ConsentRequest, NewConsentRequest } from './schemas.ts';
+import { consentRequests, type ConsentRequestRow } from './tables.ts';
+
+const REQUEST_TIMEOUT_MS = 7 * DAY_MS;
+
+/** Per company and candidate, because each request can send the candidate an SMS. */
+const REQUEST_RATE_LIMIT = { name: 'consent_requests', maxCount: 5, windowSec: DAY_MS / SECOND_MS };
+
+type Viewer = Pick<Principal, 'id' | 'companyId'>;
+
+function buildVisibleCondition({ id, companyId }: Viewer): SQL {
+  return companyId === null
+    ? eq(consentRequests.candidateId, id)
+    : eq(consentRequests.companyId, companyId);
+}
+
+function getStatus(
+  request: ConsentRequestRow,
+  isOrdered: boolean,
+  now: Date,
+): ConsentRequest['status'] {
+  const status = request.answer ?? 'pending';
+  const canExpire = status === 'pending' || (status === 'granted' && !isOrdered);
+  return canExpire && request.expiresAt <= now ? 'expired' : status;
+}
+
+async function selectRequests(
+  { db, clock }: Dependencies,
+  condition: SQL | undefined,
+  order: SQL[],
+  limit: number,
+): Promise<ConsentRequest[]> {
+  const rows = await db
+    .select({
+      request: consentRequests,
+      company: companySummaryColumns,
+      positionTitle: positions.title,
+      placedOrderId: orders.id,
+    })
+    .from(consentRequests)
+    .innerJoin(companies, eq(companies.id, consentRequests.companyId))
+    .innerJoin(positions, eq(positions.id, consentRequests.positionId))
+    .leftJoin(orders, eq(orders.id, consentRequests.orderId))
+    .where(condition)
+    .orderBy(...order)
+    .limit(limit);
+  return rows.map(({ request, placedOrderId, ...related }) => {
+    const isOrdered = placedOrderId !== null;
+    return {
+      ...request,
+      ...related,
+      isOrdered,
+      status: getStatus(request, isOrdered, clock.now()),
+    };
+  });
+}
+
+export async function listConsentRequests(
+  dependencies: Dependencies,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ConsentRequest>> {
+  const page = buildNewestFirstClauses(consentRequests.createdAt, consentRequests.id, cursor);
+  const condition = and(buildVisibleCondition(viewer), page.condition);
+  const requests = await selectRequests(dependencies, condition, page.order, limit + 1);
+  return buildPage(requests, limit, (request) => [request.createdAt, request.id]);
+}
+
+export async function getConsentRequest(
+  dependencies: Dependencies,
+  viewer: Viewer,
+  requestId: string,
+): Promise<ConsentRequest> {
+  const condition = and(buildVisibleCondition(viewer), eq(consentRequests.id, requestId));
+  return getRowOrNotFound(await selectRequests(dependencies, condition, [], 1), 'consent request');
+}
+
+export function publishConsentChange(transaction: Dependencies, request: ConsentRequestRow): void {
+  publishChange(transaction, { userId: request.candidateId }, 'consents', request.id);
+  publishChange(transaction, { companyId: request.companyId }, 'consents', request.id);
+}
+
+export async function requestConsent(
+  dependencies: Dependencies,
+  buyer: Buyer,
+  { requestId, ...scope }: NewConsentRequest,
+): Promise<ConsentRequest> {
+  const { companyId } = buyer;
+  const { candidateId } = scope;
+  const candidate = getRowOrNotFound(
+    await listCheckCandidates(dependencies, companyId, { candidateId }),
+    'candidate',
+  );
+  const position = await getPosition(dependencies, scope.positionId);
+  const company = await getCompany(dependencies, companyId);
+  await consumeRateLimit(dependencies, REQUEST_RATE_LIMIT, `${companyId}:${candidateId}`);
+
+  await runInTransaction(dependencies, async (transaction) => {
+    const createdAt = transaction.clock.now();
+    const [request] = await transaction.db
+      .insert(consentRequests)
+      .values({
+        ...scope,
+        id: requestId,
+        companyId,
+        requestedBy: buyer.id,
+        candidateName: candidate.name,
+        createdAt,
+        expiresAt: addMilliseconds(createdAt, REQUEST_TIMEOUT_MS),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!request) return;
+
+    publishConsentChange(transaction, request);
+    const suffix = company.verifiedAt
+      ? { en: '', zh: '' }
+      : { en: ' (unverified company)', zh: '（未认证企业）' };
+    await notifyUser(transaction, candidateId, {
+      category: 'hiring',
+      title: { en: 'A background check needs your consent', zh: '有一项背景调查需要你授权' },
+      body: {
+        en: `${company.name}${suffix.en} is asking about the ${position.title.en} position. Answer within 7 days.`,
+        zh: `${company.name}${suffix.zh}希望就「${position.title.zh}」职位进行背景调查，请在 7 天内答复。`,
+      },
+      target: { type: 'consent_request', id: requestId },
+      isForwarded: true,
+    });
+  });
+  return getConsentRequest(dependencies, buyer, requestId);
+}
