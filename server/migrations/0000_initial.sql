@@ -198,6 +198,62 @@ CREATE TABLE "threads" (
 	CONSTRAINT "threads_order_id_unique" UNIQUE("order_id")
 );
 --> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "courses_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"category" text NOT NULL,
+	"competency" text,
+	"title" jsonb NOT NULL,
+	"summary" jsonb NOT NULL,
+	"cover" jsonb NOT NULL,
+	"points" integer NOT NULL,
+	"is_published" boolean NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"lesson_count" integer NOT NULL,
+	"duration_seconds" jsonb NOT NULL,
+	"search_terms" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "courses_sequence_unique" UNIQUE("sequence"),
+	CONSTRAINT "course_points_not_negative" CHECK ("courses"."points" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"user_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"last_lesson_id" uuid,
+	"completed_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "enrollments_user_id_course_id_pk" PRIMARY KEY("user_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_media" (
+	"lesson_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"file_id" uuid,
+	"bundled_name" text,
+	"duration_seconds" integer NOT NULL,
+	CONSTRAINT "lesson_media_lesson_id_language_pk" PRIMARY KEY("lesson_id","language"),
+	CONSTRAINT "lesson_media_one_source" CHECK (num_nonnulls("lesson_media"."file_id", "lesson_media"."bundled_name") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_progress" (
+	"user_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"position" double precision NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "lesson_progress_user_id_lesson_id_pk" PRIMARY KEY("user_id","lesson_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"course_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"kind" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"duration_seconds" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stored_files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -550,6 +606,14 @@ ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_user_id_users_id_fk" FOR
 ALTER TABLE "threads" ADD CONSTRAINT "threads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_expert_id_users_id_fk" FOREIGN KEY ("expert_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_last_lesson_id_lessons_id_fk" FOREIGN KEY ("last_lesson_id") REFERENCES "public"."lessons"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_media" ADD CONSTRAINT "lesson_media_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_media" ADD CONSTRAINT "lesson_media_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -627,6 +691,16 @@ CREATE INDEX "threads_owner_id_last_message_at_id_index" ON "threads" USING btre
 CREATE INDEX "threads_company_id_last_message_at_id_index" ON "threads" USING btree ("company_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_expert_id_last_message_at_id_index" ON "threads" USING btree ("expert_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_queue_index" ON "threads" USING btree ((not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "courses_published_index" ON "courses" USING btree ("sequence") WHERE "courses"."is_published";--> statement-breakpoint
+CREATE INDEX "courses_category_sequence_lesson_count_index" ON "courses" USING btree ("category","sequence","lesson_count") WHERE "courses"."is_published";--> statement-breakpoint
+CREATE INDEX "courses_competency_sequence_index" ON "courses" USING btree ("competency","sequence") WHERE "courses"."is_published";--> statement-breakpoint
+CREATE INDEX "courses_search_terms_index" ON "courses" USING gin ("search_terms") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "enrollments_user_id_updated_at_course_id_index" ON "enrollments" USING btree ("user_id","updated_at","course_id");--> statement-breakpoint
+CREATE INDEX "enrollments_course_id_index" ON "enrollments" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "enrollments_last_lesson_id_index" ON "enrollments" USING btree ("last_lesson_id");--> statement-breakpoint
+CREATE INDEX "lesson_media_file_id_index" ON "lesson_media" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "lesson_progress_lesson_id_index" ON "lesson_progress" USING btree ("lesson_id");--> statement-breakpoint
+CREATE INDEX "lessons_course_id_index_index" ON "lessons" USING btree ("course_id","index");--> statement-breakpoint
 CREATE INDEX "stored_files_owner_id_index" ON "stored_files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_company_id_created_at_id_index" ON "webhook_deliveries" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_created_at_index" ON "webhook_deliveries" USING btree ("created_at");--> statement-breakpoint
