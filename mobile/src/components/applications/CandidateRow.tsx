@@ -17,7 +17,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { ApplicationStatusChip } from './ApplicationStatusChip';
 import { useApplicantName } from './useApplicantName';
 
-const COLUMN_WEIGHTS = [9, 5, 7];
+const COLUMN_WEIGHTS = [17, 10, 16];
 const CHECK_SIZE = 24;
 
 interface CandidateRowProps {

@@ -157,7 +157,7 @@ export const applications = defineTranslations({
   },
   zh: {
     anonymous: '匿名候选人',
-    reviewRequested: '申请人工复核',
+    reviewRequested: '已申请人工复核',
     teamRating: '团队评分 {{rating}}（满分 5）',
     verified: '已认证',
     unverified: '未认证',

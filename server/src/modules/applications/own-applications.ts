@@ -12,7 +12,7 @@ import { openings } from '../openings/tables.ts';
 import type { OwnApplication } from './schemas.ts';
 import { applications } from './tables.ts';
 
-export function selectOwnApplications({ db }: Dependencies, candidateId: string, condition?: SQL) {
+function selectOwnApplications({ db }: Dependencies, candidateId: string, condition?: SQL) {
   return db
     .select({
       id: applications.id,
@@ -42,6 +42,13 @@ export async function listOwnApplications(
     .orderBy(...page.order)
     .limit(limit + 1);
   return buildPage(rows, limit, (row) => [row.activityAt, row.id]);
+}
+
+export function listAllOwnApplications(
+  dependencies: Dependencies,
+  candidateId: string,
+): Promise<OwnApplication[]> {
+  return selectOwnApplications(dependencies, candidateId);
 }
 
 export async function getOwnApplication(

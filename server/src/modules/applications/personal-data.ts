@@ -1,7 +1,7 @@
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { users } from '../accounts/tables.ts';
-import { selectOwnApplications } from './own-applications.ts';
+import { listAllOwnApplications } from './own-applications.ts';
 import { anonymizeApplication } from './progress.ts';
 import { applications } from './tables.ts';
 
@@ -10,7 +10,7 @@ export async function exportApplicationsData(
   dependencies: Dependencies,
   userId: string,
 ): Promise<object> {
-  return { applications: await selectOwnApplications(dependencies, userId) };
+  return { applications: await listAllOwnApplications(dependencies, userId) };
 }
 
 /** Withdraws the candidate's applications, and the invitations that wait for their number. */
