@@ -29,6 +29,7 @@ describe('a file', () => {
       'other columns',
       '序号,紧急联系人电话,姓名,手机\n1,13700137000,张三,13800138000\n2,13600136000,李娜,13900139000',
     ],
+    ['exponents that keep every digit', 'name,phone\n张三,1.3800138000E+10\n李娜,1.3900139000e10'],
     ['number formats', 'name,phone\n张三,13800138000.0\n李娜,"13,900,139,000"'],
   ])('with %s gives the same invitees', async (_name, content) => {
     expect(formatInvitees(await readCsv(content))).toEqual(EXPECTED);
@@ -46,6 +47,12 @@ describe('a file', () => {
     expect(formatInvitees(await readNameListFile(await writeExcelFile(rows).toBuffer()))).toEqual(
       EXPECTED,
     );
+  });
+
+  test('keeps a zero-width joiner in a name', async () => {
+    const { invitees } = await readCsv('name,phone\nLin 👩\u200d🔧,13800138000');
+
+    expect(invitees[0].name).toBe('Lin 👩\u200d🔧');
   });
 
   test('joins a first and a last name', async () => {

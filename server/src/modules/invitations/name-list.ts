@@ -21,11 +21,13 @@ type Entry = PhoneReading & { name: string };
 const MAX_TITLE_ROW_COUNT = 20;
 const MAX_VALUE_LENGTH = 60;
 const ROWS_PER_TURN = 100;
+// Leaves the zero-width joiners, which some scripts and emoji need.
+const INVISIBLE_MARKS = /(?!\p{Join_Control})\p{Cf}/gu;
 const LIST_SEPARATOR = /[\t,;，；、]/;
 
 function cleanName(text: string): string {
   return text
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_MARKS, '')
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim();
 }

@@ -12,13 +12,15 @@ interface PhoneCell {
 
 // 1.38E+10: the spreadsheet has rounded the number, and its last digits are lost.
 const SCIENTIFIC_NUMBER = /\b\d(?:[.,]\d+)?E\+?\d+\b/gi;
-// 13800138000.0 and 13,800,138,000: a number format that loses no digit.
+// 1.3800138000E+10, 13800138000.0 and 13,800,138,000: number formats that lose no digit.
+const EXACT_SCIENTIFIC_NUMBER = /\b(\d)[.,](\d{10})0*E\+?10\b/gi;
 const ZERO_FRACTION = /(?<=\d{11})[.,]0+\b/g;
 const GROUPED_NUMBER = /\b\d{1,3}([,.'])(?:\d{3}\1){2,}\d{3}(?:[.,]0+)?\b/g;
 const DIGIT_SEQUENCE = /\+?\d[\d ()-]{3,}\d/g;
 
 function removeNumberFormat(text: string): string {
   return text
+    .replace(EXACT_SCIENTIFIC_NUMBER, '$1$2')
     .replace(GROUPED_NUMBER, (number) => number.replace(/[.,]0{1,2}$/, '').replace(/\D/g, ''))
     .replace(ZERO_FRACTION, '');
 }
