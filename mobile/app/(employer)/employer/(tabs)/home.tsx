@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NewReports } from '@/components/applications/NewReports';
 import { SuspendedCompany } from '@/components/company/SuspendedCompany';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { OpenPositions } from '@/components/openings/OpenPositions';
@@ -33,7 +34,8 @@ export default function EmployerHomeScreen(): ReactElement {
       ) : (
         <>
           <QuickActions />
-          <OpenPositions />
+          <NewReports />
+<OpenPositions />
         </>
       )}
     </Screen>
