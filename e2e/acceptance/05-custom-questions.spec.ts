@@ -3,7 +3,7 @@ import * as api from '@spotlit/common/api';
 
 import { createCandidate, createEmployer } from '../support/accounts';
 import { openApp } from '../support/app';
-import { answerQuestions, startInterview } from '../support/interviews';
+import { answerQuestions, startInterview } from '../support/interview';
 
 const CUSTOM_QUESTIONS = ['Why do you want to work on payments?', 'How would you retry a refund?'];
 

@@ -5,7 +5,9 @@ import { createEmployer, createPhoneNumber, listSmsMessages } from '../support/a
 import { completeProfile, openApp, signInThroughUi } from '../support/app';
 import { createBackendOpening } from '../support/openings';
 
-test('an invite link survives sign-in and Profile, and opening it twice consumes nothing', async ({ page }) => {
+test('an invite link survives sign-in and Profile, and opening it twice consumes nothing', async ({
+  page,
+}) => {
   const employer = await createEmployer();
   const opening = await createBackendOpening(employer);
   await page.goto(opening.inviteUrl);
@@ -36,5 +38,7 @@ test('a name list is previewed and then sent by SMS', async ({ page }) => {
   await expect(page.getByRole('radio', { name: 'Errors 1' })).toBeVisible();
   await page.getByRole('button', { name: 'Send 1 invitation' }).click();
 
-  await expect.poll(() => listSmsMessages(phone)).toMatchObject([{ text: expect.stringContaining(opening.inviteUrl) }]);
+  await expect
+    .poll(() => listSmsMessages(phone))
+    .toMatchObject([{ text: expect.stringContaining(opening.inviteUrl) }]);
 });

@@ -1,16 +1,28 @@
 import { expect, test } from '@playwright/test';
 import * as api from '@spotlit/common/api';
 
-import { createCreditCode, createEmployer, createPhoneNumber, signInThroughApi } from '../support/accounts';
+import {
+  createCreditCode,
+  createEmployer,
+  createPhoneNumber,
+  signInThroughApi,
+} from '../support/accounts';
 import { completeProfile, openApp, signInThroughUi } from '../support/app';
 
 async function requestToJoin() {
   const admin = await createEmployer();
   const { data: company } = await api.getMyCompany({ client: admin.client });
   const newcomer = await signInThroughApi('employer');
-  await api.requestToJoin({ client: newcomer.client, body: { creditCode: company.creditCode!, name: 'Sun Li' } });
+  await api.requestToJoin({
+    client: newcomer.client,
+    body: { creditCode: company.creditCode!, name: 'Sun Li' },
+  });
   const { data: team } = await api.getTeam({ client: admin.client });
-  const approve = () => api.approveJoinRequest({ client: admin.client, path: { joinRequestId: team.joinRequests[0]!.id } });
+  const approve = () =>
+    api.approveJoinRequest({
+      client: admin.client,
+      path: { joinRequestId: team.joinRequests[0]!.id },
+    });
   return { admin, newcomer, approve };
 }
 
@@ -22,7 +34,9 @@ test('a new employer sets up a company and sees Create a position', async ({ pag
   await page.getByRole('radio', { name: 'Finance' }).click();
   await page.getByRole('button', { name: 'Company size' }).click();
   await page.getByRole('radio', { name: '20-99' }).click();
-  await page.getByRole('textbox', { name: 'credit code' }).fill(` ${createCreditCode().toLowerCase()} `);
+  await page
+    .getByRole('textbox', { name: 'credit code' })
+    .fill(` ${createCreditCode().toLowerCase()} `);
   await page.getByRole('button', { name: 'Create company' }).click();
   await completeProfile(page, 'Chen Wei');
 

@@ -19,7 +19,9 @@ test('Company Setup', async ({ page, language, t, capture }) => {
   await page.getByRole('radio', { name: t('labels.industry.internet') }).click();
   await pressButton('company.setup.size');
   await page.getByRole('radio', { name: '20-99' }).click();
-  await page.getByRole('textbox', { name: t('company.setup.creditCode') }).fill(company.creditCode!);
+  await page
+    .getByRole('textbox', { name: t('company.setup.creditCode') })
+    .fill(company.creditCode!);
   await pressButton('company.setup.submit');
   await expect(page.getByText(t('company.claim.message'))).toBeVisible();
   await capture('setup-taken');
@@ -45,7 +47,10 @@ test('Company and Team', async ({ page, language, t, capture }) => {
   const names = { en: ['Zhao Min', 'Sun Li'], zh: ['赵敏', '孙丽'] }[language];
   for (const name of names) {
     const newcomer = await signInThroughApi('employer', { language });
-    await api.requestToJoin({ client: newcomer.client, body: { creditCode: company.creditCode!, name } });
+    await api.requestToJoin({
+      client: newcomer.client,
+      body: { creditCode: company.creditCode!, name },
+    });
   }
   const { data: team } = await api.getTeam({ client });
   await api.approveJoinRequest({ client, path: { joinRequestId: team.joinRequests[1]!.id } });
@@ -67,7 +72,9 @@ test('Company and Team', async ({ page, language, t, capture }) => {
 test('suspended company', async ({ page, language, t, capture }) => {
   const admin = await createEmployer({ language });
   const { data: company } = await api.getMyCompany({ client: admin.client });
-  await page.route('**/company', (route) => route.fulfill({ json: { ...company, suspendedAt: company.createdAt } }));
+  await page.route('**/company', (route) =>
+    route.fulfill({ json: { ...company, suspendedAt: company.createdAt } }),
+  );
   await openApp(page, admin);
   await expect(page.getByText(t('company.suspended.title'))).toBeVisible();
   await capture('suspended');

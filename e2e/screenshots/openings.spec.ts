@@ -1,7 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import * as api from '@spotlit/common/api';
 
-import { callDevRoute, createCandidate, createEmployer, createPhoneNumber } from '../support/accounts';
+import {
+  callDevRoute,
+  createCandidate,
+  createEmployer,
+  createPhoneNumber,
+} from '../support/accounts';
 import { openApp } from '../support/app';
 import { API_URL } from '../support/environment';
 import { createBackendOpening } from '../support/openings';
@@ -24,11 +29,21 @@ const CONTENT = {
     title: '高级支付工程师',
     otherTitle: '物流平台后端开发工程师（2027 届校园招聘）',
     description: '你将在六人团队中负责支撑每天两百万订单的账务系统。',
-    questions: ['请讲一次你在线上排查支付故障的经历。', '如何让退款接口可以安全地重试？', '请讲一次你和产品经理意见不一致的经历。', '过去一年你自学了什么？'],
+    questions: [
+      '请讲一次你在线上排查支付故障的经历。',
+      '如何让退款接口可以安全地重试？',
+      '请讲一次你和产品经理意见不一致的经历。',
+      '过去一年你自学了什么？',
+    ],
     names: ['林悦', '王芳', '周杰', '孙丽'],
   },
 };
-const COMPETENCIES = ['problem_solving', 'professional_knowledge', 'communication', 'learning'] as const;
+const COMPETENCIES = [
+  'problem_solving',
+  'professional_knowledge',
+  'communication',
+  'learning',
+] as const;
 const DAY_MS = 86_400_000;
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
@@ -45,7 +60,11 @@ async function createHiring(language: api.Language) {
     customQuestions: questions.map((text, index) => ({ text, competency: COMPETENCIES[index]! })),
   });
   const invite = (phones: string[]) =>
-    api.inviteCandidates({ client: employer.client, path: { openingId: opening.id }, body: { invitees: phones.map((phone) => ({ phone })) } });
+    api.inviteCandidates({
+      client: employer.client,
+      path: { openingId: opening.id },
+      body: { invitees: phones.map((phone) => ({ phone })) },
+    });
   return { employer, opening, invite };
 }
 
@@ -60,11 +79,17 @@ test('new employer', async ({ page, language, t, capture }) => {
 
 test('home and positions', async ({ page, language, t, capture }) => {
   const { employer, opening, invite } = await createHiring(language);
-  await createBackendOpening(employer, { title: CONTENT[language].otherTitle, cityCode: 'shenzhen' });
+  await createBackendOpening(employer, {
+    title: CONTENT[language].otherTitle,
+    cityCode: 'shenzhen',
+  });
   await invite(Array.from({ length: 5 }, createPhoneNumber));
   for (const displayName of CONTENT[language].names.slice(0, 2)) {
     const { user } = await createCandidate({ displayName, language });
-    await callDevRoute('/fixtures/report', { candidateId: user.id, inviteCode: opening.inviteCode });
+    await callDevRoute('/fixtures/report', {
+      candidateId: user.id,
+      inviteCode: opening.inviteCode,
+    });
   }
   await openApp(page, employer);
   await expect(page.getByText(t('openings.home.openPositions'))).toBeVisible();
@@ -108,7 +133,9 @@ test('invitations', async ({ page, language, t, capture }) => {
   await capture('invite');
   await page
     .getByRole('textbox', { name: t('invitations.compose.label') })
-    .fill(`${first} 13800138000\n${second} 139 0013 9000\n15012345678\n${first} 13800138000\n13700137000\n${third} 1.38E+10\n1380013\n${fourth}`);
+    .fill(
+      `${first} 13800138000\n${second} 139 0013 9000\n15012345678\n${first} 13800138000\n13700137000\n${third} 1.38E+10\n1380013\n${fourth}`,
+    );
   await pressButton(page, t('invitations.compose.submit'));
   await expect(page.getByText('+86 139 0013 9000')).toBeVisible();
   await capture('preview');

@@ -3,7 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { company, companySummary } from './support/openings';
-import { advanceTime, fillField, getPathname, pressButton, renderRoute } from './support/renderRoute';
+import {
+  advanceTime,
+  fillField,
+  getPathname,
+  pressButton,
+  renderRoute,
+} from './support/renderRoute';
 import { admin, recruiter } from './support/users';
 
 async function chooseOption(name: string): Promise<void> {
@@ -54,7 +60,10 @@ describe('Company Setup', () => {
     await fillField('Your name', 'Sun Li');
     await pressButton('Send request');
 
-    expect(getRequests('requestToJoin')[0]!.body).toEqual({ creditCode: '911522010783762860', name: 'Sun Li' });
+    expect(getRequests('requestToJoin')[0]!.body).toEqual({
+      creditCode: '911522010783762860',
+      name: 'Sun Li',
+    });
   });
 
   test('disputes a taken code', async () => {
@@ -132,7 +141,10 @@ describe('Team', () => {
     await chooseOption('Admin');
     await pressButton('Send invitation');
 
-    expect(getRequests('addSeat')[0]!.body).toEqual({ phone: '+8613900139000', role: 'employer_admin' });
+    expect(getRequests('addSeat')[0]!.body).toEqual({
+      phone: '+8613900139000',
+      role: 'employer_admin',
+    });
   });
 
   test('changes a role', async () => {
@@ -143,7 +155,9 @@ describe('Team', () => {
     await chooseOption('Admin');
     await pressButton('Save role');
 
-    expect(getRequests('setMemberRole')).toMatchObject([{ path: { userId: recruiter.id }, body: { role: 'employer_admin' } }]);
+    expect(getRequests('setMemberRole')).toMatchObject([
+      { path: { userId: recruiter.id }, body: { role: 'employer_admin' } },
+    ]);
   });
 
   test('removes a member only after confirmation', async () => {
@@ -160,7 +174,11 @@ describe('Team', () => {
 
   test('approves a request to join', async () => {
     stubApi('approveJoinRequest', undefined);
-    await renderTeam(admin, { joinRequests: [{ id: 'request-id', name: 'Sun Li', phone: '+8613900139000', createdAt: company.createdAt }] });
+    await renderTeam(admin, {
+      joinRequests: [
+        { id: 'request-id', name: 'Sun Li', phone: '+8613900139000', createdAt: company.createdAt },
+      ],
+    });
 
     await pressButton('Approve');
 

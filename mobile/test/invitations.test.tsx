@@ -5,7 +5,13 @@ import fc from 'fast-check';
 
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { invite, opening } from './support/openings';
-import { advanceTime, fillField, getPathname, pressButton, renderRoute } from './support/renderRoute';
+import {
+  advanceTime,
+  fillField,
+  getPathname,
+  pressButton,
+  renderRoute,
+} from './support/renderRoute';
 import { admin } from './support/users';
 
 describe('inviting', () => {
@@ -21,7 +27,13 @@ describe('inviting', () => {
 
   function renderComposer(status: Partial<InvitationStatus> = {}) {
     stubApi('getOpening', opening);
-    stubApi('getInvitationStatus', { dailyLimit: 500, remainingCount: 500, unfinishedCount: 0, remindableCount: 0, ...status });
+    stubApi('getInvitationStatus', {
+      dailyLimit: 500,
+      remainingCount: 500,
+      unfinishedCount: 0,
+      remindableCount: 0,
+      ...status,
+    });
     stubApi('previewPastedInvitations', preview);
     stubApi('inviteCandidates', { sentCount: 2, invitations: [] });
     return renderRoute('/openings/opening-id/invite', { user: admin });
@@ -47,7 +59,9 @@ describe('inviting', () => {
 
     await pressButton('Send 1 invitation');
 
-    expect(getRequests('inviteCandidates')[0]!.body).toEqual({ invitees: [{ phone: '+8613800138000', name: 'Lin Yue' }] });
+    expect(getRequests('inviteCandidates')[0]!.body).toEqual({
+      invitees: [{ phone: '+8613800138000', name: 'Lin Yue' }],
+    });
   });
 
   test('keeps the text while a row is left to correct', async () => {
@@ -142,7 +156,11 @@ describe('Enter invite code', () => {
 describe('the invite screen', () => {
   test.each<[string, Partial<Invite>, string]>([
     ['a new invite', {}, 'Get ready'],
-    ['a started interview of a closed opening', { progress: 'started', isAccepting: false }, 'Continue interview'],
+    [
+      'a started interview of a closed opening',
+      { progress: 'started', isAccepting: false },
+      'Continue interview',
+    ],
     ['a completed interview', { progress: 'completed', reportId: 'report-id' }, 'View report'],
     ['a withdrawn application', { progress: 'withdrawn' }, 'Practise this position'],
     ['a closed opening', { isAccepting: false }, 'Practise this position'],

@@ -3,7 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { closedOpening, company, opening } from './support/openings';
-import { advanceTime, fillField, getPathname, pressButton, renderRoute } from './support/renderRoute';
+import {
+  advanceTime,
+  fillField,
+  getPathname,
+  pressButton,
+  renderRoute,
+} from './support/renderRoute';
 import { admin } from './support/users';
 
 const funnel = { invited: 48, started: 30, completed: 27, shortlisted: 6 };
@@ -35,7 +41,9 @@ describe('Employer Home', () => {
     stubApi('listOpenings', { items: [{ ...opening, funnel }], nextCursor: null });
     await renderRoute('/employer/home', { user: admin });
 
-    expect(await screen.findByRole('button', { name: /Payments Engineer.*48.*27.*6/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Payments Engineer.*48.*27.*6/ }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -89,7 +97,9 @@ describe('the editor', () => {
   });
 
   test('saves a question picked from the bank', async () => {
-    stubApi('listBankQuestions', [{ id: 'bank-id', competency: 'teamwork', text: { en: 'Who helped?', zh: '谁帮了你？' } }]);
+    stubApi('listBankQuestions', [
+      { id: 'bank-id', competency: 'teamwork', text: { en: 'Who helped?', zh: '谁帮了你？' } },
+    ]);
     await renderOpening('edit');
 
     await pressButton('From bank');
@@ -110,7 +120,10 @@ describe('the editor', () => {
   });
 
   test('marks the questions past the count as not asked', async () => {
-    const customQuestions = ['A', 'B', 'C', 'D', 'E'].map((text) => ({ text, competency: 'learning' as const }));
+    const customQuestions = ['A', 'B', 'C', 'D', 'E'].map((text) => ({
+      text,
+      competency: 'learning' as const,
+    }));
     await renderOpening('edit', { ...opening, customQuestions });
 
     expect(await screen.findAllByText('Not asked')).toHaveLength(2);
@@ -148,7 +161,10 @@ describe('the editor', () => {
     await pressButton('Save and get invite link');
 
     const { body } = getRequests('createOpening')[0]!;
-    expect(body).toMatchObject({ id: expect.not.stringMatching(opening.id), customQuestions: opening.customQuestions });
+    expect(body).toMatchObject({
+      id: expect.not.stringMatching(opening.id),
+      customQuestions: opening.customQuestions,
+    });
   });
 });
 

@@ -9,10 +9,12 @@ import { notificationTasks } from './modules/notifications/tasks.ts';
 import { orderTasks } from './modules/orders/tasks.ts';
 import { poolTasks } from './modules/pool/tasks.ts';
 import { privacyTasks } from './modules/privacy/tasks.ts';
+import { teamTasks } from './modules/team/tasks.ts';
 
 export const tasks: Task[] = [
   ...maintenanceTasks,
   ...accountTasks,
+  ...teamTasks,
   ...notificationTasks,
   ...fileTasks,
   ...invitationTasks,

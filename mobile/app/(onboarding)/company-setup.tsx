@@ -33,6 +33,7 @@ export default function CompanySetupScreen(): ReactElement {
   const createCompany = useCreateCompany();
   const { draft, saveDraft, clearDraft } = useDraft<SetupValues>('companySetup');
   const offers = options?.seats ?? [];
+  const hasOffers = offers.length > 0;
   const requiredText = string().trim().required(t('common.required'));
 
   async function submitSetup(values: SetupValues): Promise<void> {
@@ -63,7 +64,7 @@ export default function CompanySetupScreen(): ReactElement {
         const submitButton = (
           <Button
             title={t('company.setup.submit')}
-            variant={offers.length > 0 ? 'secondary' : 'primary'}
+            variant={hasOffers ? 'secondary' : 'primary'}
             loading={createCompany.isSuccess}
             onPress={submitForm}
           />
@@ -73,28 +74,21 @@ export default function CompanySetupScreen(): ReactElement {
             glow
             scrollRef={scrollRef}
             contentStyle={styles.content}
-            footer={offers.length === 0 && submitButton}
+            footer={!hasOffers && submitButton}
             onRefresh={refetch}
           >
             <FormDraft onChange={saveDraft} />
-            {offers.length > 0 ? (
-              <>
-                <Intro
-                  title={t('company.setup.offerTitle')}
-                  description={t('company.setup.offerDescription')}
-                />
-                {offers.map((offer) => (
-                  <SeatOfferCard key={offer.id} offer={offer} />
-                ))}
-                <Section title={t('company.setup.ownCompany')} />
-              </>
-            ) : (
-              <Intro
-                title={t('company.setup.title')}
-                description={t('company.setup.description')}
-              />
-            )}
+            <Intro
+              title={t(hasOffers ? 'company.setup.offerTitle' : 'company.setup.title')}
+              description={t(
+                hasOffers ? 'company.setup.offerDescription' : 'company.setup.description',
+              )}
+            />
+            {offers.map((offer) => (
+              <SeatOfferCard key={offer.id} offer={offer} />
+            ))}
             {options && <ClaimNotices {...options} />}
+            {hasOffers && <Section title={t('company.setup.ownCompany')} />}
             <CompanyFields
               creditCodeError={isCreditCodeError(error) ? getErrorMessage(error) : undefined}
             />
@@ -104,7 +98,7 @@ export default function CompanySetupScreen(): ReactElement {
                 onClaimSent={() => scrollRef.current?.scrollTo({ y: 0 })}
               />
             )}
-            {offers.length > 0 && submitButton}
+            {hasOffers && submitButton}
             <SignOutButton />
           </Screen>
         );

@@ -36,4 +36,10 @@ export const opening: Opening = {
 
 export const closedOpening: Opening = { ...opening, status: 'closed', isAccepting: false };
 
-export const invite: Invite = { ...opening, company: companySummary, progress: null, interviewId: null, reportId: null };
+export const invite: Invite = {
+  ...opening,
+  company: companySummary,
+  progress: null,
+  interviewId: null,
+  reportId: null,
+};

@@ -87,9 +87,16 @@ describe('pasted text', () => {
     '张三 13800138000\n李娜 139 0013 9000',
     '1. 张三：13800138000\n2. 李娜：１３９００１３９０００',
     '张三13800138000，李娜13900139000',
+    '请邀请以下手机号：\n张三 13800138000，李娜 13900139000',
     '13800138000\t张三\n\u202a+86 139 0013 9000\u202c\t李娜',
   ])('%j gives the same invitees', async (text) => {
     expect(formatInvitees(await readPastedNameList(text))).toEqual(EXPECTED);
+  });
+
+  test('does not take a bad first line for a header', async () => {
+    const { problems } = await readPastedNameList('张三,手机 1380013\n李娜,手机 13900139000');
+
+    expect(problems).toEqual([{ rowNumber: 1, cause: 'invalid_phone', value: '1380013' }]);
   });
 
   test('reports a bad number beside a good one', async () => {

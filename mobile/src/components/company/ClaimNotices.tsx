@@ -3,9 +3,8 @@ import { useCancelJoinRequest } from '@spotlit/common/queries/team';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 
 const DISPUTE_TONES = { open: 'info', upheld: 'success', dismissed: 'warning' } as const;
 
@@ -23,14 +22,11 @@ export function ClaimNotices({ joinRequest, dispute }: Omit<JoinOptions, 'seats'
           title={t(`company.claim.${joinRequest.status}.title`, { name: joinRequest.company.name })}
           message={t(`company.claim.${joinRequest.status}.message`)}
         >
-          <Row>
-            <Button
-              title={t(isPending ? 'company.claim.cancelRequest' : 'company.claim.dismiss')}
-              variant="secondary"
-              size="small"
-              onPress={() => cancelJoinRequest.mutateAsync({})}
-            />
-          </Row>
+          <NoticeButton
+            title={t(isPending ? 'company.claim.cancelRequest' : 'company.claim.dismiss')}
+
+            onPress={() => cancelJoinRequest.mutateAsync({})}
+          />
         </Notice>
       )}
       {dispute && (

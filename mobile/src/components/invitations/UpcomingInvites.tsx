@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, IconCircle } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -49,20 +48,12 @@ function InviteCard({ invite }: { invite: UpcomingInvite }) {
   );
 }
 
-/** The Home section. Without invitations, it is only the way to Enter invite code. */
-export function UpcomingInvites(): ReactElement {
+/** The Home section. It renders nothing without invitations. */
+export function UpcomingInvites(): ReactElement | null {
   const { t } = useTranslation();
   const query = useUpcomingInvites();
   const invites = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const codeRow = (
-    <ListRow
-      icon="ticket"
-      title={t('invitations.code.title')}
-      subtitle={t('invitations.upcoming.codeHint')}
-      onPress={() => router.push('/invite')}
-    />
-  );
-  if (invites.length === 0 && !query.isError) return codeRow;
+  if (invites.length === 0 && !query.isError) return null;
 
   return (
     <Section title={t('invitations.upcoming.title')}>
@@ -77,7 +68,6 @@ export function UpcomingInvites(): ReactElement {
           onPress={() => query.fetchNextPage()}
         />
       )}
-      {codeRow}
     </Section>
   );
 }

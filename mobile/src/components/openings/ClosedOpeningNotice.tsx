@@ -3,9 +3,8 @@ import { getOpeningState } from '@spotlit/common/openings/state';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 
 import { useOpeningStatusActions } from './useOpeningStatusActions';
 
@@ -18,14 +17,11 @@ export function ClosedOpeningNotice({ opening }: { opening: Opening }): ReactEle
       title={t(`labels.openingState.${getOpeningState(opening)}`)}
       message={t('errors.opening_closed')}
     >
-      <Row>
-        <Button
-          title={t('openings.actions.reopen')}
-          variant="secondary"
-          size="small"
-          onPress={reopenOpening}
-        />
-      </Row>
+      <NoticeButton
+        title={t('openings.actions.reopen')}
+
+        onPress={reopenOpening}
+      />
     </Notice>
   );
 }

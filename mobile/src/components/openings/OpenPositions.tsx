@@ -10,7 +10,7 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { CreatePositionCard } from './CreatePositionCard';
 import { OpeningCard } from './OpeningCard';
 
-const VISIBLE_COUNT = 3;
+const VISIBLE_COUNT = 2;
 
 export function OpenPositions(): ReactElement {
   const { t } = useTranslation();

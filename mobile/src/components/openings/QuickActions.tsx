@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 const ACTIONS = [
-  { name: 'talent', icon: 'search', tone: 'brand', href: '/employer/talent' },
-  { name: 'sharedReports', icon: 'document-text', tone: 'info', href: '/shared-reports' },
+  { name: 'positions', icon: 'briefcase', tone: 'brand', href: '/openings' },
+  { name: 'talent', icon: 'search', tone: 'info', href: '/employer/talent' },
   { name: 'services', icon: 'shield-checkmark', tone: 'success', href: '/services' },
   { name: 'expert', icon: 'chatbubbles', tone: 'warning', href: '/employer/chat' },
 ] as const;

@@ -47,7 +47,7 @@ export const company = defineTranslations({
     },
     claim: {
       message:
-        'If you work there, ask its admins for a seat. If someone else used your company’s code, tell us.',
+        'Work there? Ask its admins for a seat. If someone else registered your company’s code, dispute it.',
       askToJoin: 'Ask to join',
       dispute: 'Dispute',
       name: 'Your name',

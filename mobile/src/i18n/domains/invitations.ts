@@ -10,7 +10,7 @@ export const invitations = defineTranslations({
       hint: 'One person per line. Names are optional.',
       empty: 'Paste at least one number, or choose a file.',
       file: 'Choose a name list',
-      fileHint: 'CSV or Excel (xlsx), up to 5,000 rows',
+      fileHint: 'CSV or xlsx, up to 5,000 rows',
       submit: 'Preview invitations',
     },
     preview: {
@@ -61,7 +61,6 @@ export const invitations = defineTranslations({
     upcoming: {
       title: 'Upcoming invites',
       more: 'Show more',
-      codeHint: 'For an interview with an employer',
     },
     code: {
       title: 'Enter invite code',
@@ -103,7 +102,7 @@ export const invitations = defineTranslations({
       hint: '每行一人，姓名可不填。',
       empty: '请至少粘贴一个手机号，或选择文件。',
       file: '选择名单文件',
-      fileHint: 'CSV 或 Excel（xlsx），最多 5,000 行',
+      fileHint: 'CSV 或 xlsx，最多 5,000 行',
       submit: '预览邀请',
     },
     preview: {
@@ -145,7 +144,6 @@ export const invitations = defineTranslations({
     upcoming: {
       title: '待参加的面试',
       more: '显示更多',
-      codeHint: '参加企业发起的面试',
     },
     code: {
       title: '输入邀请码',

@@ -17,9 +17,9 @@ export const openings = defineTranslations({
       },
       actions: {
         talent: 'Find talent',
-        sharedReports: 'Shared reports',
-        services: 'Order services',
-        expert: 'Ask an expert',
+        positions: 'Positions',
+        services: 'Services',
+        expert: 'HR experts',
       },
     },
     list: {
@@ -133,7 +133,7 @@ export const openings = defineTranslations({
       },
       actions: {
         talent: '找人才',
-        sharedReports: '收到的报告',
+        positions: '全部职位',
         services: '增值服务',
         expert: '咨询专家',
       },

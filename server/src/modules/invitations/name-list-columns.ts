@@ -3,6 +3,8 @@ import { readPhoneCell } from './phone-cell.ts';
 
 export interface NameListColumns {
   headerRowNumber: number;
+  /** A header of one cell may be a heading over free text, so it does not fix the columns. */
+  isSingleCell: boolean;
   phoneIndex: number;
   /** Two indexes for a first and a last name. None if the list has no names. */
   nameIndexes: number[];
@@ -32,10 +34,11 @@ function findColumnIndexes(headers: string[], patterns: RegExp[]): number[] {
     .slice(0, 1);
 }
 
-function readHeaderRow({ rowNumber, cells }: TableRow): NameListColumns | undefined {
+function readHeaderRow(row: TableRow): NameListColumns | undefined {
+  const { rowNumber, cells } = row;
   const headers = cells.map((cell) => cell.normalize('NFKC').toLowerCase().replace(/\P{L}/gu, ''));
   const [phoneIndex] = findColumnIndexes(headers, PHONE_HEADERS);
-  if (phoneIndex === undefined) return undefined;
+  if (phoneIndex === undefined || /\d{5}/.test(cells[phoneIndex] ?? '')) return undefined;
   const fullNameIndexes = findColumnIndexes(headers, NAME_HEADERS).filter(
     (index) => index !== phoneIndex,
   );
@@ -44,7 +47,12 @@ function readHeaderRow({ rowNumber, cells }: TableRow): NameListColumns | undefi
     ...findColumnIndexes(headers, LAST_NAME_HEADERS),
   ];
   const nameIndexes = fullNameIndexes.length > 0 ? fullNameIndexes : namePartIndexes;
-  return { headerRowNumber: rowNumber, phoneIndex, nameIndexes };
+  return {
+    headerRowNumber: rowNumber,
+    isSingleCell: countFilledCells(row) === 1,
+    phoneIndex,
+    nameIndexes,
+  };
 }
 
 function hasValidPhone(cell: string): boolean {

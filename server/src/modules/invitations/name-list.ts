@@ -20,7 +20,8 @@ type Entry = PhoneReading & { name: string };
 
 const MAX_TITLE_ROW_COUNT = 20;
 const MAX_VALUE_LENGTH = 60;
-const ROWS_PER_TURN = 100;
+// Room for the longest list on one line. Searching a row for numbers blocks the event loop.
+const MAX_ROW_LENGTH = 100_000;
 // Leaves the zero-width joiners, which some scripts and emoji need.
 const INVISIBLE_MARKS = /(?!\p{Join_Control})\p{Cf}/gu;
 const LIST_SEPARATOR = /[\t,;，；、]/;
@@ -76,12 +77,16 @@ function addEntry({ invitees, problems }: NameList, rowNumber: number, entry: En
 }
 
 async function readNameList(rows: TableRow[]): Promise<NameList> {
+  if (rows.some(({ cells }) => cells.join().length > MAX_ROW_LENGTH)) {
+    throw createRowLimitError(MAX_INVITEE_COUNT);
+  }
   const columns = findNameListColumns(rows);
   const dataRows = rows.filter(({ rowNumber }) => rowNumber > (columns?.headerRowNumber ?? 0));
   const nameList: NameList = { invitees: [], problems: [] };
-  for (const [index, row] of dataRows.entries()) {
-    if (index % ROWS_PER_TURN === 0) await setImmediate();
-    const entries = columns ? readColumnRow(row, columns) : readFreeRow(row);
+  for (const row of dataRows) {
+    await setImmediate();
+    const entries =
+      columns?.isSingleCell === false ? readColumnRow(row, columns) : readFreeRow(row);
     for (const entry of entries) addEntry(nameList, row.rowNumber, entry);
     if (nameList.invitees.length + nameList.problems.length > MAX_INVITEE_COUNT) {
       throw createRowLimitError(MAX_INVITEE_COUNT);

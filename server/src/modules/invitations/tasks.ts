@@ -1,5 +1,4 @@
 import { createJobTask, type Task } from '../../jobs/job.ts';
-import { SEND_SEAT_OFFER, sendSeatOffer } from '../team/seats.ts';
 import {
   SEND_INVITATION,
   SEND_INVITATION_BATCH,
@@ -10,5 +9,4 @@ import {
 export const invitationTasks: Task[] = [
   createJobTask(SEND_INVITATION_BATCH, { run: sendInvitationBatch }),
   createJobTask(SEND_INVITATION, { run: sendInvitation }),
-  createJobTask(SEND_SEAT_OFFER, { run: sendSeatOffer }),
 ];

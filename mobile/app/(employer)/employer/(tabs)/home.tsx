@@ -34,8 +34,8 @@ export default function EmployerHomeScreen(): ReactElement {
       ) : (
         <>
           <QuickActions />
+          <OpenPositions />
           <NewReports />
-<OpenPositions />
         </>
       )}
     </Screen>

@@ -8,6 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
 
 import type { OpeningValues } from './openingValues';
 
@@ -22,15 +23,17 @@ export function InterviewFields(): ReactElement {
       <Card variant="secondary">
         <Stepper
           label={t('openings.editor.questionCount')}
-          hint={t('openings.editor.mix', {
-            customCount,
-            bankCount: values.questionCount - customCount,
-          })}
           value={values.questionCount}
           min={3}
           max={15}
           onChange={(count) => void setFieldValue('questionCount', count)}
         />
+        <Text variant="small" color="muted">
+          {t('openings.editor.mix', {
+            customCount,
+            bankCount: values.questionCount - customCount,
+          })}
+        </Text>
         <Divider />
         <Field label={t('openings.editor.language')}>
           <SegmentedControl

@@ -6,9 +6,9 @@ import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { Row } from '@/components/ui/Flex';
 import { FormDraft } from '@/components/ui/FormDraft';
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { Screen } from '@/components/ui/Screen';
 import { useDraft } from '@/hooks/useDraft';
 
@@ -81,14 +81,11 @@ export function OpeningEditor({
           <FormDraft onChange={saveDraft} />
           {isRestored && (
             <Notice message={t('openings.editor.restored')}>
-              <Row>
-                <Button
-                  title={t('openings.editor.discard')}
-                  variant="secondary"
-                  size="small"
-                  onPress={() => discardDraft(() => resetForm({ values: initialValues }))}
-                />
-              </Row>
+              <NoticeButton
+                title={t('openings.editor.discard')}
+
+                onPress={() => discardDraft(() => resetForm({ values: initialValues }))}
+              />
             </Notice>
           )}
           <DetailFields fixedPosition={opening?.position} />

@@ -19,9 +19,10 @@ function renderFacts({ city, questionCount, deadline }: PublicInvite, language: 
     timeStyle: 'short',
     timeZone: 'Asia/Shanghai',
   });
-  return html`<span class="chip">${city.name[language]}</span>
-    <span class="chip">${texts.formatQuestionCount(questionCount)}</span>
-    ${deadlineText !== undefined && html`<span class="chip">${texts.formatDeadline(deadlineText)}</span>`}`;
+  const facts = [city.name[language], texts.formatQuestionCount(questionCount)].join(' · ');
+  return html`<p class="muted">
+    ${facts}<br />${deadlineText !== undefined && texts.formatDeadline(deadlineText)}
+  </p>`;
 }
 
 function renderInvite(invite: PublicInvite, language: Language): string {
@@ -33,7 +34,8 @@ function renderInvite(invite: PublicInvite, language: Language): string {
   const content = html`<section class="hero">
       <p class="muted"><strong class="company">${company.name}</strong> ${texts.invitation}</p>
       <h1>${title}</h1>
-      <p class="chips">${badge} ${renderFacts(invite, language)}</p>
+      ${renderFacts(invite, language)}
+      <p class="chips">${badge}</p>
     </section>
     ${!invite.isAccepting && html`<p class="notice warning">${texts.closed}</p>`}
     <section class="card">

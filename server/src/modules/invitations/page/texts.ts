@@ -14,7 +14,7 @@ const en = {
   helpTitle: 'If the app doesn’t open',
   installStep: 'Install Spotlit, or open this page in your phone’s browser.',
   signInStep: 'Sign in as a candidate with your phone number.',
-  codeStep: 'On Home, tap Enter invite code.',
+  codeStep: 'On Home, tap Invite code and enter the code above.',
   closed:
     'This position no longer takes new interviews. If you have already started yours, you can finish it in the app.',
   notFoundTitle: 'We can’t find this invitation',
@@ -36,7 +36,7 @@ const zh: typeof en = {
   helpTitle: '如果没有打开应用',
   installStep: '安装聚光面试；在微信中请先选择“在浏览器打开”。',
   signInStep: '用手机号以求职者身份登录。',
-  codeStep: '在首页点击“输入邀请码”。',
+  codeStep: '在首页点击“邀请码”，输入上方的邀请码。',
   closed: '该职位已停止接受新的面试。如果你已经开始，仍可在应用中完成。',
   notFoundTitle: '找不到这份邀请',
   notFoundBody: '请检查链接是否完整，或向企业索取新的链接。',
