@@ -690,6 +690,9 @@ CREATE INDEX "messages_report_id_index" ON "messages" USING btree ("report_id") 
 CREATE INDEX "threads_owner_id_last_message_at_id_index" ON "threads" USING btree ("owner_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_company_id_last_message_at_id_index" ON "threads" USING btree ("company_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_expert_id_last_message_at_id_index" ON "threads" USING btree ("expert_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_company_id_type_last_message_at_id_index" ON "threads" USING btree ("company_id","type","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_expert_id_type_last_message_at_id_index" ON "threads" USING btree ("expert_id","type","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_open_index" ON "threads" USING btree ("expert_id","type") WHERE "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "threads_queue_index" ON "threads" USING btree ((not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "courses_published_index" ON "courses" USING btree ("sequence") WHERE "courses"."is_published";--> statement-breakpoint
 CREATE INDEX "courses_category_sequence_lesson_count_index" ON "courses" USING btree ("category","sequence","lesson_count") WHERE "courses"."is_published";--> statement-breakpoint

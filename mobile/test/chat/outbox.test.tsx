@@ -1,3 +1,5 @@
+import '../support/reducedMotion';
+
 import { screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError, stubApiPending } from '../support/api';

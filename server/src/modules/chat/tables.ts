@@ -1,4 +1,4 @@
-import { isNotNull, sql } from 'drizzle-orm';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -48,6 +48,9 @@ export const threads = pgTable(
     index().on(table.ownerId, table.lastMessageAt, table.id),
     index().on(table.companyId, table.lastMessageAt, table.id),
     index().on(table.expertId, table.lastMessageAt, table.id),
+    index().on(table.companyId, table.type, table.lastMessageAt, table.id),
+    index().on(table.expertId, table.type, table.lastMessageAt, table.id),
+    index('threads_open_index').on(table.expertId, table.type).where(isNull(table.closedAt)),
     index('threads_queue_index')
       .on(sql`(not ${table.isPriority})`, table.createdAt, table.id)
       .where(sql`${table.expertId} is null and ${table.closedAt} is null`),
