@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   'd3-',
   'internmap',
+  'mediabunny',
 ];
 
 const createProject = (platform) => ({

@@ -1,10 +1,22 @@
 import type { Page } from '@playwright/test';
 import * as api from '@spotlit/common/api';
+import path from 'node:path';
 
+import baseConfig from '../../playwright.config';
 import { callDevRoute, createCandidate, createEmployer } from '../support/accounts';
 import { openApp } from '../support/app';
 import { getInterviewId, getPracticeHref } from '../support/interview';
 import { test } from '../support/screenshots';
+
+// A drawn candidate stands in for the fake camera's test pattern.
+const CAMERA_FILE = path.join(__dirname, 'candidate.mjpeg');
+
+test.use({
+  launchOptions: {
+    ...baseConfig.use?.launchOptions,
+    args: [...(baseConfig.use?.launchOptions?.args ?? []), `--use-file-for-fake-video-capture=${CAMERA_FILE}`],
+  },
+});
 
 type Translate = (key: string, values?: Record<string, unknown>) => string;
 

@@ -6,12 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Interview, Invite, Position } from '../api/generated';
+import type { Interview, Position } from '../api/generated';
 import {
   deleteInterviewMutation,
   getInterviewOptions,
   getInterviewQueryKey,
-  getInviteOptions,
   getPositionOptions,
   startOpeningInterviewMutation,
   startPracticeInterviewMutation,
@@ -29,10 +28,6 @@ export function useInterview(interviewId: string): UseQueryResult<Interview> {
 
 export function usePosition(positionId: string): UseQueryResult<Position> {
   return useQuery(getPositionOptions({ path: { positionId } }));
-}
-
-export function useInvite(inviteCode: string): UseQueryResult<Invite> {
-  return useQuery(getInviteOptions({ path: { inviteCode } }));
 }
 
 export function useStartPracticeInterview(): ApiMutation<typeof startPracticeInterviewMutation> {

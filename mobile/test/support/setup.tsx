@@ -8,10 +8,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual('react-native-safe-area-context/jest/mock').default;
 });
-jest.mock('react-native-reanimated', () => ({
+// expo-router's testing library also mocks Reanimated with this module, which lacks the hook.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 jest.mock('socket.io-client', () => jest.requireActual('./socketMock'));
 jest.mock('expo-font', () => ({

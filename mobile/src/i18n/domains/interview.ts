@@ -18,11 +18,11 @@ export const interview = defineTranslations({
       language: 'Interview language',
       languages: { en: 'In English', zh: 'In Chinese' },
       aiTitle: 'Your interviewer is an AI',
-      aiMessage: '{{name}} asks the questions. No person is watching live.',
+      aiMessage: '{{name}} asks. No one is watching live.',
       wordsTitle: 'Only your words are scored',
       wordsMessage: 'Never your face, voice or accent.',
       privateTitle: 'Only you can see the video',
-      privateMessage: 'It stays private unless you share it or add it to the talent pool.',
+      privateMessage: 'Unless you share it, or add it to the talent pool.',
       companyTitle: '{{company}} will see the video',
       companyMessage:
         'Its hiring team gets your videos and report once you finish. You have one attempt.',
@@ -36,7 +36,7 @@ export const interview = defineTranslations({
       start: 'Start interview',
     },
     permissions: {
-      both: 'Camera and microphone access needed',
+      both: 'Camera and microphone needed',
       camera: 'Camera access needed',
       microphone: 'Microphone access needed',
       reason:

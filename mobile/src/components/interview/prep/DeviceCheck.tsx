@@ -98,7 +98,7 @@ export function DeviceCheck({ permissionState, isActive }: DeviceCheckProps): Re
 }
 
 const styles = StyleSheet.create({
-  tile: { minHeight: 216 },
+  tile: { flexGrow: 1, minHeight: 216 },
   message: { justifyContent: 'center', paddingHorizontal: spacing.lg },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   bar: { width: 3, borderRadius: radii.pill, backgroundColor: colors.borderStrong },

@@ -1,4 +1,5 @@
-import { useInvite, useStartOpeningInterview } from '@spotlit/common/queries/interviews';
+import { useStartOpeningInterview } from '@spotlit/common/queries/interviews';
+import { useInvite } from '@spotlit/common/queries/invitations';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

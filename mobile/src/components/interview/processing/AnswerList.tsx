@@ -41,7 +41,7 @@ export function AnswerList({ interview, hasFailed }: AnswerListProps): ReactElem
               <Text variant="label" color="muted" tabular style={styles.number}>
                 {answer.index + 1}
               </Text>
-              <Text variant="small" color="secondary" numberOfLines={1} style={styles.question}>
+              <Text variant="small" color="secondary" numberOfLines={2} style={styles.question}>
                 {answer.question}
               </Text>
               <StatusChip

@@ -1,6 +1,8 @@
 import type { Interview } from '@spotlit/common/api';
+import { spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
@@ -31,7 +33,7 @@ export function Closing({ interview }: { interview: Interview }): ReactElement {
       footer={<Button title={t('interview.room.finish')} onPress={handleFinish} />}
     >
       <InterviewerTile activity={isSpeaking ? 'speaking' : 'idle'} />
-      <Column gap="sm">
+      <Column gap="sm" style={styles.text}>
         <Text variant="title">{closingLine}</Text>
         <Text color="muted">
           {company
@@ -42,3 +44,7 @@ export function Closing({ interview }: { interview: Interview }): ReactElement {
     </RoomScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { paddingBottom: spacing.md },
+});

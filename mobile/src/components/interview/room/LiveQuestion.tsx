@@ -146,6 +146,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
   },
   recordingSelfView: { borderColor: colors.danger },
-  panel: { flexGrow: 0, flexShrink: 1, minHeight: 120 },
+  panel: { flexGrow: 0, flexShrink: 1, minHeight: 120, marginBottom: spacing.sm },
   panelContent: { gap: spacing.md },
 });

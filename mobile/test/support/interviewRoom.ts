@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FakeDevices } from './devices';
+import { INTERVIEW_ID } from './interviewServer';
+import { advanceTime, pressButton, renderRoute } from './renderRoute';
+
+export const INTERVIEW_HREF = `/interviews/${INTERVIEW_ID}`;
+
+export async function openInterview(devices?: FakeDevices): Promise<FakeDevices> {
+  const rendered = await renderRoute(INTERVIEW_HREF, { devices });
+  await advanceTime(100);
+  return rendered.devices;
+}
+
+/** Kills the app and launches it again on the interview. */
+export async function restartApp(devices: FakeDevices): Promise<void> {
+  screen.unmount();
+  await openInterview(devices);
+}
+
+export async function startRecording(seconds: number): Promise<void> {
+  await pressButton('Start recording');
+  await advanceTime(seconds * 1000);
+}
+
+export async function recordTake(seconds = 6): Promise<void> {
+  await startRecording(seconds);
+  await pressButton('Stop recording');
+}
+
+export async function answerQuestions(questionCount: number): Promise<void> {
+  for (let index = 0; index < questionCount; index += 1) {
+    await recordTake();
+    await pressButton('Submit answer');
+  }
+}
