@@ -241,6 +241,25 @@ describe('a typed transcript', () => {
     expect(getLastTranscript()).toMatchObject({ source: 'typed', text: 'I asked my team.' });
   });
 
+  test('that is left empty needs a confirmation', async () => {
+    await openWithoutRecognizer();
+    await recordTake();
+
+    await pressButton('Submit answer');
+
+    expect(screen.getByText('Submit without text?')).toBeOnTheScreen();
+    expect(getLastTake()).toBeUndefined();
+  });
+
+  test('can be left empty when the server transcribes', async () => {
+    stubInterviewServer({ hasServerTranscription: true });
+    await openWithoutRecognizer();
+
+    await answerQuestions(1);
+
+    expect(screen.getByText('Question 2 of 3')).toBeOnTheScreen();
+  });
+
   test('is offered after the recognizer has failed', async () => {
     const { recording } = await openInterview();
     recording.recognizer.transcribe.mockRejectedValue(new Error('not-allowed'));

@@ -11,7 +11,7 @@ export const interview = defineTranslations({
       microphoneWaiting: 'Say a few words',
       microphoneWorking: 'We can hear you',
       questionCount: '{{total}} questions',
-      limits: '{{seconds}} s per answer, one retake each',
+      limits: 'Up to {{seconds}} s per answer, with one retake',
       focus: 'Focus: {{competency}}',
       unverified: 'Unverified company',
       countLabel: 'Questions',
@@ -83,11 +83,15 @@ export const interview = defineTranslations({
       submit: 'Submit answer',
       tooShort: 'An answer under {{seconds}} seconds scores 0.',
       typedLabel: 'Type what you said',
-      typedHint:
-        'Without text, this answer can’t be scored. Your report will say that it was typed.',
-      typedOptionalHint: 'Optional. If you leave this empty, we’ll turn your speech into text.',
-      typedAfterFailureHint:
-        'Optional. This phone couldn’t make out your last answer, and an answer without text isn’t scored.',
+      typedHints: {
+required: 'Without text, this answer can’t be scored. Your report will say that it was typed.',
+serverTranscribes: 'Optional. If you leave this empty, we’ll turn your speech into text.',
+recognitionFailed: 'Optional. This phone couldn’t make out your last answer, and an answer without text isn’t scored.',
+},
+emptyTitle: 'Submit without text?',
+emptyMessage: 'The video is kept, but this answer won’t be scored.',
+emptyConfirm: 'Submit anyway',
+emptyCancel: 'Go back and type',
     },
     leave: {
       action: 'Leave interview',
@@ -232,9 +236,15 @@ export const interview = defineTranslations({
       submit: '提交回答',
       tooShort: '回答不足 {{seconds}} 秒会记 0 分。',
       typedLabel: '输入你刚才说的内容',
-      typedHint: '没有文字就无法评分。报告会注明这段内容为手动输入。',
-      typedOptionalHint: '选填。留空时我们会把你的语音转成文字。',
-      typedAfterFailureHint: '选填。手机没能识别你的上一个回答，没有文字的回答不会评分。',
+      typedHints: {
+required: '没有文字就无法评分。报告会注明这段内容为手动输入。',
+serverTranscribes: '选填。留空时我们会把你的语音转成文字。',
+recognitionFailed: '选填。手机没能识别你的上一个回答，没有文字的回答不会评分。',
+},
+emptyTitle: '不输入文字就提交？',
+emptyMessage: '视频会保留，但这道题不会评分。',
+emptyConfirm: '仍然提交',
+emptyCancel: '返回输入',
     },
     leave: {
       action: '离开面试',

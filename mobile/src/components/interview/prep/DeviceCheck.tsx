@@ -84,12 +84,14 @@ export function DeviceCheck({ permissionState, isActive }: DeviceCheckProps): Re
       {isActive && (
         <>
           <SelfView mode="preview" onStatusChange={setCameraStatus} />
-          <Row gap="sm" wrap justify="space-between" style={tileStyles.bottomRow}>
+          <Row style={tileStyles.topRow}>
             <TileLabel
               text={t(`interview.prep.${isReady ? 'cameraOn' : 'cameraStarting'}`)}
               leading={<Icon name="videocam" size={14} color={isReady ? 'success' : 'primary'} />}
             />
-            <MicrophoneCheck />
+</Row>
+<Row style={tileStyles.bottomRow}>
+<MicrophoneCheck />
           </Row>
         </>
       )}

@@ -4,7 +4,6 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 
 import { PendingScreen } from '../PendingScreen';
@@ -31,16 +30,7 @@ export function InvitePrep({ inviteCode }: { inviteCode: string }): ReactElement
       subtitle={invite.company.name}
       company={invite.company}
       defaultLanguage={invite.language}
-      renderQuestionCount={(limitsText) => (
-        <Column gap="none">
-          <Text variant="bodyStrong">
-            {t('interview.prep.questionCount', { total: invite.questionCount })}
-          </Text>
-          <Text variant="small" color="muted">
-            {limitsText}
-          </Text>
-        </Column>
-      )}
+      questionCountRow={<Text variant="bodyStrong">{t('interview.prep.questionCount', { total: invite.questionCount })}</Text>}
       startInterview={(language) => start.mutateAsync({ path: { inviteCode }, body: { language } })}
     />
   );

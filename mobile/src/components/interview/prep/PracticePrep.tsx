@@ -34,16 +34,14 @@ export function PracticePrep({ positionId, focusCompetency }: PracticePrepProps)
           : t('interview.practice')
       }
       defaultLanguage={appLanguage}
-      renderQuestionCount={(limitsText) => (
+      questionCountRow={
         <Stepper
           label={t('interview.prep.countLabel')}
-          hint={limitsText}
           min={PRACTICE_QUESTION_COUNTS.min}
           max={PRACTICE_QUESTION_COUNTS.max}
           value={questionCount}
           onChange={setQuestionCount}
-        />
-      )}
+        />}
       startInterview={(language) =>
         start.mutateAsync({ body: { positionId, language, questionCount, focusCompetency: focus } })
       }

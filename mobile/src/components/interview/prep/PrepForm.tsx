@@ -8,9 +8,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -26,8 +28,8 @@ interface PrepFormProps {
   subtitle: string;
   company?: CompanySummary;
   defaultLanguage: Language;
-  /** Shows or sets the number of questions, above the given line about the limits. */
-  renderQuestionCount: (limitsText: string) => ReactNode;
+  /** Shows or sets the number of questions. */
+  questionCountRow: ReactNode;
   startInterview: (language: Language) => Promise<Interview>;
 }
 
@@ -36,7 +38,7 @@ export function PrepForm({
   subtitle,
   company,
   defaultLanguage,
-  renderQuestionCount,
+  questionCountRow,
   startInterview,
 }: PrepFormProps): ReactElement {
   const { t } = useTranslation();
@@ -75,10 +77,13 @@ export function PrepForm({
         permissionState={permissionState}
         isActive={isFocused && isForeground && !isStarting}
       />
-      <RecognizerNotice language={language} />
       <AiNotice company={company} />
+      <RecognizerNotice language={language} />
       <Card variant="secondary">
-        {renderQuestionCount(t('interview.prep.limits', { seconds: MAX_ANSWER_SECONDS }))}
+        <Column gap="xs">
+{questionCountRow}
+<Text variant="small" color="muted">{t('interview.prep.limits', { seconds: MAX_ANSWER_SECONDS })}</Text>
+</Column>
         <SegmentedControl
           label={t('interview.prep.language')}
           options={LANGUAGES.map((value) => ({

@@ -1,23 +1,25 @@
 import type { Answer, Interview } from '@spotlit/common/api';
 import { formatDuration } from '@spotlit/common/format';
-import { MIN_ANSWER_SECONDS } from '@spotlit/common/interviews';
+import { MAX_TRANSCRIPT_LENGTH, MIN_ANSWER_SECONDS } from '@spotlit/common/interviews';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import type { LocalFile } from '@/devices/interfaces/files';
 import { submitAnswer } from '@/uploads/answerActions';
-import type { LocalTake } from '@/uploads/queueStore';
+import { updateTake, type LocalTake } from '@/uploads/queueStore';
 
 import { Tile, TileLabel, tileStyles } from '../Tile';
 import { QuestionText } from './QuestionText';
 import { RoomScreen } from './RoomScreen';
-import { TypedTranscriptField } from './TypedTranscriptField';
+import { useTypingReason } from './useTypingReason';
 
 /** The file is shorter than the measured duration by the time that the camera takes to start. */
 const CAMERA_LATENCY_SECONDS = 0.5;
@@ -57,6 +59,21 @@ export function TakeReview({
   const { t } = useTranslation();
   const answerKey = { interviewId: interview.id, answerId: answer.id };
   const isTooShort = take.durationSeconds - CAMERA_LATENCY_SECONDS < MIN_ANSWER_SECONDS;
+  const typingReason = useTypingReason(interview);
+  const confirm = useConfirm();
+
+  async function handleSubmit(): Promise<void> {
+    const willBeUnscored = typingReason === 'required' && take.typedText.trim() === '' && !isTooShort;
+    const isConfirmed =
+      !willBeUnscored ||
+      (await confirm({
+        title: t('interview.review.emptyTitle'),
+        message: t('interview.review.emptyMessage'),
+        confirmLabel: t('interview.review.emptyConfirm'),
+        cancelLabel: t('interview.review.emptyCancel'),
+      }));
+    if (isConfirmed) submitAnswer(answerKey);
+  }
 
   return (
     <RoomScreen
@@ -79,7 +96,7 @@ export function TakeReview({
             )}
             <Button
               title={t('interview.review.submit')}
-              onPress={() => submitAnswer(answerKey)}
+              onPress={handleSubmit}
               style={styles.submit}
             />
           </Row>
@@ -104,7 +121,17 @@ export function TakeReview({
         />
       )}
       <QuestionText answer={answer} isCompact />
-      <TypedTranscriptField interview={interview} answerKey={answerKey} take={take} />
+      {/* Text that has been typed is submitted, so its field must stay visible. */}
+{(typingReason !== null || take.typedText !== '') && (
+<TextField
+      multiline
+      label={t('interview.review.typedLabel')}
+      hint={typingReason ? t(`interview.review.typedHints.${typingReason}`) : undefined}
+      maxLength={MAX_TRANSCRIPT_LENGTH}
+      value={take.typedText}
+      onChangeText={(typedText) => updateTake(answerKey, take.takeId, { typedText })}
+    />
+)}
     </RoomScreen>
   );
 }
