@@ -43,7 +43,7 @@ export function composeSampleTranscript(
 ): string {
   const seed = hash('sha1', question, 'buffer');
   const selectText = (texts: LocalizedText[], seedIndex: number) =>
-    texts[seed.readUInt8(seedIndex) % texts.length]![language];
+    texts[seed.readUInt8(seedIndex) % texts.length]?.[language] ?? '';
 
   const topic = findTopic(question, language);
   const opening = selectText(topic ? SAMPLES.topicOpenings : SAMPLES.generalOpenings, 0);
