@@ -23,7 +23,9 @@ test('five recorded answers give a report whose overall score is the competency 
   const scores = report.competencyScores.map(({ score }) => score);
   const meanScore = Math.round(scores.reduce((sum, score) => sum + score) / scores.length);
   expect(meanScore).toBeGreaterThan(0);
-  await expect(page.getByRole('img', { name: `Score ${meanScore} out of 100` }).first()).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: `Score ${meanScore} out of 100` }).first(),
+  ).toBeVisible();
 
   await test.step('the recorded video plays in the Report', async () => {
     const video = page.locator('video').filter({ visible: true });

@@ -3,9 +3,17 @@ import * as api from '@spotlit/common/api';
 
 import { createCandidate } from '../support/accounts';
 import { openApp } from '../support/app';
-import { answerQuestions, getInterviewId, getPracticeHref, startInterview } from '../support/interview';
+import {
+  answerQuestions,
+  getInterviewId,
+  getPracticeHref,
+  startInterview,
+} from '../support/interview';
 
-test('an interview finished offline uploads and is scored on reconnect', async ({ page, context }) => {
+test('an interview finished offline uploads and is scored on reconnect', async ({
+  page,
+  context,
+}) => {
   const candidate = await createCandidate();
   await openApp(page, candidate, await getPracticeHref(candidate));
   await startInterview(page, 3);

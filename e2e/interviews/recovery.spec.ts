@@ -29,12 +29,15 @@ async function loadReport(page: Page, { client }: Account): Promise<api.Report> 
   return (await api.getReport({ client, path: { reportId: data.reportId! } })).data;
 }
 
-const pressFinish = (page: Page) => page.getByRole('button', { name: 'Finish', exact: true }).click();
+const pressFinish = (page: Page) =>
+  page.getByRole('button', { name: 'Finish', exact: true }).click();
 
 function hashReviewedVideo(page: Page): Promise<string> {
   return page.getByLabel('Your answer').evaluate(async ({ src }: HTMLVideoElement) => {
     const digest = await crypto.subtle.digest('SHA-256', await (await fetch(src)).arrayBuffer());
-    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join(
+      '',
+    );
   });
 }
 
@@ -43,7 +46,9 @@ test('a cut connection and an app kill still give a byte-identical video', async
   await page.route(VIDEO_REQUESTS, (route) => route.abort('connectionreset'));
   await recordTake(page);
   const recordedHash = await hashReviewedVideo(page);
-  const cutRequest = page.waitForEvent('requestfailed', (request) => request.url().includes('/video?'));
+  const cutRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().includes('/video?'),
+  );
   await page.getByRole('button', { name: 'Submit answer' }).click();
   await cutRequest;
 
@@ -57,7 +62,9 @@ test('a cut connection and an app kill still give a byte-identical video', async
   expect(hash('sha256', Buffer.from(await response.arrayBuffer()))).toBe(recordedHash);
 });
 
-test('a recognizer error keeps the video and leaves only that answer unscored', async ({ page }) => {
+test('a recognizer error keeps the video and leaves only that answer unscored', async ({
+  page,
+}) => {
   const candidate = await enterRoom(page);
   await recordTake(page);
   await page.evaluate(() => localStorage.setItem('preview.recognizer', 'failing'));

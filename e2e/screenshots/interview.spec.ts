@@ -14,7 +14,10 @@ const CAMERA_FILE = path.join(__dirname, 'candidate.mjpeg');
 test.use({
   launchOptions: {
     ...baseConfig.use?.launchOptions,
-    args: [...(baseConfig.use?.launchOptions?.args ?? []), `--use-file-for-fake-video-capture=${CAMERA_FILE}`],
+    args: [
+      ...(baseConfig.use?.launchOptions?.args ?? []),
+      `--use-file-for-fake-video-capture=${CAMERA_FILE}`,
+    ],
   },
 });
 

@@ -217,7 +217,9 @@ describe('the device check', () => {
     const devices = createFakeDevices();
     const { getAvailability, downloadModel } = devices.recording.recognizer;
     getAvailability.mockResolvedValue('downloadable');
-    downloadModel.mockImplementation(async () => void getAvailability.mockResolvedValue('available'));
+    downloadModel.mockImplementation(
+      async () => void getAvailability.mockResolvedValue('available'),
+    );
     await renderRoute(PRACTICE_HREF, { devices });
 
     await pressButton('Download speech pack');

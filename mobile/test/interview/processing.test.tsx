@@ -97,16 +97,19 @@ test.each(['expired', 'invalid_video'] as const)(
   },
 );
 
-test.each(['scoring', 'done', 'failed'] as const)('deletes an interview that is %s', async (status) => {
-  stubFinishedInterview({ status, failureReason: status === 'failed' ? 'scoring' : null });
-  stubApi('deleteInterview', undefined as never);
-  await openInterview();
-  await pressButton('Delete interview');
+test.each(['scoring', 'done', 'failed'] as const)(
+  'deletes an interview that is %s',
+  async (status) => {
+    stubFinishedInterview({ status, failureReason: status === 'failed' ? 'scoring' : null });
+    stubApi('deleteInterview', undefined as never);
+    await openInterview();
+    await pressButton('Delete interview');
 
-  await pressButton('Delete');
+    await pressButton('Delete');
 
-  expect(getRequests('deleteInterview')).toHaveLength(1);
-});
+    expect(getRequests('deleteInterview')).toHaveLength(1);
+  },
+);
 
 test('warns that Delete withdraws an application', async () => {
   const company = { id: 'company-id', name: 'Farsail', isVerified: true };

@@ -10,7 +10,12 @@ import { getRequests, stubApi, stubApiError, StubError } from '../support/api';
 import { setAppState } from '../support/appState';
 import type { FakeDevices } from '../support/devices';
 import { FAKE_VIDEO } from '../support/devices/recording';
-import { answerQuestions, INTERVIEW_HREF, openInterview, restartApp } from '../support/interviewRoom';
+import {
+  answerQuestions,
+  INTERVIEW_HREF,
+  openInterview,
+  restartApp,
+} from '../support/interviewRoom';
 import { buildAnswer, buildUploadedAnswer, stubInterviewServer } from '../support/interviewServer';
 import { advanceTime, emitChange, pressButton, renderRoute } from '../support/renderRoute';
 import { candidate } from '../support/users';
@@ -22,7 +27,8 @@ let server: ReturnType<typeof stubInterviewServer>;
 
 const createConnectionError = () => new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 const isFirstVideoIntact = () => server.videos.get('answer-1')?.equals(FAKE_VIDEO);
-const listChunkOffsets = () => getRequests('uploadVideoChunk').map(({ query }) => Number(query.offset));
+const listChunkOffsets = () =>
+  getRequests('uploadVideoChunk').map(({ query }) => Number(query.offset));
 const listDeletedLocations = ({ files }: FakeDevices) =>
   (files.deleteFile as jest.Mock).mock.calls.map(([file]) => file.location);
 
@@ -348,7 +354,11 @@ test('Finish sends an absent transcript for a video from an earlier install', as
 
   await pressButton('Finish');
 
-  expect(getRequests('submitTranscript')[0]?.body).toEqual({ takeId: 'take-3', source: 'none', text: '' });
+  expect(getRequests('submitTranscript')[0]?.body).toEqual({
+    takeId: 'take-3',
+    source: 'none',
+    text: '',
+  });
 });
 
 describe('the report-ready notification', () => {

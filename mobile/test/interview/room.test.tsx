@@ -55,7 +55,10 @@ describe('a question', () => {
 
   test('asks for a permission that was revoked', async () => {
     const devices = createFakeDevices();
-    devices.recording.getPermissions.mockResolvedValue({ camera: 'blocked', microphone: 'granted' });
+    devices.recording.getPermissions.mockResolvedValue({
+      camera: 'blocked',
+      microphone: 'granted',
+    });
 
     await openInterview(devices);
 

@@ -35,7 +35,7 @@ export function buildInterview(changes: Partial<Interview> = {}): Interview {
     language: 'en',
     position: { id: 'position-id', title: { en: 'Backend Developer', zh: '后端开发工程师' } },
     opening: null,
-    company: null,
+    company: null as never,
     questionCount: 3,
     reportId: null,
     score: null,
@@ -113,7 +113,8 @@ export function stubInterviewServer(changes: Partial<Interview> = {}) {
     return changeAnswer(request, { hasTranscript: true });
   });
   stubApi('finishInterview', () => {
-    if (interview.answers.some(({ takeId }) => !takeId)) throw new StubError(409, 'answers_missing');
+    if (interview.answers.some(({ takeId }) => !takeId))
+      throw new StubError(409, 'answers_missing');
     interview.finishedAt ??= '2026-01-05T08:20:00.000Z';
     return advanceInterview();
   });

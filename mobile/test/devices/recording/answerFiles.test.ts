@@ -21,7 +21,9 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: (frame: string) => ({
       renderAsync: async () => ({
-        saveAsync: async ({ format }: { format: string }) => ({ uri: `file:///${frame}.${format}` }),
+        saveAsync: async ({ format }: { format: string }) => ({
+          uri: `file:///${frame}.${format}`,
+        }),
       }),
     }),
   },

@@ -35,7 +35,10 @@ jest.mock('expo-camera', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   return {
-    Camera: { requestCameraPermissionsAsync: jest.fn(), requestMicrophonePermissionsAsync: jest.fn() },
+    Camera: {
+      requestCameraPermissionsAsync: jest.fn(),
+      requestMicrophonePermissionsAsync: jest.fn(),
+    },
     CameraView({ ref, ...props }: { ref: unknown }) {
       useImperativeHandle(ref, () => mockCameraView);
       return <View testID="camera-view" {...props} />;
@@ -43,7 +46,8 @@ jest.mock('expo-camera', () => {
   };
 });
 
-const advanceTime = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const advanceTime = (milliseconds: number) =>
+  act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 beforeEach(() => {
   jest.useFakeTimers();

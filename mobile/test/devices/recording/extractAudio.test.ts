@@ -13,9 +13,12 @@ const extractSample = (name: Parameters<typeof storeSampleVideo>[0]) =>
 test.each([
   ['answer.mp4', 48_000, 2],
   ['answer.mov', 44_100, 1],
-] as const)('reads the sample rate and channel count of %s', async (name, sampleRate, channelCount) => {
-  expect(await extractSample(name)).toMatchObject({ sampleRate, channelCount });
-});
+] as const)(
+  'reads the sample rate and channel count of %s',
+  async (name, sampleRate, channelCount) => {
+    expect(await extractSample(name)).toMatchObject({ sampleRate, channelCount });
+  },
+);
 
 test.each(['answer.mp4', 'answer.mov'] as const)('copies all audio of %s to ADTS', async (name) => {
   const { bytes } = await extractSample(name);

@@ -89,9 +89,9 @@ export function DeviceCheck({ permissionState, isActive }: DeviceCheckProps): Re
               text={t(`interview.prep.${isReady ? 'cameraOn' : 'cameraStarting'}`)}
               leading={<Icon name="videocam" size={14} color={isReady ? 'success' : 'primary'} />}
             />
-</Row>
-<Row style={tileStyles.bottomRow}>
-<MicrophoneCheck />
+          </Row>
+          <Row style={tileStyles.bottomRow}>
+            <MicrophoneCheck />
           </Row>
         </>
       )}

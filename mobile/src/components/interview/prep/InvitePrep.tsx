@@ -30,7 +30,11 @@ export function InvitePrep({ inviteCode }: { inviteCode: string }): ReactElement
       subtitle={invite.company.name}
       company={invite.company}
       defaultLanguage={invite.language}
-      questionCountRow={<Text variant="bodyStrong">{t('interview.prep.questionCount', { total: invite.questionCount })}</Text>}
+      questionCountRow={
+        <Text variant="bodyStrong">
+          {t('interview.prep.questionCount', { total: invite.questionCount })}
+        </Text>
+      }
       startInterview={(language) => start.mutateAsync({ path: { inviteCode }, body: { language } })}
     />
   );

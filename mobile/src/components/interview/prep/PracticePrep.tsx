@@ -41,7 +41,8 @@ export function PracticePrep({ positionId, focusCompetency }: PracticePrepProps)
           max={PRACTICE_QUESTION_COUNTS.max}
           value={questionCount}
           onChange={setQuestionCount}
-        />}
+        />
+      }
       startInterview={(language) =>
         start.mutateAsync({ body: { positionId, language, questionCount, focusCompetency: focus } })
       }

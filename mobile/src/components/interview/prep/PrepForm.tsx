@@ -81,9 +81,11 @@ export function PrepForm({
       <RecognizerNotice language={language} />
       <Card variant="secondary">
         <Column gap="xs">
-{questionCountRow}
-<Text variant="small" color="muted">{t('interview.prep.limits', { seconds: MAX_ANSWER_SECONDS })}</Text>
-</Column>
+          {questionCountRow}
+          <Text variant="small" color="muted">
+            {t('interview.prep.limits', { seconds: MAX_ANSWER_SECONDS })}
+          </Text>
+        </Column>
         <SegmentedControl
           label={t('interview.prep.language')}
           options={LANGUAGES.map((value) => ({

@@ -63,7 +63,8 @@ export function TakeReview({
   const confirm = useConfirm();
 
   async function handleSubmit(): Promise<void> {
-    const willBeUnscored = typingReason === 'required' && take.typedText.trim() === '' && !isTooShort;
+    const willBeUnscored =
+      typingReason === 'required' && take.typedText.trim() === '' && !isTooShort;
     const isConfirmed =
       !willBeUnscored ||
       (await confirm({
@@ -122,16 +123,16 @@ export function TakeReview({
       )}
       <QuestionText answer={answer} isCompact />
       {/* Text that has been typed is submitted, so its field must stay visible. */}
-{(typingReason !== null || take.typedText !== '') && (
-<TextField
-      multiline
-      label={t('interview.review.typedLabel')}
-      hint={typingReason ? t(`interview.review.typedHints.${typingReason}`) : undefined}
-      maxLength={MAX_TRANSCRIPT_LENGTH}
-      value={take.typedText}
-      onChangeText={(typedText) => updateTake(answerKey, take.takeId, { typedText })}
-    />
-)}
+      {(typingReason !== null || take.typedText !== '') && (
+        <TextField
+          multiline
+          label={t('interview.review.typedLabel')}
+          hint={typingReason ? t(`interview.review.typedHints.${typingReason}`) : undefined}
+          maxLength={MAX_TRANSCRIPT_LENGTH}
+          value={take.typedText}
+          onChangeText={(typedText) => updateTake(answerKey, take.takeId, { typedText })}
+        />
+      )}
     </RoomScreen>
   );
 }
