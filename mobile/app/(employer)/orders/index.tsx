@@ -1,0 +1,35 @@
+import { useOrders } from '@spotlit/common/queries/orders';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OrderCard } from '@/components/orders/OrderCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+
+export default function OrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useOrders();
+
+  return (
+    <Screen header={<Header title={t('orders.title')} />} scroll={false}>
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={(order) => (
+          <OrderCard order={order} onPress={() => router.push(`/orders/${order.id}`)} />
+        )}
+        empty={
+          <EmptyState
+            icon="receipt"
+            title={t('orders.emptyTitle')}
+            message={t('orders.emptyMessage')}
+            action={{ label: t('orders.browse'), onPress: () => router.navigate('/services') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

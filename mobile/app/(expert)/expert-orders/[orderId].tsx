@@ -1,0 +1,49 @@
+import { isApiError } from '@spotlit/common/api/errors';
+import { formatPhone } from '@spotlit/common/phone';
+import { useExpertOrder } from '@spotlit/common/queries/services';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExpertOrderActions } from '@/components/orders/ExpertOrderActions';
+import { OrderView } from '@/components/orders/OrderView';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { showErrorToast } from '@/components/ui/toast';
+import { useDeviceAdapters } from '@/devices/DeviceAdapters';
+
+export default function ExpertOrderScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { sharing } = useDeviceAdapters();
+  const { orderId } = useLocalSearchParams<{ orderId: string }>();
+  const query = useExpertOrder(orderId);
+  const isOpen = query.data?.status === 'paid' || query.data?.status === 'in_progress';
+  const isHandedOver = isApiError(query.error, 'not_found');
+
+  return (
+    <Screen
+      header={<Header title={t('orders.order')} subtitle={query.data?.company.name} />}
+      footer={isOpen && !isHandedOver && query.data && <ExpertOrderActions order={query.data} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(order) => (
+          <OrderView order={order}>
+            {!!order.candidatePhone && (
+              <ListRow
+                icon="call"
+                title={t('orders.expert.call')}
+                subtitle={formatPhone(order.candidatePhone)}
+                onPress={() =>
+                  void sharing.openLink(`tel:${order.candidatePhone}`).catch(showErrorToast)
+                }
+              />
+            )}
+          </OrderView>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Order } from '@spotlit/common/api';
+import { isApiError } from '@spotlit/common/api/errors';
+import { useRepeatOrder } from '@spotlit/common/queries/orders';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/toast';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
+
+export function OrderAgainButton({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const repeatOrder = useRepeatOrder();
+  const { details } = order;
+
+  async function orderAgain(): Promise<void> {
+    try {
+      const { id } = await repeatOrder.mutateAsync({ path: { orderId: order.id } });
+      router.replace(`/orders/${id}/payment`);
+    } catch (error) {
+      if (details.type !== 'background_check' || !isApiError(error, 'consent_required'))
+        throw error;
+      showToast(getErrorMessage(error));
+      router.replace(`/services/background-check?candidateId=${details.candidateId}`);
+    }
+  }
+
+  if (details.type === 'background_check' && order.candidateName === null) return null;
+  return <Button title={t('orders.orderAgain')} disabled={!isOnline} onPress={orderAgain} />;
+}

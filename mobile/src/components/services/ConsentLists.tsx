@@ -1,0 +1,104 @@
+import type { ConsentRequest, ListConsentRequestsResponse } from '@spotlit/common/api';
+import type { PagedQuery } from '@spotlit/common/api/queryClient';
+import { useConsentRequests, useSentConsentRequests } from '@spotlit/common/queries/services';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card, Divider } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column, Row } from '@/components/ui/Flex';
+import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLanguage } from '@/i18n/language';
+
+import { ConsentStatusChip } from './ConsentStatusChip';
+
+interface ConsentListProps {
+  title: string;
+  query: PagedQuery<ListConsentRequestsResponse>;
+  /** The name of the other party. */
+  getName: (request: ConsentRequest) => string;
+  empty: ReactNode;
+}
+
+function ConsentList({ title, query, getName, empty }: ConsentListProps) {
+  const language = useLanguage();
+  const { formatDate } = useFormatter();
+
+  return (
+    <Screen header={<Header title={title} />} scroll={false}>
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        empty={empty}
+        renderItem={(request) => (
+          <Card onPress={() => router.push(`/consents/${request.id}`)}>
+            <Row>
+              <Avatar name={getName(request)} size={44} />
+              <Column gap="none" fill>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                  {getName(request)}
+                </Text>
+                <Text variant="small" color="muted">
+                  {request.positionTitle[language]}
+                </Text>
+              </Column>
+            </Row>
+            <Divider />
+            <Row justify="space-between">
+              <ConsentStatusChip status={request.status} />
+              <Text variant="caption" color="muted">
+                {formatDate(request.createdAt)}
+              </Text>
+            </Row>
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function ReceivedConsentList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConsentList
+      title={t('services.consents.receivedTitle')}
+      query={useConsentRequests()}
+      getName={({ company }) => company.name}
+      empty={
+        <EmptyState
+          icon="shield-checkmark"
+          title={t('services.consents.emptyTitle')}
+          message={t('services.consents.receivedEmpty')}
+        />
+      }
+    />
+  );
+}
+
+export function SentConsentList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConsentList
+      title={t('services.consents.sentTitle')}
+      query={useSentConsentRequests()}
+      getName={({ candidateName }) => candidateName ?? t('orders.deletedCandidate')}
+      empty={
+        <EmptyState
+          icon="shield-checkmark"
+          title={t('services.consents.emptyTitle')}
+          message={t('services.consents.sentEmpty')}
+          action={{
+            label: t('services.consents.start'),
+            onPress: () => router.push('/services/background-check'),
+          }}
+        />
+      }
+    />
+  );
+}
