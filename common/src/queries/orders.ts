@@ -18,11 +18,7 @@ import {
   repeatOrderMutation,
   startPaymentMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import {
-  invalidateTopics,
-  type ApiMutation,
-  type PagedQuery,
-} from '../api/queryClient';
+import { invalidateTopics, type ApiMutation, type PagedQuery } from '../api/queryClient';
 import { typedCursorPagination } from '../applications/pagination';
 
 export function usePrices(): UseQueryResult<PriceList> {

@@ -38,7 +38,10 @@ export function useRequestConsent(): ApiMutation<typeof requestConsentMutation> 
 }
 
 export function useSentConsentRequests(): PagedQuery<ListConsentRequestsResponse> {
-  return useInfiniteQuery({ ...listSentConsentRequestsInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({
+    ...listSentConsentRequestsInfiniteOptions(),
+    ...typedCursorPagination,
+  });
 }
 
 export function useSentConsentRequest(requestId: string): UseQueryResult<ConsentRequest> {

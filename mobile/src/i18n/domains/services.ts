@@ -4,7 +4,7 @@ export const services = defineTranslations({
   en: {
     title: 'Services',
     intro: 'Hand the hard parts to our HR experts',
-introDescription: 'Order here, follow each step, and get the report in the app.',
+    introDescription: 'Order here, follow each step, and get the report in the app.',
     background_check: {
       summary: 'Verify a candidate for a key or sensitive position, with their consent.',
       price: 'From {{amount}}',
@@ -93,7 +93,7 @@ introDescription: 'Order here, follow each step, and get the report in the app.'
   zh: {
     title: '企业服务',
     intro: '把难题交给 HR 专家',
-introDescription: '在线下单，进度随时可查，报告直接送达。',
+    introDescription: '在线下单，进度随时可查，报告直接送达。',
     background_check: {
       summary: '经候选人授权，为关键或敏感岗位核实背景。',
       price: '{{amount}} 起',
