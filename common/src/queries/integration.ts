@@ -17,7 +17,7 @@ export function useIntegration(): UseQueryResult<Integration> {
 }
 
 export function useWebhookDeliveries(): PagedQuery<ListWebhookDeliveriesResponse> {
-  return useInfiniteQuery({ ...listWebhookDeliveriesInfiniteOptions(), ...cursorPagination });
+  return useInfiniteQuery({ ...listWebhookDeliveriesInfiniteOptions({ query: {} }), ...cursorPagination });
 }
 
 export function useIssueApiSecret(): ApiMutation<typeof issueApiSecretMutation> {
