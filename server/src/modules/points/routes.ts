@@ -1,6 +1,7 @@
+import { createPageSchema, PageQuery } from '../../http/pagination.ts';
 import { api, type Route } from '../../http/route.ts';
-import { PointsSummary } from './schemas.ts';
-import { getPointsSummary } from './service.ts';
+import { PointsEntry, PointsSummary } from './schemas.ts';
+import { checkIn, getPointsSummary, listPointsEntries } from './service.ts';
 
 export const pointsRoutes: Route[] = [
   api.get(
@@ -12,5 +13,21 @@ export const pointsRoutes: Route[] = [
       response: PointsSummary,
     },
     ({ dependencies, user }) => getPointsSummary(dependencies, user.id),
+  ),
+  api.post(
+    '/points/check-in',
+    { operationId: 'checkIn', access: 'authenticated', response: PointsSummary },
+    ({ dependencies, user }) => checkIn(dependencies, user.id),
+  ),
+  api.get(
+    '/points/entries',
+    {
+      operationId: 'listPointsEntries',
+      access: 'authenticated',
+      topics: ['points'],
+      query: PageQuery,
+      response: createPageSchema(PointsEntry),
+    },
+    ({ dependencies, user, query }) => listPointsEntries(dependencies, user.id, query),
   ),
 ];

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { createdAtColumn, idColumn } from '../../db/columns.ts';
+import { createdAtColumn, idColumn, timestampColumn } from '../../db/columns.ts';
 import { users } from '../accounts/tables.ts';
 import type { PointsReason } from './schemas.ts';
 
@@ -11,6 +11,7 @@ export const pointsBalances = pgTable(
       .primaryKey()
       .references(() => users.id),
     balance: integer().notNull(),
+    lastCheckInAt: timestampColumn(),
   },
   (table) => [check('balance_not_negative', sql`${table.balance} >= 0`)],
 );
