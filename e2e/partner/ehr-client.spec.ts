@@ -26,14 +26,19 @@ async function setUpIntegration(page, webhookUrl) {
 }
 
 // The client uses only what docs/integration.md describes, and no generated code.
-test('an EHR system opens a position, invites a candidate and fetches the report', async ({ page }) => {
+test('an EHR system opens a position, invites a candidate and fetches the report', async ({
+  page,
+}) => {
   const receiver = await startWebhookReceiver();
   const { apiUrl, clientId, secret, signingSecret } = await setUpIntegration(page, receiver.url);
 
   async function callPartnerApi(path, body?) {
     const response = await fetch(apiUrl + path, {
       method: body ? 'POST' : 'GET',
-      headers: { authorization: `Basic ${btoa(`${clientId}:${secret}`)}`, 'content-type': 'application/json' },
+      headers: {
+        authorization: `Basic ${btoa(`${clientId}:${secret}`)}`,
+        'content-type': 'application/json',
+      },
       body: JSON.stringify(body),
     });
     expect(response.status).toBe(200);
@@ -53,7 +58,10 @@ test('an EHR system opens a position, invites a candidate and fetches the report
     invitees: [{ phone: candidate.phone, name: 'Lin Yue', externalId: 'E-1042' }],
   });
 
-  await callDevRoute('/fixtures/report', { candidateId: candidate.user.id, inviteCode: opening.inviteCode });
+  await callDevRoute('/fixtures/report', {
+    candidateId: candidate.user.id,
+    inviteCode: opening.inviteCode,
+  });
 
   const findReadyEvent = () =>
     receiver.requests

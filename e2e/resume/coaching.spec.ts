@@ -23,7 +23,9 @@ test('a candidate writes a resume, reads a tip and is coached by an expert', asy
   const { client } = await loadAccount(token);
   await api.claimThread({ client, path });
   const { data: messages } = await api.listMessages({ client, path });
-  expect(JSON.stringify(messages)).toContain('Responsible for the till');
+  const messageId = messages.items[0].id;
+  const { data: resume } = await api.getAttachedResume({ client, path: { ...path, messageId } });
+  expect(resume.experience[0].details).toBe('Responsible for the till');
 
   await api.sendMessage({
     client,

@@ -10,7 +10,9 @@ const timedOutDelivery = {
   id: 'delivery-1',
   type: 'test',
   status: 'failed',
-  attempts: [{ outcome: 'timeout', httpStatus: null, durationMs: 10_000, startedAt: '2027-01-01T00:00:00Z' }],
+  attempts: [
+    { outcome: 'timeout', httpStatus: null, durationMs: 10_000, startedAt: '2027-01-01T00:00:00Z' },
+  ],
   createdAt: '2027-01-01T00:00:00Z',
 };
 
@@ -52,7 +54,9 @@ test('shows why a webhook address was refused', async () => {
   await fillField('Webhook address', 'hr.example.com');
   await pressButton('Save');
 
-  expect(await screen.findByText('Enter a full address that starts with https://')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Enter a full address that starts with https://'),
+  ).toBeOnTheScreen();
 });
 
 test('explains a failed delivery', async () => {

@@ -425,6 +425,7 @@ CREATE TABLE "prices" (
 CREATE TABLE "points_balances" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"balance" integer NOT NULL,
+	"last_check_in_at" timestamp (3) with time zone,
 	CONSTRAINT "balance_not_negative" CHECK ("points_balances"."balance" >= 0)
 );
 --> statement-breakpoint
@@ -521,6 +522,32 @@ CREATE TABLE "resumes" (
 	"sections" jsonb NOT NULL,
 	"version" integer NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reward_id" uuid NOT NULL,
+	"cost" integer NOT NULL,
+	"status" text NOT NULL,
+	"thread_id" uuid,
+	"delivery_address" jsonb,
+	"note" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rewards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"audience" text NOT NULL,
+	"icon" text NOT NULL,
+	"name" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"cost" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"is_listed" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "stock_not_negative" CHECK ("rewards"."stock" >= 0),
+	CONSTRAINT "cost_positive" CHECK ("rewards"."cost" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "consent_requests" (
@@ -650,6 +677,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_interview_id_interviews_id_fk" FOR
 ALTER TABLE "reports" ADD CONSTRAINT "reports_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resumes" ADD CONSTRAINT "resumes_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_reward_id_rewards_id_fk" FOREIGN KEY ("reward_id") REFERENCES "public"."rewards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_requests" ADD CONSTRAINT "consent_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_requests" ADD CONSTRAINT "consent_requests_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_requests" ADD CONSTRAINT "consent_requests_candidate_id_users_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -741,6 +771,10 @@ CREATE UNIQUE INDEX "pool_consents_one_active_index" ON "pool_consents" USING bt
 CREATE INDEX "pool_profiles_pinned_report_id_index" ON "pool_profiles" USING btree ("pinned_report_id");--> statement-breakpoint
 CREATE INDEX "search_logs_company_id_id_index" ON "search_logs" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "reports_candidate_id_created_at_id_index" ON "reports" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "redemptions_user_id_created_at_id_index" ON "redemptions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "redemptions_status_created_at_id_index" ON "redemptions" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "redemptions_thread_id_index" ON "redemptions" USING btree ("thread_id");--> statement-breakpoint
+CREATE INDEX "rewards_cost_id_index" ON "rewards" USING btree ("cost","id");--> statement-breakpoint
 CREATE INDEX "consent_requests_company_id_created_at_id_index" ON "consent_requests" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "consent_requests_candidate_id_created_at_id_index" ON "consent_requests" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "background_check_consents_request_id_index" ON "background_check_consents" USING btree ("request_id");--> statement-breakpoint

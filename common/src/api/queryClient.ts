@@ -38,6 +38,8 @@ export type PagedQuery<PageData> = UseInfiniteQueryResult<InfiniteData<PageData>
 export const cursorPagination = {
   // The first page has no cursor, which the generated page parameter type cannot express.
   initialPageParam: undefined as never,
+  // The generated options declare a `select` whose unresolved type would become the data's.
+  select: undefined,
   getNextPageParam: (lastPage: { nextCursor: string | null }): string | null => lastPage.nextCursor,
 };
 

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Integration, ListWebhookDeliveriesResponse } from '../api/generated';
 import {
@@ -17,7 +22,7 @@ export function useIntegration(): UseQueryResult<Integration> {
 }
 
 export function useWebhookDeliveries(): PagedQuery<ListWebhookDeliveriesResponse> {
-  return useInfiniteQuery({ ...listWebhookDeliveriesInfiniteOptions({ query: {} }), ...cursorPagination });
+  return useInfiniteQuery({ ...listWebhookDeliveriesInfiniteOptions(), ...cursorPagination });
 }
 
 export function useIssueApiSecret(): ApiMutation<typeof issueApiSecretMutation> {

@@ -33,9 +33,13 @@ async function startFulfilment(
 ): Promise<Fulfilment> {
   if (reward.kind === 'service') {
     const options = { isPriority: true, subject: reward.name };
-    return { status: 'delivered', threadId: await openCoachingThread(transaction, userId, options) };
+    return {
+      status: 'delivered',
+      threadId: await openCoachingThread(transaction, userId, options),
+    };
   }
-  if (!deliveryAddress) throw new BadRequestError('invalid_request', 'a gift needs deliveryAddress');
+  if (!deliveryAddress)
+    throw new BadRequestError('invalid_request', 'a gift needs deliveryAddress');
   return {
     status: 'awaiting_shipment',
     deliveryAddress: { ...deliveryAddress, phone: parsePhone(deliveryAddress.phone) },
@@ -51,10 +55,16 @@ async function createRedemption(
   const reward = await getReward(transaction, user, rewardId);
   const { cost, availableAt } = reward;
   if (cost !== request.expectedCost) {
-    throw new ConflictError('reward_cost_changed', `expectedCost ${request.expectedCost} != cost ${cost}`);
+    throw new ConflictError(
+      'reward_cost_changed',
+      `expectedCost ${request.expectedCost} != cost ${cost}`,
+    );
   }
   if (availableAt !== null) {
-    throw new ConflictError('gift_redeemed_recently', `available again at ${availableAt.toISOString()}`);
+    throw new ConflictError(
+      'gift_redeemed_recently',
+      `available again at ${availableAt.toISOString()}`,
+    );
   }
   await takeFromStock(transaction, rewardId);
   await spendPoints(transaction, user.id, cost, request.id);

@@ -33,7 +33,16 @@ async function createReward(options = {}) {
   const name = { en: 'Coaching', zh: '辅导' };
   const [reward] = await server.dependencies.db
     .insert(rewards)
-    .values({ kind: 'service', audience: 'candidate', icon: 'gift', name, description: name, cost: 20, stock: 1000, ...options })
+    .values({
+      kind: 'service',
+      audience: 'candidate',
+      icon: 'gift',
+      name,
+      description: name,
+      cost: 20,
+      stock: 1000,
+      ...options,
+    })
     .returning();
   return reward;
 }
@@ -46,10 +55,17 @@ async function getStock({ id }) {
 const redeem = (user, reward, changes = {}) =>
   request(user)
     .post(`/rewards/${reward.id}/redemptions`)
-    .send({ id: randomUUID(), expectedCost: reward.cost, deliveryAddress: DELIVERY_ADDRESS, ...changes });
+    .send({
+      id: randomUUID(),
+      expectedCost: reward.cost,
+      deliveryAddress: DELIVERY_ADDRESS,
+      ...changes,
+    });
 
 const cancelGift = ({ id }) =>
-  runInTransaction(server.dependencies, (transaction) => settleGift(transaction, id, 'cancelled', null));
+  runInTransaction(server.dependencies, (transaction) =>
+    settleGift(transaction, id, 'cancelled', null),
+  );
 
 describe('check in', () => {
   test('20 concurrent requests award 2 points', async () => {
@@ -57,13 +73,18 @@ describe('check in', () => {
 
     await Promise.all(Array.from({ length: 20 }, () => checkIn(candidate)));
 
-    expect(await getBody(request(candidate).get('/points'))).toEqual({ balance: 2, hasCheckedInToday: true });
+    expect(await getBody(request(candidate).get('/points'))).toEqual({
+      balance: 2,
+      hasCheckedInToday: true,
+    });
   });
 
   test('awards again after midnight in Shanghai', async () => {
     const candidate = await createCandidate();
     const now = server.clock.now();
-    server.clock.advance(getStartOfShanghaiDay(now).getTime() + 2 * DAY_MS - MINUTE_MS - now.getTime());
+    server.clock.advance(
+      getStartOfShanghaiDay(now).getTime() + 2 * DAY_MS - MINUTE_MS - now.getTime(),
+    );
     await checkIn(candidate);
 
     server.clock.advance(2 * MINUTE_MS);
@@ -72,14 +93,18 @@ describe('check in', () => {
   });
 
   test('a Shanghai day starts at 16:00 UTC', () => {
-    expect(getStartOfShanghaiDay(new Date('2027-03-01T15:59:59Z'))).toEqual(new Date('2027-02-28T16:00:00Z'));
+    expect(getStartOfShanghaiDay(new Date('2027-03-01T15:59:59Z'))).toEqual(
+      new Date('2027-02-28T16:00:00Z'),
+    );
   });
 });
 
 describe('redemption', () => {
   test('20 concurrent redemptions of the last item give one', async () => {
     const reward = await createReward({ stock: 1 });
-    const candidates = await Promise.all(Array.from({ length: 20 }, () => createCandidateWithPoints(20)));
+    const candidates = await Promise.all(
+      Array.from({ length: 20 }, () => createCandidateWithPoints(20)),
+    );
 
     const responses = await Promise.all(candidates.map((candidate) => redeem(candidate, reward)));
 
@@ -88,7 +113,11 @@ describe('redemption', () => {
   });
 
   test('a repeated request redeems once', async () => {
-    const [candidate, reward, id] = [await createCandidateWithPoints(50), await createReward(), randomUUID()];
+    const [candidate, reward, id] = [
+      await createCandidateWithPoints(50),
+      await createReward(),
+      randomUUID(),
+    ];
 
     await Promise.all([1, 2].map(() => getBody(redeem(candidate, reward, { id }))));
 
@@ -104,7 +133,9 @@ describe('redemption', () => {
   });
 
   test('a cost that the user did not confirm is refused', async () => {
-    const response = await redeem(await createCandidateWithPoints(50), await createReward(), { expectedCost: 10 });
+    const response = await redeem(await createCandidateWithPoints(50), await createReward(), {
+      expectedCost: 10,
+    });
 
     expect(response.body.code).toBe('reward_cost_changed');
   });
@@ -125,7 +156,10 @@ describe('redemption', () => {
     [29, 409],
     [30, 200],
   ])('the same gift after %i days gets status %i', async (dayCount, status) => {
-    const [candidate, gift] = [await createCandidateWithPoints(40), await createReward({ kind: 'gift' })];
+    const [candidate, gift] = [
+      await createCandidateWithPoints(40),
+      await createReward({ kind: 'gift' }),
+    ];
     await redeem(candidate, gift);
     // The request in between keeps the session from expiring.
     server.clock.advance(DAY_MS);
@@ -136,7 +170,10 @@ describe('redemption', () => {
   });
 
   test('cancelling a gift twice restores its points and stock once', async () => {
-    const [candidate, gift] = [await createCandidateWithPoints(20), await createReward({ kind: 'gift', stock: 1 })];
+    const [candidate, gift] = [
+      await createCandidateWithPoints(20),
+      await createReward({ kind: 'gift', stock: 1 }),
+    ];
     const redemption = await getBody(redeem(candidate, gift));
 
     await Promise.all([cancelGift(redemption), cancelGift(redemption)]);
@@ -155,12 +192,16 @@ describe('redemption', () => {
         if (ok) await cancelGift(body);
       },
     };
-    const batches = fc.array(fc.array(fc.constantFrom(...Object.keys(operations)), { maxLength: 4 }), { maxLength: 4 });
+    const batches = fc.array(
+      fc.array(fc.constantFrom(...Object.keys(operations)), { maxLength: 4 }),
+      { maxLength: 4 },
+    );
 
     await fc.assert(
       fc.asyncProperty(batches, async (operationBatches) => {
         const candidate = await createCandidate();
-        for (const batch of operationBatches) await Promise.all(batch.map((name) => operations[name](candidate)));
+        for (const batch of operationBatches)
+          await Promise.all(batch.map((name) => operations[name](candidate)));
 
         const { items } = await getBody(request(candidate).get('/points/entries?limit=100'));
         const balance = await getBalance(candidate);

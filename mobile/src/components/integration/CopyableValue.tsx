@@ -26,7 +26,11 @@ export function CopyableValue({ label, value }: { label: string; value: string }
           {value}
         </Text>
       </Column>
-      <IconButton icon="copy-outline" label={t('integration.copy', { label })} onPress={copyValue} />
+      <IconButton
+        icon="copy-outline"
+        label={t('integration.copy', { label })}
+        onPress={copyValue}
+      />
     </Row>
   );
 }

@@ -21,7 +21,10 @@ export function CredentialSection({ integration }: { integration: Integration })
   }
 
   return (
-    <Section title={t('integration.credential.title')} description={t('integration.credential.description')}>
+    <Section
+      title={t('integration.credential.title')}
+      description={t('integration.credential.description')}
+    >
       {clientId !== null && (
         <Card variant="secondary">
           <CopyableValue label={t('integration.credential.apiUrl')} value={apiUrl} />
@@ -33,7 +36,9 @@ export function CredentialSection({ integration }: { integration: Integration })
         variant={clientId === null ? 'primary' : 'secondary'}
         size={clientId === null ? 'large' : 'small'}
         icon="key-outline"
-        title={t(clientId === null ? 'integration.credential.create' : 'integration.credential.rotate')}
+        title={t(
+          clientId === null ? 'integration.credential.create' : 'integration.credential.rotate',
+        )}
         onPress={createOrRotateSecret}
       />
       <SecretSheet

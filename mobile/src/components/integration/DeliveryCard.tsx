@@ -33,7 +33,8 @@ export function DeliveryCard({ delivery }: { delivery: WebhookDelivery }): React
         <Column fill gap="none">
           <Text variant="bodyStrong">{t(`integration.log.events.${EVENT_KEYS[type]}`)}</Text>
           <Text variant="caption" color="muted">
-            {formatDateTime(createdAt)} · {t('integration.log.attempts', { count: attempts.length })}
+            {formatDateTime(createdAt)} ·{' '}
+            {t('integration.log.attempts', { count: attempts.length })}
           </Text>
         </Column>
         <StatusChip label={t(`integration.log.statuses.${status}`)} tone={STATUS_TONES[status]} />

@@ -32,7 +32,10 @@ export function IntegrationView(): ReactElement {
               </>
             )}
           </QueryState>
-          <Section title={t('integration.log.title')} description={t('integration.log.description')} />
+          <Section
+            title={t('integration.log.title')}
+            description={t('integration.log.description')}
+          />
         </Column>
       }
       empty={

@@ -1,4 +1,8 @@
-import { useIssueWebhookSecret, useSendTestEvent, useSetWebhookUrl } from '@spotlit/common/queries/integration';
+import {
+  useIssueWebhookSecret,
+  useSendTestEvent,
+  useSetWebhookUrl,
+} from '@spotlit/common/queries/integration';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +35,10 @@ export function WebhookSection({ webhookUrl }: { webhookUrl: string | null }): R
   }
 
   return (
-    <Section title={t('integration.webhook.title')} description={t('integration.webhook.description')}>
+    <Section
+      title={t('integration.webhook.title')}
+      description={t('integration.webhook.description')}
+    >
       <TextField
         label={t('integration.webhook.label')}
         placeholder="https://"
@@ -62,7 +69,12 @@ export function WebhookSection({ webhookUrl }: { webhookUrl: string | null }): R
             title={t('integration.webhook.sendTest')}
             onPress={() => sendTestEvent.mutateAsync({})}
           />
-          <Button variant="ghost" size="small" title={t('integration.webhook.rotate')} onPress={rotateSecret} />
+          <Button
+            variant="ghost"
+            size="small"
+            title={t('integration.webhook.rotate')}
+            onPress={rotateSecret}
+          />
         </>
       )}
       <SecretSheet

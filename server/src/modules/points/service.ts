@@ -4,7 +4,12 @@ import { prepareOnce } from '../../db/prepare.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { buildNewestFirstClauses, buildPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildNewestFirstClauses,
+  buildPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import type { PointsEntry, PointsReason, PointsSummary } from './schemas.ts';
 import { pointsBalances, pointsEntries } from './tables.ts';
@@ -57,7 +62,13 @@ export async function spendPoints(
   }
   await db
     .insert(pointsEntries)
-    .values({ userId, delta: -cost, reason: 'redemption', sourceKey: redemptionId, createdAt: clock.now() });
+    .values({
+      userId,
+      delta: -cost,
+      reason: 'redemption',
+      sourceKey: redemptionId,
+      createdAt: clock.now(),
+    });
   publishChange(transaction, { userId }, 'points');
 }
 
@@ -69,7 +80,10 @@ const getBalanceQuery = prepareOnce((db) =>
     .prepare('find_points_balance'),
 );
 
-export async function getPointsSummary({ db, clock }: Dependencies, userId: string): Promise<PointsSummary> {
+export async function getPointsSummary(
+  { db, clock }: Dependencies,
+  userId: string,
+): Promise<PointsSummary> {
   const [row] = await getBalanceQuery(db).execute({ userId });
   const dayStart = getStartOfShanghaiDay(clock.now());
   return {
@@ -82,7 +96,12 @@ export async function checkIn(dependencies: Dependencies, userId: string): Promi
   await runInTransaction(dependencies, async (transaction) => {
     const now = transaction.clock.now();
     const sourceKey = getStartOfShanghaiDay(now).toISOString();
-    await awardPoints(transaction, { userId, delta: CHECK_IN_POINTS, reason: 'check_in', sourceKey });
+    await awardPoints(transaction, {
+      userId,
+      delta: CHECK_IN_POINTS,
+      reason: 'check_in',
+      sourceKey,
+    });
     await transaction.db
       .update(pointsBalances)
       .set({ lastCheckInAt: now })

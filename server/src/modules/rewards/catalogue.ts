@@ -29,7 +29,13 @@ async function selectRewards(
   const rows = await db
     .select()
     .from(rewards)
-    .where(and(eq(rewards.isListed, true), inArray(rewards.audience, AUDIENCES_BY_ROLE[user.role]), condition))
+    .where(
+      and(
+        eq(rewards.isListed, true),
+        inArray(rewards.audience, AUDIENCES_BY_ROLE[user.role]),
+        condition,
+      ),
+    )
     .orderBy(rewards.cost, rewards.id)
     .limit(limit);
   const recentRedemptions = await db
@@ -43,8 +49,12 @@ async function selectRewards(
       ),
     );
   return rows.map((reward) => {
-    const recent = reward.kind === 'gift' && recentRedemptions.find(({ rewardId }) => rewardId === reward.id);
-    return { ...reward, availableAt: recent ? addMilliseconds(recent.createdAt, GIFT_COOLDOWN_MS) : null };
+    const recent =
+      reward.kind === 'gift' && recentRedemptions.find(({ rewardId }) => rewardId === reward.id);
+    return {
+      ...reward,
+      availableAt: recent ? addMilliseconds(recent.createdAt, GIFT_COOLDOWN_MS) : null,
+    };
   });
 }
 
@@ -60,6 +70,13 @@ export async function listRewards(
   return buildPage(rows, limit, ({ cost, id }) => [cost, id]);
 }
 
-export async function getReward(dependencies: Dependencies, user: User, rewardId: string): Promise<Reward> {
-  return getRowOrNotFound(await selectRewards(dependencies, user, eq(rewards.id, rewardId), 1), 'reward');
+export async function getReward(
+  dependencies: Dependencies,
+  user: User,
+  rewardId: string,
+): Promise<Reward> {
+  return getRowOrNotFound(
+    await selectRewards(dependencies, user, eq(rewards.id, rewardId), 1),
+    'reward',
+  );
 }

@@ -9,9 +9,11 @@ const RewardsFile = z.record(z.string(), RewardDefinition);
 
 /** Adds the rewards that are new in the file. A stored reward and its stock belong to the operators. */
 export async function loadStarterRewards(db: Database): Promise<void> {
-  const rows = Object.entries(readCatalogFile('rewards.yaml', RewardsFile)).map(([code, reward]) => ({
-    ...reward,
-    id: deriveStableId(`reward ${code}`),
-  }));
+  const rows = Object.entries(readCatalogFile('rewards.yaml', RewardsFile)).map(
+    ([code, reward]) => ({
+      ...reward,
+      id: deriveStableId(`reward ${code}`),
+    }),
+  );
   await db.insert(rewards).values(rows).onConflictDoNothing();
 }

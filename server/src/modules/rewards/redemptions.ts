@@ -1,7 +1,12 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, getRowOrNotFound } from '../../http/errors.ts';
-import { buildNewestFirstClauses, buildPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildNewestFirstClauses,
+  buildPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { notifyUser } from '../notifications/service.ts';
 import { awardPoints } from '../points/service.ts';
@@ -28,7 +33,10 @@ export async function listRedemptions(
 
 const SETTLEMENT_TITLES = {
   shipped: { en: 'Your gift is on its way', zh: '你的礼品已寄出' },
-  cancelled: { en: 'Your gift was cancelled and your points returned', zh: '礼品兑换已取消，积分已退回' },
+  cancelled: {
+    en: 'Your gift was cancelled and your points returned',
+    zh: '礼品兑换已取消，积分已退回',
+  },
 };
 
 /** Ships a gift, or cancels it and restores the points and the stock. Needs a transaction. */
@@ -54,7 +62,12 @@ export async function settleGift(
     .where(eq(rewards.id, rewardId))
     .returning({ name: rewards.name });
   if (status === 'cancelled') {
-    await awardPoints(transaction, { userId, delta: cost, reason: 'refund', sourceKey: redemptionId });
+    await awardPoints(transaction, {
+      userId,
+      delta: cost,
+      reason: 'refund',
+      sourceKey: redemptionId,
+    });
   }
   await notifyUser(transaction, userId, {
     category: 'orders',

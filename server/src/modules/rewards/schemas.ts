@@ -12,7 +12,9 @@ export const RewardIcon = z
   .meta({ id: 'RewardIcon' });
 export type RewardIcon = z.infer<typeof RewardIcon>;
 
-export const RewardAudience = z.enum(['candidate', 'employer', 'all']).meta({ id: 'RewardAudience' });
+export const RewardAudience = z
+  .enum(['candidate', 'employer', 'all'])
+  .meta({ id: 'RewardAudience' });
 export type RewardAudience = z.infer<typeof RewardAudience>;
 
 /** What the starter file and an operator define. */

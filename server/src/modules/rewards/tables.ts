@@ -4,7 +4,13 @@ import { createdAtColumn, idColumn } from '../../db/columns.ts';
 import type { LocalizedText } from '../../domain/language.ts';
 import { users } from '../accounts/tables.ts';
 import { threads } from '../chat/tables.ts';
-import type { DeliveryAddress, RedemptionStatus, RewardAudience, RewardIcon, RewardKind } from './schemas.ts';
+import type {
+  DeliveryAddress,
+  RedemptionStatus,
+  RewardAudience,
+  RewardIcon,
+  RewardKind,
+} from './schemas.ts';
 
 export const rewards = pgTable(
   'rewards',

@@ -1,0 +1,58 @@
+import { usePointsEntries } from '@spotlit/common/queries/points';
+import { spacing } from '@spotlit/common/tokens';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BalanceCard } from '@/components/points/BalanceCard';
+import { CheckInCard } from '@/components/points/CheckInCard';
+import { PointsEntryRow } from '@/components/points/PointsEntryRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Flex';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+
+export default function PointsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen scroll={false} header={<Header title={t('points.title')} />}>
+      <PagedList
+        query={usePointsEntries()}
+        gap={spacing.lg}
+        keyExtractor={({ id }) => id}
+        renderItem={(entry) => <PointsEntryRow entry={entry} />}
+        header={
+          <Column gap="xl">
+            <Column>
+              <BalanceCard />
+              <CheckInCard />
+              <ListRow
+                icon="gift-outline"
+                title={t('points.rewards.title')}
+                onPress={() => router.push('/rewards')}
+              />
+              <ListRow
+                icon="receipt-outline"
+                title={t('points.redemptions.title')}
+                onPress={() => router.push('/redemptions')}
+              />
+            </Column>
+            <Section title={t('points.history.title')} />
+          </Column>
+        }
+        empty={
+          <EmptyState
+            compact
+            icon="star-outline"
+            tone="warning"
+            title={t('points.history.emptyTitle')}
+            message={t('points.history.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
