@@ -57,11 +57,13 @@ test('candidates', async ({ page, t, language, capture }) => {
 test("the employer's report", async ({ page, t, language, capture }) => {
   const { recruiter, path } = await joinDemoCompany(language);
   await openApp(page, recruiter, path);
+  await page.getByRole('searchbox').fill('Hannah');
   await page.getByRole('button', { name: /Hannah/ }).click();
   await page.getByText(t('applications.detail.yourRating'), { exact: true }).waitFor();
   await capture('application-review-requested');
 
   await page.goto(path);
+  await page.getByRole('searchbox').fill('陈思远');
   await page.getByRole('button', { name: /陈思远/ }).click();
   await page.getByText(t('applications.detail.yourRating'), { exact: true }).waitFor();
   await capture('application-shortlisted');

@@ -48,7 +48,7 @@ export const analytics = defineTranslations({
     typed_other: '{{count}} 份报告含手动输入的回答。',
     flagged_other: '{{count}} 份报告含被标记的回答。',
     emptyTitle: '暂无数据',
-    emptyMessage: '候选人参加面试后，这里会显示漏斗和分数统计。',
+    emptyMessage: '候选人参加面试后即可查看统计。',
     noScoresTitle: '还没有分数',
     noScoresMessage: '收到第一份完整评分的报告后即可查看图表。',
   },
