@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CountryPicker } from '@/components/auth/CountryPicker';
+import { LegalAgreement } from '@/components/settings/LegalAgreement';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Intro } from '@/components/ui/Intro';
@@ -63,6 +64,7 @@ export default function SignInScreen(): ReactElement {
           />
         }
       />
+      <LegalAgreement />
     </Screen>
   );
 }

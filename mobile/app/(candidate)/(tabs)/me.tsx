@@ -1,1 +1,1 @@
-export { MeScreen as default } from '@/components/auth/MeScreen';
+export { MeScreen as default } from '@/components/settings/MeScreen';

@@ -1,0 +1,18 @@
+import { createCandidate } from '../support/accounts';
+import { openApp } from '../support/app';
+import { test } from '../support/screenshots';
+
+test('me and settings', async ({ page, t, language, capture }) => {
+  await openApp(page, await createCandidate({ language }), '/me');
+  await page.getByText(t('settings.me.career')).waitFor();
+  await capture('me');
+
+  await page.getByRole('button', { name: t('settings.title') }).click();
+  await capture('settings', { height: 1100 });
+  await page.getByRole('button', { name: t('settings.privacy.delete') }).click();
+  await capture('delete-account');
+
+  await page.goto('/legal/privacy');
+  await page.getByRole('heading').first().waitFor();
+  await capture('privacy');
+});

@@ -1,0 +1,69 @@
+import { useDeleteMe } from '@spotlit/common/queries/privacy';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Column, Row } from '@/components/ui/Flex';
+import { Header } from '@/components/ui/Header';
+import { IconCircle } from '@/components/ui/Icon';
+import { Intro } from '@/components/ui/Intro';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/toast';
+import { useDeviceAdapters } from '@/devices/DeviceAdapters';
+import { deleteUserStores } from '@/stores/createUserStore';
+import { endSession, useCurrentUser } from '@/stores/session';
+
+const CONSEQUENCE_ICONS = {
+  signOut: 'log-out-outline',
+  content: 'trash-outline',
+  personal: 'trash-outline',
+  hiring: 'briefcase-outline',
+  snapshots: 'copy-outline',
+  company: 'business-outline',
+} as const;
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { files } = useDeviceAdapters();
+  const user = useCurrentUser();
+  const deleteMe = useDeleteMe();
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
+
+  function listConsequences(): (keyof typeof CONSEQUENCE_ICONS)[] {
+    if (user.role === 'candidate') return ['signOut', 'content', 'hiring', 'snapshots'];
+    return user.companyId ? ['signOut', 'personal', 'company'] : ['signOut', 'personal'];
+  }
+
+  async function deleteAccount(): Promise<void> {
+    await deleteMe.mutateAsync({});
+    await endSession();
+    await Promise.all([deleteUserStores(user.id), files.deleteUserFiles(user.id)]);
+    showToast(t('settings.deletion.done'));
+  }
+
+  return (
+    <Screen
+      header={<Header />}
+      footer={
+        <>
+          <Checkbox label={t('settings.deletion.acknowledge')} checked={isAcknowledged} onChange={setIsAcknowledged} />
+          <Button variant="destructive" title={t('settings.privacy.delete')} disabled={!isAcknowledged} onPress={deleteAccount} />
+        </>
+      }
+    >
+      <Intro title={t('settings.deletion.title')} description={t('settings.deletion.description')} />
+      <Column gap="lg">
+        {listConsequences().map((name) => (
+          <Row key={name}>
+            <IconCircle name={CONSEQUENCE_ICONS[name]} tone="danger" />
+            <Column fill>
+              <Text color="secondary">{t(`settings.deletion.${name}`)}</Text>
+            </Column>
+          </Row>
+        ))}
+      </Column>
+    </Screen>
+  );
+}
