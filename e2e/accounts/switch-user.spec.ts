@@ -11,7 +11,11 @@ async function signInAsNewCandidate(page) {
 test('signing out and in as another user shows nothing of the first', async ({ page }) => {
   await page.goto('/');
   const phone = createPhoneNumber();
-  const first = await callDevRoute('/fixtures/account', { role: 'candidate', phone, displayName: 'First Person' });
+  const first = await callDevRoute('/fixtures/account', {
+    role: 'candidate',
+    phone,
+    displayName: 'First Person',
+  });
   await callDevRoute('/fixtures/report', { candidateId: first.id });
   await signInThroughUi(page, 'candidate', phone);
   await expect(page.getByText('Backend Developer').first()).toBeVisible();

@@ -29,8 +29,8 @@ test('a candidate writes a resume, reads a tip and is coached by an expert', asy
 
   await api.sendMessage({
     client,
-    path,
-    body: { id: crypto.randomUUID(), text: 'Say how many customers a day.' },
+    path: { ...path, messageId: crypto.randomUUID() },
+    body: { kind: 'text', text: 'Say how many customers a day.' },
   });
   await expect(page.getByText('Say how many customers a day.')).toBeVisible();
 });

@@ -5,7 +5,13 @@ import { useResumeDraft } from '@/stores/resumeDraft';
 
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { createFakeDevices } from './support/devices';
-import { advanceTime, fillField, getPathname, pressButton, renderRoute } from './support/renderRoute';
+import {
+  advanceTime,
+  fillField,
+  getPathname,
+  pressButton,
+  renderRoute,
+} from './support/renderRoute';
 import { admin, candidate } from './support/users';
 
 const EMPTY_SECTIONS = { summary: '', experience: [], education: [], projects: [], skills: [] };
@@ -20,7 +26,9 @@ async function writeResumeOffline() {
 }
 
 async function deleteAccount() {
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'I understand that this is permanent' }));
+  fireEvent.press(
+    await screen.findByRole('checkbox', { name: 'I understand that this is permanent' }),
+  );
   await pressButton('Delete account');
   await advanceTime(100);
 }
@@ -53,7 +61,9 @@ test('hands the exported data to the share sheet', async () => {
   await pressButton('Download my data');
   await advanceTime(100);
 
-  expect(JSON.parse(devices.sharing.shareFile.mock.calls[0][0].content)).toEqual({ account: 'mine' });
+  expect(JSON.parse(devices.sharing.shareFile.mock.calls[0][0].content)).toEqual({
+    account: 'mine',
+  });
 });
 
 test('the privacy notice opens while signed out', async () => {
@@ -74,7 +84,10 @@ test('signing out with unsent work says so', async () => {
 test("another user on this phone gets nothing of the first one's drafts", async () => {
   await writeResumeOffline();
 
-  await renderRoute('/resume', { user: { ...candidate, id: 'second-user' }, devices: createFakeDevices() });
+  await renderRoute('/resume', {
+    user: { ...candidate, id: 'second-user' },
+    devices: createFakeDevices(),
+  });
 
   expect((await screen.findByLabelText('About you')).props.value).toBe('');
   expect(useResumeDraft.getState().draft).toBeNull();

@@ -34,7 +34,6 @@ import {
   requestHumanReviewMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateTopics, type ApiMutation, type PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
 import type { ApplicationFilter } from '../applications/filter';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -45,7 +44,7 @@ export function useApplications(
 ): PagedQuery<ListApplicationsResponse> {
   return useInfiniteQuery({
     ...listApplicationsInfiniteOptions({ path: { openingId }, query: filter }),
-    ...typedCursorPagination,
+    ...cursorPagination,
     placeholderData: keepPreviousData,
   });
 }
@@ -57,7 +56,7 @@ export function useApplicationOverview(openingId: string): UseQueryResult<Applic
 export function useNewReports(limit?: number): PagedQuery<ListNewReportsResponse> {
   return useInfiniteQuery({
     ...listNewReportsInfiniteOptions({ query: { limit } }),
-    ...typedCursorPagination,
+    ...cursorPagination,
   });
 }
 
@@ -91,7 +90,7 @@ export function useApplicationNotes(
 ): PagedQuery<ListApplicationNotesResponse> {
   return useInfiniteQuery({
     ...listApplicationNotesInfiniteOptions({ path: { applicationId } }),
-    ...typedCursorPagination,
+    ...cursorPagination,
   });
 }
 
@@ -124,7 +123,7 @@ export async function fetchApplicationsCsv(
 }
 
 export function useOwnApplications(): PagedQuery<ListOwnApplicationsResponse> {
-  return useInfiniteQuery({ ...listOwnApplicationsInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({ ...listOwnApplicationsInfiniteOptions(), ...cursorPagination });
 }
 
 export function useOwnApplication(reportId: string): UseQueryResult<OwnApplication> {

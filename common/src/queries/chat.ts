@@ -22,15 +22,14 @@ import {
   listThreadsInfiniteOptions,
   markThreadReadMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import type { ApiMutation, PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 const PRESENCE_INTERVAL_MS = 15_000;
 
 export function useThreads(type: ThreadType | undefined): PagedQuery<ListThreadsResponse> {
   return useInfiniteQuery({
     ...listThreadsInfiniteOptions({ query: { type } }),
-    ...typedCursorPagination,
+    ...cursorPagination,
   });
 }
 

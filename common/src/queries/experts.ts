@@ -13,13 +13,12 @@ import {
   listExpertColleaguesOptions,
   listExpertQueueInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import type { ApiMutation, PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function useExpertQueue(type: ThreadType | undefined): PagedQuery<ListExpertQueueResponse> {
   return useInfiniteQuery({
     ...listExpertQueueInfiniteOptions({ query: { type } }),
-    ...typedCursorPagination,
+    ...cursorPagination,
   });
 }
 

@@ -19,14 +19,13 @@ import {
   startPaymentMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateTopics, type ApiMutation, type PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
 
 export function usePrices(): UseQueryResult<PriceList> {
   return useQuery(getPricesOptions());
 }
 
 export function useOrders(): PagedQuery<ListOrdersResponse> {
-  return useInfiniteQuery({ ...listOrdersInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({ ...listOrdersInfiniteOptions(), ...cursorPagination });
 }
 
 /** An unpaid order is refetched one second after its time to pay ends. */

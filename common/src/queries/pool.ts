@@ -35,8 +35,7 @@ import {
   unblockCompanyMutation,
   updatePoolProfileMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import type { ApiMutation, PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export type PoolSearchQuery = Omit<NonNullable<SearchPoolData['query']>, 'cursor' | 'limit'>;
 
@@ -49,7 +48,7 @@ export function usePoolProfile(): UseQueryResult<PoolProfile> {
 }
 
 export function usePoolReportOptions(): PagedQuery<ListPoolReportOptionsResponse> {
-  return useInfiniteQuery({ ...listPoolReportOptionsInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({ ...listPoolReportOptionsInfiniteOptions(), ...cursorPagination });
 }
 
 export function useJoinPool(): ApiMutation<typeof joinPoolMutation> {
@@ -69,7 +68,7 @@ export function useLeavePool(): ApiMutation<typeof leavePoolMutation> {
 }
 
 export function usePoolDownloaders(): PagedQuery<ListPoolDownloadersResponse> {
-  return useInfiniteQuery({ ...listPoolDownloadersInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({ ...listPoolDownloadersInfiniteOptions(), ...cursorPagination });
 }
 
 export function useBlockedCompanies(): UseQueryResult<CompanySummary[]> {
@@ -85,7 +84,7 @@ export function useUnblockCompany(): ApiMutation<typeof unblockCompanyMutation> 
 }
 
 export function usePoolSearch(query: PoolSearchQuery): PagedQuery<SearchPoolResponse> {
-  return useInfiniteQuery({ ...searchPoolInfiniteOptions({ query }), ...typedCursorPagination });
+  return useInfiniteQuery({ ...searchPoolInfiniteOptions({ query }), ...cursorPagination });
 }
 
 export function useRecommendations(): UseQueryResult<Recommendation[]> {
@@ -100,7 +99,7 @@ export function useDownloadCandidate(): ApiMutation<typeof downloadCandidateMuta
 }
 
 export function useSavedCandidates(): PagedQuery<ListSavedCandidatesResponse> {
-  return useInfiniteQuery({ ...listSavedCandidatesInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({ ...listSavedCandidatesInfiniteOptions(), ...cursorPagination });
 }
 
 export function useDownloadedProfile(downloadId: string): UseQueryResult<DownloadedProfile> {

@@ -25,7 +25,6 @@ import {
   requestConsentMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { type ApiMutation, type PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
 
 export function useCheckCandidates(
   query: ListCheckCandidatesData['query'],
@@ -40,7 +39,7 @@ export function useRequestConsent(): ApiMutation<typeof requestConsentMutation> 
 export function useSentConsentRequests(): PagedQuery<ListConsentRequestsResponse> {
   return useInfiniteQuery({
     ...listSentConsentRequestsInfiniteOptions(),
-    ...typedCursorPagination,
+    ...cursorPagination,
   });
 }
 
@@ -49,7 +48,7 @@ export function useSentConsentRequest(requestId: string): UseQueryResult<Consent
 }
 
 export function useConsentRequests(): PagedQuery<ListConsentRequestsResponse> {
-  return useInfiniteQuery({ ...listConsentRequestsInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({ ...listConsentRequestsInfiniteOptions(), ...cursorPagination });
 }
 
 export function useConsentRequest(requestId: string): UseQueryResult<ConsentRequest> {

@@ -15,7 +15,6 @@ import {
   shareReportMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { type ApiMutation, type PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
 
 export function useReportShares(reportId: string): UseQueryResult<ReportShare[]> {
   return useQuery(listReportSharesOptions({ path: { reportId } }));
@@ -37,5 +36,5 @@ export function useRevokeReportShare(): ApiMutation<typeof revokeReportShareMuta
 }
 
 export function useSharedReports(): PagedQuery<ListSharedReportsResponse> {
-  return useInfiniteQuery({ ...listSharedReportsInfiniteOptions(), ...typedCursorPagination });
+  return useInfiniteQuery({ ...listSharedReportsInfiniteOptions(), ...cursorPagination });
 }

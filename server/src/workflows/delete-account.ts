@@ -41,9 +41,18 @@ async function eraseInterviews(transaction: Dependencies, userId: string): Promi
 /** Lesson media and delivered reports belong to the platform and its customers, so they stay. */
 async function eraseAttachments(transaction: Dependencies, userId: string): Promise<void> {
   const { db } = transaction;
-  const attachedIds = db.select({ id: messages.fileId }).from(messages).where(eq(messages.senderId, userId));
-  const files = await db.delete(storedFiles).where(inArray(storedFiles.id, attachedIds)).returning();
-  await scheduleAssetRemoval(transaction, files.map(({ id }) => id));
+  const attachedIds = db
+    .select({ id: messages.fileId })
+    .from(messages)
+    .where(eq(messages.senderId, userId));
+  const files = await db
+    .delete(storedFiles)
+    .where(inArray(storedFiles.id, attachedIds))
+    .returning();
+  await scheduleAssetRemoval(
+    transaction,
+    files.map(({ id }) => id),
+  );
 }
 
 async function eraseNotifications({ db }: Dependencies, userId: string): Promise<void> {
@@ -68,7 +77,10 @@ const ERASERS = [
 ];
 
 /** Idempotent. The job runs it again, for anything that a request in flight added meanwhile. */
-export function purgeAccount(dependencies: Dependencies, { userId }: { userId: string }): Promise<void> {
+export function purgeAccount(
+  dependencies: Dependencies,
+  { userId }: { userId: string },
+): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     for (const erase of ERASERS) await erase(transaction, userId);
   });
@@ -76,14 +88,21 @@ export function purgeAccount(dependencies: Dependencies, { userId }: { userId: s
 
 /** Nobody is left to answer candidates, and the credit code is free to be registered again. */
 async function closeCompany({ db, clock }: Dependencies, companyId: string): Promise<void> {
-  await db.update(companies).set({ suspendedAt: clock.now(), creditCode: null }).where(eq(companies.id, companyId));
+  await db
+    .update(companies)
+    .set({ suspendedAt: clock.now(), creditCode: null })
+    .where(eq(companies.id, companyId));
   await db.update(openings).set({ status: 'closed' }).where(eq(openings.companyId, companyId));
   await db.delete(seats).where(eq(seats.companyId, companyId));
   await db.delete(integrations).where(eq(integrations.companyId, companyId));
 }
 
 /** Refuses the last admin of a company that has other members. */
-async function leaveCompany(transaction: Dependencies, companyId: string, userId: string): Promise<void> {
+async function leaveCompany(
+  transaction: Dependencies,
+  companyId: string,
+  userId: string,
+): Promise<void> {
   await lockCompany(transaction, companyId);
   const memberCount = await transaction.db.$count(users, eq(users.companyId, companyId));
   if (memberCount === 1) await closeCompany(transaction, companyId);
@@ -91,7 +110,10 @@ async function leaveCompany(transaction: Dependencies, companyId: string, userId
 }
 
 /** The users row stays, empty, because orders, decisions and company notes refer to it. */
-export function deleteAccount(dependencies: Dependencies, { id: userId, companyId, phone }: User): Promise<void> {
+export function deleteAccount(
+  dependencies: Dependencies,
+  { id: userId, companyId, phone }: User,
+): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     const { db, clock, settings } = transaction;
     if (companyId !== null) await leaveCompany(transaction, companyId, userId);
@@ -104,6 +126,11 @@ export function deleteAccount(dependencies: Dependencies, { id: userId, companyI
       .update(users)
       .set({ phone: null, displayName: null, companyId: null, deletedAt: clock.now() })
       .where(eq(users.id, userId));
-    await enqueueJob(transaction, PURGE_ACCOUNT, { userId }, { delayMs: settings.retryDelaysMs.at(-1) });
+    await enqueueJob(
+      transaction,
+      PURGE_ACCOUNT,
+      { userId },
+      { delayMs: settings.retryDelaysMs.at(-1) },
+    );
   });
 }

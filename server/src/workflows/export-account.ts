@@ -47,7 +47,10 @@ async function exportInterviews(dependencies: Dependencies, user: Principal): Pr
   return exported;
 }
 
-export async function exportAccount(dependencies: Dependencies, user: Principal): Promise<Record<string, unknown>> {
+export async function exportAccount(
+  dependencies: Dependencies,
+  user: Principal,
+): Promise<Record<string, unknown>> {
   const { db, clock, settings } = dependencies;
   await consumeRateLimit(dependencies, ACCOUNT_EXPORTS, user.id);
   const { title, body, createdAt } = notifications;
@@ -67,6 +70,9 @@ export async function exportAccount(dependencies: Dependencies, user: Principal)
     courses: await exportCoursesData(dependencies, user.id),
     points: await exportPointsData(dependencies, user.id),
     redemptions: await exportRewardsData(dependencies, user.id),
-    notifications: await db.select({ title, body, createdAt }).from(notifications).where(eq(notifications.userId, user.id)),
+    notifications: await db
+      .select({ title, body, createdAt })
+      .from(notifications)
+      .where(eq(notifications.userId, user.id)),
   };
 }

@@ -4,7 +4,12 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { takeInterview } from '../../dev/factories/interviews.ts';
 import { insertOpening } from '../../dev/factories/openings.ts';
 import { waitForJobs } from '../../dev/jobs.ts';
-import { createAdmin, createCandidate, createExpert, createRecruiter } from '../support/accounts.ts';
+import {
+  createAdmin,
+  createCandidate,
+  createExpert,
+  createRecruiter,
+} from '../support/accounts.ts';
 import { askExpert, claimThread, sendFile } from '../support/chat.ts';
 import { getBody, request } from '../support/client.ts';
 import { sendChunk, SAMPLE_VIDEO, startPractice, submitTake } from '../support/interviews.ts';
@@ -18,35 +23,61 @@ const MARKER = 'private-marker';
 
 async function listTablesContaining(text) {
   const { pool } = server.dependencies;
-  const { rows } = await pool.query(`select tablename from pg_tables where schemaname = 'public' order by 1`);
+  const { rows } = await pool.query(
+    `select tablename from pg_tables where schemaname = 'public' order by 1`,
+  );
   const names = [];
   for (const { tablename } of rows) {
-    const { rowCount } = await pool.query(`select from "${tablename}" record where strpos(record::text, $1) > 0`, [text]);
+    const { rowCount } = await pool.query(
+      `select from "${tablename}" record where strpos(record::text, $1) > 0`,
+      [text],
+    );
     if (rowCount > 0) names.push(tablename);
   }
   return names;
 }
 
 const listStoredFiles = () =>
-  readdirSync(server.storageDirectory, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+  readdirSync(server.storageDirectory, { recursive: true, withFileTypes: true }).filter((entry) =>
+    entry.isFile(),
+  );
 
 /** A candidate who has used every feature that stores personal data. */
 async function createActiveCandidate() {
   const { dependencies } = server;
-  const [candidate, admin, expert] = [await createCandidate(), await createAdmin({ downloadQuota: 1 }), await createExpert()];
+  const [candidate, admin, expert] = [
+    await createCandidate(),
+    await createAdmin({ downloadQuota: 1 }),
+    await createExpert(),
+  ];
   const { phone } = candidate;
   await request().post('/auth/request-code').send({ phone });
-  const [opening, otherOpening] = [await insertOpening(dependencies, admin.companyId), await insertOpening(dependencies, admin.companyId)];
+  const [opening, otherOpening] = [
+    await insertOpening(dependencies, admin.companyId),
+    await insertOpening(dependencies, admin.companyId),
+  ];
   for (const { id } of [opening, otherOpening]) {
-    await getBody(request(admin).post(`/openings/${id}/invitations`).send({ invitees: [{ phone }] }));
+    await getBody(
+      request(admin)
+        .post(`/openings/${id}/invitations`)
+        .send({ invitees: [{ phone }] }),
+    );
   }
-  const { reportId } = await takeInterview(dependencies, candidate, { inviteCode: opening.inviteCode, transcripts: [MARKER] });
+  const { reportId } = await takeInterview(dependencies, candidate, {
+    inviteCode: opening.inviteCode,
+    transcripts: [MARKER],
+  });
   const [answer] = (await startPractice(candidate)).answers;
-  await sendChunk(candidate, answer, { takeId: await submitTake(candidate, answer), bytes: SAMPLE_VIDEO.subarray(0, 100) });
+  await sendChunk(candidate, answer, {
+    takeId: await submitTake(candidate, answer),
+    bytes: SAMPLE_VIDEO.subarray(0, 100),
+  });
 
   const sections = { summary: MARKER, experience: [], education: [], projects: [], skills: [] };
   await getBody(request(candidate).put('/resume').send({ sections, baseVersion: 0 }));
-  await getBody(request(candidate).post('/resume/coaching-requests').send({ threadId: randomUUID() }));
+  await getBody(
+    request(candidate).post('/resume/coaching-requests').send({ threadId: randomUUID() }),
+  );
   const thread = await askExpert(candidate, MARKER);
   await claimThread(expert, thread);
   await getBody(sendFile(candidate, thread));
@@ -55,7 +86,10 @@ async function createActiveCandidate() {
   await getBody(joinPool(candidate, { reportId, headline: MARKER }));
   const [card] = await searchCards(admin);
   await downloadProfile(admin, { cardId: card.id });
-  await sendAnswer({ candidate, consentRequest: await getBody(sendConsentRequest(admin, candidate)) }, 'granted');
+  await sendAnswer(
+    { candidate, consentRequest: await getBody(sendConsentRequest(admin, candidate)) },
+    'granted',
+  );
   await getBody(request(candidate).post('/points/check-in'));
   return candidate;
 }
@@ -101,7 +135,9 @@ describe('a deleted candidate', () => {
     await getBody(request().post('/auth/request-code').send({ phone }));
     const [code] = server.smsSender.listMessages(phone)[0].text.match(/\d{6}/);
 
-    const { user } = await getBody(request().post('/auth/verify').send({ phone, code, role: 'candidate' }));
+    const { user } = await getBody(
+      request().post('/auth/verify').send({ phone, code, role: 'candidate' }),
+    );
 
     expect([user.id === candidate.id, user.displayName]).toEqual([false, null]);
   });

@@ -10,7 +10,8 @@ import { LEGAL_DOCUMENTS } from '@/i18n/legalDocuments';
 
 export default function LegalScreen(): ReactElement {
   const { name } = useLocalSearchParams<{ name: string }>();
-  const { title, sections } = LEGAL_DOCUMENTS[useLanguage()][name === 'terms' ? 'terms' : 'privacy'];
+  const { title, sections } =
+    LEGAL_DOCUMENTS[useLanguage()][name === 'terms' ? 'terms' : 'privacy'];
   return (
     <Screen header={<Header title={title} />}>
       {sections.map(([heading, text]) => (

@@ -48,12 +48,24 @@ export default function DeleteAccountScreen(): ReactElement {
       header={<Header />}
       footer={
         <>
-          <Checkbox label={t('settings.deletion.acknowledge')} checked={isAcknowledged} onChange={setIsAcknowledged} />
-          <Button variant="destructive" title={t('settings.privacy.delete')} disabled={!isAcknowledged} onPress={deleteAccount} />
+          <Checkbox
+            label={t('settings.deletion.acknowledge')}
+            checked={isAcknowledged}
+            onChange={setIsAcknowledged}
+          />
+          <Button
+            variant="destructive"
+            title={t('settings.privacy.delete')}
+            disabled={!isAcknowledged}
+            onPress={deleteAccount}
+          />
         </>
       }
     >
-      <Intro title={t('settings.deletion.title')} description={t('settings.deletion.description')} />
+      <Intro
+        title={t('settings.deletion.title')}
+        description={t('settings.deletion.description')}
+      />
       <Column gap="lg">
         {listConsequences().map((name) => (
           <Row key={name}>

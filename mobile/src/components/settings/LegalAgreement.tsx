@@ -18,7 +18,13 @@ export function LegalAgreement(): ReactElement {
       </Text>
       <Row gap="none" justify="center" wrap>
         {(['terms', 'privacy'] as const).map((name) => (
-          <Button key={name} variant="ghost" size="small" title={documents[name].title} onPress={() => router.push(`/legal/${name}`)} />
+          <Button
+            key={name}
+            variant="ghost"
+            size="small"
+            title={documents[name].title}
+            onPress={() => router.push(`/legal/${name}`)}
+          />
         ))}
       </Row>
     </Column>

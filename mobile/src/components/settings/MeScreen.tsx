@@ -41,7 +41,13 @@ export function MeScreen(): ReactElement {
         <Section title={t('settings.me.career')}>
           <Column gap="sm">
             {CAREER_LINKS.map(({ name, href, icon, tone }) => (
-              <ListRow key={name} icon={icon} tone={tone} title={t(`settings.me.${name}`)} onPress={() => router.push(href)} />
+              <ListRow
+                key={name}
+                icon={icon}
+                tone={tone}
+                title={t(`settings.me.${name}`)}
+                onPress={() => router.push(href)}
+              />
             ))}
           </Column>
         </Section>
@@ -49,7 +55,12 @@ export function MeScreen(): ReactElement {
       <Section title={t('settings.me.account')}>
         <Column gap="sm">
           <LanguageRow />
-          <ListRow icon="settings" tone="neutral" title={t('settings.title')} onPress={() => router.push('/settings')} />
+          <ListRow
+            icon="settings"
+            tone="neutral"
+            title={t('settings.title')}
+            onPress={() => router.push('/settings')}
+          />
         </Column>
       </Section>
       <SignOutButton />

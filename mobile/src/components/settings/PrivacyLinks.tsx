@@ -21,14 +21,26 @@ export function PrivacyLinks(): ReactElement {
 
   function shareExport(data: object): void {
     const content = JSON.stringify(data, null, 2);
-    sharing.shareFile({ name: 'spotlit-data.json', mimeType: 'application/json', content }).catch(showErrorToast);
+    sharing
+      .shareFile({ name: 'spotlit-data.json', mimeType: 'application/json', content })
+      .catch(showErrorToast);
   }
 
   return (
     <Section title={t('settings.privacy.title')}>
       <Column gap="sm">
-        <ListRow icon="reader" tone="neutral" title={documents.terms.title} onPress={() => router.push('/legal/terms')} />
-        <ListRow icon="lock-closed" tone="neutral" title={documents.privacy.title} onPress={() => router.push('/legal/privacy')} />
+        <ListRow
+          icon="reader"
+          tone="neutral"
+          title={documents.terms.title}
+          onPress={() => router.push('/legal/terms')}
+        />
+        <ListRow
+          icon="lock-closed"
+          tone="neutral"
+          title={documents.privacy.title}
+          onPress={() => router.push('/legal/privacy')}
+        />
         <ListRow
           icon="download"
           tone="info"
@@ -37,7 +49,12 @@ export function PrivacyLinks(): ReactElement {
           trailing={exportData.isPending ? <ActivityIndicator color={colors.text} /> : undefined}
           onPress={() => exportData.mutate(undefined, { onSuccess: shareExport })}
         />
-        <ListRow icon="trash" tone="danger" title={t('settings.privacy.delete')} onPress={() => router.push('/settings/delete-account')} />
+        <ListRow
+          icon="trash"
+          tone="danger"
+          title={t('settings.privacy.delete')}
+          onPress={() => router.push('/settings/delete-account')}
+        />
       </Column>
     </Section>
   );

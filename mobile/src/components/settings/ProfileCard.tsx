@@ -38,17 +38,34 @@ export function ProfileCard(): ReactElement {
             {formatPhone(phone ?? '')}
           </Text>
         </Column>
-        <IconButton icon="create-outline" variant="glass" label={t('settings.profile.edit')} onPress={() => setIsEditing(true)} />
+        <IconButton
+          icon="create-outline"
+          variant="glass"
+          label={t('settings.profile.edit')}
+          onPress={() => setIsEditing(true)}
+        />
       </Row>
-      <Sheet visible={isEditing} title={t('settings.profile.edit')} onClose={() => setIsEditing(false)}>
+      <Sheet
+        visible={isEditing}
+        title={t('settings.profile.edit')}
+        onClose={() => setIsEditing(false)}
+      >
         <Formik
           initialValues={{ displayName: displayName ?? '' }}
-          validationSchema={object({ displayName: string().trim().required(t('auth.profile.required')) })}
+          validationSchema={object({
+            displayName: string().trim().required(t('auth.profile.required')),
+          })}
           onSubmit={saveProfile}
         >
           {({ submitForm }) => (
             <>
-              <FormTextField name="displayName" label={t('auth.profile.label')} autoComplete="name" autoCapitalize="words" maxLength={50} />
+              <FormTextField
+                name="displayName"
+                label={t('auth.profile.label')}
+                autoComplete="name"
+                autoCapitalize="words"
+                maxLength={50}
+              />
               <Button title={t('common.save')} onPress={submitForm} />
             </>
           )}

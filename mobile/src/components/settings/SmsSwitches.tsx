@@ -45,7 +45,11 @@ export function SmsSwitches(): ReactElement {
         ))}
       </Card>
       {user.role === 'candidate' && (
-        <ListRow icon="notifications" title={t('settings.sms.system')} onPress={sharing.openSystemSettings} />
+        <ListRow
+          icon="notifications"
+          title={t('settings.sms.system')}
+          onPress={sharing.openSystemSettings}
+        />
       )}
     </Section>
   );

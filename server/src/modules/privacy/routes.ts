@@ -6,10 +6,16 @@ import { exportAccount } from '../../workflows/export-account.ts';
 export const privacyRoutes: Route[] = [
   api.get(
     '/me/export',
-    { operationId: 'exportMyData', access: 'authenticated', response: z.record(z.string(), z.unknown()) },
+    {
+      operationId: 'exportMyData',
+      access: 'authenticated',
+      response: z.record(z.string(), z.unknown()),
+    },
     ({ dependencies, user }) => exportAccount(dependencies, user),
   ),
-  api.delete('/me', { operationId: 'deleteMe', access: 'authenticated' }, ({ dependencies, user }) =>
-    deleteAccount(dependencies, user),
+  api.delete(
+    '/me',
+    { operationId: 'deleteMe', access: 'authenticated' },
+    ({ dependencies, user }) => deleteAccount(dependencies, user),
   ),
 ];

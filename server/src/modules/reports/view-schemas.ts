@@ -20,7 +20,7 @@ const AnswerContent = z
     durationSec: z.number(),
     retakeUsed: z.boolean(),
     interruptionCount: z.int(),
-    assessment: Assessment.nullable(),
+    assessment: z.union([Assessment, z.null()]),
     /** Coaching for the candidate. It never enters a score, and nobody else receives it. */
     delivery: z
       .object({
@@ -47,7 +47,7 @@ export const ReportAnswer = z
     flag: z.enum(['too_short', 'implausible_pace']).nullable(),
     transcriptSource: TranscriptSource,
     /** Null for another company's custom question. */
-    content: AnswerContent.nullable(),
+    content: z.union([AnswerContent, z.null()]),
   })
   .meta({ id: 'ReportAnswer' });
 export type ReportAnswer = z.infer<typeof ReportAnswer>;
