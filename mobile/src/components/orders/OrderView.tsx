@@ -27,10 +27,15 @@ export function OrderView({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const { role } = useCurrentUser();
+  const isExpert = useCurrentUser().role === 'expert';
   const { details, threadId } = order;
   const notes = order.updates.filter(({ kind }) => kind === 'note').reverse();
-  const openThreadTitle = t(role === 'expert' ? 'orders.expert.openThread' : 'orders.openThread');
+  const openThreadTitle = t(isExpert ? 'orders.expert.openThread' : 'orders.openThread');
+  const facts = (
+      <Section title={t('orders.details')}>
+        <OrderFacts order={order} />
+      </Section>
+);
 
   return (
     <>
@@ -49,6 +54,8 @@ export function OrderView({
         )}
         {children}
       </Column>
+      {/* The expert needs the brief first, and the company the progress. */}
+      {isExpert && facts}
       <Section title={t('orders.progress')}>
         <OrderTimeline order={order} />
       </Section>
@@ -69,9 +76,7 @@ export function OrderView({
           ))}
         </Section>
       )}
-      <Section title={t('orders.details')}>
-        <OrderFacts order={order} />
-      </Section>
+      {!isExpert && facts}
     </>
   );
 }

@@ -45,11 +45,11 @@ export const orders = defineTranslations({
       },
       assignment: {
         done: '{{name}} took the order',
-        open: 'An HR expert takes the order',
+        open: 'Waiting for an HR expert',
       },
       delivery: {
         done: 'Report delivered',
-        open: 'The report is prepared',
+        open: 'Preparing the report',
       },
       cancellation: {
         done: 'Order cancelled',
@@ -80,7 +80,7 @@ export const orders = defineTranslations({
       choose: 'Choose a pack',
       each: '{{amount}} each',
       saving: 'Save {{percent}}',
-      shared: 'Quota is shared by your whole team and doesn’t expire.',
+      shared: 'Shared by your whole team. Never expires.',
     },
     payment: {
       title: 'Payment',
@@ -190,7 +190,7 @@ export const orders = defineTranslations({
       },
       assignment: {
         done: '{{name}} 已接单',
-        open: 'HR 专家接单',
+        open: '等待 HR 专家接单',
       },
       delivery: {
         done: '报告已交付',

@@ -16,7 +16,7 @@ export const services = defineTranslations({
     checkDescriptions: {
       identity: 'Name and ID number',
       education: 'Degrees, schools and dates',
-      employment: 'Former employers, titles and dates',
+      employment: 'Employers, titles and dates',
       court_records: 'Public judgments and enforcement',
     },
     check: {
@@ -140,8 +140,8 @@ export const services = defineTranslations({
     },
     consent: {
       title: '授权请求',
-      forPosition: '就「{{position}}」职位进行背景调查',
-      unverified: '该企业尚未通过认证，请确认对方身份后再同意。',
+      forPosition: '背景调查 · {{position}}',
+      unverified: '该企业尚未认证，请确认身份后再同意。',
       scope: '调查范围',
       termsTitle: '授权说明',
       terms: {

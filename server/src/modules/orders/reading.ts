@@ -66,6 +66,7 @@ export async function getOrder(
       candidateName: consentRequests.candidateName,
       revokedAt: consents.revokedAt,
       threadId: threads.id,
+      claimedAt: threads.claimedAt,
       expertName: experts.displayName,
       file: storedFiles,
     })

@@ -122,6 +122,8 @@ export const Order = z
     cancellationReason: CancellationReason.nullable(),
     threadId: z.uuid().nullable(),
     expertName: z.string().nullable(),
+    /** When an expert first claimed the order. */
+    claimedAt: z.date().nullable(),
     /** Oldest first. Empty once the candidate has revoked their consent. */
     updates: z.array(OrderUpdate),
     report: FileLink.nullable(),
