@@ -47,7 +47,11 @@ export function listOrderSteps(order: Order): OrderStep[] {
     order.details.type === 'quota'
       ? ([{ name: 'credit', isDone: isPaid }] as const)
       : ([
-          { name: 'assignment', isDone: order.expertName !== null, time: order.expertName && order.claimedAt },
+          {
+            name: 'assignment',
+            isDone: order.expertName !== null,
+            time: order.expertName && order.claimedAt,
+          },
           { name: 'delivery', isDone: order.deliveredAt !== null, time: order.deliveredAt },
         ] as const);
   const steps = [

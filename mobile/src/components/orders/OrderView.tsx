@@ -32,10 +32,10 @@ export function OrderView({
   const notes = order.updates.filter(({ kind }) => kind === 'note').reverse();
   const openThreadTitle = t(isExpert ? 'orders.expert.openThread' : 'orders.openThread');
   const facts = (
-      <Section title={t('orders.details')}>
-        <OrderFacts order={order} />
-      </Section>
-);
+    <Section title={t('orders.details')}>
+      <OrderFacts order={order} />
+    </Section>
+  );
 
   return (
     <>
