@@ -33,7 +33,12 @@ import {
   rateApplicationMutation,
   requestHumanReviewMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateTopics, type ApiMutation, type PagedQuery } from '../api/queryClient';
+import {
+  cursorPagination,
+  invalidateTopics,
+  type ApiMutation,
+  type PagedQuery,
+} from '../api/queryClient';
 import type { ApplicationFilter } from '../applications/filter';
 
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -18,7 +18,12 @@ import {
   repeatOrderMutation,
   startPaymentMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateTopics, type ApiMutation, type PagedQuery } from '../api/queryClient';
+import {
+  cursorPagination,
+  invalidateTopics,
+  type ApiMutation,
+  type PagedQuery,
+} from '../api/queryClient';
 
 export function usePrices(): UseQueryResult<PriceList> {
   return useQuery(getPricesOptions());

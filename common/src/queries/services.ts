@@ -24,7 +24,7 @@ import {
   postOrderUpdateMutation,
   requestConsentMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { type ApiMutation, type PagedQuery } from '../api/queryClient';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function useCheckCandidates(
   query: ListCheckCandidatesData['query'],

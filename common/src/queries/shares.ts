@@ -14,7 +14,7 @@ import {
   searchShareRecipientsOptions,
   shareReportMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { type ApiMutation, type PagedQuery } from '../api/queryClient';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function useReportShares(reportId: string): UseQueryResult<ReportShare[]> {
   return useQuery(listReportSharesOptions({ path: { reportId } }));
