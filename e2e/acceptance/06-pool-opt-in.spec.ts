@@ -9,6 +9,8 @@ async function searchHospiceNurses(page: Page, employer: Account): Promise<void>
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByRole('button', { name: 'Position', exact: true }).click();
   const positionSheet = page.getByRole('dialog', { name: 'Position' });
+  // Unlike fill, click waits until the sheet has finished opening.
+  await positionSheet.getByRole('searchbox').click();
   await positionSheet.getByRole('searchbox').fill('Hospice Nurse');
   await positionSheet.getByText('Hospice Nurse', { exact: true }).click();
   await page.getByRole('button', { name: 'Show candidates' }).click();
@@ -27,6 +29,7 @@ test('a candidate appears in search only after opting in', async ({ page, browse
   await openApp(candidatePage, candidate, '/pool');
   await candidatePage.getByRole('button', { name: 'Set up my card' }).click();
   await candidatePage.getByRole('button', { name: 'City' }).click();
+  await candidatePage.getByRole('searchbox').click();
   await candidatePage.getByRole('searchbox').fill('北京市');
   await candidatePage.getByRole('radio', { name: 'Beijing' }).click();
   await candidatePage.getByRole('textbox', { name: 'Headline' }).fill('Gentle end-of-life care');
