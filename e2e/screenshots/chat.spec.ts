@@ -6,6 +6,7 @@ import { readFile } from 'node:fs/promises';
 import { callDevRoute, createCandidate, createEmployer, type Account } from '../support/accounts';
 import { openApp } from '../support/app';
 import { askQuestion, createExpert, sendContent, sendText } from '../support/chat';
+import { settleOrder } from '../support/orders';
 import { test } from '../support/screenshots';
 
 const CONTENT = {
@@ -18,6 +19,7 @@ const CONTENT = {
     answer: 'Up to six months, and only once for the same employee.',
     followUp: 'Send me the draft and I’ll check the clause.',
     thanks: 'Thank you, here it is.',
+    orderQuestion: 'Could we see the first candidates by Friday?',
     fileName: 'Employment contract (draft).pdf',
     summary: 'Backend developer with five years in payments.',
   },
@@ -30,6 +32,7 @@ const CONTENT = {
     answer: '最长六个月，同一员工只能约定一次试用期。',
     followUp: '把合同草稿发给我，我帮你看看条款。',
     thanks: '谢谢，这就发给你。',
+    orderQuestion: '周五前能看到第一批候选人吗？',
     fileName: '劳动合同（草稿）.pdf',
     summary: '五年支付系统经验的后端工程师。',
   },
@@ -172,4 +175,38 @@ test('an expert works through the queue', async ({ page, language, t, capture })
   await capture('expert-actions');
   await page.getByRole('button', { name: t('expert.actions.handOverHint') }).click();
   await capture('expert-handover');
+});
+
+test('a paid order gets a thread', async ({ page, language, t, capture }) => {
+  const content = CONTENT[language];
+  const expert = await createExpert(content.expertName, language);
+  const admin = await createEmployer({ language });
+  const { positionId } = await callDevRoute<{ positionId: string }>('/fixtures/opening', {
+    companyId: admin.user.companyId,
+  });
+  const orderId = randomUUID();
+  await api.placeOutsourcing({
+    client: admin.client,
+    body: {
+      orderId,
+      positionId,
+      headcount: 1,
+      amountFen: 200_000,
+      channels: ['liepin'],
+      requirements: '',
+    },
+  });
+  await settleOrder(admin, orderId, 'confirm');
+
+  await openApp(page, expert, '/expert/queue');
+  await expect(page.getByText(t('expert.priority'), { exact: true }).first()).toBeVisible();
+  await capture('expert-queue-priority');
+
+  const { data } = await api.listThreads({ client: admin.client });
+  const threadId = data.items[0]!.id;
+  await api.claimThread({ client: expert.client, path: { threadId } });
+  await sendText(admin, threadId, content.orderQuestion);
+  await openApp(page, expert, `/threads/${threadId}`);
+  await expect(page.getByText(content.orderQuestion)).toBeVisible();
+  await capture('thread-order');
 });
