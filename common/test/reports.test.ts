@@ -33,14 +33,16 @@ describe('highlightQuotes', () => {
 });
 
 describe('chart geometry', () => {
+  const entries = [100, 50, 0, 25].map((score) => ({ score }));
+
   test('places radar scores clockwise from the top', () => {
-    const { polygon } = buildRadarGeometry([100, 50, 0, 25], { x: 100, y: 100 }, 100);
+    const { polygon } = buildRadarGeometry(entries, { x: 100, y: 100 }, 100);
 
     expect(polygon).toBe('100.0,0.0 150.0,100.0 100.0,100.0 75.0,100.0');
   });
 
   test('puts each radar label on the outer side of its axis', () => {
-    const { axes } = buildRadarGeometry([1, 1, 1, 1], { x: 0, y: 0 }, 10);
+    const { axes } = buildRadarGeometry(entries, { x: 0, y: 0 }, 10);
 
     expect(axes.map(({ labelSide }) => labelSide)).toEqual(['top', 'right', 'bottom', 'left']);
   });

@@ -111,9 +111,19 @@ test('report shared with another company', async ({ page, language, t, capture }
 
 test('how scoring works', async ({ page, language, t, capture }) => {
   await openApp(page, await createCandidate({ language }), '/scoring');
+  const competency = page.getByText(t('labels.competency.communication'), { exact: true });
+  await competency.waitFor();
+  await capture('scoring');
+  await competency.click();
+  await capture('scoring-levels');
+});
+
+test('position field', async ({ page, language, t, capture }) => {
+  await openApp(page, await createEmployer({ language }), '/openings/new');
   await page
-    .getByRole('button', { name: t('labels.competency.communication') })
+    .getByRole('button', { name: t('openings.editor.position') })
     .first()
     .click();
-  await capture('scoring', { height: 2400 });
+  await page.getByRole('searchbox').fill(language === 'zh' ? '工程师' : 'engineer');
+  await capture('position-field');
 });

@@ -67,3 +67,11 @@ test('shows an empty state', async () => {
 
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });
+
+test('opens the screen of a pressed system notification', async () => {
+  const { devices } = await renderRoute('/home');
+
+  await devices.notifications.press('/reports/x');
+
+  expect(getPathname()).toBe('/reports/x');
+});

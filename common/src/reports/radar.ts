@@ -11,8 +11,8 @@ interface RadarAxis {
   labelSide: 'top' | 'right' | 'bottom' | 'left';
 }
 
-interface RadarGeometry {
-  axes: RadarAxis[];
+interface RadarGeometry<Entry> {
+  axes: (Entry & RadarAxis)[];
   /** SVG `points` values. `rings` is outermost first. */
   rings: string[];
   polygon: string;
@@ -34,23 +34,28 @@ function getLabelSide(index: number, axisCount: number): RadarAxis['labelSide'] 
   return index < axisCount / 2 ? 'right' : 'left';
 }
 
-/** Lays out `scores` (0 to 100) clockwise from the top. */
-export function buildRadarGeometry(scores: number[], center: Point, radius: number): RadarGeometry {
+/** Lays out one axis per entry, with its score from 0 to 100, clockwise from the top. */
+export function buildRadarGeometry<Entry extends { score: number }>(
+  entries: Entry[],
+  center: Point,
+  radius: number,
+): RadarGeometry<Entry> {
   function getPoint(index: number, distance: number): Point {
-    const angle = (2 * Math.PI * index) / scores.length;
+    const angle = (2 * Math.PI * index) / entries.length;
     return { x: center.x + distance * Math.sin(angle), y: center.y - distance * Math.cos(angle) };
   }
 
-  const axes = scores.map((score, index) => ({
+  const axes = entries.map((entry, index) => ({
+    ...entry,
     end: getPoint(index, radius),
-    scorePoint: getPoint(index, (radius * score) / 100),
+    scorePoint: getPoint(index, (radius * entry.score) / 100),
     labelAnchor: getPoint(index, radius + LABEL_GAP),
-    labelSide: getLabelSide(index, scores.length),
+    labelSide: getLabelSide(index, entries.length),
   }));
   return {
     axes,
     rings: RING_FRACTIONS.map((fraction) =>
-      formatSvgPoints(scores.map((_, index) => getPoint(index, radius * fraction))),
+      formatSvgPoints(entries.map((_, index) => getPoint(index, radius * fraction))),
     ),
     polygon: formatSvgPoints(axes.map(({ scorePoint }) => scorePoint)),
   };

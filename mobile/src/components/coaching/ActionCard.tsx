@@ -31,7 +31,7 @@ export function ActionCard(props: ActionCardProps): ReactElement {
                 {props.title}
               </Text>
             </Column>
-            <IconCircle name={props.icon} size={56} />
+            <IconCircle name={props.icon} size={48} />
           </Row>
           <Text variant="small" color="secondary">
             {props.message}

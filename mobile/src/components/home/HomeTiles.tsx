@@ -1,9 +1,11 @@
+import { useUnreadMessageCount } from '@spotlit/common/queries/chat';
 import { spacing } from '@spotlit/common/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { IconCircle } from '@/components/ui/Icon';
@@ -20,6 +22,7 @@ const TILES = [
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <Row gap="sm" align="stretch" wrap>
       {TILES.map(({ name, href, icon, tone }) => (
@@ -33,6 +36,11 @@ export function HomeTiles(): ReactElement {
           <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
             {t(`home.tiles.${name}`)}
           </Text>
+          {name === 'chat' && (
+            <View style={styles.badge}>
+              <Badge count={unreadMessageCount} />
+            </View>
+          )}
         </Card>
       ))}
     </Row>
@@ -40,6 +48,7 @@ export function HomeTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   tile: {
     flexGrow: 1,
     flexBasis: '30%',

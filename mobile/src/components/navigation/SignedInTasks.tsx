@@ -1,3 +1,4 @@
+import { useNotificationPresses } from '@/hooks/useNotificationPresses';
 import { useResumeSync } from '@/hooks/useResumeSync';
 import { useSyncCurrentUser } from '@/hooks/useSyncCurrentUser';
 import { useSyncLanguage } from '@/hooks/useSyncLanguage';
@@ -11,5 +12,6 @@ export function SignedInTasks(): null {
   useAnswerQueue();
   useResumeSync();
   useOutboxSender();
+  useNotificationPresses();
   return null;
 }

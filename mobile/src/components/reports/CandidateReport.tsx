@@ -8,6 +8,7 @@ import { CandidateReportActions } from '@/components/applications/CandidateRepor
 import { AttemptComparison } from '@/components/coaching/AttemptComparison';
 import { FocusCard } from '@/components/coaching/FocusCard';
 import { ProgressLink } from '@/components/coaching/ProgressLink';
+import { PinReportOffer } from '@/components/pool/PinReportOffer';
 import { getPracticeHref } from '@/components/positions/getPracticeHref';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -35,6 +36,7 @@ export function CandidateReport({ report }: { report: Report }): ReactElement {
             <ProgressLink />
           </Section>
           <CandidateReportActions report={report} />
+          <PinReportOffer reportId={report.id} />
           <DeleteReportButton report={report} />
         </>
       }

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 
 const INITIAL_WIDTH = 320;
 const MAX_RADIUS = 110;
-const SIDE_LABEL_WIDTH = 82;
+const SIDE_LABEL_WIDTH = 86;
 const SIDE_LABEL_SHIFT = 0.12;
 const LABEL_HEIGHT = 56;
 const VERTICAL_MARGIN = 46;
@@ -41,14 +41,12 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const radius = Math.min(MAX_RADIUS, width / 2 - SIDE_LABEL_WIDTH);
   const center = { x: width / 2, y: radius + VERTICAL_MARGIN };
-  const values = scores.map(({ score }) => score);
-  const { axes, rings, polygon } = buildRadarGeometry(values, center, radius);
-  const height = Math.max(...axes.map(({ end }) => end.y + VERTICAL_MARGIN));
-  const entries = scores.map(({ competency, score }, index) => ({
-    ...axes[index]!,
+  const entries = scores.map(({ competency, score }) => ({
     name: t(`labels.competency.${competency}`),
     score,
   }));
+  const { axes, rings, polygon } = buildRadarGeometry(entries, center, radius);
+  const height = Math.max(...axes.map(({ end }) => end.y + VERTICAL_MARGIN));
 
   return (
     <View
@@ -69,7 +67,7 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
         {rings.map((points, index) => (
           <Polygon key={index} points={points} fill="none" stroke={colors.border} />
         ))}
-        {entries.map(({ name, end }) => (
+        {axes.map(({ name, end }) => (
           <Line
             key={name}
             x1={center.x}
@@ -86,7 +84,7 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        {entries.map(({ name, score, scorePoint }) => (
+        {axes.map(({ name, score, scorePoint }) => (
           <Circle
             key={name}
             cx={scorePoint.x}
@@ -98,7 +96,7 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
           />
         ))}
       </Svg>
-      {entries.map(({ name, score, labelAnchor, labelSide }) => {
+      {axes.map(({ name, score, labelAnchor, labelSide }) => {
         const textProps = { align: TEXT_ALIGNMENTS[labelSide], maxFontSizeMultiplier: 1.1 };
         return (
           <View key={name} style={[styles.label, getLabelFrame(labelSide, labelAnchor, center)]}>

@@ -121,7 +121,7 @@ export const reports = defineTranslations({
       advice: '下一步',
       transcript: '文字稿',
       criteria: '得分明细',
-      outline: '高分回答思路',
+      outline: '高分回答提纲',
     },
     delivery: {
       title: '表达节奏',
