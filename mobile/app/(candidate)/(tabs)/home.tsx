@@ -7,6 +7,7 @@ import { HomeTiles } from '@/components/home/HomeTiles';
 import { NextActionCard } from '@/components/home/NextActionCard';
 import { RecentReports } from '@/components/home/RecentReports';
 import { UpcomingInvites } from '@/components/invitations/UpcomingInvites';
+import { CheckInCard } from '@/components/points/CheckInCard';
 import { Screen } from '@/components/ui/Screen';
 
 export default function HomeScreen(): ReactElement {
@@ -21,6 +22,7 @@ export default function HomeScreen(): ReactElement {
       <NextActionCard />
       <HomeTiles />
       {hasInvites && <UpcomingInvites />}
+      <CheckInCard />
       <RecentReports />
     </Screen>
   );
