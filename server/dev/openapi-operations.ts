@@ -46,7 +46,11 @@ const document = JSON.parse(readFileSync(new URL('../openapi.json', import.meta.
 };
 
 export const OPERATIONS: Operation[] = Object.entries(document.paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, operation]) => ({ ...operation, method: method as Method, path })),
+  Object.entries(methods).map(([method, operation]) => ({
+    ...operation,
+    method: method as Method,
+    path,
+  })),
 );
 
 const STRING_EXAMPLES = ['example', '0'.repeat(64), '2020-01', 'text/plain', '1'];
@@ -68,7 +72,10 @@ function buildValue(schema: JsonSchema, name: string, knownValues: KnownValues):
   switch ([schema.type].flat()[0]) {
     case 'object':
       return Object.fromEntries(
-        Object.entries(schema.properties ?? {}).map(([key, field]) => [key, buildValue(field, key, knownValues)]),
+        Object.entries(schema.properties ?? {}).map(([key, field]) => [
+          key,
+          buildValue(field, key, knownValues),
+        ]),
       );
     case 'array':
       return Array.from({ length: Math.max(1, schema.minItems ?? 0) }, () =>
@@ -85,7 +92,10 @@ function buildValue(schema: JsonSchema, name: string, knownValues: KnownValues):
 }
 
 /** Builds a request that matches the operation's schemas. It has no optional query parameter. */
-export function buildExampleRequest(operation: Operation, knownValues: KnownValues): ExampleRequest {
+export function buildExampleRequest(
+  operation: Operation,
+  knownValues: KnownValues,
+): ExampleRequest {
   const buildParameters = (location: string): Record<string, unknown> =>
     Object.fromEntries(
       (operation.parameters ?? [])
@@ -97,12 +107,18 @@ export function buildExampleRequest(operation: Operation, knownValues: KnownValu
   return {
     params: buildParameters('path'),
     query: buildParameters('query'),
-    body: jsonSchema ? buildValue(jsonSchema, '', knownValues) : requestBody && Buffer.from('example'),
+    body: jsonSchema
+      ? buildValue(jsonSchema, '', knownValues)
+      : requestBody && Buffer.from('example'),
   };
 }
 
 export function buildRequestPath({ path }: Operation, { params, query }: ExampleRequest): string {
-  const pathname = path.replace(/\{(\w+)\}/g, (_match, name: string) => encodeURIComponent(String(params[name])));
-  const search = new URLSearchParams(Object.entries(query).map(([name, value]) => [name, String(value)]));
+  const pathname = path.replace(/\{(\w+)\}/g, (_match, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  const search = new URLSearchParams(
+    Object.entries(query).map(([name, value]) => [name, String(value)]),
+  );
   return search.size > 0 ? `${pathname}?${search}` : pathname;
 }

@@ -2,6 +2,7 @@ import {
   MutationCache,
   QueryClient,
   type InfiniteData,
+  type Query,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
   type UseMutationResult,
@@ -49,13 +50,27 @@ function isTransientError(error: unknown): boolean {
   return isApiError(error) && (error.status === undefined || error.status >= 500);
 }
 
+/**
+ * TanStack Query lets a query's first fetch stand in for the refetch, although its response may
+ * predate the change. Such a query is fetched once more when that first fetch has ended.
+ */
+export async function refetchChangedQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean = () => true,
+): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** Refetches the queries whose OpenAPI operation is tagged with one of topics. */
 export function invalidateTopics(queryClient: QueryClient, topics: ChangeTopic[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => {
-      const { tags = [] } = queryKey[0] as { tags?: string[] };
-      return topics.some((topic) => tags.includes(topic));
-    },
+  return refetchChangedQueries(queryClient, ({ queryKey }) => {
+    const { tags = [] } = queryKey[0] as { tags?: string[] };
+    return topics.some((topic) => tags.includes(topic));
   });
 }
 

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
 import type { ChangeTopic } from './generated';
-import { invalidateTopics } from './queryClient';
+import { invalidateTopics, refetchChangedQueries } from './queryClient';
 
 interface RealtimeOptions {
   baseUrl: string;
@@ -21,7 +21,7 @@ export function connectRealtime({
   const socket = io(baseUrl, { transports: ['websocket'], auth: { token }, forceNew: true });
 
   // Events are not replayed, so anything may have changed before this connection was made.
-  socket.on('connect', () => void queryClient.invalidateQueries());
+  socket.on('connect', () => void refetchChangedQueries(queryClient));
   socket.on('change', ({ topic }: { topic: ChangeTopic }) => {
     void invalidateTopics(queryClient, [topic]);
   });

@@ -7,9 +7,35 @@ import { CALLERS_BY_ACCESS, createTenant, sendExample } from '../support/tenant.
 useTestServer();
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const BAD_TEXTS = ['a\0b', 'x'.repeat(6000), `'"\\%_&|!(:*`, ' ', '-1', '1e30', '3000000000', NIL_UUID];
-const BAD_JSON_VALUES = [...BAD_TEXTS, '\ud800', '0000-01-01T00:00:00Z', null, -1, 0.5, 3e9, 1e30, [], {}];
-const BAD_CURSORS = [[], ['0000-01-01T00:00:00Z', NIL_UUID], [3e9, NIL_UUID], ['a\0', 'b'], 1e30].map(encodeCursor);
+const BAD_TEXTS = [
+  'a\0b',
+  'x'.repeat(6000),
+  `'"\\%_&|!(:*`,
+  ' ',
+  '-1',
+  '1e30',
+  '3000000000',
+  NIL_UUID,
+];
+const BAD_JSON_VALUES = [
+  ...BAD_TEXTS,
+  '\ud800',
+  '0000-01-01T00:00:00Z',
+  null,
+  -1,
+  0.5,
+  3e9,
+  1e30,
+  [],
+  {},
+];
+const BAD_CURSORS = [
+  [],
+  ['0000-01-01T00:00:00Z', NIL_UUID],
+  [3e9, NIL_UUID],
+  ['a\0', 'b'],
+  1e30,
+].map(encodeCursor);
 
 let tenant;
 
@@ -25,7 +51,9 @@ function* corruptEachNode(value) {
   if (typeof value !== 'object' || value === null) return;
   for (const [key, child] of Object.entries(value)) {
     for (const corrupted of corruptEachNode(child)) {
-      yield Array.isArray(value) ? value.with(Number(key), corrupted) : { ...value, [key]: corrupted };
+      yield Array.isArray(value)
+        ? value.with(Number(key), corrupted)
+        : { ...value, [key]: corrupted };
     }
   }
 }
@@ -57,14 +85,17 @@ function prepare(operation) {
   };
 }
 
-const operationsWithInput = OPERATIONS.filter(({ parameters, requestBody }) => parameters || requestBody);
+const operationsWithInput = OPERATIONS.filter(
+  ({ parameters, requestBody }) => parameters || requestBody,
+);
 
 describe.each(operationsWithInput)('$operationId', (operation) => {
   test('gives no server error for malformed or NUL-bearing input', async () => {
     const { example, send } = prepare(operation);
     const failures = [];
     for (const corrupted of corruptRequest(operation, example)) {
-      if ((await send(corrupted)).status >= 500) failures.push(JSON.stringify(corrupted).slice(0, 500));
+      if ((await send(corrupted)).status >= 500)
+        failures.push(JSON.stringify(corrupted).slice(0, 500));
     }
 
     expect(failures).toEqual([]);

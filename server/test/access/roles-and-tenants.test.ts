@@ -14,7 +14,9 @@ const SELF_REMOVING_OPERATIONS = ['signOut', 'deleteMe', 'leaveCompany', 'issueA
 const GRANTING_PARAMETERS = ['inviteCode', 'cardId'];
 const VOLATILE_TABLES = ['rate_limits', 'sessions', 'questions', 'rewards'];
 
-const protectedOperations = OPERATIONS.filter((operation) => operation['x-access'] in CALLERS_BY_ACCESS);
+const protectedOperations = OPERATIONS.filter(
+  (operation) => operation['x-access'] in CALLERS_BY_ACCESS,
+);
 const signedOperations = OPERATIONS.filter((operation) => operation['x-access'] === 'signed');
 
 const listPathParameters = ({ parameters = [] }) =>
@@ -26,16 +28,21 @@ let ownerRows;
 
 async function listRows() {
   const { pool } = server.dependencies;
-  const { rows: tables } = await pool.query(`select tablename from pg_tables where schemaname = 'public'`);
+  const { rows: tables } = await pool.query(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
   const rows = [];
-  for (const { tablename } of tables.filter(({ tablename }) => !VOLATILE_TABLES.includes(tablename))) {
+  for (const { tablename } of tables.filter(
+    ({ tablename }) => !VOLATILE_TABLES.includes(tablename),
+  )) {
     const result = await pool.query(`select record::text from "${tablename}" record`);
     rows.push(...result.rows.map(({ record }) => `${tablename} ${record}`));
   }
   return rows;
 }
 
-const buildOwnerExample = (operation) => buildExampleRequest(operation, { ...owner.sharedValues, ...owner.ownedIds });
+const buildOwnerExample = (operation) =>
+  buildExampleRequest(operation, { ...owner.sharedValues, ...owner.ownedIds });
 
 beforeAll(async () => {
   owner = await createTenant(OWNER_MARKER);
@@ -59,20 +66,28 @@ test('only these operations are public', () => {
 test('every path under /operator is for operators', () => {
   const operatorOperations = OPERATIONS.filter(({ path }) => path.startsWith('/operator/'));
 
-  expect(new Set(operatorOperations.map((operation) => operation['x-access']))).toEqual(new Set(['operator']));
+  expect(new Set(operatorOperations.map((operation) => operation['x-access']))).toEqual(
+    new Set(['operator']),
+  );
 });
 
 test('the tenant has a record for every path parameter', () => {
-  const names = OPERATIONS.filter((operation) => operation['x-access'] !== 'operator').flatMap(listPathParameters);
+  const names = OPERATIONS.filter((operation) => operation['x-access'] !== 'operator').flatMap(
+    listPathParameters,
+  );
 
-  expect(names.filter((name) => !(name in owner.ownedIds || name in owner.sharedValues))).toEqual([]);
+  expect(names.filter((name) => !(name in owner.ownedIds || name in owner.sharedValues))).toEqual(
+    [],
+  );
 });
 
 describe.each(protectedOperations)('$operationId', (operation) => {
   const admittedCallers = CALLERS_BY_ACCESS[operation['x-access']];
 
   test('refuses a signed-out caller', async () => {
-    expect((await sendExample(operation, undefined, buildOwnerExample(operation))).status).toBe(401);
+    expect((await sendExample(operation, undefined, buildOwnerExample(operation))).status).toBe(
+      401,
+    );
   });
 
   test('refuses every other role', async () => {
@@ -92,32 +107,57 @@ describe('another tenant', () => {
       !listPathParameters(operation).some((name) => GRANTING_PARAMETERS.includes(name)),
   );
 
-  test.each(tenantOperations)("gets nothing of the owner's from $operationId", async (operation) => {
-    const readsOwnedRecord =
-      operation.method === 'get' && listPathParameters(operation).some((name) => name in owner.ownedIds);
-    const privateValues = [OWNER_MARKER, owner.accounts.candidate.phone, owner.accounts.admin.phone];
+  test.each(tenantOperations)(
+    "gets nothing of the owner's from $operationId",
+    async (operation) => {
+      const readsOwnedRecord =
+        operation.method === 'get' &&
+        listPathParameters(operation).some((name) => name in owner.ownedIds);
+      const privateValues = [
+        OWNER_MARKER,
+        owner.accounts.candidate.phone,
+        owner.accounts.admin.phone,
+      ];
 
-    for (const caller of CALLERS_BY_ACCESS[operation['x-access']]) {
-      const { status, text = '' } = await sendExample(operation, stranger.accounts[caller], buildOwnerExample(operation));
+      for (const caller of CALLERS_BY_ACCESS[operation['x-access']]) {
+        const { status, text = '' } = await sendExample(
+          operation,
+          stranger.accounts[caller],
+          buildOwnerExample(operation),
+        );
 
-      expect(status, caller).toBeOneOf(readsOwnedRecord ? [404] : [200, 204, 400, 403, 404, 409, 429]);
-      expect(privateValues.filter((value) => text.includes(value)), caller).toEqual([]);
-    }
-  });
-
-  const privateMediaOperations = signedOperations.filter((operation) =>
-    listPathParameters(operation).some((name) => ['reportId', 'threadId', 'orderId'].includes(name)),
+        expect(status, caller).toBeOneOf(
+          readsOwnedRecord ? [404] : [200, 204, 400, 403, 404, 409, 429],
+        );
+        expect(
+          privateValues.filter((value) => text.includes(value)),
+          caller,
+        ).toEqual([]);
+      }
+    },
   );
 
-  test.each(privateMediaOperations)('cannot open $operationId, even with a link signed for it', async (operation) => {
-    const path = buildRequestPath(operation, { ...buildOwnerExample(operation), query: {} });
-    const getStatus = async ({ id }) => (await request().get(signPath(server.dependencies, path, id))).status;
-    const { admin, candidate, expert } = stranger.accounts;
+  const privateMediaOperations = signedOperations.filter((operation) =>
+    listPathParameters(operation).some((name) =>
+      ['reportId', 'threadId', 'orderId'].includes(name),
+    ),
+  );
 
-    const statuses = await Promise.all([owner.accounts.admin, admin, candidate, expert].map(getStatus));
+  test.each(privateMediaOperations)(
+    'cannot open $operationId, even with a link signed for it',
+    async (operation) => {
+      const path = buildRequestPath(operation, { ...buildOwnerExample(operation), query: {} });
+      const getStatus = async ({ id }) =>
+        (await request().get(signPath(server.dependencies, path, id))).status;
+      const { admin, candidate, expert } = stranger.accounts;
 
-    expect(statuses).toEqual([200, 404, 404, 404]);
-  });
+      const statuses = await Promise.all(
+        [owner.accounts.admin, admin, candidate, expert].map(getStatus),
+      );
+
+      expect(statuses).toEqual([200, 404, 404, 404]);
+    },
+  );
 
   test("has changed none of the owner's rows by all of these requests", async () => {
     const currentRows = new Set(await listRows());
@@ -129,7 +169,10 @@ describe('another tenant', () => {
 test.each(signedOperations)('$operationId refuses a forged link', async (operation) => {
   const query = { viewer: owner.accounts.admin.id, expires: '9'.repeat(15), signature: 'forged' };
 
-  const { status } = await sendExample(operation, undefined, { ...buildOwnerExample(operation), query });
+  const { status } = await sendExample(operation, undefined, {
+    ...buildOwnerExample(operation),
+    query,
+  });
 
   expect(status).toBe(403);
 });

@@ -9,7 +9,13 @@ import { createAdmin, createCandidate, createOperator, createRecruiter } from '.
 import { sendFile } from './chat.ts';
 import { getBody, request } from './client.ts';
 import { createCredential, requestAsPartner } from './integration.ts';
-import { payAndClaim, sendAnswer, sendCheckOrder, sendConsentRequest, sendReport } from './orders.ts';
+import {
+  payAndClaim,
+  sendAnswer,
+  sendCheckOrder,
+  sendConsentRequest,
+  sendReport,
+} from './orders.ts';
 import { downloadProfile, joinPool, searchCards } from './pool.ts';
 import { server } from './server.ts';
 
@@ -40,19 +46,32 @@ async function createHiringRecords({ admin, candidate }, marker) {
   const noteId = randomUUID();
   await post(admin, `/applications/${applicationId}/notes`, { id: noteId, text: marker });
   const answerId = (await get(candidate, `/reports/${reportId}`)).answers[1].id;
-  return { openingId: opening.id, inviteCode, interviewId, reportId, applicationId, noteId, answerId };
+  return {
+    openingId: opening.id,
+    inviteCode,
+    interviewId,
+    reportId,
+    applicationId,
+    noteId,
+    answerId,
+  };
 }
 
 async function createTeamRecords({ admin, recruiter, newEmployer }, marker) {
   await post(admin, '/team/seats', { phone: generatePhone(), role: 'recruiter' });
   const { creditCode } = await get(admin, '/company');
-  await post(newEmployer, '/join-request', { creditCode, name: marker });
+  await getBody(request(newEmployer).put('/join-request').send({ creditCode, name: marker }));
   const { seats, joinRequests } = await get(admin, '/team');
   const [{ id: deliveryId }] = await server.dependencies.db
     .insert(webhookDeliveries)
     .values({ companyId: admin.companyId, type: 'test', data: {}, status: 'failed' })
     .returning();
-  return { userId: recruiter.id, seatId: seats[0].id, joinRequestId: joinRequests[0].id, deliveryId };
+  return {
+    userId: recruiter.id,
+    seatId: seats[0].id,
+    joinRequestId: joinRequests[0].id,
+    deliveryId,
+  };
 }
 
 async function createServiceRecords({ admin, candidate }) {
@@ -64,7 +83,10 @@ async function createServiceRecords({ admin, candidate }) {
   const messageId = randomUUID();
   await getBody(sendFile(admin, thread, { messageId }));
   await getBody(sendReport({ expert, order }));
-  return { expert, ids: { requestId: consentRequest.id, orderId: order.id, threadId: thread.id, messageId } };
+  return {
+    expert,
+    ids: { requestId: consentRequest.id, orderId: order.id, threadId: thread.id, messageId },
+  };
 }
 
 /**
@@ -90,7 +112,7 @@ export async function createTenant(marker) {
   await getBody(request(accounts.candidate).put('/resume').send({ sections, baseVersion: 0 }));
   const skill = `skill${randomUUID().slice(0, 8)}`;
   await getBody(joinPool(accounts.candidate, { reportId: hiringIds.reportId, skills: [skill] }));
-  const [{ id: cardId }] = await searchCards(admin, { keywords: skill });
+  const [{ id: cardId }] = await searchCards(admin, { keyword: skill });
   await downloadProfile(admin, { cardId });
   const [{ id: downloadId }] = (await get(admin, '/pool/downloads')).items;
 
@@ -98,7 +120,13 @@ export async function createTenant(marker) {
   await waitForJobs(server.dependencies);
   return {
     accounts: { ...accounts, expert },
-    ownedIds: { ...hiringIds, ...teamIds, ...serviceIds, downloadId, candidateId: accounts.candidate.id },
+    ownedIds: {
+      ...hiringIds,
+      ...teamIds,
+      ...serviceIds,
+      downloadId,
+      candidateId: accounts.candidate.id,
+    },
     /** Values that name nothing private. */
     sharedValues: {
       cardId,
@@ -120,6 +148,7 @@ export function sendExample(operation, account, example) {
   const agent = account?.clientId ? requestAsPartner(account) : request(account);
   const pending = agent[operation.method](buildRequestPath(operation, example)).buffer();
   if (example.body === undefined) return pending;
-  if (Buffer.isBuffer(example.body)) return pending.type('application/octet-stream').send(example.body);
+  if (Buffer.isBuffer(example.body))
+    return pending.type('application/octet-stream').send(example.body);
   return pending.type('json').send(example.rawBody ?? JSON.stringify(example.body));
 }
