@@ -6,22 +6,18 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {
-  listUpcomingInvites,
-  type InvitationStatus,
-  type Invite,
-  type ListUpcomingInvitesResponse,
-} from '../api/generated';
+import type { InvitationStatus, Invite, ListUpcomingInvitesResponse } from '../api/generated';
 import {
   getInvitationStatusOptions,
   getInviteOptions,
   inviteCandidatesMutation,
-  listUpcomingInvitesInfiniteQueryKey,
+  listUpcomingInvitesInfiniteOptions,
   previewInvitationFileMutation,
   previewPastedInvitationsMutation,
   remindCandidatesMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
+import type { ApiMutation, PagedQuery } from '../api/queryClient';
+import { typedCursorPagination } from '../applications/pagination';
 
 export function useInvitationStatus(openingId: string): UseQueryResult<InvitationStatus> {
   return useQuery(getInvitationStatusOptions({ path: { openingId } }));
@@ -47,10 +43,8 @@ export function useRemindCandidates(): ApiMutation<typeof remindCandidatesMutati
 
 export function useUpcomingInvites(): PagedQuery<ListUpcomingInvitesResponse> {
   return useInfiniteQuery({
-    queryKey: listUpcomingInvitesInfiniteQueryKey(),
-    queryFn: async ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
-      (await listUpcomingInvites({ query: { limit: 3, cursor: pageParam }, signal })).data,
-    ...cursorPagination,
+    ...listUpcomingInvitesInfiniteOptions({ query: { limit: 3 } }),
+    ...typedCursorPagination,
   });
 }
 

@@ -5,29 +5,27 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {
-  listOpenings,
-  type BankQuestion,
-  type ListOpeningsData,
-  type ListOpeningsResponse,
-  type Opening,
+import type {
+  BankQuestion,
+  ListOpeningsData,
+  ListOpeningsResponse,
+  Opening,
 } from '../api/generated';
 import {
   createOpeningMutation,
   getOpeningOptions,
   listBankQuestionsOptions,
-  listOpeningsInfiniteQueryKey,
+  listOpeningsInfiniteOptions,
   setOpeningStatusMutation,
   updateOpeningMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
+import type { ApiMutation, PagedQuery } from '../api/queryClient';
+import { typedCursorPagination } from '../applications/pagination';
 
 export function useOpenings(query: ListOpeningsData['query']): PagedQuery<ListOpeningsResponse> {
   return useInfiniteQuery({
-    queryKey: listOpeningsInfiniteQueryKey({ query }),
-    queryFn: async ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
-      (await listOpenings({ query: { ...query, cursor: pageParam }, signal })).data,
-    ...cursorPagination,
+    ...listOpeningsInfiniteOptions({ query }),
+    ...typedCursorPagination,
   });
 }
 

@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
 import { BadRequestError } from '../http/errors.ts';
 import type { TableRow } from './table-row.ts';
 
 const DELIMITERS = ['\t', ';', ','];
-const SAMPLE_LENGTH = 16 * 1024;
 const CHUNK_BYTES = 16 * 1024;
 const MAX_RECORD_BYTES = 2 ** 20;
 
@@ -27,8 +27,7 @@ function countSplitRecords(sample: string, delimiter: string): number {
 }
 
 /** csv-parse's `delimiter_auto` fails on text outside ASCII. A tie goes to the earlier delimiter. */
-function selectDelimiter(text: string): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+function selectDelimiter(sample: string): string {
   const counts = DELIMITERS.map((delimiter) => countSplitRecords(sample, delimiter));
   const maxCount = Math.max(...counts);
   return DELIMITERS.find((_delimiter, index) => maxCount > 0 && counts[index] === maxCount) ?? ',';
@@ -40,11 +39,15 @@ function* splitIntoChunks(bytes: Buffer): Generator<Buffer> {
   }
 }
 
-export async function* readDelimitedRows(text: string): AsyncGenerator<TableRow> {
-  const parser = parse({ ...PARSER_OPTIONS, delimiter: selectDelimiter(text) });
-  const records: AsyncIterable<string[]> = Readable.from(splitIntoChunks(Buffer.from(text))).pipe(
-    parser,
-  );
+export async function* readDelimitedRows(
+  bytes: Buffer,
+  encoding: string,
+): AsyncGenerator<TableRow> {
+  const sample = iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding);
+  const parser = parse({ ...PARSER_OPTIONS, delimiter: selectDelimiter(sample) });
+  const records: AsyncIterable<string[]> = Readable.from(splitIntoChunks(bytes))
+    .pipe(iconv.decodeStream(encoding))
+    .pipe(parser);
   let rowNumber = 0;
   try {
     for await (const cells of records) {

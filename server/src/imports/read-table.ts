@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
 import { BadRequestError, TooLargeError } from '../http/errors.ts';
 import { readDelimitedRows } from './read-delimited.ts';
@@ -28,7 +27,7 @@ function readRows(bytes: Buffer): AsyncIterable<TableRow> {
   const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
   if (encoding === null) return readWorkbookRows(bytes);
   // iconv-lite has no "-sig" name; its UTF-8 codec drops the byte order mark.
-  return readDelimitedRows(iconv.decode(bytes, encoding.replace(/-sig$/i, '')));
+  return readDelimitedRows(bytes, encoding.replace(/-sig$/i, ''));
 }
 
 /**

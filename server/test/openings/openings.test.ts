@@ -205,10 +205,9 @@ describe('another company', () => {
     ['post', '/reminders', undefined],
   ])('gets a 404 from %s /openings/:openingId%s', async (method, suffix, body) => {
     const opening = await createOpening(await createAdmin());
+    const agent = request(await createAdmin());
 
-    const { status } = await request(await createAdmin())
-      [method](`/openings/${opening.id}${suffix}`)
-      .send(body);
+    const { status } = await agent[method](`/openings/${opening.id}${suffix}`).send(body);
 
     expect(status).toBe(404);
   });

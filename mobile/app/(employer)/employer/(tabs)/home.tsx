@@ -8,6 +8,7 @@ import { SuspendedCompany } from '@/components/company/SuspendedCompany';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { OpenPositions } from '@/components/openings/OpenPositions';
 import { QuickActions } from '@/components/openings/QuickActions';
+import { Recommendations } from '@/components/pool/Recommendations';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/stores/session';
@@ -36,6 +37,7 @@ export default function EmployerHomeScreen(): ReactElement {
           <QuickActions />
           <OpenPositions />
           <NewReports />
+          <Recommendations />
         </>
       )}
     </Screen>

@@ -7,8 +7,8 @@ const en = {
   unverified: 'Unverified company',
   unverifiedWarning:
     'Spotlit has not verified this company. A real employer never asks you to pay for an interview.',
-  formatQuestionCount: (count: number) => `${count} questions`,
-  formatDeadline: (time: string) => `Until ${time} China time`,
+  formatQuestionCount: (count: number): string => `${count} questions`,
+  formatDeadline: (time: string): string => `Until ${time} China time`,
   inviteCode: 'Invite code',
   openApp: 'Open in Spotlit',
   helpTitle: 'If the app doesn’t open',
