@@ -41,9 +41,7 @@ describe('Employer Home', () => {
     stubApi('listOpenings', { items: [{ ...opening, funnel }], nextCursor: null });
     await renderRoute('/employer/home', { user: admin });
 
-    expect(
-      await screen.findByRole('button', { name: /Payments Engineer.*48.*27.*6/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Payments Engineer' })).toHaveTextContent(/48Invited27Completed6Shortlisted/);
   });
 });
 
