@@ -41,7 +41,9 @@ describe('Employer Home', () => {
     stubApi('listOpenings', { items: [{ ...opening, funnel }], nextCursor: null });
     await renderRoute('/employer/home', { user: admin });
 
-    expect(await screen.findByRole('button', { name: 'Payments Engineer' })).toHaveTextContent(/48Invited27Completed6Shortlisted/);
+    expect(await screen.findByRole('button', { name: 'Payments Engineer' })).toHaveTextContent(
+      /48Invited27Completed6Shortlisted/,
+    );
   });
 });
 

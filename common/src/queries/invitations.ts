@@ -16,8 +16,7 @@ import {
   previewPastedInvitationsMutation,
   remindCandidatesMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import type { ApiMutation, PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function useInvitationStatus(openingId: string): UseQueryResult<InvitationStatus> {
   return useQuery(getInvitationStatusOptions({ path: { openingId } }));
@@ -44,7 +43,7 @@ export function useRemindCandidates(): ApiMutation<typeof remindCandidatesMutati
 export function useUpcomingInvites(): PagedQuery<ListUpcomingInvitesResponse> {
   return useInfiniteQuery({
     ...listUpcomingInvitesInfiniteOptions({ query: { limit: 3 } }),
-    ...typedCursorPagination,
+    ...cursorPagination,
   });
 }
 

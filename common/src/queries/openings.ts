@@ -19,13 +19,12 @@ import {
   setOpeningStatusMutation,
   updateOpeningMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import type { ApiMutation, PagedQuery } from '../api/queryClient';
-import { typedCursorPagination } from '../applications/pagination';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function useOpenings(query: ListOpeningsData['query']): PagedQuery<ListOpeningsResponse> {
   return useInfiniteQuery({
     ...listOpeningsInfiniteOptions({ query }),
-    ...typedCursorPagination,
+    ...cursorPagination,
   });
 }
 
