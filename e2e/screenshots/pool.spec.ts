@@ -126,3 +126,24 @@ test('search and download', async ({ page, context, t, language, capture }) => {
   await search('Java');
   await capture('search-offline');
 });
+
+test('recommendations', async ({ page, t, language, capture }) => {
+  await callDevRoute('/fixtures/demo', {});
+  const employer = await createAdminWithQuota(5, { language });
+  await api.searchPool({ client: employer.client, query: { cityCode: 'shanghai', minScore: 50 } });
+  await openApp(page, employer, '/employer/home');
+  const downloadButton = page.getByRole('button', { name: t('pool.download.action'), exact: true });
+  await downloadButton.first().waitFor();
+  await capture('recommendations', { height: 1300 });
+});
+
+test('the offer on a report', async ({ page, t, language, capture }) => {
+  const member = await createPoolMember({ displayName: CONTENT[language].displayName, language });
+  const { reportId } = await callDevRoute<{ reportId: string }>('/fixtures/report', {
+    candidateId: member.user.id,
+    language,
+  });
+  await openApp(page, member, `/reports/${reportId}`);
+  await page.getByRole('button', { name: t('pool.offer.pin') }).scrollIntoViewIfNeeded();
+  await capture('report-offer');
+});
