@@ -21,7 +21,7 @@
     - 说明你如何根据对方调整说法，又如何确认对方听懂了。
 
 - competency: teamwork
-  name: [Teamwork, 团队合作]
+  name: [Teamwork, 团队协作]
   definition:
     - Does their share, helps others with theirs, and settles disagreements in favour of the shared goal.
     - 做好自己的部分，主动支持同事，并以共同目标为先化解分歧。
@@ -75,7 +75,7 @@
     - 说明你如何一步步锁定原因，为什么选这个办法。
 
 - competency: planning
-  name: [Planning, 计划与组织]
+  name: [Planning, 计划组织]
   definition:
     - Breaks work into steps, sets priorities, and adjusts in time to meet the deadline.
     - 把工作拆成步骤，分清轻重缓急，并及时调整以按期完成。
@@ -183,7 +183,7 @@
     - 说明目标是多少、你如何跟踪，又为达成它改了什么。
 
 - competency: attention_to_detail
-  name: [Attention to detail, 严谨细致]
+  name: [Attention to detail, 注重细节]
   definition:
     - Checks work methodically and catches small errors before they cause harm.
     - 有条理地检查工作，在小差错造成影响之前发现它。
@@ -201,7 +201,7 @@
     - 点明你具体核对什么，以什么为依据。
 
 - competency: professional_knowledge
-  name: [Professional knowledge, 专业知识]
+  name: [Job knowledge, 专业知识]
   definition:
     - Knows the methods, tools and standards of the job and applies them with judgement.
     - 掌握本岗位的方法、工具和标准，并能结合实际灵活运用。

@@ -13,8 +13,14 @@ const STORAGE_KEY = 'queryCache';
 const MAX_QUERY_LENGTH = 16_000;
 const MAX_QUERY_COUNT = 40;
 
-function isSmallQuery({ state }: Query): boolean {
-  return state.data !== undefined && JSON.stringify(state.data).length <= MAX_QUERY_LENGTH;
+// The persister tests every query on every cache event, and the position list is large.
+const jsonLengths = new WeakMap<object, number>();
+
+function isSmallQuery({ state: { data } }: Query): boolean {
+  if (typeof data !== 'object' || data === null) return false;
+  const jsonLength = jsonLengths.get(data) ?? JSON.stringify(data).length;
+  jsonLengths.set(data, jsonLength);
+  return jsonLength <= MAX_QUERY_LENGTH;
 }
 
 function serializeRecentQueries(persisted: PersistedClient): string {

@@ -80,7 +80,7 @@ export function buildInterviewSummary(overrides: Partial<InterviewSummary> = {})
     language: 'en',
     position: nursePosition,
     opening: null,
-    company: null as never,
+    company: null,
     questionCount: 3,
     reportId: 'report-id',
     score: completeScore,

@@ -14,7 +14,7 @@ import { NumberedList } from './NumberedList';
 import { ScoreBar } from './ScoreBar';
 
 interface AnswerFeedbackProps {
-  content: NonNullable<AnswerContent>;
+  content: AnswerContent;
   language: Language;
 }
 

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 
 interface DeliveryStatsProps {
-  delivery: NonNullable<NonNullable<AnswerContent>['delivery']>;
+  delivery: NonNullable<AnswerContent['delivery']>;
   /** The interview's language, which decides the unit of pace. */
   language: Language;
 }
