@@ -5,6 +5,7 @@ import path from 'node:path';
 import baseConfig from '../../playwright.config';
 import { callDevRoute, createCandidate, createEmployer } from '../support/accounts';
 import { openApp } from '../support/app';
+import { API_URL } from '../support/environment';
 import { getInterviewId, getPracticeHref } from '../support/interview';
 import { test } from '../support/screenshots';
 
@@ -25,6 +26,14 @@ type Translate = (key: string, values?: Record<string, unknown>) => string;
 
 const pressButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();
+
+/** Delays the matching requests until the returned function is called. */
+async function holdRequests(page: Page, urlPattern: string): Promise<() => void> {
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(urlPattern, (route) => release.then(() => route.continue()));
+  return releaseRequests;
+}
 
 async function startThreeQuestions(page: Page, t: Translate): Promise<void> {
   const decreaseName = t('common.decrease', { label: t('interview.prep.countLabel') });
@@ -77,17 +86,30 @@ test('from Prep to the finished report', async ({ page, context, t, language, ca
   await pressButton(page, t('interview.room.finish'));
   await capture('processing-offline');
 
-  let releaseUploads = () => {};
-  const isCaptured = new Promise<void>((resolve) => (releaseUploads = resolve));
-  await page.route('**/answers/*/video?*', (route) => isCaptured.then(() => route.continue()));
+  const releaseVideos = await holdRequests(page, '**/answers/*/video?*');
+  const releaseTranscripts = await holdRequests(page, '**/dev/sample-transcript?*');
   await context.setOffline(false);
   await page.getByText(t('interview.processing.uploadingTitle')).waitFor();
   await capture('processing-uploading');
-  releaseUploads();
+  releaseVideos();
+  await page.getByText(t('interview.processing.transcribingTitle')).waitFor();
+  await capture('processing-transcribing');
+  releaseTranscripts();
   await page.getByText(t('interview.processing.doneMessage')).waitFor();
   await capture('processing-done');
   await pressButton(page, t('interview.deletion.action'));
   await capture('processing-delete');
+
+  // The rubric scorer ends too soon for its state to be captured.
+  await page.route(`${API_URL}/interviews/*`, async (route) => {
+    const response = await route.fetch();
+    const interview = (await response.json()) as api.Interview;
+    const answers = interview.answers.map((answer) => ({ ...answer, isAssessed: answer.index < 2 }));
+    await route.fulfill({ response, json: { ...interview, answers, status: 'scoring', reportId: null } });
+  });
+  await page.reload();
+  await page.getByText(t('interview.processing.scoringTitle')).waitFor();
+  await capture('processing-scoring');
 });
 
 test('an opening on a phone that cannot transcribe', async ({ page, t, language, capture }) => {
@@ -95,6 +117,7 @@ test('an opening on a phone that cannot transcribe', async ({ page, t, language,
   const { inviteCode } = await callDevRoute<{ inviteCode: string }>('/fixtures/opening', {
     companyId: user.companyId,
     language,
+    title: language === 'zh' ? '后端开发工程师' : 'Backend Developer',
   });
   await page.addInitScript(() => localStorage.setItem('preview.recognizer', 'downloadable'));
   await openApp(

@@ -47,7 +47,7 @@ export function createFakeRecording() {
     MicrophoneMeter: (props: MicrophoneMeterProps) => <View testID="microphone" {...props} />,
     keepAwake: jest.fn(() => jest.fn()),
     answerFiles: {
-      hasFile: jest.fn(async (_file: LocalFile) => true),
+      hasFile: jest.fn(async (_file: LocalFile): Promise<boolean> => true),
       readChunk: async (_file: LocalFile, offset: number, length: number) =>
         new Uint8Array(FAKE_VIDEO.subarray(offset, offset + length)),
       createThumbnail: jest.fn(async (video: LocalFile) => {
