@@ -104,8 +104,14 @@ test('from Prep to the finished report', async ({ page, context, t, language, ca
   await page.route(`${API_URL}/interviews/*`, async (route) => {
     const response = await route.fetch();
     const interview = (await response.json()) as api.Interview;
-    const answers = interview.answers.map((answer) => ({ ...answer, isAssessed: answer.index < 2 }));
-    await route.fulfill({ response, json: { ...interview, answers, status: 'scoring', reportId: null } });
+    const answers = interview.answers.map((answer) => ({
+      ...answer,
+      isAssessed: answer.index < 2,
+    }));
+    await route.fulfill({
+      response,
+      json: { ...interview, answers, status: 'scoring', reportId: null },
+    });
   });
   await page.reload();
   await page.getByText(t('interview.processing.scoringTitle')).waitFor();

@@ -53,6 +53,14 @@ test('moves from scoring to done on a change event', async () => {
   expect(await screen.findByLabelText('Step 4 of 4: Done')).toBeOnTheScreen();
 });
 
+test('keeps the screen on during the upload', async () => {
+  stubFinishedInterview({ status: 'uploading' });
+
+  const { recording } = await openInterview();
+
+  expect(recording.keepAwake).toHaveBeenCalledTimes(1);
+});
+
 test('opens the report', async () => {
   stubFinishedInterview({ status: 'done', reportId: 'report-id' });
   await openInterview();

@@ -4,6 +4,7 @@ import type { FakeDevices } from './devices';
 import { INTERVIEW_ID } from './interviewServer';
 import { advanceTime, pressButton, renderRoute } from './renderRoute';
 
+export const ALL_RETRIES_MS = 60_000;
 export const INTERVIEW_HREF = `/interviews/${INTERVIEW_ID}`;
 
 export async function openInterview(devices?: FakeDevices): Promise<FakeDevices> {
@@ -33,4 +34,22 @@ export async function answerQuestions(questionCount: number): Promise<void> {
     await recordTake();
     await pressButton('Submit answer');
   }
+}
+
+/** Records all three answers and presses Finish with no connection. */
+export async function finishOffline(): Promise<FakeDevices> {
+  const devices = await openInterview();
+  await devices.network.setOnline(false);
+  await answerQuestions(3);
+  await pressButton('Finish');
+  return devices;
+}
+
+export async function reconnect(devices: FakeDevices): Promise<void> {
+  await devices.network.setOnline(true);
+  await advanceTime(ALL_RETRIES_MS);
+}
+
+export function listDeletedLocations({ files }: FakeDevices): string[] {
+  return (files.deleteFile as jest.Mock).mock.calls.map(([file]) => file.location);
 }

@@ -22,7 +22,7 @@ export const interview = defineTranslations({
       wordsTitle: 'Only your words are scored',
       wordsMessage: 'Never your face, voice or accent.',
       privateTitle: 'Only you can see the video',
-      privateMessage: 'Unless you share it, or add it to the talent pool.',
+      privateMessage: 'Unless you share it or join the talent pool.',
       companyTitle: '{{company}} will see the video',
       companyMessage:
         'Its hiring team gets your videos and report once you finish. You have one attempt.',
@@ -251,7 +251,7 @@ export const interview = defineTranslations({
     leave: {
       action: '离开面试',
       title: '暂时离开？',
-      message: '已录制的回答都已保存，24 小时内回来可以接着答。',
+      message: '回答已保存，24 小时内回来可以继续。',
       confirm: '保存并离开',
     },
     deletion: {

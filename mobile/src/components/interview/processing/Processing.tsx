@@ -1,5 +1,5 @@
 import type { Interview } from '@spotlit/common/api';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { discardLocalInterview, requestRetry } from '@/uploads/answerActions';
 import { useLocalInterviewStatus } from '@/uploads/queueHooks';
 
@@ -39,11 +40,18 @@ function MainAction({ interview, hasFailed }: { interview: Interview; hasFailed:
 
 export function Processing({ interview }: { interview: Interview }): ReactElement {
   const { t } = useTranslation();
-  const { files, haptics } = useDeviceAdapters();
+  const { files, haptics, recording } = useDeviceAdapters();
   const title = useInterviewTitle(interview);
   const status = useLocalInterviewStatus(interview);
   const deleteInterview = useConfirmedDeletion(interview);
   const hasFailed = status === 'failed';
+  const isFocused = useIsFocused();
+  const isUploading = useIsOnline() && status === 'uploading';
+
+  // Auto-lock would suspend the upload and the recognizer.
+  useEffect(() => {
+    if (isUploading && isFocused) return recording.keepAwake();
+  }, [isUploading, isFocused, recording]);
 
   useEffect(() => {
     if (status !== 'done') return;
