@@ -29,6 +29,8 @@ export function createPool(databaseUrl: string, maxSize: number, logger: Logger)
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxSize,
+    // Compiling a query takes longer than any of ours runs.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without these listeners, a dropped connection is an uncaught exception.

@@ -48,7 +48,7 @@ export function ReportField({ reports, value, onChange }: ReportFieldProps): Rea
               label={position.title[language]}
               description={formatDateTime(createdAt)}
               checked={id === value?.id}
-              trailing={<ScoreRing score={score?.overall ?? null} />}
+              trailing={<ScoreRing score={score.overall ?? null} />}
               onChange={() => {
                 setIsOpen(false);
                 onChange(id);
