@@ -35,7 +35,7 @@ export function buildInterview(changes: Partial<Interview> = {}): Interview {
     language: 'en',
     position: { id: 'position-id', title: { en: 'Backend Developer', zh: '后端开发工程师' } },
     opening: null,
-    company: null as never,
+    company: null,
     questionCount: 3,
     reportId: null,
     score: null,
