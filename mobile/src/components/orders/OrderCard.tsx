@@ -34,7 +34,7 @@ interface OrderCardProps {
 
 export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatDateTime } = useFormatter();
+  const { formatMoney, formatDate } = useFormatter();
   const subject = useOrderSubject(order);
   const { type } = order.details;
 
@@ -58,7 +58,7 @@ export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
           />
           {onPress && (
             <Text variant="caption" color="muted">
-              {formatDateTime(order.createdAt)}
+              {formatDate(order.createdAt)}
             </Text>
           )}
         </Row>
