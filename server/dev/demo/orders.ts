@@ -99,20 +99,20 @@ export async function seedOrders(
   dependencies: Dependencies,
   accounts: DemoAccounts,
 ): Promise<void> {
-  const { admin, candidate: demoCandidate } = accounts;
-  const candidates = await listCheckCandidates(dependencies, admin.companyId, {});
-  const otherCandidate = candidates.find(({ id }) => id !== demoCandidate.id);
-  if (otherCandidate) await seedDeliveredCheck(dependencies, accounts, otherCandidate);
+  const { admin } = accounts;
   await seedOutsourcing(dependencies, accounts);
 
-  const [applicant] = await listCheckCandidates(dependencies, admin.companyId, {
-    candidateId: demoCandidate.id,
-  });
-  if (!applicant) return;
+  const [checkedCandidate, askedCandidate] = await listCheckCandidates(
+    dependencies,
+    admin.companyId,
+    {},
+  );
+  if (!checkedCandidate || !askedCandidate) throw new Error('the demo company needs 2 applicants');
+  await seedDeliveredCheck(dependencies, accounts, checkedCandidate);
   await requestConsent(dependencies, admin, {
     requestId: randomUUID(),
-    candidateId: applicant.id,
-    positionId: applicant.positionId,
+    candidateId: askedCandidate.id,
+    positionId: askedCandidate.positionId,
     checkTypes: ['identity', 'education'],
   });
 }
