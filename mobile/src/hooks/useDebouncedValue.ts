@@ -1,10 +1,1 @@
-import { useEffect, useState } from 'react';
-
-export function useDebouncedValue<Value>(value: Value, delayMs = 300): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value, delayMs]);
-  return debouncedValue;
-}
+export { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';

@@ -1,8 +1,1 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-
-const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
-}
+export { useIsOnline } from '@spotlit/common/hooks/useIsOnline';

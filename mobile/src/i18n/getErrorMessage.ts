@@ -1,9 +1,6 @@
-import { isApiError } from '@spotlit/common/api/errors';
+import { translateError } from '@spotlit/common/i18n/translateError';
 import i18next from 'i18next';
 
-/** Translates an ApiError by its code, with its details as interpolation values. */
 export function getErrorMessage(error: unknown): string {
-  const defaultValue = i18next.t('errors.unexpected');
-  if (!isApiError(error)) return defaultValue;
-  return i18next.t(`errors.${error.code}`, { replace: error.details, defaultValue });
+  return translateError((key, options) => i18next.t(key, options), error);
 }

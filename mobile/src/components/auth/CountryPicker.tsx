@@ -1,5 +1,5 @@
+import { formatCallingCode, listCountryOptions, type CountryCode } from '@spotlit/common/countries';
 import { colors, sizes, spacing } from '@spotlit/common/tokens';
-import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,6 @@ import { Icon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import countries from '@/i18n/countries.json';
 import { useLanguage } from '@/i18n/language';
 
 interface CountryPickerProps {
@@ -20,14 +19,7 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
   const { t } = useTranslation();
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
-  const callingCode = `+${getCountryCallingCode(value)}`;
-
-  // Hermes has no Intl.DisplayNames, so countries.json holds the CLDR names.
-  const options = Object.entries(countries).map(([code, names]) => ({
-    value: code as CountryCode,
-    label: `${names[language]} +${getCountryCallingCode(code as CountryCode)}`,
-    keywords: `${names.en} ${names.zh}`,
-  }));
+  const callingCode = formatCallingCode(value);
 
   return (
     <>
@@ -42,7 +34,7 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
       <OptionSheet
         visible={isOpen}
         title={t('auth.phone.country')}
-        options={options}
+        options={listCountryOptions(language)}
         value={value}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}

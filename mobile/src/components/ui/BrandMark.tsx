@@ -2,7 +2,7 @@ import { colors } from '@spotlit/common/tokens';
 import { useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-/** A person in a pool of light. assets/mark.svg holds the same drawing for the icon and splash. */
+/** A person in a pool of light. common/assets/mark.svg holds the same drawing. */
 export function BrandMark({ size }: { size: number }): ReactElement {
   const discId = useId();
   const beamId = useId();

@@ -1,4 +1,4 @@
-import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
+import { defineTranslations } from '../defineTranslations';
 
 export const applications = defineTranslations({
   en: {
