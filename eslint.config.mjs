@@ -62,5 +62,13 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['console/src/**/*.{ts,tsx}'],
+    settings: {
+      'import/resolver': {
+        typescript: { project: `${import.meta.dirname}/console/tsconfig.json` },
+      },
+    },
+  },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 );

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import path from 'node:path';
 
 import {
   API_PORT,
@@ -10,9 +11,40 @@ import {
 
 const SERVE_PREVIEW = `serve mobile/dev/dist --single --no-clipboard --no-port-switching --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`;
 
+const API_SERVER = {
+  name: 'API',
+  command: 'node --import tsx dev/e2e-main.ts',
+  cwd: 'server',
+  env: { PORT: String(API_PORT) },
+  url: `${API_URL}/healthz`,
+  timeout: 300_000,
+  // The server drops its temporary database on SIGTERM.
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+} as const;
+
+const PREVIEW_SERVER = {
+  name: 'Preview',
+  command: process.env.E2E_REUSE_EXPORT
+    ? SERVE_PREVIEW
+    : `npm run export --workspace mobile/dev && ${SERVE_PREVIEW}`,
+  env: { NO_UPDATE_CHECK: '1' },
+  url: PREVIEW_URL,
+  timeout: 900_000,
+};
+
+export const CONSOLE_BUILD_PROJECT = {
+  name: 'console-build',
+  testDir: path.join(__dirname, 'e2e/support'),
+  testMatch: 'console-build.setup.ts',
+};
+
+export const CONSOLE_PROJECT_OPTIONS = {
+  dependencies: [CONSOLE_BUILD_PROJECT.name],
+  use: { viewport: { width: 1440, height: 900 } },
+};
+
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'e2e/screenshots/**',
   // Flows share one server, and some of them advance its clock.
   workers: 1,
   timeout: 120_000,
@@ -44,25 +76,10 @@ export default defineConfig({
       ],
     },
   },
-  webServer: [
-    {
-      name: 'API',
-      command: 'node --import tsx dev/e2e-main.ts',
-      cwd: 'server',
-      env: { PORT: String(API_PORT) },
-      url: `${API_URL}/healthz`,
-      timeout: 300_000,
-      // The server drops its temporary database on SIGTERM.
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
-    },
-    {
-      name: 'Preview',
-      command: process.env.E2E_REUSE_EXPORT
-        ? SERVE_PREVIEW
-        : `npm run export --workspace mobile/dev && ${SERVE_PREVIEW}`,
-      env: { NO_UPDATE_CHECK: '1' },
-      url: PREVIEW_URL,
-      timeout: 900_000,
-    },
+  projects: [
+    { name: 'phone', testIgnore: ['e2e/screenshots/**', 'e2e/console/**'] },
+    CONSOLE_BUILD_PROJECT,
+    { name: 'console', testDir: 'e2e/console', ...CONSOLE_PROJECT_OPTIONS },
   ],
+  webServer: process.env.E2E_SKIP_PREVIEW ? [API_SERVER] : [API_SERVER, PREVIEW_SERVER],
 });

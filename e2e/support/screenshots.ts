@@ -1,6 +1,6 @@
 import { test as baseTest, type Page } from '@playwright/test';
 import type { Language } from '@spotlit/common/api';
-import { createInstance } from 'i18next';
+import { createInstance, type Resource } from 'i18next';
 import path from 'node:path';
 
 import { resources } from '../../mobile/src/i18n/resources';
@@ -16,6 +16,7 @@ interface CaptureOptions {
 
 interface ScreenshotFixtures {
   language: Language;
+  translations: Resource;
   /** The app's text for a translation key, in the project's language. */
   t: (key: string, values?: Record<string, unknown>) => string;
   /** Writes screenshots/<spec name>/<name>.<language>-<width>.png. */
@@ -25,9 +26,15 @@ interface ScreenshotFixtures {
 export const test = baseTest.extend<ScreenshotFixtures>({
   language: ({ locale }, use) => use(locale?.startsWith('zh') ? 'zh' : 'en'),
 
-  t: async ({ language }, use) => {
+  translations: [resources, { option: true }],
+
+  t: async ({ language, translations }, use) => {
     const i18n = createInstance();
-    await i18n.init({ resources, lng: language, interpolation: { escapeValue: false } });
+    await i18n.init({
+      resources: translations,
+      lng: language,
+      interpolation: { escapeValue: false },
+    });
     await use((key, values) => i18n.t(key, values));
   },
 

@@ -4,6 +4,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { Registry } from 'prom-client';
 import type { Dependencies } from './dependencies.ts';
+import { createConsoleRouter } from './http/console.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { NotFoundError } from './http/errors.ts';
 import { observeRequests, serveMetrics } from './http/observability.ts';
@@ -32,6 +33,7 @@ export function createApp(dependencies: Dependencies): Express {
     }),
   );
   app.use(compression());
+  app.use('/console', createConsoleRouter(settings.consoleDirectory));
   app.use(createRouter(dependencies, routes));
   if (settings.metricsToken) {
     app.get('/metrics', serveMetrics(dependencies, metricsRegistry, settings.metricsToken));

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { MINUTE_MS, SECOND_MS } from './clock.ts';
 
 export interface LanguageModelSettings {
@@ -12,6 +13,8 @@ export interface Settings {
   /** Origin of this server as users reach it, without a trailing slash. */
   publicUrl: string;
   allowedOrigins: (string | RegExp)[];
+  /** Holds the built files of the web console. */
+  consoleDirectory: string;
   /** Number of reverse proxies whose X-Forwarded-For entry is trusted. */
   proxyCount: number;
   /** Signs requests to the payment service and verifies its notifications. */
@@ -34,6 +37,7 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS = {
   allowedOrigins: [],
+  consoleDirectory: fileURLToPath(new URL('../../console/dist', import.meta.url)),
   proxyCount: 0,
   webhookAllowedHosts: [],
   webhookTimeoutMs: 10 * SECOND_MS,
