@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { TabHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { CourseCatalog } from '@/components/courses/CourseCatalog';
 
 export default function CandidateCoursesScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.courses')} />} />;
+  return <CourseCatalog isTab />;
 }

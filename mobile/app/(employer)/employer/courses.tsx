@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { CourseCatalog } from '@/components/courses/CourseCatalog';
+
+export default function EmployerCoursesScreen(): ReactElement {
+  return <CourseCatalog />;
+}
