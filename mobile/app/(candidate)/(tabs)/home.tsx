@@ -2,6 +2,7 @@ import { useUpcomingInvites } from '@spotlit/common/queries/invitations';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { CourseCarousel } from '@/components/courses/CourseCarousel';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { NextActionCard } from '@/components/home/NextActionCard';
@@ -24,6 +25,7 @@ export default function HomeScreen(): ReactElement {
       {hasInvites && <UpcomingInvites />}
       <CheckInCard />
       <RecentReports />
+      <CourseCarousel />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { AttemptComparison } from '@/components/coaching/AttemptComparison';
 import { FocusCard } from '@/components/coaching/FocusCard';
 import { ProgressLink } from '@/components/coaching/ProgressLink';
 import { PinReportOffer } from '@/components/pool/PinReportOffer';
+import { RecommendedCourses } from '@/components/courses/RecommendedCourses';
 import { getPracticeHref } from '@/components/positions/getPracticeHref';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -35,6 +36,7 @@ export function CandidateReport({ report }: { report: Report }): ReactElement {
             />
             <ProgressLink />
           </Section>
+          {focus && <RecommendedCourses competency={focus.competency} />}
           <CandidateReportActions report={report} />
           <PinReportOffer reportId={report.id} />
           <DeleteReportButton report={report} />
