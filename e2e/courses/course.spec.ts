@@ -49,7 +49,7 @@ test('an article resumes where it was left', async ({ page }) => {
   const content = page.getByTestId('lesson-content');
   await continueButton.click();
 
-  await content.evaluate((element) => element.scrollTo(0, 80));
+  await content.evaluate((element) => (element.scrollTop = 80));
   await expect.poll(async () => (await getFirstCourse(candidate)).lessons[1].position, { timeout: 15_000 }).toBeGreaterThan(0);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await continueButton.click();

@@ -10,6 +10,7 @@ test('catalog', async ({ page, language, t, capture }) => {
   await openApp(page, candidate, '/courses');
   await page.getByText(t('courses.points', { count: 20 })).first().waitFor();
   await capture('catalog');
+  await capture('catalog-long', { height: 2400 });
 
   await page.getByRole('searchbox').fill('xyzzy');
   await page.getByText(t('courses.noMatches')).waitFor();

@@ -29,3 +29,8 @@ export function getCourseProgress({ completedLessonCount, lessonCount }: CourseS
 export function roundToMinutes(seconds: number): number {
   return Math.max(1, Math.round(seconds / 60));
 }
+
+/** Each lesson shows as at least a minute, so the total is never less than that. */
+export function getCourseMinutes({ durationSeconds, lessonCount }: CourseSummary): number {
+  return Math.max(lessonCount, roundToMinutes(durationSeconds));
+}

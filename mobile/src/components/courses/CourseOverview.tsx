@@ -1,6 +1,6 @@
 import type { Course, Lesson, LessonKind } from '@spotlit/common/api';
 import { COVER_ASPECT_RATIO } from '@spotlit/common/courses/cover';
-import { findResumeLesson, getCourseProgress, roundToMinutes } from '@spotlit/common/courses/progress';
+import { findResumeLesson, getCourseMinutes, getCourseProgress, roundToMinutes } from '@spotlit/common/courses/progress';
 import { radii } from '@spotlit/common/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -44,7 +44,7 @@ export function CourseOverview({ course }: { course: Course }): ReactElement {
           <Text color="secondary">{course.summary}</Text>
         </Column>
         <Row gap="sm" wrap>
-          <StatusChip icon="time-outline" label={t('courses.minutes', { minutes: roundToMinutes(course.durationSeconds) })} />
+          <StatusChip icon="time-outline" label={t('courses.minutes', { minutes: getCourseMinutes(course) })} />
           {course.competency && <StatusChip tone="brand" icon="barbell" label={t(`labels.competency.${course.competency}`)} />}
           {isCompleted && <CourseStatus course={course} />}
         </Row>

@@ -1,5 +1,5 @@
 import type { CourseSummary } from '@spotlit/common/api';
-import { getCourseProgress, roundToMinutes } from '@spotlit/common/courses/progress';
+import { getCourseMinutes, getCourseProgress } from '@spotlit/common/courses/progress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,7 +30,7 @@ export function CourseStatus({ course }: { course: CourseSummary }): ReactElemen
       <Text variant="caption" color="muted">
         {t('courses.lessonCount', { count: course.lessonCount })}
         {' · '}
-        {t('courses.minutes', { minutes: roundToMinutes(course.durationSeconds) })}
+        {t('courses.minutes', { minutes: getCourseMinutes(course) })}
       </Text>
       {course.points > 0 && (
         <Text variant="captionStrong" color="warning">{t('courses.points', { count: course.points })}</Text>

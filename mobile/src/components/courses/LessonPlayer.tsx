@@ -1,9 +1,8 @@
 import type { Course, Lesson } from '@spotlit/common/api';
 import { resolveApiUrl } from '@spotlit/common/api/client';
-import { invalidateTopics } from '@spotlit/common/api/queryClient';
 import { getStartPosition } from '@spotlit/common/courses/progress';
+import { useCourse } from '@spotlit/common/queries/courses';
 import { colors, radii } from '@spotlit/common/tokens';
-import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,13 +30,10 @@ function MediaPlayer({ course, lesson, mediaUrl, onPositionChange, onEnd, onErro
   const { t } = useTranslation();
   const { playback } = useDeviceAdapters();
   const [rate, setRate] = useState('1');
-  // A refetch can change the URL's signature and the saved position. Neither may restart playback.
-  const [source] = useState({
-    uri: resolveApiUrl(mediaUrl),
-    startSeconds: getStartPosition(lesson) * lesson.durationSeconds,
-  });
+  const [startSeconds] = useState(getStartPosition(lesson) * lesson.durationSeconds);
   const playerProps: PlayerProps = {
-    ...source,
+    uri: resolveApiUrl(mediaUrl),
+    startSeconds,
     autoPlay: true,
     rate: Number(rate),
     onProgress: ({ positionSeconds }) => onPositionChange(positionSeconds / Math.max(lesson.durationSeconds, 1)),
@@ -61,16 +57,18 @@ function MediaPlayer({ course, lesson, mediaUrl, onPositionChange, onEnd, onErro
 export function LessonPlayer(props: LessonPlayerProps): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const queryClient = useQueryClient();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { refetch } = useCourse(props.course.id);
+  // A refetch can renew the URL's signature, which must not restart playback. Null after a failure.
+  const [playingUrl, setPlayingUrl] = useState<string | null>(props.mediaUrl);
 
   async function retryPlayback(): Promise<void> {
-    // The signed URL may have expired.
-    await invalidateTopics(queryClient, ['courses']);
-    setHasFailed(false);
+    const { data } = await refetch();
+    setPlayingUrl(data?.lessons.find(({ id }) => id === props.lesson.id)?.mediaUrl ?? null);
   }
 
-  if (!hasFailed) return isFocused && <MediaPlayer {...props} onError={() => setHasFailed(true)} />;
+  if (playingUrl) {
+    return isFocused && <MediaPlayer {...props} mediaUrl={playingUrl} onError={() => setPlayingUrl(null)} />;
+  }
   return (
     <EmptyState compact icon="alert-circle-outline" tone="warning" title={t('courses.player.failed')} action={{ label: t('common.retry'), onPress: retryPlayback }} />
   );

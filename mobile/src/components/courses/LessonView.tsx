@@ -40,6 +40,11 @@ export function LessonView({ course, lesson, onCourseComplete }: LessonViewProps
     return result.hasCompletedCourse;
   }
 
+  function completeOnPlaybackEnd(): void {
+    // After a failure, the button still completes the lesson.
+    completeLesson().catch(() => undefined);
+  }
+
   async function continueCourse(): Promise<void> {
     if (needsCompletion && (await completeLesson())) return;
     if (nextLesson) router.replace(`/courses/${course.id}/lessons/${nextLesson.id}`);
@@ -62,7 +67,7 @@ export function LessonView({ course, lesson, onCourseComplete }: LessonViewProps
     >
       <ResumingScrollView startPosition={isArticle ? getStartPosition(lesson) : 0} onPositionChange={isArticle ? recordPosition : undefined}>
         {lesson.mediaUrl && (
-          <LessonPlayer course={course} lesson={lesson} mediaUrl={lesson.mediaUrl} onPositionChange={recordPosition} onEnd={() => void completeLesson().catch(() => undefined)} />
+          <LessonPlayer course={course} lesson={lesson} mediaUrl={lesson.mediaUrl} onPositionChange={recordPosition} onEnd={completeOnPlaybackEnd} />
         )}
         <Text variant="title" role="heading">{lesson.title}</Text>
         <LessonText blocks={lesson.blocks} />
