@@ -1,5 +1,6 @@
 import type { Report } from '@spotlit/common/api';
 import { useReportCoaching } from '@spotlit/common/queries/reports';
+import { findExtremes } from '@spotlit/common/reports/summary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,8 @@ import { CandidateReportActions } from '@/components/applications/CandidateRepor
 import { AttemptComparison } from '@/components/coaching/AttemptComparison';
 import { FocusCard } from '@/components/coaching/FocusCard';
 import { ProgressLink } from '@/components/coaching/ProgressLink';
-import { PinReportOffer } from '@/components/pool/PinReportOffer';
 import { RecommendedCourses } from '@/components/courses/RecommendedCourses';
+import { PinReportOffer } from '@/components/pool/PinReportOffer';
 import { getPracticeHref } from '@/components/positions/getPracticeHref';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -21,6 +22,7 @@ import { ReportView } from './ReportView';
 export function CandidateReport({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { previousAttempt, focus } = useReportCoaching(report.id).data ?? {};
+  const weakest = findExtremes(report.competencyScores)?.weakest ?? report.competencyScores.at(0);
   return (
     <ReportView
       report={report}
@@ -36,7 +38,7 @@ export function CandidateReport({ report }: { report: Report }): ReactElement {
             />
             <ProgressLink />
           </Section>
-          {focus && <RecommendedCourses competency={focus.competency} />}
+          {weakest && <RecommendedCourses competency={weakest.competency} />}
           <CandidateReportActions report={report} />
           <PinReportOffer reportId={report.id} />
           <DeleteReportButton report={report} />
