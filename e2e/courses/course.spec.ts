@@ -33,11 +33,15 @@ test('a video resumes where it was left', async ({ page }) => {
   await expect(video).toHaveJSProperty('readyState', 4);
 
   await video.evaluate((element: HTMLVideoElement) => (element.currentTime = 25));
-  await expect.poll(async () => (await getFirstCourse(candidate)).lessons[0].position, { timeout: 15_000 }).toBeGreaterThan(0.3);
+  await expect
+    .poll(async () => (await getFirstCourse(candidate)).lessons[0].position, { timeout: 15_000 })
+    .toBeGreaterThan(0.3);
   await openApp(page, candidate, `/courses/${course.id}/lessons/${course.lessons[0].id}`);
 
   await expect(video).toHaveJSProperty('readyState', 4);
-  expect(await video.evaluate((element: HTMLVideoElement) => element.currentTime)).toBeGreaterThanOrEqual(24);
+  expect(
+    await video.evaluate((element: HTMLVideoElement) => element.currentTime),
+  ).toBeGreaterThanOrEqual(24);
 });
 
 test('an article resumes where it was left', async ({ page }) => {
@@ -50,7 +54,9 @@ test('an article resumes where it was left', async ({ page }) => {
   await continueButton.click();
 
   await content.evaluate((element) => (element.scrollTop = 80));
-  await expect.poll(async () => (await getFirstCourse(candidate)).lessons[1].position, { timeout: 15_000 }).toBeGreaterThan(0);
+  await expect
+    .poll(async () => (await getFirstCourse(candidate)).lessons[1].position, { timeout: 15_000 })
+    .toBeGreaterThan(0);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await continueButton.click();
 

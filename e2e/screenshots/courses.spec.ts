@@ -8,7 +8,10 @@ import { test } from '../support/screenshots';
 test('catalog', async ({ page, language, t, capture }) => {
   const candidate = await createCandidate({ language });
   await openApp(page, candidate, '/courses');
-  await page.getByText(t('courses.points', { count: 20 })).first().waitFor();
+  await page
+    .getByText(t('courses.points', { count: 20 }))
+    .first()
+    .waitFor();
   await capture('catalog');
   await capture('catalog-long', { height: 2400 });
 
@@ -25,7 +28,12 @@ test('catalog', async ({ page, language, t, capture }) => {
   await capture('home-carousel', { height: 1300 });
 });
 
-test('catalog with a course in progress, for an employer', async ({ page, language, t, capture }) => {
+test('catalog with a course in progress, for an employer', async ({
+  page,
+  language,
+  t,
+  capture,
+}) => {
   const employer = await createEmployer({ language });
   await completeLessons(employer, (await getFirstCourse(employer)).lessons.slice(0, 1));
   await openApp(page, employer, '/employer/courses');

@@ -10,6 +10,10 @@ export async function getFirstCourse({ client }: Account): Promise<api.Course> {
 
 export async function completeLessons({ client }: Account, lessons: api.Lesson[]): Promise<void> {
   for (const { id } of lessons) {
-    await api.saveLessonProgress({ client, path: { lessonId: id }, body: { position: 1, isCompleted: true } });
+    await api.saveLessonProgress({
+      client,
+      path: { lessonId: id },
+      body: { position: 1, isCompleted: true },
+    });
   }
 }

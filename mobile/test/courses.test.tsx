@@ -2,18 +2,47 @@ import type { Course, Lesson } from '@spotlit/common/api';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError, stubApiPending } from './support/api';
-import { advanceTime, emitChange, fillField, getPathname, pressButton, renderRoute } from './support/renderRoute';
+import {
+  advanceTime,
+  emitChange,
+  fillField,
+  getPathname,
+  pressButton,
+  renderRoute,
+} from './support/renderRoute';
 import { recruiter } from './support/users';
 
 const article: Lesson = {
-  id: 'article', kind: 'article', title: 'Say what you did', blocks: [{ type: 'script', text: 'My part was refunds.' }],
-  mediaUrl: null, durationSeconds: 100, position: 0, isCompleted: false,
+  id: 'article',
+  kind: 'article',
+  title: 'Say what you did',
+  blocks: [{ type: 'script', text: 'My part was refunds.' }],
+  mediaUrl: null,
+  durationSeconds: 100,
+  position: 0,
+  isCompleted: false,
 };
-const video: Lesson = { ...article, id: 'video', kind: 'video', title: 'Four parts', mediaUrl: '/media?signature=1' };
+const video: Lesson = {
+  ...article,
+  id: 'video',
+  kind: 'video',
+  title: 'Four parts',
+  mediaUrl: '/media?signature=1',
+};
 const course: Course = {
-  id: 'star', category: 'interviewing', competency: 'communication', title: 'Answer with a story', summary: 'Prove what you can do.',
-  cover: { motif: 'star', palette: 'violet', backdrop: 'beam' }, points: 20, lessonCount: 2, durationSeconds: 200,
-  completedLessonCount: 0, status: 'not_started', lastLessonId: null, lessons: [video, article],
+  id: 'star',
+  category: 'interviewing',
+  competency: 'communication',
+  title: 'Answer with a story',
+  summary: 'Prove what you can do.',
+  cover: { motif: 'star', palette: 'violet', backdrop: 'beam' },
+  points: 20,
+  lessonCount: 2,
+  durationSeconds: 200,
+  completedLessonCount: 0,
+  status: 'not_started',
+  lastLessonId: null,
+  lessons: [video, article],
 };
 
 const createPage = (items: Course[]) => ({ items, nextCursor: null });
@@ -27,7 +56,11 @@ function openLesson(lesson: Lesson) {
 beforeEach(() => {
   stubApi('listCourses', createPage([course]));
   stubApi('listMyCourses', createPage([]));
-  stubApi('getCourseCounts', { courseCount: 1, lessonCount: 2, categories: [{ category: 'interviewing', courseCount: 1 }] });
+  stubApi('getCourseCounts', {
+    courseCount: 1,
+    lessonCount: 2,
+    categories: [{ category: 'interviewing', courseCount: 1 }],
+  });
   stubApi('getCourse', course);
   stubApi('saveLessonProgress', { hasCompletedCourse: false, awardedPoints: 0 });
 });
@@ -46,7 +79,10 @@ describe('catalog', () => {
     await fillField('Search courses', ' story ');
     await advanceTime(300);
 
-    expect(getRequests('listCourses').at(-1)?.query).toEqual({ category: 'interviewing', search: 'story' });
+    expect(getRequests('listCourses').at(-1)?.query).toEqual({
+      category: 'interviewing',
+      search: 'story',
+    });
   });
 
   test('offers all courses when nothing matches', async () => {
@@ -124,7 +160,10 @@ describe.each(['video', 'audio'] as const)('%s lesson', (kind) => {
   test('saves the position while playing', async () => {
     await openLesson(lesson);
 
-    fireEvent(await screen.findByTestId('player'), 'progress', { positionSeconds: 25, durationSeconds: 100 });
+    fireEvent(await screen.findByTestId('player'), 'progress', {
+      positionSeconds: 25,
+      durationSeconds: 100,
+    });
     await advanceTime(5000);
 
     expect(getLastProgress()).toEqual({ position: 0.25 });
@@ -157,7 +196,10 @@ describe.each(['video', 'audio'] as const)('%s lesson', (kind) => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByTestId('player')).toHaveProp('uri', 'http://api.test/media?signature=2');
+    expect(await screen.findByTestId('player')).toHaveProp(
+      'uri',
+      'http://api.test/media?signature=2',
+    );
   });
 });
 
@@ -172,7 +214,11 @@ test('an audio lesson skips forward by 15 seconds', async () => {
 describe('article lesson', () => {
   async function scrollHalfway() {
     fireEvent.scroll(await screen.findByTestId('lesson-content'), {
-      nativeEvent: { contentOffset: { y: 200 }, contentSize: { height: 1000 }, layoutMeasurement: { height: 600 } },
+      nativeEvent: {
+        contentOffset: { y: 200 },
+        contentSize: { height: 1000 },
+        layoutMeasurement: { height: 600 },
+      },
     });
   }
 

@@ -8,10 +8,24 @@ import path from 'node:path';
 
 import { findChromium } from '../../e2e/support/environment.ts';
 import { LANGUAGES } from '../../server/src/domain/language.ts';
-import { DURATIONS_PATH, getVideoName, MEDIA_DIRECTORY, readStarterCourses } from '../../server/src/modules/courses/starter-library.ts';
-import { buildSlides, buildSlidesHtml, getSlideSeconds, SLIDE_SIZE, type Slide } from './slides.mts';
+import {
+  DURATIONS_PATH,
+  getVideoName,
+  MEDIA_DIRECTORY,
+  readStarterCourses,
+} from '../../server/src/modules/courses/starter-library.ts';
+import {
+  buildSlides,
+  buildSlidesHtml,
+  getSlideSeconds,
+  SLIDE_SIZE,
+  type Slide,
+} from './slides.mts';
 
-const FONT_FILES = { 600: '600SemiBold/Nunito_600SemiBold.ttf', 800: '800ExtraBold/Nunito_800ExtraBold.ttf' };
+const FONT_FILES = {
+  600: '600SemiBold/Nunito_600SemiBold.ttf',
+  800: '800ExtraBold/Nunito_800ExtraBold.ttf',
+};
 
 const FONT_CSS = Object.entries(FONT_FILES)
   .map(([weight, file]) => {
@@ -21,7 +35,8 @@ const FONT_CSS = Object.entries(FONT_FILES)
   })
   .join('');
 
-const sumSeconds = (slides: Slide[]) => slides.reduce((total, slide) => total + getSlideSeconds(slide), 0);
+const sumSeconds = (slides: Slide[]) =>
+  slides.reduce((total, slide) => total + getSlideSeconds(slide), 0);
 
 async function captureSlides(page: Page, html: string): Promise<Buffer> {
   await page.setContent(`${html}<style>${FONT_CSS}</style>`);
@@ -32,7 +47,10 @@ async function captureSlides(page: Page, html: string): Promise<Buffer> {
 /** `image` holds the slides stacked vertically. Each frame is a crop of it. */
 function encodeVideo(image: Buffer, slides: Slide[], outputPath: string): void {
   const startTimes = slides.map((_slide, index) => sumSeconds(slides.slice(0, index)));
-  const slideIndex = startTimes.slice(1).map((seconds) => `gte(t,${seconds})`).join('+');
+  const slideIndex = startTimes
+    .slice(1)
+    .map((seconds) => `gte(t,${seconds})`)
+    .join('+');
   const { width, height } = SLIDE_SIZE;
   const filter = `scale=out_color_matrix=bt709,format=yuv420p,loop=-1:1,setpts=N/2/TB,crop=${width}:${height}:0:'${height}*(${slideIndex})'`;
   const options = [

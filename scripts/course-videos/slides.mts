@@ -1,7 +1,10 @@
 import { buildCoverSvg, COVER_PALETTES } from '@spotlit/common/courses/cover';
 
 import type { Language } from '../../server/src/domain/language.ts';
-import { estimateReadingSeconds, parseLessonText } from '../../server/src/modules/courses/lesson-text.ts';
+import {
+  estimateReadingSeconds,
+  parseLessonText,
+} from '../../server/src/modules/courses/lesson-text.ts';
 import type { LessonBlock } from '../../server/src/modules/courses/schemas.ts';
 import type { StarterCourse } from '../../server/src/modules/courses/starter-library.ts';
 
@@ -24,17 +27,26 @@ export interface Slide {
 /** Splits a block between sentences, so that a slide does not hold too much text. */
 function splitBlock({ type, text }: LessonBlock, language: Language): Slide[] {
   const slides: Slide[] = [];
-  for (const { segment } of new Intl.Segmenter(language, { granularity: 'sentence' }).segment(text)) {
+  for (const { segment } of new Intl.Segmenter(language, { granularity: 'sentence' }).segment(
+    text,
+  )) {
     const slide = slides.at(-1);
-    if (slide && estimateReadingSeconds(slide.text + segment) <= MAX_SLIDE_SECONDS) slide.text += segment;
+    if (slide && estimateReadingSeconds(slide.text + segment) <= MAX_SLIDE_SECONDS)
+      slide.text += segment;
     else slides.push({ type, text: segment });
   }
   return slides;
 }
 
-export function buildSlides({ title, body }: StarterCourse['lessons'][number], language: Language): Slide[] {
+export function buildSlides(
+  { title, body }: StarterCourse['lessons'][number],
+  language: Language,
+): Slide[] {
   const blocks = parseLessonText(body[language]);
-  return [{ type: 'title', text: title[language] }, ...blocks.flatMap((block) => splitBlock(block, language))];
+  return [
+    { type: 'title', text: title[language] },
+    ...blocks.flatMap((block) => splitBlock(block, language)),
+  ];
 }
 
 export function getSlideSeconds(slide: Slide): number {
@@ -48,11 +60,17 @@ function escapeHtml(text: string): string {
 /** Emphasizes a short lead-in, such as "Result:". */
 function formatCaption({ type, text }: Slide): string {
   const html = escapeHtml(text);
-  return type === 'bullet' ? html.replace(/^[^:：?？.。]{2,28}[:：?？.。](?=.{4})/, '<b>$&</b>') : html;
+  return type === 'bullet'
+    ? html.replace(/^[^:：?？.。]{2,28}[:：?？.。](?=.{4})/, '<b>$&</b>')
+    : html;
 }
 
 /** Returns a page with the slides stacked vertically. */
-export function buildSlidesHtml(course: StarterCourse, slides: Slide[], language: Language): string {
+export function buildSlidesHtml(
+  course: StarterCourse,
+  slides: Slide[],
+  language: Language,
+): string {
   const { light, accent, dark, from } = COVER_PALETTES[course.cover.palette];
   const sections = slides.map((slide, index) => {
     const label = LABELS[language][slide.type];

@@ -27,7 +27,11 @@ const BACKDROP_PATHS: Record<CourseCover['backdrop'], string[]> = {
       return `M${x} ${y}a3 3 0 1 1 0 .1zM${x + 226} ${y + 108}a3 3 0 1 1 0 .1z`;
     }).join(''),
   ],
-  hills: ['M0 104q70-50 160 0t160-24v100H0z', 'M0 150q90-44 180-8t140-12v50H0z', 'M252 38a18 18 0 1 1 0 .1z'],
+  hills: [
+    'M0 104q70-50 160 0t160-24v100H0z',
+    'M0 150q90-44 180-8t140-12v50H0z',
+    'M252 38a18 18 0 1 1 0 .1z',
+  ],
   steps: ['M20 180 200 0h120v180z', 'M110 180 290 0h30v180z', 'M200 180 320 60v120z'],
 };
 
@@ -35,7 +39,10 @@ const BACKDROP_PATHS: Record<CourseCover['backdrop'], string[]> = {
  * Returns an SVG document that fills any box; the motif also survives a square crop.
  * `gradientId` must be unique on the page.
  */
-export function buildCoverSvg({ motif, palette, backdrop }: CourseCover, gradientId: string): string {
+export function buildCoverSvg(
+  { motif, palette, backdrop }: CourseCover,
+  gradientId: string,
+): string {
   const colors = COVER_PALETTES[palette];
   const shadowColors = { light: colors.dark, accent: colors.dark, dark: colors.dark };
   return [
@@ -43,7 +50,9 @@ export function buildCoverSvg({ motif, palette, backdrop }: CourseCover, gradien
     `<defs><linearGradient id="${gradientId}" x1="0" y1="0" x2="1" y2="1">`,
     `<stop offset="0" stop-color="${colors.from}"/><stop offset="1" stop-color="${colors.to}"/>`,
     `</linearGradient></defs><rect width="320" height="180" fill="url(#${gradientId})"/>`,
-    ...BACKDROP_PATHS[backdrop].map((path) => `<path d="${path}" fill="${colors.light}" opacity="0.1"/>`),
+    ...BACKDROP_PATHS[backdrop].map(
+      (path) => `<path d="${path}" fill="${colors.light}" opacity="0.1"/>`,
+    ),
     `<g transform="translate(112 42) scale(1.04)" opacity="0.28">${COVER_MOTIFS[motif](shadowColors).join('')}</g>`,
     `<g transform="translate(108 37) scale(1.04)">${COVER_MOTIFS[motif](colors).join('')}</g>`,
     '</svg>',

@@ -1,8 +1,24 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-
-import type { Course, CourseCounts, CoursePage, ListCoursesData, ListMyCoursesData } from '../api/generated';
 import {
-  getCourseCountsOptions, getCourseOptions, listCoursesInfiniteOptions, listMyCoursesInfiniteOptions, saveLessonProgressMutation,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type {
+  Course,
+  CourseCounts,
+  CoursePage,
+  ListCoursesData,
+  ListMyCoursesData,
+} from '../api/generated';
+import {
+  getCourseCountsOptions,
+  getCourseOptions,
+  listCoursesInfiniteOptions,
+  listMyCoursesInfiniteOptions,
+  saveLessonProgressMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
@@ -23,11 +39,16 @@ export function useCourse(courseId: string): UseQueryResult<Course> {
 }
 
 export function useCompleteLesson(): ApiMutation<typeof saveLessonProgressMutation> {
-  return useMutation({ ...saveLessonProgressMutation(), meta: { invalidates: ['courses', 'points'] } });
+  return useMutation({
+    ...saveLessonProgressMutation(),
+    meta: { invalidates: ['courses', 'points'] },
+  });
 }
 
 /** Fails without a toast. The cached course gets the position at once, so resuming works offline. */
-export function useSaveLessonPosition(courseId: string): ApiMutation<typeof saveLessonProgressMutation> {
+export function useSaveLessonPosition(
+  courseId: string,
+): ApiMutation<typeof saveLessonProgressMutation> {
   const queryClient = useQueryClient();
   return useMutation({
     ...saveLessonProgressMutation(),
@@ -39,7 +60,9 @@ export function useSaveLessonPosition(courseId: string): ApiMutation<typeof save
           course && {
             ...course,
             lastLessonId: lessonId,
-            lessons: course.lessons.map((lesson) => (lesson.id === lessonId ? { ...lesson, position } : lesson)),
+            lessons: course.lessons.map((lesson) =>
+              lesson.id === lessonId ? { ...lesson, position } : lesson,
+            ),
           },
       );
     },

@@ -22,13 +22,27 @@ export default function MyCoursesScreen(): ReactElement {
     <Screen
       scroll={false}
       header={<Header title={t('courses.mine')} />}
-      toolbar={<SegmentedControl label={t('courses.mine')} options={options} value={status} onChange={setStatus} />}
+      toolbar={
+        <SegmentedControl
+          label={t('courses.mine')}
+          options={options}
+          value={status}
+          onChange={setStatus}
+        />
+      }
     >
       <PagedList
         query={query}
         keyExtractor={(course) => course.id}
         renderItem={(course) => <CourseRow course={course} />}
-        empty={<EmptyState icon="school" title={t(`courses.noneWithStatus.${status}`)} message={t('courses.noneWithStatusHint')} action={{ label: t('courses.browse'), onPress: goBack }} />}
+        empty={
+          <EmptyState
+            icon="school"
+            title={t(`courses.noneWithStatus.${status}`)}
+            message={t('courses.noneWithStatusHint')}
+            action={{ label: t('courses.browse'), onPress: goBack }}
+          />
+        }
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ title:
   en: "Answer with a story: STAR"
   zh: 用 STAR 法则讲好经历
 summary:
-  en: Turn "tell me about a time" into a 90-second interview answer that proves what you can do.
+  en: Turn “tell me about a time” into a 90-second interview answer that proves what you can do.
   zh: 把“请举个例子”答成 90 秒的好故事，用事实向面试官证明能力。
 category: interviewing
 competency: communication
@@ -12,12 +12,13 @@ cover:
   palette: violet
   backdrop: beam
 lessons:
-  - title:
+  - kind: video
+    title:
       en: Four parts, ninety seconds
       zh: 四个部分，九十秒
     body:
       en: |
-        Anyone can say "I handle pressure well". An interviewer believes it only after hearing one real occasion.
+        Anyone can say “I handle pressure well”. An interviewer believes it only after hearing one real occasion.
         - Situation, 15 seconds: where you were and what went wrong.
         - Task, 10 seconds: what you had to achieve, and by when.
         - Action, 50 seconds: two or three things that you did, and why.
@@ -37,11 +38,11 @@ lessons:
       zh: 讲清楚“我”做了什么
     body:
       en: |
-        The most common weak answer is all "we": we discussed it, we worked hard, we fixed it. The interviewer is hiring one person and cannot tell which part was yours.
-        Give the team one sentence of credit, then switch to "I" and to verbs that someone could have watched: called, compared, rewrote, tested. "Coordinated" and "was involved in" hide the work.
+        The most common weak answer is all “we”: we discussed it, we worked hard, we fixed it. The interviewer is hiring one person and cannot tell which part was yours.
+        Give the team one sentence of credit, then switch to “I” and to verbs that someone could have watched: called, compared, rewrote, tested. “Coordinated” and “was involved in” hide the work.
         Add the reason for one choice. A reason shows judgement, and judgement is what carries over to a new job.
         > Four of us worked on the complaints. My part was refunds. I read the last 80 cases first, because I suspected that most had one cause, and 50 did: the size chart was wrong.
-        ! Write your story down and circle every "we". Replace at least half with what you did yourself.
+        ! Write your story down and circle every “we”. Replace at least half with what you did yourself.
       zh: |
         最常见的弱回答，通篇都是“我们”：我们讨论了，我们很努力，我们解决了。可面试官只招你一个人，他听不出哪部分是你做的。
         先用一句话交代团队，然后换成“我”，用看得见的动词：打电话、比对、重写、测试。“协调”“参与”这类词，反而把工作藏了起来。
@@ -53,12 +54,12 @@ lessons:
       zh: 用结果收尾
     body:
       en: |
-        "It went well" throws away the ending. A result compares before and after, and you need no sales target to have one.
+        “It went well” throws away the ending. A result compares before and after, and you need no sales target to have one.
         - Time: the weekly report went from three hours to forty minutes.
         - Quality: there were no returns for that fault in the next quarter.
         - Adoption: two other shifts started using my checklist.
         - Trust: the client asked for me on the next order.
-        Never invent a figure, because the next question will be how you measured it. Say "about" for an estimate. A poor result can still be a good answer if you say what you changed afterwards.
+        Never invent a figure, because the next question will be how you measured it. Say “about” for an estimate. A poor result can still be a good answer if you say what you changed afterwards.
         > We missed the date by two days. Since then I confirm supplier dates in writing, and my last five projects were on time.
         ! Write a before-and-after sentence for three things you have done.
       zh: |

@@ -12,18 +12,19 @@ cover:
   palette: ocean
   backdrop: rings
 lessons:
-  - title:
+  - kind: video
+    title:
       en: From duty to achievement
       zh: 从职责到成果
     body:
       en: |
-        "Responsible for the shop’s social media" describes the job. It is equally true of the person who did it badly.
+        “Responsible for the shop’s social media” describes the job. It is equally true of the person who did it badly.
         - Start with a verb: built, cut, sold, trained, repaired.
         - Say what you worked on, and how.
         - End with what changed.
         > Filmed three product videos a week, growing the shop’s followers from 800 to 5,200 in six months.
         Keep a line to one idea, and put the strongest line of each job first. It may be the only one that is read.
-        ! Find every "responsible for" in your resume. Ask "and what came of it?" and write that instead.
+        ! Find every “responsible for” in your resume. Ask “and what came of it?” and write that instead.
       zh: |
         “负责门店新媒体运营”写的是岗位，做得很差的人也能这么写。
         - 用动词开头：搭建、降低、销售、培训、修复。
@@ -42,7 +43,7 @@ lessons:
         - How fast? Response time, days to close the books.
         - How well? Error rate, pass rate, repeat orders.
         - Compared with what? The target, last year, the team average.
-        A number needs a reference. "Sales of ¥600,000" means little; "120% of target, second of nine" means a lot. If a figure is confidential, give a percentage. Claim only your share of a team result.
+        A number needs a reference. “Sales of ¥600,000” means little; “120% of target, second of nine” means a lot. If a figure is confidential, give a percentage. Claim only your share of a team result.
         > Handled about 70 calls a day and resolved 85% on first contact, against a team average of 76%.
         ! Add one number that you could explain to each job on your resume.
       zh: |
@@ -61,7 +62,7 @@ lessons:
       en: |
         The first read is a skim, often on a phone. The top third of the page must show the role you want, your latest job and your best evidence.
         Use one column and this order: contact details, a two-line summary, experience from newest to oldest, education, skills. New graduates can put education first. One page is enough for the first several years.
-        Give the latest job four or five lines and old jobs one or two. Remove skill bars, since nobody knows what 80% of Excel means, and adjectives such as "hard-working".
+        Give the latest job four or five lines and old jobs one or two. Remove skill bars, since nobody knows what 80% of Excel means, and adjectives such as “hard-working”.
         > Warehouse supervisor, five years in cold-chain logistics. Leads a shift of 18; raised stock accuracy from 96% to 99.5%.
         ! Show a friend your resume for ten seconds. Ask which job you want and what you are good at.
       zh: |

@@ -23,12 +23,20 @@ interface AudioControlsProps extends Omit<PlayerProps, 'ref' | 'onPlayingChange'
   durationSeconds: number;
 }
 
-export function AudioControls({ cover, durationSeconds, onProgress, ...playerProps }: AudioControlsProps): ReactElement {
+export function AudioControls({
+  cover,
+  durationSeconds,
+  onProgress,
+  ...playerProps
+}: AudioControlsProps): ReactElement {
   const { t } = useTranslation();
   const { playback } = useDeviceAdapters();
   const player = useRef<PlayerHandle>(null);
   const [isPlaying, setIsPlaying] = useState(false);
-  const [progress, setProgress] = useState({ positionSeconds: playerProps.startSeconds ?? 0, durationSeconds });
+  const [progress, setProgress] = useState({
+    positionSeconds: playerProps.startSeconds ?? 0,
+    durationSeconds,
+  });
   const totalSeconds = Math.max(progress.durationSeconds || durationSeconds, 1);
 
   function skip(seconds: number): void {
@@ -54,18 +62,40 @@ export function AudioControls({ cover, durationSeconds, onProgress, ...playerPro
         }}
       />
       <CoverImage cover={cover} style={styles.cover} />
-      <ProgressBar progress={progress.positionSeconds / totalSeconds} label={t('courses.player.position')} />
+      <ProgressBar
+        progress={progress.positionSeconds / totalSeconds}
+        label={t('courses.player.position')}
+      />
       <Row justify="space-between">
-        <Text variant="caption" color="muted" tabular>{formatDuration(progress.positionSeconds)}</Text>
-        <Text variant="caption" color="muted" tabular>{formatDuration(totalSeconds)}</Text>
+        <Text variant="caption" color="muted" tabular>
+          {formatDuration(progress.positionSeconds)}
+        </Text>
+        <Text variant="caption" color="muted" tabular>
+          {formatDuration(totalSeconds)}
+        </Text>
       </Row>
       <Row gap="xl" justify="center">
-        <IconButton icon="play-back" label={t('courses.player.rewind', { seconds: SKIP_SECONDS })} onPress={() => skip(-SKIP_SECONDS)} />
-        <IconButton variant="brand" icon={isPlaying ? 'pause' : 'play'} label={t(isPlaying ? 'courses.player.pause' : 'courses.player.play')} onPress={togglePlayback} />
-        <IconButton icon="play-forward" label={t('courses.player.forward', { seconds: SKIP_SECONDS })} onPress={() => skip(SKIP_SECONDS)} />
+        <IconButton
+          icon="play-back"
+          label={t('courses.player.rewind', { seconds: SKIP_SECONDS })}
+          onPress={() => skip(-SKIP_SECONDS)}
+        />
+        <IconButton
+          variant="brand"
+          icon={isPlaying ? 'pause' : 'play'}
+          label={t(isPlaying ? 'courses.player.pause' : 'courses.player.play')}
+          onPress={togglePlayback}
+        />
+        <IconButton
+          icon="play-forward"
+          label={t('courses.player.forward', { seconds: SKIP_SECONDS })}
+          onPress={() => skip(SKIP_SECONDS)}
+        />
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ cover: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radii.input } });
+const styles = StyleSheet.create({
+  cover: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radii.input },
+});

@@ -26,10 +26,16 @@ const HORIZONTAL_PAN_THRESHOLD = 10;
 
 function CarouselCard({ course }: { course: CourseSummary }): ReactElement {
   return (
-    <Card variant="secondary" style={styles.card} onPress={() => router.push(`/courses/${course.id}`)}>
+    <Card
+      variant="secondary"
+      style={styles.card}
+      onPress={() => router.push(`/courses/${course.id}`)}
+    >
       <CoverImage cover={course.cover} style={styles.cover} />
       <Column gap="xs" fill justify="space-between" style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>{course.title}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {course.title}
+        </Text>
         <CourseStatus course={course} />
       </Column>
     </Card>
@@ -42,15 +48,21 @@ export function CourseCarousel(): ReactElement | null {
   const { width, fontScale } = useWindowDimensions();
   const query = useCourses({});
   const startedCourses = useMyCourses({ status: 'in_progress' }).data?.pages[0]?.items ?? [];
-  const newCourses = query.data?.pages[0]?.items.filter((course) => course.status === 'not_started') ?? [];
+  const newCourses =
+    query.data?.pages[0]?.items.filter((course) => course.status === 'not_started') ?? [];
   // The two queries refetch separately, so one course can be in both for a moment.
-  const coursesById = new Map([...startedCourses, ...newCourses].map((course) => [course.id, course]));
+  const coursesById = new Map(
+    [...startedCourses, ...newCourses].map((course) => [course.id, course]),
+  );
   const courses = [...coursesById.values()].slice(0, COURSE_COUNT);
   const height = COVER_HEIGHT + TEXT_HEIGHT * fontScale + 2 * spacing.md;
 
   if (query.data && courses.length === 0) return null;
   return (
-    <Section title={t('courses.carousel')} action={{ label: t('common.seeAll'), onPress: () => router.navigate('/courses') }}>
+    <Section
+      title={t('courses.carousel')}
+      action={{ label: t('common.seeAll'), onPress: () => router.navigate('/courses') }}
+    >
       <QueryState query={query} compact skeleton={<Skeleton height={height} />}>
         {() => (
           <View style={styles.viewport}>

@@ -25,7 +25,8 @@ export function CourseCatalog({ isTab = false }: { isTab?: boolean }): ReactElem
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<CourseCategory>();
-  const search = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH), SEARCH_DELAY_MS) || undefined;
+  const search =
+    useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH), SEARCH_DELAY_MS) || undefined;
   const query = useCourses({ category, search });
   const counts = useCourseCounts().data;
   const latestCourse = useMyCourses({ status: 'in_progress' }).data?.pages[0]?.items[0];
@@ -48,14 +49,33 @@ export function CourseCatalog({ isTab = false }: { isTab?: boolean }): ReactElem
       header={
         <CatalogHeader
           title={t('courses.title')}
-          subtitle={counts && `${t('courses.courseCount', { count: counts.courseCount })} · ${t('courses.lessonCount', { count: counts.lessonCount })}`}
-          actions={<IconButton icon="library-outline" variant="glass" label={t('courses.mine')} onPress={() => router.push('/my-courses')} />}
+          subtitle={
+            counts &&
+            `${t('courses.courseCount', { count: counts.courseCount })} · ${t('courses.lessonCount', { count: counts.lessonCount })}`
+          }
+          actions={
+            <IconButton
+              icon="library-outline"
+              variant="glass"
+              label={t('courses.mine')}
+              onPress={() => router.push('/my-courses')}
+            />
+          }
         />
       }
       toolbar={
         <>
-          <SearchField placeholder={t('courses.search')} value={searchText} onChangeText={setSearchText} />
-          <ChipGroup scrollable options={[{ value: undefined, label: t('common.all') }, ...categoryOptions]} selected={category} onSelect={setCategory} />
+          <SearchField
+            placeholder={t('courses.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <ChipGroup
+            scrollable
+            options={[{ value: undefined, label: t('common.all') }, ...categoryOptions]}
+            selected={category}
+            onSelect={setCategory}
+          />
         </>
       }
     >
@@ -65,16 +85,24 @@ export function CourseCatalog({ isTab = false }: { isTab?: boolean }): ReactElem
         renderItem={(course) => <CourseRow course={course} />}
         skeleton={<SkeletonList count={5} height={114} />}
         header={
-          !isFiltered && latestCourse && (
+          !isFiltered &&
+          latestCourse && (
             <>
-              <Section title={t('courses.continueLearning')}><CourseRow course={latestCourse} /></Section>
+              <Section title={t('courses.continueLearning')}>
+                <CourseRow course={latestCourse} />
+              </Section>
               <Section title={t('courses.library')} />
             </>
           )
         }
         empty={
           isFiltered ? (
-            <EmptyState icon="search" title={t('courses.noMatches')} message={t('courses.noMatchesHint')} action={{ label: t('courses.showAll'), onPress: clearFilters }} />
+            <EmptyState
+              icon="search"
+              title={t('courses.noMatches')}
+              message={t('courses.noMatchesHint')}
+              action={{ label: t('courses.showAll'), onPress: clearFilters }}
+            />
           ) : (
             <EmptyState icon="school" title={t('courses.empty')} message={t('courses.emptyHint')} />
           )

@@ -31,22 +31,42 @@ export function CourseCompletion({ course, awardedPoints }: CourseCompletionProp
       contentStyle={styles.content}
       footer={
         <>
-          <Button title={t('common.done')} onPress={() => router.dismissTo(`/courses/${course.id}`)} />
-          {awardedPoints > 0 && <Button variant="ghost" title={t('courses.completion.usePoints')} onPress={() => router.replace('/rewards')} />}
+          <Button
+            title={t('common.done')}
+            onPress={() => router.dismissTo(`/courses/${course.id}`)}
+          />
+          {awardedPoints > 0 && (
+            <Button
+              variant="ghost"
+              title={t('courses.completion.usePoints')}
+              onPress={() => router.replace('/rewards')}
+            />
+          )}
         </>
       }
     >
       <Animated.View entering={ZoomIn.duration(durations.normal)}>
         <CoverImage cover={course.cover} style={styles.medal} />
-        <View style={styles.check}><Icon name="checkmark" size={28} /></View>
+        <View style={styles.check}>
+          <Icon name="checkmark" size={28} />
+        </View>
       </Animated.View>
       <Column gap="sm">
-        <Text variant="display" role="heading" align="center">{t('courses.completion.title')}</Text>
-        <Text color="secondary" align="center">{course.title}</Text>
+        <Text variant="display" role="heading" align="center">
+          {t('courses.completion.title')}
+        </Text>
+        <Text color="secondary" align="center">
+          {course.title}
+        </Text>
       </Column>
       {awardedPoints > 0 && (
-        <Animated.View entering={FadeInDown.delay(durations.fast).duration(durations.normal)} style={styles.points}>
-          <Text variant="title" color="warning" role="alert">{t('courses.points', { count: awardedPoints })}</Text>
+        <Animated.View
+          entering={FadeInDown.delay(durations.fast).duration(durations.normal)}
+          style={styles.points}
+        >
+          <Text variant="title" color="warning" role="alert">
+            {t('courses.points', { count: awardedPoints })}
+          </Text>
         </Animated.View>
       )}
     </Screen>
@@ -55,10 +75,30 @@ export function CourseCompletion({ course, awardedPoints }: CourseCompletionProp
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center' },
-  medal: { width: 176, height: 176, borderRadius: radii.pill, borderWidth: 4, borderColor: tones.warning.text },
-  check: {
-    position: 'absolute', right: 0, bottom: 0, width: 52, height: 52, alignItems: 'center', justifyContent: 'center',
-    borderRadius: radii.pill, borderWidth: 4, borderColor: colors.background, backgroundColor: colors.success,
+  medal: {
+    width: 176,
+    height: 176,
+    borderRadius: radii.pill,
+    borderWidth: 4,
+    borderColor: tones.warning.text,
   },
-  points: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md, borderRadius: radii.pill, backgroundColor: tones.warning.tint },
+  check: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 4,
+    borderColor: colors.background,
+    backgroundColor: colors.success,
+  },
+  points: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: tones.warning.tint,
+  },
 });

@@ -1,6 +1,11 @@
 import type { Course, Lesson, LessonKind } from '@spotlit/common/api';
 import { COVER_ASPECT_RATIO } from '@spotlit/common/courses/cover';
-import { findResumeLesson, getCourseMinutes, getCourseProgress, roundToMinutes } from '@spotlit/common/courses/progress';
+import {
+  findResumeLesson,
+  getCourseMinutes,
+  getCourseProgress,
+  roundToMinutes,
+} from '@spotlit/common/courses/progress';
 import { radii } from '@spotlit/common/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -19,11 +24,18 @@ import { Text } from '@/components/ui/Text';
 import { CourseStatus } from './CourseStatus';
 import { CoverImage } from './CoverImage';
 
-const KIND_ICONS: Record<LessonKind, IconName> = { video: 'play', audio: 'headset', article: 'document-text' };
+const KIND_ICONS: Record<LessonKind, IconName> = {
+  video: 'play',
+  audio: 'headset',
+  article: 'document-text',
+};
 
 export function CourseOverview({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
-  const progressLabel = t('courses.progress', { completed: course.completedLessonCount, total: course.lessonCount });
+  const progressLabel = t('courses.progress', {
+    completed: course.completedLessonCount,
+    total: course.lessonCount,
+  });
   const isCompleted = course.status === 'completed';
   const resumeLesson = course.status === 'in_progress' ? findResumeLesson(course) : undefined;
 
@@ -33,27 +45,48 @@ export function CourseOverview({ course }: { course: Course }): ReactElement {
       t('courses.minutes', { minutes: roundToMinutes(lesson.durationSeconds) }),
       lesson.isCompleted && t('courses.status.completed'),
       lesson === resumeLesson && t('courses.lesson.upNext'),
-    ].filter(Boolean).join(' · ');
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
   return (
     <>
       <Column gap="lg">
         <CoverImage cover={course.cover} style={styles.cover} />
         <Column gap="sm">
-          <Text variant="title" role="heading">{course.title}</Text>
+          <Text variant="title" role="heading">
+            {course.title}
+          </Text>
           <Text color="secondary">{course.summary}</Text>
         </Column>
         <Row gap="sm" wrap>
-          <StatusChip icon="time-outline" label={t('courses.minutes', { minutes: getCourseMinutes(course) })} />
-          {course.competency && <StatusChip tone="brand" icon="barbell" label={t(`labels.competency.${course.competency}`)} />}
+          <StatusChip
+            icon="time-outline"
+            label={t('courses.minutes', { minutes: getCourseMinutes(course) })}
+          />
+          {course.competency && (
+            <StatusChip
+              tone="brand"
+              icon="barbell"
+              label={t(`labels.competency.${course.competency}`)}
+            />
+          )}
           {isCompleted && <CourseStatus course={course} />}
         </Row>
       </Column>
 
       <Card variant="secondary">
         <Text variant="label">{progressLabel}</Text>
-        <ProgressBar progress={getCourseProgress(course)} label={progressLabel} tone={isCompleted ? 'success' : 'brand'} />
-        {!isCompleted && course.points > 0 && <Text variant="small" color="warning">{t('courses.reward', { count: course.points })}</Text>}
+        <ProgressBar
+          progress={getCourseProgress(course)}
+          label={progressLabel}
+          tone={isCompleted ? 'success' : 'brand'}
+        />
+        {!isCompleted && course.points > 0 && (
+          <Text variant="small" color="warning">
+            {t('courses.reward', { count: course.points })}
+          </Text>
+        )}
       </Card>
 
       <Section title={t('courses.lessons')}>
@@ -72,4 +105,6 @@ export function CourseOverview({ course }: { course: Course }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ cover: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radii.card } });
+const styles = StyleSheet.create({
+  cover: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radii.card },
+});

@@ -15,11 +15,19 @@ import { CoverImage } from './CoverImage';
 export function CourseRow({ course }: { course: CourseSummary }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card variant="secondary" style={styles.card} onPress={() => router.push(`/courses/${course.id}`)}>
+    <Card
+      variant="secondary"
+      style={styles.card}
+      onPress={() => router.push(`/courses/${course.id}`)}
+    >
       <CoverImage cover={course.cover} style={styles.cover} />
       <Column gap="xs" fill>
-        <Text variant="captionStrong" color="brand">{t(`labels.courseCategory.${course.category}`)}</Text>
-        <Text variant="bodyStrong" numberOfLines={2}>{course.title}</Text>
+        <Text variant="captionStrong" color="brand">
+          {t(`labels.courseCategory.${course.category}`)}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {course.title}
+        </Text>
         <CourseStatus course={course} />
       </Column>
     </Card>

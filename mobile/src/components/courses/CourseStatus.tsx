@@ -14,13 +14,20 @@ export function CourseStatus({ course }: { course: CourseSummary }): ReactElemen
   const { t } = useTranslation();
 
   if (course.status === 'completed') {
-    return <StatusChip tone="success" icon="checkmark-circle" label={t('courses.status.completed')} />;
+    return (
+      <StatusChip tone="success" icon="checkmark-circle" label={t('courses.status.completed')} />
+    );
   }
   if (course.status === 'in_progress') {
-    const label = t('courses.progress', { completed: course.completedLessonCount, total: course.lessonCount });
+    const label = t('courses.progress', {
+      completed: course.completedLessonCount,
+      total: course.lessonCount,
+    });
     return (
       <Column gap="xs">
-        <Text variant="caption" color="muted">{label}</Text>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
         <ProgressBar progress={getCourseProgress(course)} label={label} height={4} />
       </Column>
     );
@@ -33,7 +40,9 @@ export function CourseStatus({ course }: { course: CourseSummary }): ReactElemen
         {t('courses.minutes', { minutes: getCourseMinutes(course) })}
       </Text>
       {course.points > 0 && (
-        <Text variant="captionStrong" color="warning">{t('courses.points', { count: course.points })}</Text>
+        <Text variant="captionStrong" color="warning">
+          {t('courses.points', { count: course.points })}
+        </Text>
       )}
     </Row>
   );

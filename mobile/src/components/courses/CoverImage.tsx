@@ -14,7 +14,12 @@ export function CoverImage({ cover, style }: CoverImageProps): ReactElement {
   const gradientId = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <SvgXml xml={buildCoverSvg(cover, gradientId)} width="100%" height="100%" style={StyleSheet.absoluteFill} />
+      <SvgXml
+        xml={buildCoverSvg(cover, gradientId)}
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -26,7 +26,14 @@ interface LessonPlayerProps {
   onEnd: () => void;
 }
 
-function MediaPlayer({ course, lesson, mediaUrl, onPositionChange, onEnd, onError }: LessonPlayerProps & { onError: () => void }): ReactElement {
+function MediaPlayer({
+  course,
+  lesson,
+  mediaUrl,
+  onPositionChange,
+  onEnd,
+  onError,
+}: LessonPlayerProps & { onError: () => void }): ReactElement {
   const { t } = useTranslation();
   const { playback } = useDeviceAdapters();
   const [rate, setRate] = useState('1');
@@ -36,7 +43,8 @@ function MediaPlayer({ course, lesson, mediaUrl, onPositionChange, onEnd, onErro
     startSeconds,
     autoPlay: true,
     rate: Number(rate),
-    onProgress: ({ positionSeconds }) => onPositionChange(positionSeconds / Math.max(lesson.durationSeconds, 1)),
+    onProgress: ({ positionSeconds }) =>
+      onPositionChange(positionSeconds / Math.max(lesson.durationSeconds, 1)),
     onEnd,
     onError,
   };
@@ -44,11 +52,24 @@ function MediaPlayer({ course, lesson, mediaUrl, onPositionChange, onEnd, onErro
   return (
     <Column>
       {lesson.kind === 'audio' ? (
-        <AudioControls {...playerProps} cover={course.cover} durationSeconds={lesson.durationSeconds} />
+        <AudioControls
+          {...playerProps}
+          cover={course.cover}
+          durationSeconds={lesson.durationSeconds}
+        />
       ) : (
-        <playback.VideoPlayer {...playerProps} accessibilityLabel={t('courses.player.video', { title: lesson.title })} style={styles.video} />
+        <playback.VideoPlayer
+          {...playerProps}
+          accessibilityLabel={t('courses.player.video', { title: lesson.title })}
+          style={styles.video}
+        />
       )}
-      <SegmentedControl label={t('courses.player.speed')} options={RATE_OPTIONS} value={rate} onChange={setRate} />
+      <SegmentedControl
+        label={t('courses.player.speed')}
+        options={RATE_OPTIONS}
+        value={rate}
+        onChange={setRate}
+      />
     </Column>
   );
 }
@@ -67,13 +88,28 @@ export function LessonPlayer(props: LessonPlayerProps): ReactNode {
   }
 
   if (playingUrl) {
-    return isFocused && <MediaPlayer {...props} mediaUrl={playingUrl} onError={() => setPlayingUrl(null)} />;
+    return (
+      isFocused && (
+        <MediaPlayer {...props} mediaUrl={playingUrl} onError={() => setPlayingUrl(null)} />
+      )
+    );
   }
   return (
-    <EmptyState compact icon="alert-circle-outline" tone="warning" title={t('courses.player.failed')} action={{ label: t('common.retry'), onPress: retryPlayback }} />
+    <EmptyState
+      compact
+      icon="alert-circle-outline"
+      tone="warning"
+      title={t('courses.player.failed')}
+      action={{ label: t('common.retry'), onPress: retryPlayback }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  video: { aspectRatio: 4 / 3, borderRadius: radii.card, overflow: 'hidden', backgroundColor: colors.surfaceSecondary },
+  video: {
+    aspectRatio: 4 / 3,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceSecondary,
+  },
 });

@@ -15,19 +15,33 @@ const CALLOUTS = {
 
 function Block({ block: { type, text } }: { block: LessonBlock }): ReactElement {
   const { t } = useTranslation();
-  const bodyText = <Text selectable color="secondary" style={styles.body}>{text}</Text>;
+  const bodyText = (
+    <Text selectable color="secondary" style={styles.body}>
+      {text}
+    </Text>
+  );
 
   switch (type) {
     case 'paragraph':
       return bodyText;
     case 'heading':
-      return <Text variant="heading" role="heading">{text}</Text>;
+      return (
+        <Text variant="heading" role="heading">
+          {text}
+        </Text>
+      );
     case 'note':
-      return <Text variant="small" color="muted">{text}</Text>;
+      return (
+        <Text variant="small" color="muted">
+          {text}
+        </Text>
+      );
     case 'bullet':
       return (
         <Row align="flex-start">
-          <Text aria-hidden color="brand" style={styles.marker}>•</Text>
+          <Text aria-hidden color="brand" style={styles.marker}>
+            •
+          </Text>
           {bodyText}
         </Row>
       );
@@ -38,7 +52,9 @@ function Block({ block: { type, text } }: { block: LessonBlock }): ReactElement 
         <Column gap="sm" style={[styles.callout, { backgroundColor: tones[tone].tint }]}>
           <Row gap="sm">
             <Icon name={icon} size={16} color={tone} />
-            <Text variant="label" color={tone}>{t(`courses.lesson.${type}`)}</Text>
+            <Text variant="label" color={tone}>
+              {t(`courses.lesson.${type}`)}
+            </Text>
           </Row>
           {bodyText}
         </Column>
@@ -48,7 +64,13 @@ function Block({ block: { type, text } }: { block: LessonBlock }): ReactElement 
 }
 
 export function LessonText({ blocks }: { blocks: LessonBlock[] }): ReactElement {
-  return <Column gap="lg">{blocks.map((block, index) => <Block key={index} block={block} />)}</Column>;
+  return (
+    <Column gap="lg">
+      {blocks.map((block, index) => (
+        <Block key={index} block={block} />
+      ))}
+    </Column>
+  );
 }
 
 const LINE_HEIGHT = 27;

@@ -1,5 +1,9 @@
 import type { Course, Lesson } from '@spotlit/common/api';
-import { findNextLesson, getCourseProgress, getStartPosition } from '@spotlit/common/courses/progress';
+import {
+  findNextLesson,
+  getCourseProgress,
+  getStartPosition,
+} from '@spotlit/common/courses/progress';
 import { useCompleteLesson } from '@spotlit/common/queries/courses';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -34,7 +38,10 @@ export function LessonView({ course, lesson, onCourseComplete }: LessonViewProps
 
   /** Resolves to true if this completed the course. A failure shows a toast and rejects. */
   async function completeLesson(): Promise<boolean> {
-    const result = await mutateAsync({ path: { lessonId: lesson.id }, body: { position: 1, isCompleted: true } });
+    const result = await mutateAsync({
+      path: { lessonId: lesson.id },
+      body: { position: 1, isCompleted: true },
+    });
     recordPosition(1);
     if (result.hasCompletedCourse) onCourseComplete(result.awardedPoints);
     return result.hasCompletedCourse;
@@ -59,17 +66,40 @@ export function LessonView({ course, lesson, onCourseComplete }: LessonViewProps
   return (
     <Screen
       scroll={false}
-      header={<Header title={t('courses.lesson.number', { number: index + 1, total: course.lessons.length })} subtitle={course.title} />}
+      header={
+        <Header
+          title={t('courses.lesson.number', { number: index + 1, total: course.lessons.length })}
+          subtitle={course.title}
+        />
+      }
       toolbar={
-        <ProgressBar height={4} progress={getCourseProgress(course)} label={t('courses.progress', { completed: course.completedLessonCount, total: course.lessonCount })} />
+        <ProgressBar
+          height={4}
+          progress={getCourseProgress(course)}
+          label={t('courses.progress', {
+            completed: course.completedLessonCount,
+            total: course.lessonCount,
+          })}
+        />
       }
       footer={<Button title={getButtonTitle()} onPress={continueCourse} />}
     >
-      <ResumingScrollView startPosition={isArticle ? getStartPosition(lesson) : 0} onPositionChange={isArticle ? recordPosition : undefined}>
+      <ResumingScrollView
+        startPosition={isArticle ? getStartPosition(lesson) : 0}
+        onPositionChange={isArticle ? recordPosition : undefined}
+      >
         {lesson.mediaUrl && (
-          <LessonPlayer course={course} lesson={lesson} mediaUrl={lesson.mediaUrl} onPositionChange={recordPosition} onEnd={completeOnPlaybackEnd} />
+          <LessonPlayer
+            course={course}
+            lesson={lesson}
+            mediaUrl={lesson.mediaUrl}
+            onPositionChange={recordPosition}
+            onEnd={completeOnPlaybackEnd}
+          />
         )}
-        <Text variant="title" role="heading">{lesson.title}</Text>
+        <Text variant="title" role="heading">
+          {lesson.title}
+        </Text>
         <LessonText blocks={lesson.blocks} />
       </ResumingScrollView>
     </Screen>

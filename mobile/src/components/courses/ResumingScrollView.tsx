@@ -9,7 +9,11 @@ interface ResumingScrollViewProps {
   children: ReactNode;
 }
 
-export function ResumingScrollView({ startPosition, onPositionChange, children }: ResumingScrollViewProps): ReactElement {
+export function ResumingScrollView({
+  startPosition,
+  onPositionChange,
+  children,
+}: ResumingScrollViewProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const heights = useRef({ viewport: 0, content: 0 });
   const hasResumed = useRef(false);
@@ -19,10 +23,17 @@ export function ResumingScrollView({ startPosition, onPositionChange, children }
     const { viewport, content } = heights.current;
     if (hasResumed.current || viewport === 0 || content === 0) return;
     hasResumed.current = true;
-    scrollView.current?.scrollTo({ y: startPosition * Math.max(content - viewport, 0), animated: false });
+    scrollView.current?.scrollTo({
+      y: startPosition * Math.max(content - viewport, 0),
+      animated: false,
+    });
   }
 
-  function reportPosition({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+  function reportPosition({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
     const distance = contentSize.height - layoutMeasurement.height;
     if (distance > 0) onPositionChange?.(contentOffset.y / distance);
   }

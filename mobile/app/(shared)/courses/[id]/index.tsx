@@ -21,11 +21,31 @@ export default function CourseScreen(): ReactElement {
 
   return (
     <Screen
-      header={<Header title={course ? t(`labels.courseCategory.${course.category}`) : t('courses.title')} />}
+      header={
+        <Header
+          title={course ? t(`labels.courseCategory.${course.category}`) : t('courses.title')}
+        />
+      }
       onRefresh={query.refetch}
-      footer={resumeLesson && <Button icon="play" title={t(`courses.open.${course.status}`)} onPress={() => router.push(`/courses/${id}/lessons/${resumeLesson.id}`)} />}
+      footer={
+        resumeLesson && (
+          <Button
+            icon="play"
+            title={t(`courses.open.${course.status}`)}
+            onPress={() => router.push(`/courses/${id}/lessons/${resumeLesson.id}`)}
+          />
+        )
+      }
     >
-      <QueryState query={query} skeleton={<><Skeleton height={196} /><SkeletonList count={4} /></>}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={196} />
+            <SkeletonList count={4} />
+          </>
+        }
+      >
         {(data) => <CourseOverview course={data} />}
       </QueryState>
     </Screen>

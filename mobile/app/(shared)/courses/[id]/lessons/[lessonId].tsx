@@ -19,13 +19,29 @@ export default function LessonScreen(): ReactElement {
   const course = isApiError(query.error, 'course_not_found') ? undefined : query.data;
   const lesson = course?.lessons.find((item) => item.id === lessonId);
 
-  if (course && awardedPoints !== undefined) return <CourseCompletion course={course} awardedPoints={awardedPoints} />;
-  if (course && lesson) return <LessonView key={lesson.id} course={course} lesson={lesson} onCourseComplete={setAwardedPoints} />;
+  if (course && awardedPoints !== undefined)
+    return <CourseCompletion course={course} awardedPoints={awardedPoints} />;
+  if (course && lesson)
+    return (
+      <LessonView
+        key={lesson.id}
+        course={course}
+        lesson={lesson}
+        onCourseComplete={setAwardedPoints}
+      />
+    );
   return (
     <Screen header={<Header title={t('courses.title')} />}>
       <QueryState query={query}>
         {() => (
-          <EmptyState icon="school" title={t('courses.lesson.removed')} action={{ label: t('courses.lesson.backToCourse'), onPress: () => router.dismissTo(`/courses/${id}`) }} />
+          <EmptyState
+            icon="school"
+            title={t('courses.lesson.removed')}
+            action={{
+              label: t('courses.lesson.backToCourse'),
+              onPress: () => router.dismissTo(`/courses/${id}`),
+            }}
+          />
         )}
       </QueryState>
     </Screen>
