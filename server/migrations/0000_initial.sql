@@ -371,6 +371,16 @@ CREATE TABLE "openings" (
 	CONSTRAINT "question_count_in_range" CHECK ("openings"."question_count" between 3 and 15)
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"operator_id" uuid,
+	"action" text NOT NULL,
+	"subject_id" text,
+	"subject" jsonb NOT NULL,
+	"details" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "order_updates" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -654,6 +664,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "custom_questions" ADD CONSTRAINT "custom_questions_opening_id_openings_id_fk" FOREIGN KEY ("opening_id") REFERENCES "public"."openings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "openings" ADD CONSTRAINT "openings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "openings" ADD CONSTRAINT "openings_position_id_positions_id_fk" FOREIGN KEY ("position_id") REFERENCES "public"."positions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_updates" ADD CONSTRAINT "order_updates_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_placed_by_users_id_fk" FOREIGN KEY ("placed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -746,6 +757,8 @@ CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_
 CREATE INDEX "custom_questions_opening_id_index_index" ON "custom_questions" USING btree ("opening_id","index");--> statement-breakpoint
 CREATE INDEX "openings_company_id_created_at_id_index" ON "openings" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "openings_company_id_status_created_at_id_index" ON "openings" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_action_created_at_id_index" ON "audit_entries" USING btree ("action","created_at","id");--> statement-breakpoint
 CREATE INDEX "order_updates_order_id_created_at_index" ON "order_updates" USING btree ("order_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_company_id_created_at_id_index" ON "orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_placed_by_index" ON "orders" USING btree ("placed_by");--> statement-breakpoint

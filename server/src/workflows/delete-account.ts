@@ -16,6 +16,7 @@ import { integrations } from '../modules/integration/tables.ts';
 import { interviews } from '../modules/interviews/tables.ts';
 import { notifications } from '../modules/notifications/tables.ts';
 import { openings } from '../modules/openings/tables.ts';
+import { assertNotLastOperator } from '../modules/operator/staff/service.ts';
 import { erasePointsData } from '../modules/points/personal-data.ts';
 import { erasePoolData } from '../modules/pool/personal-data.ts';
 import { eraseResumeData } from '../modules/resumes/personal-data.ts';
@@ -112,11 +113,12 @@ async function leaveCompany(
 /** The users row stays, empty, because orders, decisions and company notes refer to it. */
 export function deleteAccount(
   dependencies: Dependencies,
-  { id: userId, companyId, phone }: User,
+  { id: userId, role, companyId, phone }: User,
 ): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     const { db, clock, settings } = transaction;
     if (companyId !== null) await leaveCompany(transaction, companyId, userId);
+    if (role === 'operator') await assertNotLastOperator(transaction, userId);
     await lockUser(transaction, userId);
     await revokeUserSessions(transaction, userId);
     await purgeAccount(transaction, { userId });

@@ -61,7 +61,8 @@ export const paymentRoutes: Route[] = [
       params: z.object({ priceCode: PriceCode }),
       body: z.object({ amountFen: AmountFen.max(MAX_PRICE_FEN) }),
     },
-    ({ dependencies, params, body }) => setPrice(dependencies, params.priceCode, body.amountFen),
+    ({ dependencies, user, params, body }) =>
+      setPrice(dependencies, user.id, params.priceCode, body.amountFen),
   ),
   api.get(
     '/operator/refunds',

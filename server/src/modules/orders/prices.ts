@@ -1,5 +1,6 @@
+import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { publishChange } from '../../realtime/changes.ts';
+import { recordAuditEntry } from '../operator/audit/service.ts';
 import {
   CheckType,
   QuotaPack,
@@ -61,14 +62,23 @@ export async function computeAmountFen(
 }
 
 /** Orders that exist keep their amount. */
-export async function setPrice(
+export function setPrice(
   dependencies: Dependencies,
+  operatorId: string,
   code: PriceCode,
   amountFen: number,
 ): Promise<void> {
-  await dependencies.db
-    .insert(prices)
-    .values({ code, amountFen })
-    .onConflictDoUpdate({ target: prices.code, set: { amountFen } });
-  publishChange(dependencies, { role: 'operator' }, 'operations');
+  return runInTransaction(dependencies, async (transaction) => {
+    const previousAmountFen = (await getPricesFen(transaction))[code];
+    await transaction.db
+      .insert(prices)
+      .values({ code, amountFen })
+      .onConflictDoUpdate({ target: prices.code, set: { amountFen } });
+    await recordAuditEntry(transaction, operatorId, {
+      action: 'price_changed',
+      subjectId: code,
+      subject: code,
+      details: { previousAmountFen, amountFen },
+    });
+  });
 }

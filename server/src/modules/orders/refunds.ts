@@ -8,8 +8,8 @@ import {
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
-import { publishChange } from '../../realtime/changes.ts';
 import { companies } from '../accounts/tables.ts';
+import { recordAuditEntry } from '../operator/audit/service.ts';
 import { notifyBuyers } from './messages.ts';
 import type { Refund, RefundReason } from './schemas.ts';
 import { publishOrderChange } from './state.ts';
@@ -60,7 +60,12 @@ export function markRefunded(
       .update(payments)
       .set({ refundedAt: clock.now(), refundedBy: operatorId })
       .where(isRefund);
-    publishChange(transaction, { role: 'operator' }, 'operations');
+    await recordAuditEntry(transaction, operatorId, {
+      action: 'refund_completed',
+      subjectId: refundId,
+      subject: payment.transactionId,
+      details: { amountFen: payment.amountFen },
+    });
     const [order] = await db.select().from(orders).where(eq(orders.id, payment.orderId));
     if (!order) return;
     await publishOrderChange(transaction, order);

@@ -1,0 +1,144 @@
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { runInTransaction } from '../../../db/transaction.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { ConflictError } from '../../../http/errors.ts';
+import { buildNewestFirstClauses, buildPage, type Page } from '../../../http/pagination.ts';
+import { publishChange } from '../../../realtime/changes.ts';
+import { getCompany } from '../../accounts/companies.ts';
+import type { Company } from '../../accounts/schemas.ts';
+import { companies, users } from '../../accounts/tables.ts';
+import { notifyUser } from '../../notifications/service.ts';
+import { lockCompany } from '../../team/company-lock.ts';
+import { recordAuditEntry, type NewAuditEntry } from '../audit/service.ts';
+import { buildWordCondition } from '../search.ts';
+import type { CompanyQuery, OperatorCompany, Suspension } from './schemas.ts';
+
+const FREE_DOWNLOAD_COUNT = 5;
+
+const STATUS_CONDITIONS = {
+  unverified: and(isNull(companies.verifiedAt), isNull(companies.suspendedAt)),
+  verified: and(isNotNull(companies.verifiedAt), isNull(companies.suspendedAt)),
+  suspended: isNotNull(companies.suspendedAt),
+};
+
+function listAdmins({ db }: Dependencies, companyIds: string[]) {
+  return db
+    .select()
+    .from(users)
+    .where(and(inArray(users.companyId, companyIds), eq(users.role, 'employer_admin')))
+    .orderBy(users.createdAt);
+}
+
+export async function searchCompanies(
+  dependencies: Dependencies,
+  { search, status, cursor, limit }: CompanyQuery,
+): Promise<Page<OperatorCompany>> {
+  const page = buildNewestFirstClauses(companies.createdAt, companies.id, cursor);
+  const isMatch = buildWordCondition(search, companies.name, companies.creditCode);
+  const rows = await dependencies.db
+    .select()
+    .from(companies)
+    .where(and(status && STATUS_CONDITIONS[status], isMatch, page.condition))
+    .orderBy(...page.order)
+    .limit(limit + 1);
+  const admins = await listAdmins(
+    dependencies,
+    rows.map(({ id }) => id),
+  );
+  const items = rows.map((company) => ({
+    ...company,
+    admins: admins.filter(({ companyId }) => companyId === company.id),
+  }));
+  return buildPage(items, limit, (row) => [row.createdAt, row.id]);
+}
+
+async function getLockedCompany(transaction: Dependencies, companyId: string): Promise<Company> {
+  await lockCompany(transaction, companyId);
+  return getCompany(transaction, companyId);
+}
+
+async function updateCompany(
+  transaction: Dependencies,
+  operatorId: string,
+  { id: companyId, name }: Company,
+  change: Partial<Company>,
+  entry: Pick<NewAuditEntry, 'action' | 'details'>,
+): Promise<void> {
+  await transaction.db.update(companies).set(change).where(eq(companies.id, companyId));
+  await recordAuditEntry(transaction, operatorId, {
+    ...entry,
+    subjectId: companyId,
+    subject: name,
+  });
+  publishChange(transaction, { companyId }, 'company');
+  publishChange(transaction, { companyId }, 'account');
+}
+
+/** Verification is permanent, so the free downloads are granted once. */
+export function verifyCompany(
+  dependencies: Dependencies,
+  operatorId: string,
+  companyId: string,
+): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    const company = await getLockedCompany(transaction, companyId);
+    if (company.verifiedAt !== null) return;
+    if (company.suspendedAt !== null) {
+      throw new ConflictError('restore_before_verifying', `company ${companyId} is suspended`);
+    }
+    const change = {
+      verifiedAt: transaction.clock.now(),
+      downloadQuota: company.downloadQuota + FREE_DOWNLOAD_COUNT,
+    };
+    await updateCompany(transaction, operatorId, company, change, { action: 'company_verified' });
+    for (const admin of await listAdmins(transaction, [companyId])) {
+      await notifyUser(transaction, admin.id, {
+        category: 'hiring',
+        title: { en: 'Your company is verified', zh: '企业认证已通过' },
+        body: {
+          en: `${FREE_DOWNLOAD_COUNT} free downloads were added to your quota.`,
+          zh: `已赠送 ${FREE_DOWNLOAD_COUNT} 次免费下载。`,
+        },
+        target: { type: 'company' },
+      });
+    }
+  });
+}
+
+/** Every request checks `suspendedAt`, so access ends at the commit. */
+export function suspendCompany(
+  dependencies: Dependencies,
+  operatorId: string,
+  companyId: string,
+  { reason, isCreditCodeReleased }: Suspension,
+): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    const company = await getLockedCompany(transaction, companyId);
+    const releasedCreditCode = (isCreditCodeReleased && company.creditCode) || undefined;
+    if (company.suspendedAt !== null && releasedCreditCode === undefined) return;
+    const change = {
+      suspendedAt: company.suspendedAt ?? transaction.clock.now(),
+      creditCode: isCreditCodeReleased ? null : company.creditCode,
+    };
+    await updateCompany(transaction, operatorId, company, change, {
+      action: 'company_suspended',
+      details: { note: reason, releasedCreditCode },
+    });
+  });
+}
+
+export function restoreCompany(
+  dependencies: Dependencies,
+  operatorId: string,
+  companyId: string,
+): Promise<void> {
+  return runInTransaction(dependencies, async (transaction) => {
+    const company = await getLockedCompany(transaction, companyId);
+    if (company.suspendedAt === null) return;
+    if (company.creditCode === null) {
+      throw new ConflictError('credit_code_released', `company ${companyId} has no creditCode`);
+    }
+    const change = { suspendedAt: null };
+    await updateCompany(transaction, operatorId, company, change, { action: 'company_restored' });
+  });
+}
