@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../src/dependencies.ts';
 import { createDemoAccounts, type DemoAccounts } from './accounts.ts';
 import { seedChat } from './chat.ts';
+import { seedCourses } from './courses.ts';
 import { seedHiring } from './hiring.ts';
 import { seedOrders } from './orders.ts';
 import { seedPool } from './pool.ts';
@@ -10,7 +11,7 @@ const seededAccounts = new WeakMap<Dependencies, Promise<DemoAccounts>>();
 
 async function createDemoData(dependencies: Dependencies): Promise<DemoAccounts> {
   const accounts = await createDemoAccounts(dependencies);
-  for (const seed of [seedPractice, seedHiring, seedPool, seedChat, seedOrders]) {
+  for (const seed of [seedPractice, seedHiring, seedPool, seedChat, seedCourses, seedOrders]) {
     await seed(dependencies, accounts);
   }
   return accounts;
