@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
 import type { PaymentGateway } from '../src/adapters/payment-gateway.ts';
-import { createSignedHeaders } from '../src/adapters/payment-signature.ts';
+import { createSignedHeaders } from '../src/http/signed-request.ts';
 import { NotFoundError } from '../src/http/errors.ts';
 
 const NOTIFICATION_DELAY_MS = 1000;

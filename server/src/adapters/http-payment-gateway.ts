@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { z } from 'zod';
 import type { PaymentGateway } from './payment-gateway.ts';
-import { createSignedHeaders } from './payment-signature.ts';
+import { createSignedHeaders } from '../http/signed-request.ts';
 
 interface HttpPaymentGatewayOptions {
   url: string;

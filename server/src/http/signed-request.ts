@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 
-/** The headers of a JSON request signed in the Standard Webhooks format. */
-export function buildSignedHeaders(
+/**
+ * The headers of a JSON request signed in the Standard Webhooks format. The receiver compares
+ * `sentAt` with its own time, so it does not come from the injected clock.
+ */
+export function createSignedHeaders(
   secret: string,
-  messageId: string,
   body: string,
+  { messageId = randomUUID(), sentAt = new Date() }: { messageId?: string; sentAt?: Date } = {},
 ): Record<string, string> {
-  // The receiver compares the timestamp with its own time, so the injected clock does not apply.
-  const sentAt = new Date();
   return {
     'content-type': 'application/json',
     'webhook-id': messageId,

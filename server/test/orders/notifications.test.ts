@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { runCronTask } from '../../dev/jobs.ts';
-import { createSignedHeaders } from '../../src/adapters/payment-signature.ts';
+import { createSignedHeaders } from '../../src/http/signed-request.ts';
 import { MINUTE_MS } from '../../src/clock.ts';
 import { cancelExpiredOrders } from '../../src/modules/orders/state.ts';
 import { payments } from '../../src/modules/orders/tables.ts';

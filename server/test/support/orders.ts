@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getPositionId } from '../../dev/factories/interviews.ts';
-import { createSignedHeaders } from '../../src/adapters/payment-signature.ts';
+import { createSignedHeaders } from '../../src/http/signed-request.ts';
 import { createExpert, createOperator } from './accounts.ts';
 import { addApplicant, createHiring } from './applications.ts';
 import { claimThread } from './chat.ts';
@@ -53,7 +53,7 @@ export function sendNotification(order, options = {}) {
   });
   return request()
     .post('/payments/notify')
-    .set(createSignedHeaders(secret, body, sentAt))
+    .set(createSignedHeaders(secret, body, { sentAt }))
     .send(body);
 }
 

@@ -10,7 +10,7 @@ import {
   type PageQuery,
 } from '../../http/pagination.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
-import { buildSignedHeaders } from '../../http/signed-request.ts';
+import { createSignedHeaders } from '../../http/signed-request.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import type { WebhookDelivery } from './schemas.ts';
@@ -67,7 +67,7 @@ export async function deliverWebhook(
   const result = await postWebhook(
     settings,
     webhookUrl,
-    buildSignedHeaders(secret, deliveryId, body),
+    createSignedHeaders(secret, body, { messageId: deliveryId }),
     body,
   );
   const durationMs = clock.now().getTime() - startedAt.getTime();

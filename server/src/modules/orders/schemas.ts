@@ -100,7 +100,7 @@ const OrderUpdate = z
     id: z.uuid(),
     kind: OrderUpdateKind,
     text: z.string(),
-    channel: RecruitingChannel.nullable(),
+    channel: z.union([RecruitingChannel, z.null()]),
     url: z.string().nullable(),
     candidateName: z.string().nullable(),
     createdAt: z.date(),
@@ -119,14 +119,14 @@ export const Order = z
     paidAt: z.date().nullable(),
     deliveredAt: z.date().nullable(),
     cancelledAt: z.date().nullable(),
-    cancellationReason: CancellationReason.nullable(),
+    cancellationReason: z.union([CancellationReason, z.null()]),
     threadId: z.uuid().nullable(),
     expertName: z.string().nullable(),
     /** When an expert first claimed the order. */
     claimedAt: z.date().nullable(),
     /** Oldest first. Empty once the candidate has revoked their consent. */
     updates: z.array(OrderUpdate),
-    report: FileLink.nullable(),
+    report: z.union([FileLink, z.null()]),
     isConsentRevoked: z.boolean(),
     refunds: z.array(
       z.object({ id: z.uuid(), amountFen: z.int(), refundedAt: z.date().nullable() }),
