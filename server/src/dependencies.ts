@@ -30,6 +30,7 @@ export interface Dependencies extends Adapters {
   pool: pg.Pool;
   /** Inside `runInTransaction`, this is the transaction. */
   db: Database;
+  isInTransaction?: boolean;
   realtime: Realtime;
   /** Runs `callback` once the enclosing transaction commits, or at once outside a transaction. */
   afterCommit(callback: () => void): void;

@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Competency } from '../../src/domain/competency.ts';
@@ -66,11 +66,15 @@ async function recordAnswer(
   const takeId = randomUUID();
   const video = readSampleMedia('answer-45s.mp4');
   const take = { takeId, videoBytes: video.length, retakeUsed: false, interruptionCount: 0 };
-  const chunk = { takeId, offset: 0, sha256: hash('sha256', video) };
   await changeAnswer(dependencies, candidateId, answerId, async (transaction, emptyAnswer) => {
     let { answer } = await saveTake(transaction, emptyAnswer, take);
-    ({ answer } = await saveChunk(transaction, answer, chunk, video));
-    ({ answer } = await saveThumbnail(transaction, answer, takeId, readSampleMedia('thumbnail.jpg')));
+    ({ answer } = await saveChunk(transaction, answer, { takeId, offset: 0 }, [video]));
+    ({ answer } = await saveThumbnail(
+      transaction,
+      answer,
+      takeId,
+      readSampleMedia('thumbnail.jpg'),
+    ));
     return saveTranscript(transaction, answer, { takeId, ...transcript });
   });
 }

@@ -4,7 +4,8 @@ import path from 'node:path';
 
 /** Holds videos, thumbnails and every other uploaded file. A write is on disk when it resolves. */
 export interface VideoStore {
-  writeChunk(assetId: string, offset: number, bytes: Uint8Array): Promise<void>;
+  /** `parts` are written one after another, as they arrived, which saves copying them together. */
+  writeChunk(assetId: string, offset: number, parts: Uint8Array[]): Promise<void>;
   write(assetId: string, content: Uint8Array | AsyncIterable<Uint8Array>): Promise<void>;
   /** Does nothing if the asset is absent. */
   remove(assetId: string): Promise<void>;
@@ -30,13 +31,14 @@ export function createDiskVideoStore(rootDirectory: string): VideoStore {
 
   return {
     getPath,
-    async writeChunk(assetId, offset, bytes) {
+    async writeChunk(assetId, offset, parts) {
       if (offset === 0) await createFile(assetId);
       const file = await open(getPath(assetId), constants.O_WRONLY);
       try {
-        const { bytesWritten } = await file.write(bytes, 0, bytes.length, offset);
-        if (bytesWritten !== bytes.length) {
-          throw new Error(`bytesWritten ${bytesWritten} != chunk length ${bytes.length}`);
+        const { bytesWritten } = await file.writev(parts, offset);
+        const byteCount = parts.reduce((sum, part) => sum + part.length, 0);
+        if (bytesWritten !== byteCount) {
+          throw new Error(`bytesWritten ${bytesWritten} != byteCount ${byteCount}`);
         }
         await file.datasync();
       } finally {

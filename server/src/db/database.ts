@@ -8,8 +8,8 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /**
- * Drizzle (when BEGIN fails) and the socket.io adapter never release a client whose connection was
- * lost, so each outage would shrink the pool.
+ * The socket.io adapter never releases a client whose connection was lost, so each outage would
+ * shrink the pool.
  */
 function reclaimLostClients(pool: pg.Pool): void {
   const checkedOutClients = new Set<pg.PoolClient>();

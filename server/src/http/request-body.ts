@@ -13,8 +13,12 @@ export async function* streamBody(request: Request, maxBytes: number): AsyncGene
   }
 }
 
+export async function readBodyParts(request: Request, maxBytes: number): Promise<Buffer[]> {
+  const parts: Buffer[] = [];
+  for await (const part of streamBody(request, maxBytes)) parts.push(part);
+  return parts;
+}
+
 export async function readBody(request: Request, maxBytes: number): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  for await (const chunk of streamBody(request, maxBytes)) chunks.push(chunk);
-  return Buffer.concat(chunks);
+  return Buffer.concat(await readBodyParts(request, maxBytes));
 }

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { prepareOnce } from '../db/prepare.ts';
 import type { Dependencies } from '../dependencies.ts';
 
 /** A job's name, tied to its payload type. A payload holds ids, never personal data. */
@@ -45,6 +46,20 @@ export function createCronTask(
   return { name, priority: 0, schedule, run };
 }
 
+const getAddJobQuery = prepareOnce((db) =>
+  db
+    .select({ id: sql`id` })
+    .from(
+      sql`graphile_worker.add_job(
+        ${sql.placeholder('name')},
+        ${sql.placeholder('envelope')}::json,
+        run_at => now() + ${sql.placeholder('delayMs')} * interval '1 millisecond',
+        priority => ${sql.placeholder('priority')}
+      )`,
+    )
+    .prepare('add_job'),
+);
+
 /** Inside `runInTransaction`, the job exists only if the transaction commits. */
 export async function enqueueJob<Payload>(
   { db }: Dependencies,
@@ -53,11 +68,6 @@ export async function enqueueJob<Payload>(
   { delayMs = 0, attempt = 1 } = {},
 ): Promise<void> {
   const envelope: JobEnvelope = { payload, attempt };
-  await db.execute(sql`
-    select 1 from graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(envelope)}::json,
-      run_at => now() + ${delayMs} * interval '1 millisecond',
-      priority => ${job.priority}
-    )`);
+  const { name, priority } = job;
+  await getAddJobQuery(db).execute({ name, priority, delayMs, envelope: JSON.stringify(envelope) });
 }

@@ -1,4 +1,5 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { prepareOnce } from '../db/prepare.ts';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { computeAssessment } from '../modules/interviews/assessment.ts';
@@ -6,6 +7,15 @@ import { isReadyToAssess, lockAnswer } from '../modules/interviews/state.ts';
 import { answers, interviews, type AnswerRow } from '../modules/interviews/tables.ts';
 import { updateAnswer } from '../modules/interviews/uploads.ts';
 import { advanceInterview } from './interview-progress.ts';
+
+const getAnswerQuery = prepareOnce((db) =>
+  db
+    .select({ answer: answers, language: interviews.language })
+    .from(answers)
+    .innerJoin(interviews, eq(interviews.id, answers.interviewId))
+    .where(eq(answers.id, sql.placeholder('answerId')))
+    .prepare('find_answer_to_assess'),
+);
 
 /** False once the answer is assessed, or its interview is deleted. */
 function needsAssessment(answer: AnswerRow): boolean {
@@ -27,17 +37,15 @@ export async function assessAnswer(
   dependencies: Dependencies,
   { answerId }: { answerId: string },
 ): Promise<void> {
-  const [row] = await dependencies.db
-    .select({ answer: answers, language: interviews.language })
-    .from(answers)
-    .innerJoin(interviews, eq(interviews.id, answers.interviewId))
-    .where(eq(answers.id, answerId));
+  const [row] = await getAnswerQuery(dependencies.db).execute({ answerId });
   if (!row || !needsAssessment(row.answer)) return;
 
   // A language model can take many seconds, so no lock is held while it runs.
   const assessment = await computeAssessment(dependencies, row.answer, row.language);
   const outcome = { ...assessment, assessedAt: dependencies.clock.now(), hasScoringFailed: false };
-  await runInTransaction(dependencies, (transaction) => saveOutcome(transaction, answerId, outcome));
+  await runInTransaction(dependencies, (transaction) =>
+    saveOutcome(transaction, answerId, outcome),
+  );
 }
 
 export function recordScoringFailure(

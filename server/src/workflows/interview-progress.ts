@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { ConflictError } from '../http/errors.ts';
+import { ConflictError, NotFoundError } from '../http/errors.ts';
 import { enqueueJob } from '../jobs/job.ts';
 import type { Answer } from '../modules/interviews/schemas.ts';
 import { convertToAnswer } from '../modules/interviews/service.ts';
@@ -53,7 +53,8 @@ export async function changeAnswer(
   applyChange: (transaction: Dependencies, answer: AnswerRow) => Promise<AnswerUpdate>,
 ): Promise<Answer> {
   const { answer, refusal } = await runInTransaction(dependencies, async (transaction) => {
-    const { interview, answer: previous } = await lockAnswer(transaction, answerId, candidateId);
+    const { interview, answer: previous } = await lockAnswer(transaction, answerId);
+    if (interview.candidateId !== candidateId) throw new NotFoundError('answer');
     assertNotDeleted(interview);
     assertNotExpired(interview);
     const update = await applyChange(transaction, previous);

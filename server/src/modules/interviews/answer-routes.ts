@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readBody } from '../../http/request-body.ts';
+import { readBody, readBodyParts } from '../../http/request-body.ts';
 import { api, type Route } from '../../http/route.ts';
 import { changeAnswer } from '../../workflows/interview-progress.ts';
 import {
@@ -10,7 +10,7 @@ import {
   Take,
   TranscriptRequest,
 } from './schemas.ts';
-import { saveChunk, saveTake, saveThumbnail, saveTranscript } from './uploads.ts';
+import { assertChecksum, saveChunk, saveTake, saveThumbnail, saveTranscript } from './uploads.ts';
 
 const ANSWER_CHANGE = {
   access: 'candidate',
@@ -42,9 +42,10 @@ export const answerRoutes: Route[] = [
       requestContentType: 'application/octet-stream',
     },
     async ({ dependencies, user, params, query, request }) => {
-      const bytes = await readBody(request, MAX_CHUNK_BYTES);
+      const parts = await readBodyParts(request, MAX_CHUNK_BYTES);
+      assertChecksum(parts, query.sha256);
       return changeAnswer(dependencies, user.id, params.answerId, (transaction, answer) =>
-        saveChunk(transaction, answer, query, bytes),
+        saveChunk(transaction, answer, query, parts),
       );
     },
   ),

@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound, HttpError } from '../../http/errors.ts';
 import { defineJob } from '../../jobs/job.ts';
@@ -58,28 +59,35 @@ export async function lockInterview(
   return getRowOrNotFound(rows, 'interview');
 }
 
-/** Locks the interview, then the answer. A job passes no `candidateId`. */
-export async function lockAnswer(
-  { db }: Dependencies,
-  answerId: string,
-  candidateId?: string,
-): Promise<{ interview: InterviewRow; answer: AnswerRow }> {
-  const rows = await db
+const getAnswerLockQuery = prepareOnce((db) =>
+  db
     .select({ interview: interviews, answer: answers })
     .from(interviews)
     .innerJoin(answers, eq(answers.interviewId, interviews.id))
-    .where(
-      and(
-        eq(answers.id, answerId),
-        candidateId === undefined ? undefined : eq(interviews.candidateId, candidateId),
-      ),
-    )
-    .for('no key update');
-  return getRowOrNotFound(rows, 'answer');
+    .where(eq(answers.id, sql.placeholder('answerId')))
+    .for('no key update')
+    .prepare('lock_answer'),
+);
+
+/** Locks the interview, then the answer. Checks no access. */
+export async function lockAnswer(
+  { db }: Dependencies,
+  answerId: string,
+): Promise<{ interview: InterviewRow; answer: AnswerRow }> {
+  return getRowOrNotFound(await getAnswerLockQuery(db).execute({ answerId }), 'answer');
 }
 
+const getAnswersQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(answers)
+    .where(eq(answers.interviewId, sql.placeholder('interviewId')))
+    .orderBy(answers.index)
+    .prepare('list_answers'),
+);
+
 export function listAnswers({ db }: Dependencies, interviewId: string): Promise<AnswerRow[]> {
-  return db.select().from(answers).where(eq(answers.interviewId, interviewId)).orderBy(answers.index);
+  return getAnswersQuery(db).execute({ interviewId });
 }
 
 export async function updateInterview(

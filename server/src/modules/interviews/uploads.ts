@@ -1,5 +1,6 @@
-import { hash, randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { createHash, randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { BadRequestError, ConflictError, HttpError, TooLargeError } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/job.ts';
@@ -72,7 +73,9 @@ export async function saveTake(
   if (answer.durationSec !== null) {
     throw new ConflictError('answer_already_recorded', `answer ${answer.id} has a video`);
   }
-  return { answer: await replaceTake(transaction, answer, { ...take, videoAssetId: randomUUID() }) };
+  return {
+    answer: await replaceTake(transaction, answer, { ...take, videoAssetId: randomUUID() }),
+  };
 }
 
 async function acceptOrRefuseVideo(
@@ -96,32 +99,47 @@ async function acceptOrRefuseVideo(
   return { answer: await replaceTake(transaction, answer), refusal };
 }
 
+const getProgressUpdate = prepareOnce((db) =>
+  db
+    .update(answers)
+    .set({ receivedBytes: sql`${sql.placeholder('receivedBytes')}` })
+    .where(eq(answers.id, sql.placeholder('answerId')))
+    .prepare('update_received_bytes'),
+);
+
+/** Call it before taking the interview's lock, so that hashing holds no connection. */
+export function assertChecksum(parts: Buffer[], sha256: string): void {
+  const hash = createHash('sha256');
+  for (const part of parts) hash.update(part);
+  if (hash.digest('hex') === sha256) return;
+  throw new BadRequestError('upload_checksum_mismatch', 'sha256 does not match the chunk');
+}
+
 export async function saveChunk(
   transaction: Dependencies,
   answer: AnswerRow,
-  { takeId, offset, sha256 }: ChunkQuery,
-  bytes: Buffer,
+  { takeId, offset }: Omit<ChunkQuery, 'sha256'>,
+  parts: Buffer[],
 ): Promise<AnswerUpdate> {
   assertCurrentTake(answer, takeId);
-  const { receivedBytes, videoBytes, videoAssetId: assetId } = answer;
+  const { db, videoStore } = transaction;
+  const { receivedBytes, videoBytes, videoAssetId } = answer;
   if (offset !== receivedBytes) {
     const message = `offset ${offset} != receivedBytes ${receivedBytes}`;
     throw new ConflictError('upload_offset_mismatch', message, { receivedBytes });
   }
-  const endOffset = offset + bytes.length;
-  if (bytes.length === 0 || endOffset > videoBytes) {
-    const message = `chunk of ${bytes.length} bytes at ${offset} does not fit videoBytes ${videoBytes}`;
+  const endOffset = parts.reduce((sum, part) => sum + part.length, offset);
+  if (endOffset === offset || endOffset > videoBytes) {
+    const message = `chunk from ${offset} to ${endOffset} does not fit videoBytes ${videoBytes}`;
     throw new BadRequestError('upload_size_mismatch', message);
   }
-  if (hash('sha256', bytes) !== sha256) {
-    throw new BadRequestError('upload_checksum_mismatch', 'sha256 does not match the chunk');
-  }
 
-  await transaction.videoStore.writeChunk(assetId, offset, bytes);
-  if (endOffset < videoBytes) {
-    return { answer: await updateAnswer(transaction, answer, { receivedBytes: endOffset }) };
+  await videoStore.writeChunk(videoAssetId, offset, parts);
+  if (endOffset === videoBytes) {
+    return acceptOrRefuseVideo(transaction, answer, videoStore.getPath(videoAssetId));
   }
-  return acceptOrRefuseVideo(transaction, answer, transaction.videoStore.getPath(assetId));
+  await getProgressUpdate(db).execute({ answerId: answer.id, receivedBytes: endOffset });
+  return { answer: { ...answer, receivedBytes: endOffset } };
 }
 
 export async function saveThumbnail(
