@@ -44,6 +44,13 @@ describe('list', () => {
     expect(await listTitles(query)).toEqual([]);
   });
 
+  test.each(['forklift integrity', 'forklift 职业技能'])(
+    'matches the competency or category name in "%s"',
+    async (search) => {
+      expect(await listTitles({ search })).toEqual(['Forklift inspections']);
+    },
+  );
+
   test('pages through as many courses as it counts', async () => {
     const ids = [];
     let cursor;

@@ -1,7 +1,9 @@
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { LANGUAGES, type Language } from '../../domain/language.ts';
+import { getCompetencyDefinition } from '../../scoring/competency-model.ts';
 import { extractDocumentTerms } from '../pool/keywords.ts';
+import { CATEGORY_NAMES } from './category-names.ts';
 import { estimateReadingSeconds } from './lesson-text.ts';
 import { courses, lessonMedia, lessons } from './tables.ts';
 
@@ -30,7 +32,13 @@ function listPrefixes(term: string): string[] {
 
 /** Covers both languages. The title's words also match while they are being typed. */
 function listSearchTerms(course: CourseDefinition): string[] {
-  const texts = [course.title, course.summary, ...course.lessons.map((lesson) => lesson.title)];
+  const texts = [
+    course.title,
+    course.summary,
+    CATEGORY_NAMES[course.category],
+    ...(course.competency ? [getCompetencyDefinition(course.competency).name] : []),
+    ...course.lessons.map((lesson) => lesson.title),
+  ];
   const terms = texts.flatMap(({ en, zh }) => extractDocumentTerms(`${en} ${zh}`));
   const titlePrefixes = extractDocumentTerms(course.title.en).flatMap(listPrefixes);
   return [...new Set([...terms, ...titlePrefixes])];
