@@ -1,4 +1,4 @@
-import { desc, sql, type SQL } from 'drizzle-orm';
+import { desc, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { BadRequestError } from './errors.ts';
@@ -63,4 +63,26 @@ export function buildNewestFirstClauses(
   if (cursor === undefined) return { condition: undefined, order };
   const [time, id] = decodeCursor(TimeCursor, cursor);
   return { condition: sql`(${timeColumn}, ${idColumn}) < (${time}, ${id})`, order };
+}
+
+/** The clauses of a newest-first page in a prepared query. `getPageParams` gives their values. */
+export function prepareNewestFirstClauses(
+  timeColumn: PgColumn,
+  idColumn: PgColumn,
+): { condition: SQL; order: SQL[]; limit: Placeholder } {
+  const [time, id] = [sql.placeholder('cursorTime'), sql.placeholder('cursorId')];
+  return {
+    condition: sql`(${timeColumn}, ${idColumn}) < (${time}, ${id})`,
+    order: [desc(timeColumn), desc(idColumn)],
+    limit: sql.placeholder('rowLimit'),
+  };
+}
+
+/** A sort key that is newer than every row's. */
+const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+export function getPageParams({ cursor, limit }: PageQuery): Record<string, unknown> {
+  const [cursorTime, cursorId] =
+    cursor === undefined ? FIRST_PAGE_SORT_KEY : decodeCursor(TimeCursor, cursor);
+  return { cursorTime, cursorId, rowLimit: limit + 1 };
 }

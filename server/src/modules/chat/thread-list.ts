@@ -1,7 +1,8 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.ts';
 import { prepareOnce } from '../../db/prepare.ts';
+import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import { buildNewestFirstClauses, buildPage, type Page } from '../../http/pagination.ts';
@@ -22,6 +23,7 @@ import { messages, threads } from './tables.ts';
 
 /** A badge shows "99+", so counting further would only slow the request. */
 const MAX_UNREAD_COUNT = 100;
+const COUNTED_THREAD_COUNT = 100;
 const EXCERPT_LENGTH = 120;
 
 const owners = alias(users, 'owners');
@@ -96,11 +98,17 @@ export async function getThread(
   return getRowOrNotFound(rows, 'thread');
 }
 
-/** Selects the index that holds the viewer's threads in order. */
-function buildIndexCondition(viewer: Viewer): SQL {
-  if (viewer.role === 'expert') return eq(threads.expertId, viewerId);
-  if (viewer.companyId === null) return eq(threads.ownerId, viewerId);
-  return eq(threads.companyId, viewerCompanyId);
+/** Each condition selects the index that holds one type of viewer's threads in order. */
+const INDEX_CONDITIONS = {
+  expert: eq(threads.expertId, viewerId),
+  owner: eq(threads.ownerId, viewerId),
+  company: eq(threads.companyId, viewerCompanyId),
+};
+type ViewerType = keyof typeof INDEX_CONDITIONS;
+
+function getViewerType(viewer: Viewer): ViewerType {
+  if (viewer.role === 'expert') return 'expert';
+  return viewer.companyId === null ? 'owner' : 'company';
 }
 
 export async function listThreads(
@@ -112,7 +120,7 @@ export async function listThreads(
   const rows = await selectThreads(db)
     .where(
       and(
-        buildIndexCondition(viewer),
+        INDEX_CONDITIONS[getViewerType(viewer)],
         isViewerMember,
         type && eq(threads.type, type),
         page.condition,
@@ -124,13 +132,34 @@ export async function listThreads(
   return buildPage(rows, limit, (row) => [row.lastMessageAt, row.id]);
 }
 
-/** Sums the 100 most recently active threads. */
+function prepareUnreadCountQuery(db: Database, viewerType: ViewerType) {
+  // The alias lets `unreadCount` refer to these rows as `threads`.
+  const recentThreads = db
+    .select({ id: threads.id })
+    .from(threads)
+    .where(and(INDEX_CONDITIONS[viewerType], isViewerMember))
+    .orderBy(desc(threads.lastMessageAt), desc(threads.id))
+    .limit(COUNTED_THREAD_COUNT)
+    .as('threads');
+  return db
+    .select({ unreadCount: sql<number>`coalesce(sum(${unreadCount}), 0)::int` })
+    .from(recentThreads)
+    .prepare(`count_unread_messages_of_${viewerType}`);
+}
+
+const getUnreadCountQueries = prepareOnce((db) => ({
+  expert: prepareUnreadCountQuery(db, 'expert'),
+  owner: prepareUnreadCountQuery(db, 'owner'),
+  company: prepareUnreadCountQuery(db, 'company'),
+}));
+
+/** Sums the most recently active threads. */
 export async function countUnreadMessages(
-  dependencies: Dependencies,
+  { db }: Dependencies,
   viewer: Viewer,
 ): Promise<{ unreadCount: number }> {
-  const { items } = await listThreads(dependencies, viewer, { limit: 100 });
-  return { unreadCount: items.reduce((sum, thread) => sum + thread.unreadCount, 0) };
+  const countQuery = getUnreadCountQueries(db)[getViewerType(viewer)];
+  return getOnlyRow(await countQuery.execute(getViewerParams(viewer)));
 }
 
 /** Says whether the thread's expert is connected or, until it is claimed, whether any expert is. */

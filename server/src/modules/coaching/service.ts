@@ -1,4 +1,6 @@
 import { and, desc, eq, isNull, max, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import type { PositionSummary } from '../catalog/schemas.ts';
@@ -22,12 +24,11 @@ interface PositionAttempt extends Attempt {
   position: Pick<PositionRow, 'id' | 'title' | 'competencies' | 'isRetired'>;
 }
 
+const candidateIdParam = sql.placeholder('candidateId');
+const reportIdParam = sql.placeholder('reportId');
+
 /** Newest first. */
-function listAttempts(
-  { db }: Dependencies,
-  candidateId: string,
-  condition?: SQL,
-): Promise<PositionAttempt[]> {
+function selectAttempts(db: Database, condition?: SQL) {
   const { id, title, competencies, isRetired } = positions;
   return db
     .select({
@@ -39,10 +40,19 @@ function listAttempts(
     })
     .from(reports)
     .innerJoin(positions, eq(positions.id, reports.positionId))
-    .where(and(eq(reports.candidateId, candidateId), condition))
+    .where(and(eq(reports.candidateId, candidateIdParam), condition))
     .orderBy(desc(reports.createdAt), desc(reports.id))
     .limit(HISTORY_LIMIT);
 }
+
+const getAttemptQueries = prepareOnce((db) => ({
+  latest: selectAttempts(db).prepare('list_latest_attempts'),
+  byId: selectAttempts(db, eq(reports.id, reportIdParam)).prepare('get_attempt'),
+  earlier: selectAttempts(
+    db,
+    sql`(${reports.createdAt}, ${reports.id}) < (${sql.placeholder('createdAt')}, ${reportIdParam})`,
+  ).prepare('list_earlier_attempts'),
+}));
 
 /** A custom question can score a competency that its position's bank lacks; that one is skipped. */
 function findFocus(attempts: PositionAttempt[]): CoachingFocus | null {
@@ -56,10 +66,10 @@ function findFocus(attempts: PositionAttempt[]): CoachingFocus | null {
 }
 
 export async function getProgress(
-  dependencies: Dependencies,
+  { db }: Dependencies,
   candidateId: string,
 ): Promise<CoachingProgress> {
-  const attempts = await listAttempts(dependencies, candidateId);
+  const attempts = await getAttemptQueries(db).latest.execute({ candidateId });
   return {
     overall: buildOverallTrend(attempts),
     competencies: buildCompetencyTrends(attempts),
@@ -68,17 +78,14 @@ export async function getProgress(
 }
 
 export async function getReportCoaching(
-  dependencies: Dependencies,
+  { db }: Dependencies,
   candidateId: string,
   reportId: string,
 ): Promise<ReportCoaching> {
-  const matches = await listAttempts(dependencies, candidateId, eq(reports.id, reportId));
-  const current = getRowOrNotFound(matches, 'report');
-  const earlierAttempts = await listAttempts(
-    dependencies,
-    candidateId,
-    sql`(${reports.createdAt}, ${reports.id}) < (${current.createdAt.toISOString()}, ${reportId})`,
-  );
+  const { byId, earlier } = getAttemptQueries(db);
+  const current = getRowOrNotFound(await byId.execute({ candidateId, reportId }), 'report');
+  const createdAt = current.createdAt.toISOString();
+  const earlierAttempts = await earlier.execute({ candidateId, reportId, createdAt });
   const previous = earlierAttempts.find(
     ({ position, score }) => position.id === current.position.id && score.overall !== null,
   );

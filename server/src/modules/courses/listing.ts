@@ -1,11 +1,14 @@
-import { and, arrayContains, count, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, count, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import {
-  buildNewestFirstClauses,
   buildPage,
   decodeCursor,
+  getPageParams,
+  prepareNewestFirstClauses,
   type Page,
 } from '../../http/pagination.ts';
 import type { User } from '../accounts/schemas.ts';
@@ -22,7 +25,15 @@ import { courses, enrollments, lessonProgress, lessons } from './tables.ts';
 
 export const IS_PUBLISHED = sql`${courses.isPublished}`;
 
-function selectSummaries({ db }: Dependencies, { id: userId, language }: User) {
+const userId = sql.placeholder('userId');
+const language = sql.placeholder('language');
+
+/** The values of the two placeholders above. */
+function getUserParams(user: User): Record<string, string> {
+  return { userId: user.id, language: user.language };
+}
+
+function selectSummaries(db: Database) {
   const completedLessonCount = db.$count(
     sql`${lessons} join ${lessonProgress} on ${lessonProgress.lessonId} = ${lessons.id}`,
     and(
@@ -58,57 +69,70 @@ function selectSummaries({ db }: Dependencies, { id: userId, language }: User) {
     );
 }
 
+function selectPage(db: Database, filter?: SQL) {
+  return selectSummaries(db)
+    .where(and(IS_PUBLISHED, filter, gt(courses.sequence, sql.placeholder('after'))))
+    .orderBy(courses.sequence)
+    .limit(sql.placeholder('rowLimit'));
+}
+
+const getUnfilteredPageQuery = prepareOnce((db) => selectPage(db).prepare('list_courses'));
+
 export async function listCourses(
-  dependencies: Dependencies,
+  { db }: Dependencies,
   user: User,
   { category, competency, search, cursor, limit }: CourseQuery,
 ): Promise<Page<CourseSummary>> {
   const terms = extractQueryTerms(search ?? '');
   if (search && terms.length === 0) return { items: [], nextCursor: null };
 
-  const rows = await selectSummaries(dependencies, user)
-    .where(
-      and(
-        IS_PUBLISHED,
-        category && eq(courses.category, category),
-        competency && eq(courses.competency, competency),
-        terms.length > 0 ? arrayContains(courses.searchTerms, terms) : undefined,
-        cursor ? gt(courses.sequence, decodeCursor(z.int32(), cursor)) : undefined,
-      ),
-    )
-    .orderBy(courses.sequence)
-    .limit(limit + 1);
+  const filter = and(
+    category && eq(courses.category, category),
+    competency && eq(courses.competency, competency),
+    terms.length > 0 ? arrayContains(courses.searchTerms, terms) : undefined,
+  );
+  const pageQuery = filter ? selectPage(db, filter) : getUnfilteredPageQuery(db);
+  const rows = await pageQuery.execute({
+    ...getUserParams(user),
+    after: cursor ? decodeCursor(z.int32(), cursor) : 0,
+    rowLimit: limit + 1,
+  });
   return buildPage(rows, limit, (row) => row.sequence);
 }
 
+function prepareEnrolledQuery(db: Database, name: string, hasStatus: SQL) {
+  const page = prepareNewestFirstClauses(enrollments.updatedAt, enrollments.courseId);
+  return selectSummaries(db)
+    .where(and(IS_PUBLISHED, eq(enrollments.userId, userId), hasStatus, page.condition))
+    .orderBy(...page.order)
+    .limit(page.limit)
+    .prepare(name);
+}
+
+const getEnrolledQueries = prepareOnce((db) => ({
+  in_progress: prepareEnrolledQuery(db, 'list_courses_in_progress', isNull(enrollments.completedAt)),
+  completed: prepareEnrolledQuery(db, 'list_completed_courses', isNotNull(enrollments.completedAt)),
+}));
+
 /** The most recently studied course comes first. */
 export async function listMyCourses(
-  dependencies: Dependencies,
+  { db }: Dependencies,
   user: User,
-  { status, cursor, limit }: MyCoursesQuery,
+  { status, ...query }: MyCoursesQuery,
 ): Promise<Page<CourseSummary>> {
-  const { condition, order } = buildNewestFirstClauses(
-    enrollments.updatedAt,
-    enrollments.courseId,
-    cursor,
-  );
-  const hasStatus =
-    status === 'completed' ? isNotNull(enrollments.completedAt) : isNull(enrollments.completedAt);
-  const rows = await selectSummaries(dependencies, user)
-    .where(and(IS_PUBLISHED, eq(enrollments.userId, user.id), hasStatus, condition))
-    .orderBy(...order)
-    .limit(limit + 1);
-  return buildPage(rows, limit, (row) => [row.studiedAt, row.id]);
+  const params = { ...getUserParams(user), ...getPageParams(query) };
+  const rows = await getEnrolledQueries(db)[status].execute(params);
+  return buildPage(rows, query.limit, (row) => [row.studiedAt, row.id]);
 }
 
 export async function getCourseSummary(
-  dependencies: Dependencies,
+  { db }: Dependencies,
   user: User,
   courseId: string,
 ): Promise<Omit<Course, 'lessons'>> {
-  const [course] = await selectSummaries(dependencies, user).where(
-    and(IS_PUBLISHED, eq(courses.id, courseId)),
-  );
+  const [course] = await selectSummaries(db)
+    .where(and(IS_PUBLISHED, eq(courses.id, courseId)))
+    .execute(getUserParams(user));
   if (!course) throw new NotFoundError(`course ${courseId}`, 'course_not_found');
   return course;
 }

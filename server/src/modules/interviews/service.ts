@@ -1,16 +1,19 @@
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import {
-  buildNewestFirstClauses,
   buildPage,
+  getPageParams,
+  prepareNewestFirstClauses,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
 import { companies, companySummaryColumns } from '../accounts/tables.ts';
 import { positions } from '../catalog/tables.ts';
 import { openings } from '../openings/tables.ts';
-import { reports } from '../reports/tables.ts';
+import { reports, scoreSummaryColumns } from '../reports/tables.ts';
 import type { Answer, Interview, InterviewSummary } from './schemas.ts';
 import { assertNotDeleted, listAnswers } from './state.ts';
 import { interviews, type AnswerRow, type InterviewRow } from './tables.ts';
@@ -26,46 +29,53 @@ export function convertToAnswer(row: AnswerRow): Answer {
   };
 }
 
-async function selectSummaries(
-  { db }: Dependencies,
-  condition: SQL | undefined,
-  order: SQL[],
-  limit: number,
-): Promise<(InterviewSummary & InterviewRow)[]> {
-  const rows = await db
+const isOwnInterview = eq(interviews.candidateId, sql.placeholder('candidateId'));
+// A literal, because a prepared query cannot match a parameter to a partial index.
+const isDone = sql`${interviews.status} = 'done'`;
+
+function selectSummaries(db: Database) {
+  return db
     .select({
       interview: interviews,
       position: { id: positions.id, title: positions.title },
       opening: { id: openings.id, title: openings.title },
       company: companySummaryColumns,
-      report: reports,
+      report: { id: reports.id, ...scoreSummaryColumns },
     })
     .from(interviews)
     .innerJoin(positions, eq(positions.id, interviews.positionId))
     .leftJoin(openings, eq(openings.id, interviews.openingId))
     .leftJoin(companies, eq(companies.id, openings.companyId))
-    .leftJoin(reports, eq(reports.interviewId, interviews.id))
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit);
-  return rows.map(({ interview, position, opening, company, report }) => ({
+    .leftJoin(reports, eq(reports.interviewId, interviews.id));
+}
+
+type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number];
+
+function convertToSummary(row: SummaryRow): InterviewSummary & InterviewRow {
+  const { interview, position, opening, company, report } = row;
+  return {
     ...interview,
     position,
     opening,
     company: opening && (company as InterviewSummary['company']),
     reportId: report?.id ?? null,
     score: report,
-  }));
+  };
 }
+
+const getSummaryQuery = prepareOnce((db) =>
+  selectSummaries(db)
+    .where(and(eq(interviews.id, sql.placeholder('interviewId')), isOwnInterview))
+    .prepare('get_interview'),
+);
 
 export async function getInterview(
   dependencies: Dependencies,
   candidateId: string,
   interviewId: string,
 ): Promise<Interview> {
-  const condition = and(eq(interviews.id, interviewId), eq(interviews.candidateId, candidateId));
-  const summaries = await selectSummaries(dependencies, condition, [], 1);
-  const summary = getRowOrNotFound(summaries, 'interview');
+  const rows = await getSummaryQuery(dependencies.db).execute({ candidateId, interviewId });
+  const summary = convertToSummary(getRowOrNotFound(rows, 'interview'));
   assertNotDeleted(summary);
   const answerRows = await listAnswers(dependencies, interviewId);
   return {
@@ -75,18 +85,27 @@ export async function getInterview(
   };
 }
 
+function preparePageQuery(db: Database, name: string, condition?: SQL) {
+  const page = prepareNewestFirstClauses(interviews.startedAt, interviews.id);
+  return selectSummaries(db)
+    .where(and(isOwnInterview, isNull(interviews.deletedAt), condition, page.condition))
+    .orderBy(...page.order)
+    .limit(page.limit)
+    .prepare(name);
+}
+
+const getPageQueries = prepareOnce((db) => ({
+  all: preparePageQuery(db, 'list_interviews'),
+  done: preparePageQuery(db, 'list_done_interviews', isDone),
+  not_done: preparePageQuery(db, 'list_not_done_interviews', not(isDone)),
+}));
+
 export async function listInterviews(
-  dependencies: Dependencies,
+  { db }: Dependencies,
   candidateId: string,
-  { cursor, limit, filter }: PageQuery & { filter?: 'done' | 'not_done' },
+  { filter, ...query }: PageQuery & { filter?: 'done' | 'not_done' },
 ): Promise<Page<InterviewSummary>> {
-  const page = buildNewestFirstClauses(interviews.startedAt, interviews.id, cursor);
-  const condition = and(
-    eq(interviews.candidateId, candidateId),
-    isNull(interviews.deletedAt),
-    filter && (filter === 'done' ? eq : ne)(interviews.status, 'done'),
-    page.condition,
-  );
-  const summaries = await selectSummaries(dependencies, condition, page.order, limit + 1);
-  return buildPage(summaries, limit, ({ startedAt, id }) => [startedAt, id]);
+  const pageQuery = getPageQueries(db)[filter ?? 'all'];
+  const rows = await pageQuery.execute({ candidateId, ...getPageParams(query) });
+  return buildPage(rows.map(convertToSummary), query.limit, ({ startedAt, id }) => [startedAt, id]);
 }

@@ -1,11 +1,13 @@
-import { and, eq, gt, isNull, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { prepareOnce } from '../../db/prepare.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getCity } from '../../domain/city.ts';
 import {
-  buildNewestFirstClauses,
   buildPage,
+  getPageParams,
+  prepareNewestFirstClauses,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -53,19 +55,14 @@ export async function getInvite(
   };
 }
 
-/** The invitations to the candidate's number that can still be started. */
-export async function listUpcomingInvites(
-  { db, clock }: Dependencies,
-  candidate: User,
-  { cursor, limit }: PageQuery,
-): Promise<Page<UpcomingInvite>> {
-  const page = buildNewestFirstClauses(applications.createdAt, applications.id, cursor);
+const getUpcomingInvitesQuery = prepareOnce((db) => {
+  const page = prepareNewestFirstClauses(applications.createdAt, applications.id);
   const joined = alias(applications, 'joined');
   const joinedApplication = db
     .select({ id: joined.id })
     .from(joined)
-    .where(and(eq(joined.candidateId, candidate.id), eq(joined.openingId, openings.id)));
-  const rows = await db
+    .where(and(eq(joined.candidateId, sql.placeholder('candidateId')), eq(joined.openingId, openings.id)));
+  return db
     .select({
       id: applications.id,
       invitedAt: applications.createdAt,
@@ -77,19 +74,34 @@ export async function listUpcomingInvites(
     .innerJoin(companies, eq(companies.id, openings.companyId))
     .where(
       and(
-        eq(applications.invitedPhone, candidate.phone ?? ''),
+        eq(applications.invitedPhone, sql.placeholder('phone')),
         eq(applications.progress, 'invited'),
         or(isNull(applications.decision), ne(applications.decision, 'rejected')),
         notExists(joinedApplication),
         eq(openings.status, 'open'),
-        or(isNull(openings.deadline), gt(openings.deadline, clock.now())),
+        or(isNull(openings.deadline), gt(openings.deadline, sql.placeholder('now'))),
         isNull(companies.suspendedAt),
         page.condition,
       ),
     )
     .orderBy(...page.order)
-    .limit(limit + 1);
-  const { items, nextCursor } = buildPage(rows, limit, (row) => [row.invitedAt, row.id]);
+    .limit(page.limit)
+    .prepare('list_upcoming_invites');
+});
+
+/** The invitations to the candidate's number that can still be started. */
+export async function listUpcomingInvites(
+  { db, clock }: Dependencies,
+  candidate: User,
+  query: PageQuery,
+): Promise<Page<UpcomingInvite>> {
+  const rows = await getUpcomingInvitesQuery(db).execute({
+    candidateId: candidate.id,
+    phone: candidate.phone,
+    now: clock.now(),
+    ...getPageParams(query),
+  });
+  const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.invitedAt, row.id]);
   return {
     items: items.map(({ opening, company }) => ({
       ...opening,

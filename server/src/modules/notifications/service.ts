@@ -1,10 +1,12 @@
-import { and, count, eq, isNull } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { prepareOnce } from '../../db/prepare.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { LocalizedText } from '../../domain/language.ts';
 import {
-  buildNewestFirstClauses,
   buildPage,
+  getPageParams,
+  prepareNewestFirstClauses,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -67,32 +69,46 @@ export async function forwardNotification(
   });
 }
 
+const isOwnNotification = eq(notifications.userId, sql.placeholder('userId'));
+
+const getPageQuery = prepareOnce((db) => {
+  const page = prepareNewestFirstClauses(notifications.createdAt, notifications.id);
+  return db
+    .select()
+    .from(notifications)
+    .where(and(isOwnNotification, page.condition))
+    .orderBy(...page.order)
+    .limit(page.limit)
+    .prepare('list_notifications');
+});
+
 export async function listNotifications(
   { db }: Dependencies,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Notification>> {
-  const page = buildNewestFirstClauses(notifications.createdAt, notifications.id, cursor);
-  const rows = await db
-    .select()
-    .from(notifications)
-    .where(and(eq(notifications.userId, userId), page.condition))
-    .orderBy(...page.order)
-    .limit(limit + 1);
-  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+  const rows = await getPageQuery(db).execute({ userId, ...getPageParams(query) });
+  return buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
 }
+
+const getUnreadCountQuery = prepareOnce((db) => {
+  const unreadNotifications = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(isOwnNotification, isNull(notifications.readAt)))
+    .limit(MAX_UNREAD_COUNT)
+    .as('unread');
+  return db
+    .select({ unreadCount: count() })
+    .from(unreadNotifications)
+    .prepare('count_unread_notifications');
+});
 
 export async function countUnreadNotifications(
   { db }: Dependencies,
   userId: string,
 ): Promise<{ unreadCount: number }> {
-  const unreadNotifications = db
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt)))
-    .limit(MAX_UNREAD_COUNT)
-    .as('unread');
-  return getOnlyRow(await db.select({ unreadCount: count() }).from(unreadNotifications));
+  return getOnlyRow(await getUnreadCountQuery(db).execute({ userId }));
 }
 
 /** Without `notificationId`, marks all of the user's notifications. */
