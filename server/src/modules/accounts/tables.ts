@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../db/columns.ts';
+import { buildCharacterPairs } from '../../db/substring-search.ts';
 import type { Industry } from '../../domain/industry.ts';
 import type { Language } from '../../domain/language.ts';
 import type { AccountType, CompanySize, NotificationCategory, Role } from './schemas.ts';
@@ -22,6 +23,15 @@ export const companies = pgTable(
   (table) => [
     check('download_quota_not_negative', sql`${table.downloadQuota} >= 0`),
     index().on(table.createdAt, table.id),
+    index('companies_name_search_index')
+      .using('gin', buildCharacterPairs(table.name))
+      .with({ fastupdate: 'off' }),
+    // The order of search results, so that a search for a frequent word stops at the first page.
+    index('companies_search_order_index').on(
+      sql`(${table.verifiedAt} is null)`,
+      sql`length(${table.name})`,
+      table.id,
+    ),
   ],
 );
 

@@ -107,6 +107,14 @@ export const applications = pgTable(
   (table) => [
     unique('applications_candidate_unique').on(table.candidateId, table.openingId),
     unique('applications_phone_unique').on(table.invitedPhone, table.openingId),
+    index().on(table.candidateId, table.activityAt, table.id),
+    // Holds every column that `funnelColumns` reads, so that counting needs no table row.
+    index('applications_funnel_index').on(
+      table.openingId,
+      table.decision,
+      table.startedAt,
+      table.completedAt,
+    ),
     index().on(table.interviewId),
     index().on(table.reportId),
     index().on(table.companyId, table.updatedAt, table.id),

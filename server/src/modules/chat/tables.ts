@@ -54,6 +54,9 @@ export const threads = pgTable(
     index('threads_queue_index')
       .on(sql`(not ${table.isPriority})`, table.createdAt, table.id)
       .where(sql`${table.expertId} is null and ${table.closedAt} is null`),
+    index('threads_type_queue_index')
+      .on(table.type, sql`(not ${table.isPriority})`, table.createdAt, table.id)
+      .where(sql`${table.expertId} is null and ${table.closedAt} is null`),
   ],
 );
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, gte, inArray, isNull, sql } from 'drizzle-orm';
 import { DAY_MS, getStartOfShanghaiDay } from '../../clock.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { runInTransaction } from '../../db/transaction.ts';
@@ -43,12 +43,20 @@ async function listRecentQuestionIds(
   { db }: Dependencies,
   { candidateId, positionId }: NewInterview,
 ): Promise<string[][]> {
+  const questionIdsQuery = db
+    .select({ questionId: answers.questionId })
+    .from(answers)
+    .where(eq(answers.interviewId, interviews.id));
   const rows = await db
-    .select({ questionIds: sql<string[]>`array_agg(${answers.questionId})` })
+    .select({ questionIds: sql<string[]>`array${questionIdsQuery}` })
     .from(interviews)
-    .innerJoin(answers, eq(answers.interviewId, interviews.id))
-    .where(and(eq(interviews.candidateId, candidateId), eq(interviews.positionId, positionId)))
-    .groupBy(interviews.id)
+    .where(
+      and(
+        eq(interviews.candidateId, candidateId),
+        eq(interviews.positionId, positionId),
+        exists(questionIdsQuery),
+      ),
+    )
     .orderBy(desc(interviews.startedAt))
     .limit(NO_REPEAT_INTERVIEW_COUNT);
   return rows.map(({ questionIds }) => questionIds);

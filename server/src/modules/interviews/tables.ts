@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, real, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, timestampColumn } from '../../db/columns.ts';
 import type { Competency } from '../../domain/competency.ts';
@@ -34,6 +35,10 @@ export const interviews = pgTable(
   (table) => [
     unique('interviews_one_attempt_unique').on(table.openingId, table.candidateId),
     index().on(table.candidateId, table.startedAt, table.id),
+    index('interviews_not_done_index')
+      .on(table.candidateId, table.startedAt, table.id)
+      .where(sql`status <> 'done' and deleted_at is null`),
+    index().on(table.candidateId, table.positionId, table.startedAt),
     index().on(table.status, table.expiresAt),
   ],
 );

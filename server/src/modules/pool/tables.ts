@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, timestampColumn } from '../../db/columns.ts';
+import { buildCharacterPairs } from '../../db/substring-search.ts';
 import { companies, users } from '../accounts/tables.ts';
 import { positions } from '../catalog/tables.ts';
 import type { ScoreSummary } from '../reports/schemas.ts';
@@ -132,6 +133,9 @@ export const downloads = pgTable(
     unique('downloads_company_candidate_unique').on(table.companyId, table.candidateId),
     index().on(table.companyId, table.createdAt, table.id),
     index().on(table.candidateId, table.createdAt, table.id),
+    index('downloads_name_search_index')
+      .using('gin', buildCharacterPairs(sql`${table.snapshot} ->> 'displayName'`))
+      .with({ fastupdate: 'off' }),
     index().on(table.reportId),
   ],
 );

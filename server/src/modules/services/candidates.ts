@@ -1,4 +1,5 @@
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { buildSubstringCondition } from '../../db/substring-search.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { users } from '../accounts/tables.ts';
 import { buildSearchCondition } from '../applications/search.ts';
@@ -46,7 +47,8 @@ async function listDownloaded(
   companyId: string,
   { search = '', candidateId }: CheckCandidateQuery,
 ): Promise<CheckCandidate[]> {
-  const hasName = sql`strpos(lower(${downloads.snapshot}->>'displayName'), lower(${search})) > 0`;
+  const name = sql`${downloads.snapshot} ->> 'displayName'`;
+  const hasName = buildSubstringCondition(name, search);
   const rows = await db
     .select({ id: downloads.candidateId, snapshot: downloads.snapshot })
     .from(downloads)
