@@ -705,11 +705,15 @@ ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_users_id_fk" F
 ALTER TABLE "seats" ADD CONSTRAINT "seats_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "failed_jobs_created_at_id_index" ON "failed_jobs" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "companies_created_at_id_index" ON "companies" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "companies_name_search_index" ON "companies" USING gin ((string_to_array(regexp_replace(substr(lower("name"), 1), '..', '\&' || chr(1), 'g'), chr(1)) || string_to_array(regexp_replace(substr(lower("name"), 2), '..', '\&' || chr(1), 'g'), chr(1)))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "companies_search_order_index" ON "companies" USING btree (("verified_at" is null),length("name"),"id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "application_notes_application_id_created_at_id_index" ON "application_notes" USING btree ("application_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "application_notes_author_id_index" ON "application_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "application_ratings_reviewer_id_index" ON "application_ratings" USING btree ("reviewer_id");--> statement-breakpoint
+CREATE INDEX "applications_candidate_id_activity_at_id_index" ON "applications" USING btree ("candidate_id","activity_at","id");--> statement-breakpoint
+CREATE INDEX "applications_funnel_index" ON "applications" USING btree ("opening_id","decision","started_at","completed_at");--> statement-breakpoint
 CREATE INDEX "applications_interview_id_index" ON "applications" USING btree ("interview_id");--> statement-breakpoint
 CREATE INDEX "applications_report_id_index" ON "applications" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "applications_company_id_updated_at_id_index" ON "applications" USING btree ("company_id","updated_at","id");--> statement-breakpoint
@@ -735,6 +739,7 @@ CREATE INDEX "threads_company_id_type_last_message_at_id_index" ON "threads" USI
 CREATE INDEX "threads_expert_id_type_last_message_at_id_index" ON "threads" USING btree ("expert_id","type","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_open_index" ON "threads" USING btree ("expert_id","type") WHERE "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "threads_queue_index" ON "threads" USING btree ((not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "threads_type_queue_index" ON "threads" USING btree ("type",(not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "courses_published_index" ON "courses" USING btree ("sequence") WHERE "courses"."is_published";--> statement-breakpoint
 CREATE INDEX "courses_category_sequence_lesson_count_index" ON "courses" USING btree ("category","sequence","lesson_count") WHERE "courses"."is_published";--> statement-breakpoint
 CREATE INDEX "courses_competency_sequence_index" ON "courses" USING btree ("competency","sequence") WHERE "courses"."is_published";--> statement-breakpoint
@@ -749,6 +754,8 @@ CREATE INDEX "stored_files_owner_id_index" ON "stored_files" USING btree ("owner
 CREATE INDEX "webhook_deliveries_company_id_created_at_id_index" ON "webhook_deliveries" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_created_at_index" ON "webhook_deliveries" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "interviews_candidate_id_started_at_id_index" ON "interviews" USING btree ("candidate_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "interviews_not_done_index" ON "interviews" USING btree ("candidate_id","started_at","id") WHERE status <> 'done' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "interviews_candidate_id_position_id_started_at_index" ON "interviews" USING btree ("candidate_id","position_id","started_at");--> statement-breakpoint
 CREATE INDEX "interviews_status_expires_at_index" ON "interviews" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE INDEX "invitation_messages_company_id_kind_created_at_index" ON "invitation_messages" USING btree ("company_id","kind","created_at");--> statement-breakpoint
 CREATE INDEX "invitation_messages_application_id_index" ON "invitation_messages" USING btree ("application_id");--> statement-breakpoint
@@ -771,6 +778,7 @@ CREATE INDEX "payments_refunded_index" ON "payments" USING btree ("received_at",
 CREATE INDEX "points_entries_user_id_created_at_id_index" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "downloads_company_id_created_at_id_index" ON "downloads" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "downloads_candidate_id_created_at_id_index" ON "downloads" USING btree ("candidate_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "downloads_name_search_index" ON "downloads" USING gin ((string_to_array(regexp_replace(substr(lower("snapshot" ->> 'displayName'), 1), '..', '\&' || chr(1), 'g'), chr(1)) || string_to_array(regexp_replace(substr(lower("snapshot" ->> 'displayName'), 2), '..', '\&' || chr(1), 'g'), chr(1)))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "downloads_report_id_index" ON "downloads" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "pool_blocks_company_id_index" ON "pool_blocks" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "pool_cards_report_id_index" ON "pool_cards" USING btree ("report_id");--> statement-breakpoint

@@ -15,6 +15,8 @@ export function buildSubstringCondition(text: SQLWrapper, search: string): SQL |
   const pairs = search.match(/../gsu)?.join('\u0001');
   return and(
     ilike(sql`${text}`, `%${search.replace(/[\\%_]/g, '\\$&')}%`),
-    pairs ? sql`${buildCharacterPairs(text)} @> string_to_array(lower(${pairs}), chr(1))` : undefined,
+    pairs
+      ? sql`${buildCharacterPairs(text)} @> string_to_array(lower(${pairs}), chr(1))`
+      : undefined,
   );
 }

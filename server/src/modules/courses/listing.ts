@@ -110,7 +110,11 @@ function prepareEnrolledQuery(db: Database, name: string, hasStatus: SQL) {
 }
 
 const getEnrolledQueries = prepareOnce((db) => ({
-  in_progress: prepareEnrolledQuery(db, 'list_courses_in_progress', isNull(enrollments.completedAt)),
+  in_progress: prepareEnrolledQuery(
+    db,
+    'list_courses_in_progress',
+    isNull(enrollments.completedAt),
+  ),
   completed: prepareEnrolledQuery(db, 'list_completed_courses', isNotNull(enrollments.completedAt)),
 }));
 

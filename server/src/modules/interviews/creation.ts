@@ -27,7 +27,10 @@ type QuestionCopy = Pick<
   'questionId' | 'question' | 'competency' | 'keyTerms'
 >;
 
-async function assertBelowDailyLimit({ db, clock }: Dependencies, candidateId: string): Promise<void> {
+async function assertBelowDailyLimit(
+  { db, clock }: Dependencies,
+  candidateId: string,
+): Promise<void> {
   const now = clock.now();
   const dayStart = getStartOfShanghaiDay(now);
   const startedCount = await db.$count(

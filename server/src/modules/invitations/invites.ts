@@ -61,7 +61,12 @@ const getUpcomingInvitesQuery = prepareOnce((db) => {
   const joinedApplication = db
     .select({ id: joined.id })
     .from(joined)
-    .where(and(eq(joined.candidateId, sql.placeholder('candidateId')), eq(joined.openingId, openings.id)));
+    .where(
+      and(
+        eq(joined.candidateId, sql.placeholder('candidateId')),
+        eq(joined.openingId, openings.id),
+      ),
+    );
   return db
     .select({
       id: applications.id,

@@ -21,7 +21,10 @@ import { notifications } from './tables.ts';
 /** The badge shows "99+", so counting further would only slow the request. */
 const MAX_UNREAD_COUNT = 100;
 
-export const FORWARD_NOTIFICATION = defineJob<{ notificationId: string }>('forward_notification', 5);
+export const FORWARD_NOTIFICATION = defineJob<{ notificationId: string }>(
+  'forward_notification',
+  5,
+);
 
 interface NewNotification {
   category: NotificationCategory;

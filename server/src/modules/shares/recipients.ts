@@ -9,7 +9,10 @@ const MAX_RECIPIENT_COUNT = 20;
 const RECENT_APPLICATION_COUNT = 100;
 
 function buildNameCondition(search: string): SQL | undefined {
-  return or(buildSubstringCondition(companies.name, search), eq(companies.creditCode, search.toUpperCase()));
+  return or(
+    buildSubstringCondition(companies.name, search),
+    eq(companies.creditCode, search.toUpperCase()),
+  );
 }
 
 /** With an empty `search`, suggests the companies to which the candidate has recently applied. */
