@@ -39,7 +39,7 @@ export interface Recognizer {
   getAvailability(language: Language): Promise<RecognizerAvailability>;
   /** May resolve before the model is installed. */
   downloadModel(language: Language): Promise<void>;
-  /** Recognizes the video's speech on the device. Calls must not overlap. */
+  /** Recognizes the video's speech on the device. Overlapping calls run in sequence. */
   transcribe(video: LocalFile, language: Language): Promise<string>;
 }
 

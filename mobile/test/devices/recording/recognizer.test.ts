@@ -31,7 +31,8 @@ function stubLocales(locales: string[], installedLocales: string[]): void {
 
 /** Sets the events of the next recognition. */
 function stubRecognition({ text, error }: { text?: string; error?: string }): void {
-  nativeModule.start.mockImplementationOnce(() => {
+  nativeModule.start.mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 10));
     if (text) mockEvents.emit('native:result', { isFinal: true, results: [{ transcript: text }] });
     if (error) mockEvents.emit('native:error', { error });
     mockEvents.emit('native:end');
@@ -102,6 +103,19 @@ test('keeps the results of a recording that ends in silence', async () => {
   stubRecognition({ text: '你好', error: 'no-speech' });
 
   expect(await transcribeSample()).toBe('你好');
+});
+
+test('keeps the results of overlapping calls apart', async () => {
+  stubRecognition({ text: '第一' });
+  stubRecognition({ text: '第二' });
+  const video = storeSampleVideo('answer.mp4');
+
+  const transcripts = await Promise.all([
+    recognizer.transcribe(video, 'zh'),
+    recognizer.transcribe(video, 'zh'),
+  ]);
+
+  expect(transcripts).toEqual(['第一', '第二']);
 });
 
 test('retries an error once', async () => {

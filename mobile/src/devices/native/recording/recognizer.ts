@@ -6,6 +6,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
 
+import type { LocalFile } from '../../interfaces/files';
 import type { Recognizer } from '../../interfaces/recording';
 import { resolveFile } from '../files';
 import { extractAudio } from './extractAudio';
@@ -83,6 +84,32 @@ function hasFailed({ results, errorCode }: Recognition): boolean {
   return !(SILENCE_CODES.includes(errorCode) && results.length > 0);
 }
 
+async function transcribeVideo(video: LocalFile, language: Language): Promise<string> {
+  const { installed: locale } = await findLocales(language);
+  if (!locale) throw new Error(`no model is installed for language ${language}`);
+
+  // The video itself cannot be the source: on Android the module requires track 0 to be audio.
+  const { bytes, sampleRate, channelCount } = await extractAudio(resolveFile(video));
+  const audioFile = new File(Paths.cache, 'answer-audio.aac');
+  audioFile.create({ overwrite: true });
+  try {
+    audioFile.write(bytes);
+    const audioSource = { uri: audioFile.uri, sampleRate, audioChannels: channelCount };
+    let recognition = await runRecognition(locale, audioSource);
+    if (hasFailed(recognition) && !UNAVAILABLE_CODES.includes(recognition.errorCode ?? '')) {
+      recognition = await runRecognition(locale, audioSource);
+    }
+    if (hasFailed(recognition)) throw new Error(`recognition failed: ${recognition.errorCode}`);
+    return joinResults(recognition.results, language);
+  } finally {
+    audioFile.delete();
+  }
+}
+
+// The module's events do not name their recognition. One that outlasts its user's sign-out would
+// otherwise add its words to the next user's transcript.
+let lastTranscription: Promise<unknown> = Promise.resolve();
+
 export const recognizer: Recognizer = {
   async getAvailability(language) {
     // Some Android recognition services reject the query.
@@ -97,25 +124,9 @@ export const recognizer: Recognizer = {
     await ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale });
   },
 
-  async transcribe(video, language) {
-    const { installed: locale } = await findLocales(language);
-    if (!locale) throw new Error(`no model is installed for language ${language}`);
-
-    // The video itself cannot be the source: on Android the module requires track 0 to be audio.
-    const { bytes, sampleRate, channelCount } = await extractAudio(resolveFile(video));
-    const audioFile = new File(Paths.cache, 'answer-audio.aac');
-    audioFile.create({ overwrite: true });
-    try {
-      audioFile.write(bytes);
-      const audioSource = { uri: audioFile.uri, sampleRate, audioChannels: channelCount };
-      let recognition = await runRecognition(locale, audioSource);
-      if (hasFailed(recognition) && !UNAVAILABLE_CODES.includes(recognition.errorCode ?? '')) {
-        recognition = await runRecognition(locale, audioSource);
-      }
-      if (hasFailed(recognition)) throw new Error(`recognition failed: ${recognition.errorCode}`);
-      return joinResults(recognition.results, language);
-    } finally {
-      audioFile.delete();
-    }
+  transcribe(video, language) {
+    const transcription = lastTranscription.then(() => transcribeVideo(video, language));
+    lastTranscription = transcription.catch(() => undefined);
+    return transcription;
   },
 };
