@@ -1,5 +1,8 @@
 import type { Language } from '@spotlit/common/api';
 import { MAX_TRANSCRIPT_LENGTH } from '@spotlit/common/interviews';
+import { focusManager } from '@tanstack/react-query';
+
+import type { LocalFile } from '@/devices/interfaces/files';
 
 import { listQueuedTakes, type QueuedTake } from './interviewProgress';
 import type { QueueContext } from './queueContext';
@@ -16,22 +19,45 @@ function findUntranscribedTake(): (QueuedTake & { language: Language }) | undefi
     .find(({ take }) => take.transcript === null);
 }
 
-async function transcribeTake(
+/**
+ * Resolves to '' after a recognizer error, which costs only the transcript. Resolves to null if the
+ * app was in the background, where iOS suspends the recognizer and Android may refuse it.
+ */
+async function recognizeSpeech(
   { recording }: QueueContext,
+  video: LocalFile,
+  language: Language,
+): Promise<string | null> {
+  let hasLeftForeground = !focusManager.isFocused();
+  const unsubscribe = focusManager.subscribe((isFocused) => {
+    hasLeftForeground ||= !isFocused;
+  });
+  const text = await recording.recognizer.transcribe(video, language).catch(() => '');
+  unsubscribe();
+  return text === '' && hasLeftForeground ? null : text;
+}
+
+/** Resolves to false if the take must be transcribed again in the foreground. */
+async function transcribeTake(
+  context: QueueContext,
   { key, take }: QueuedTake,
   language: Language,
-): Promise<void> {
-  const recognitionAttemptCount = take.recognitionAttemptCount + 1;
-  updateTake(key, take.takeId, { recognitionAttemptCount });
-  // A recognizer error costs only the transcript: the video is still uploaded.
+): Promise<boolean> {
+  const { takeId, video, recognitionAttemptCount } = take;
+  updateTake(key, takeId, { recognitionAttemptCount: recognitionAttemptCount + 1 });
   const recognizedText =
-    recognitionAttemptCount > MAX_RECOGNITION_ATTEMPTS
-      ? ''
-      : await recording.recognizer.transcribe(take.video, language).catch(() => '');
+    recognitionAttemptCount < MAX_RECOGNITION_ATTEMPTS
+      ? await recognizeSpeech(context, video, language)
+      : '';
+  if (recognizedText === null) {
+    updateTake(key, takeId, { recognitionAttemptCount });
+    return false;
+  }
 
   const text = recognizedText.trim().slice(0, MAX_TRANSCRIPT_LENGTH);
-  updateTake(key, take.takeId, { transcript: { source: text ? 'device' : 'none', text } });
+  updateTake(key, takeId, { transcript: { source: text ? 'device' : 'none', text } });
   scheduleWork(key.interviewId, { hasRecognitionFailed: text === '' });
+  return true;
 }
 
 /** Transcribes the submitted takes one at a time. It needs no connection. */
@@ -39,6 +65,7 @@ export async function transcribeAnswers(context: QueueContext): Promise<void> {
   while (!context.signal.aborted) {
     const next = findUntranscribedTake();
     if (!next) return;
-    await transcribeTake(context, next, next.language);
+    const hasTranscript = await transcribeTake(context, next, next.language);
+    if (!hasTranscript && !focusManager.isFocused()) return;
   }
 }

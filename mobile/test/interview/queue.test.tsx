@@ -93,6 +93,25 @@ describe('a submitted answer', () => {
     ]);
   });
 
+  test('is transcribed in the foreground after the recognizer failed in the background', async () => {
+    const { recording } = await openInterview();
+    let failRecognition: (error: Error) => void = () => undefined;
+    recording.recognizer.transcribe.mockReturnValueOnce(
+      new Promise((_resolve, reject) => (failRecognition = reject)),
+    );
+    await answerQuestions(1);
+    await setAppState('background');
+    failRecognition(new Error('recognition failed'));
+    await advanceTime(ALL_RETRIES_MS);
+
+    await setAppState('active');
+    await advanceTime(0);
+
+    expect(getRequests('submitTranscript').map(({ body }) => body)).toMatchObject([
+      { source: 'device', text: 'Speech in take-1.mp4' },
+    ]);
+  });
+
   test('goes without a transcript after its file has crashed the recognizer three times', async () => {
     const devices = await openInterview();
     devices.recording.recognizer.transcribe.mockReturnValue(new Promise(() => undefined));
