@@ -11,7 +11,9 @@ function createNativePlayer() {
     currentTime: 0,
     duration: 90,
     playbackRate: 1,
+    playing: false,
     play: jest.fn(),
+    pause: jest.fn(),
     seekTo: jest.fn(),
     setPlaybackRate: jest.fn(),
     emit: (event: string, payload?: object) => events.emit(event, payload),
@@ -47,6 +49,20 @@ describe('VideoPlayer', () => {
     render(<playback.VideoPlayer {...props} rate={1.5} />);
 
     expect(mockPlayer.playbackRate).toBe(1.5);
+  });
+
+  test('stays paused when the rate changes', () => {
+    render(<playback.VideoPlayer {...props} rate={1.5} />);
+
+    expect(mockPlayer.pause).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps playing when the rate changes', () => {
+    mockPlayer.playing = true;
+
+    render(<playback.VideoPlayer {...props} rate={1.5} />);
+
+    expect(mockPlayer.pause).not.toHaveBeenCalled();
   });
 
   test('reports progress', () => {

@@ -12,8 +12,11 @@ function seekVideo(player: ExpoVideoPlayer, seconds: number): void {
 }
 
 function setVideoRate(player: ExpoVideoPlayer, rate: number): void {
-  // On iOS, assigning a rate to a paused player can start it.
-  if (player.playbackRate !== rate) player.playbackRate = rate;
+  if (player.playbackRate === rate) return;
+  const wasPlaying = player.playing;
+  player.playbackRate = rate;
+  // On iOS, assigning a rate starts a paused player.
+  if (!wasPlaying) player.pause();
 }
 
 function VideoPlayer({
@@ -25,6 +28,7 @@ function VideoPlayer({
 }: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_MS / 1000;
+    setVideoRate(newPlayer, rate);
     if (props.startSeconds) seekVideo(newPlayer, props.startSeconds);
     if (props.autoPlay) newPlayer.play();
   });
