@@ -24,6 +24,12 @@ test('replaces path separators in a file name', async () => {
   expect(getSharedFile().name).toBe('UI_UX.csv');
 });
 
+test('replaces brackets in a file name', async () => {
+  await sharing.shareFile({ name: 'resume[1].pdf', mimeType: 'application/pdf', content: '' });
+
+  expect(getSharedFile().name).toBe('resume_1_.pdf');
+});
+
 test('opens a web link in the in-app browser', async () => {
   await sharing.openLink('https://pay.test/1');
 

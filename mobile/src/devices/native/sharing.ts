@@ -7,7 +7,8 @@ import { Share } from 'react-native';
 
 import type { Sharing } from '../interfaces/sharing';
 
-const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
+// On Android, expo-file-system parses the path with java.net.URI, which rejects [, ] and ^.
+const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%[\]^]/g;
 
 export const sharing: Sharing = {
   async shareText(text) {
