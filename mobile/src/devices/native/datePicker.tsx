@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { colors } from '@spotlit/common/tokens';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -10,16 +10,22 @@ import { useLanguage } from '@/i18n/language';
 
 import type { DatePicker, DatePickerProps } from '../interfaces/datePicker';
 
+// The library's component reopens the dialog at each render, which resets the date being chosen.
 function AndroidDialog({ value, minimumDate, maximumDate, onSelect, onCancel }: DatePickerProps) {
-  return (
-    <DateTimePicker
-      value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      onValueChange={(_event, date) => onSelect(date)}
-      onDismiss={onCancel}
-    />
-  );
+  const reportSelection = useEffectEvent(onSelect);
+  const reportCancellation = useEffectEvent(onCancel);
+  const [dates] = useState({ value, minimumDate, maximumDate });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...dates,
+      onValueChange: (_event, date) => reportSelection(date),
+      onDismiss: () => reportCancellation(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [dates]);
+
+  return null;
 }
 
 // On iOS the picker is a plain view, so it needs a dialog around it.
