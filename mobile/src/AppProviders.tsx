@@ -26,7 +26,7 @@ export function AppProviders({
   deviceAdapters,
   children,
 }: AppProvidersProps): ReactElement | null {
-  const { network, secureStore } = deviceAdapters;
+  const { network, notifications, secureStore } = deviceAdapters;
   const [queryClient] = useState(() => createQueryClient(showErrorToast));
   const [persistOptions] = useState(createQueryPersistOptions);
   const [isRestored, setIsRestored] = useState(false);
@@ -49,10 +49,11 @@ export function AppProviders({
   }, [apiUrl, network]);
 
   useEffect(() => {
-    void Promise.allSettled([restoreLanguage(), restoreSession({ secureStore, queryClient })]).then(
-      () => setIsRestored(true),
-    );
-  }, [secureStore, queryClient]);
+    void Promise.allSettled([
+      restoreLanguage(),
+      restoreSession({ notifications, secureStore, queryClient }),
+    ]).then(() => setIsRestored(true));
+  }, [notifications, secureStore, queryClient]);
 
   useRealtime(apiUrl, queryClient);
 

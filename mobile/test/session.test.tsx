@@ -6,6 +6,7 @@ import { endSession, useSessionStore } from '@/stores/session';
 
 import { getRequests, stubApi, stubApiError, stubApiPending } from './support/api';
 import { createFakeDevices } from './support/devices';
+import { company } from './support/openings';
 import {
   advanceTime,
   emitChange,
@@ -53,6 +54,39 @@ describe('offline', () => {
 
     await waitFor(() => expect(getRequests('getMe')).not.toEqual([]));
     expect(screen.queryByText('You’re offline')).toBeNull();
+  });
+});
+
+describe('after a restart with no connection', () => {
+  async function restartOffline(): Promise<void> {
+    await advanceTime(2_000);
+    screen.unmount();
+    jest.setSystemTime(Date.now() + 3 * 24 * 3_600_000);
+    const devices = createFakeDevices();
+    await devices.network.setOnline(false);
+    await renderRoute('/employer/home', { user: admin, devices });
+  }
+
+  beforeEach(async () => {
+    stubApi('getMyCompany', company);
+    await renderRoute('/employer/home', { user: admin });
+    await screen.findByText(company.name);
+  });
+
+  test('Home shows the data of three days ago', async () => {
+    await restartOffline();
+
+    expect(await screen.findByText(company.name)).toBeOnTheScreen();
+  });
+
+  test('data that the server has since refused is gone', async () => {
+    stubApiError('getMyCompany', 403, 'forbidden');
+    await emitChange('company');
+
+    await restartOffline();
+    await advanceTime(2_000);
+
+    expect(screen.queryByText(company.name)).toBeNull();
   });
 });
 
@@ -134,6 +168,14 @@ describe('signing out', () => {
     expect(useSessionStore.getState().token).toBeNull();
   });
 
+  test('removes the user’s notifications', async () => {
+    const { devices } = await renderRoute('/me');
+
+    await act(endSession);
+
+    expect(devices.notifications.dismissAll).toHaveBeenCalledTimes(1);
+  });
+
   test('leaves no server data on the device', async () => {
     await renderRoute('/me');
     await advanceTime(2_000);
@@ -177,5 +219,13 @@ describe('a user store', () => {
     await loadUserStores('first-user');
 
     expect(useNoteStore.getState().text).toBe('private');
+  });
+
+  test('migrates the state of an earlier release', async () => {
+    await loadUserStores('first-user');
+
+    const useMigratedStore = createUserStore('note', { note: {} }, [(note) => ({ note })]);
+
+    expect(useMigratedStore.getState()).toEqual({ note: { text: 'private' } });
   });
 });

@@ -22,6 +22,13 @@ export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 
+const ACCESS_LOST_STATUSES = [403, 404, 410];
+
+/** Whether the server says that the resource is gone or revoked, so no cached copy may be shown. */
+export function isAccessLost(error: unknown): boolean {
+  return isApiError(error) && ACCESS_LOST_STATUSES.includes(error.status ?? 0);
+}
+
 export function toApiError(error: AxiosError): ApiError {
   if (!error.response) {
     const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;

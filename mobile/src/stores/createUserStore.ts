@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+interface StoredState {
+  /** The number of migrations that the store had when it wrote state. */
+  version: number;
+  state: object;
+}
+
 let activeUserId: string | null = null;
 /** The active user's stored JSON by store name, so that a store created later starts hydrated. */
 let storedJsonByName = new Map<string, string | null>();
@@ -16,21 +22,26 @@ async function getStorageKeys(userId: string): Promise<string[]> {
 /**
  * Creates a zustand store of JSON data that is persisted per user id. It is hydrated before any
  * signed-in screen renders, holds initialState while signed out, and survives sign-out on disk.
+ * When a release changes the shape of State, append a function to migrations that converts to it.
  */
 export function createUserStore<State extends object>(
   name: string,
   initialState: State,
+  migrations: ((state: object) => object)[] = [],
 ): UseBoundStore<StoreApi<State>> {
   function readStoredState(): State {
     const json = storedJsonByName.get(name);
-    return json ? { ...initialState, ...JSON.parse(json) } : initialState;
+    if (!json) return initialState;
+    const { version, state } = JSON.parse(json) as StoredState;
+    const migratedState = migrations.slice(version).reduce((old, migrate) => migrate(old), state);
+    return { ...initialState, ...migratedState };
   }
 
   const store = create<State>(readStoredState);
   store.subscribe((state) => {
-    if (activeUserId) {
-      void AsyncStorage.setItem(getKeyPrefix(activeUserId) + name, JSON.stringify(state));
-    }
+    if (!activeUserId) return;
+    const storedState: StoredState = { version: migrations.length, state };
+    void AsyncStorage.setItem(getKeyPrefix(activeUserId) + name, JSON.stringify(storedState));
   });
   storeReloaders.push(() => store.setState(readStoredState(), true));
   return store;

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isAccessLost } from '@spotlit/common/api/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
 import type {
@@ -8,6 +9,7 @@ import type {
 import Constants from 'expo-constants';
 
 const STORAGE_KEY = 'queryCache';
+const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 // Together these keep the entry under Android's limit of 2 MB, at 3 bytes per Chinese character.
 const MAX_QUERY_LENGTH = 16_000;
@@ -38,7 +40,10 @@ export function createQueryPersistOptions(): Omit<PersistQueryClientOptions, 'qu
       serialize: serializeRecentQueries,
     }),
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: { shouldDehydrateQuery: isSmallQuery },
+    maxAge: MAX_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => isSmallQuery(query) && !isAccessLost(query.state.error),
+    },
   };
 }
 

@@ -2,6 +2,7 @@ import type { User } from '@spotlit/common/api';
 import type { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import type { Notifications } from '@/devices/interfaces/notifications';
 import type { SecureStore } from '@/devices/interfaces/secureStore';
 
 import { loadUserStores } from './createUserStore';
@@ -21,6 +22,7 @@ type SessionState = (Session | { token: null; user: null }) & {
 };
 
 interface SessionDependencies {
+  notifications: Notifications;
   secureStore: SecureStore;
   queryClient: QueryClient;
 }
@@ -56,13 +58,14 @@ export async function updateSessionUser(user: User): Promise<void> {
   await dependencies.secureStore.setItem(SESSION_KEY, json);
 }
 
-/** Forgets the token and all cached server data. Queues and drafts stay on the device. */
+/** Removes the token, the cached server data and the notifications. Queues and drafts stay. */
 export async function endSession(): Promise<void> {
   useSessionStore.setState(SIGNED_OUT);
   dependencies.queryClient.clear();
   await Promise.all([
     loadUserStores(null),
     dependencies.secureStore.removeItem(SESSION_KEY),
+    dependencies.notifications.dismissAll(),
     removePersistedQueries(),
   ]);
 }

@@ -1,4 +1,4 @@
-import { isApiError } from '@spotlit/common/api/errors';
+import { isAccessLost } from '@spotlit/common/api/errors';
 import type { Tone } from '@spotlit/common/tokens';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
@@ -68,9 +68,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   const { t } = useTranslation();
   const { data, error } = query;
   // Cached data stays on screen after a failed refetch, unless the server has withdrawn it.
-  const isWithdrawn = isApiError(error) && [403, 404, 410].includes(error.status ?? 0);
-
-  if (data !== undefined && !isWithdrawn) return children(data);
+  if (data !== undefined && !isAccessLost(error)) return children(data);
   if (query.isPaused) {
     return (
       <EmptyState

@@ -1,4 +1,4 @@
-import { isApiError } from '@spotlit/common/api/errors';
+import { isAccessLost } from '@spotlit/common/api/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +13,6 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-const ACCESS_LOST_STATUSES = [403, 404, 410];
-
 /** Renders a query's data, or else its loading, offline or error state. */
 export function QueryState<Data>({
   query,
@@ -24,10 +22,7 @@ export function QueryState<Data>({
 }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   // Cached data outlasts a failed refetch, unless the server says that it is gone or revoked.
-  const isAccessLost =
-    isApiError(query.error) && ACCESS_LOST_STATUSES.includes(query.error.status ?? 0);
-
-  if (query.data !== undefined && !isAccessLost) return children(query.data);
+  if (query.data !== undefined && !isAccessLost(query.error)) return children(query.data);
   if (query.isPaused) {
     return (
       <EmptyState

@@ -37,6 +37,8 @@ export const notifications: Notifications = {
     });
   },
 
+  dismissAll: () => ExpoNotifications.dismissAllNotificationsAsync(),
+
   subscribeToPresses(onPress) {
     function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
       const href = response?.notification.request.content.data?.href;

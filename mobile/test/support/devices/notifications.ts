@@ -5,6 +5,7 @@ export function createFakeNotifications() {
   return {
     requestPermission: jest.fn(async () => true),
     show: jest.fn(async () => undefined),
+    dismissAll: jest.fn(async () => undefined),
     subscribeToPresses(onPress: (href: string) => void) {
       listener = onPress;
       return () => (listener = undefined);
