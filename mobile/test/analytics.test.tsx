@@ -5,7 +5,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { application, position } from './support/applications';
 import { advanceTime, renderRoute } from './support/renderRoute';
-import './support/reducedMotion';
 import { recruiter } from './support/users';
 
 const EMPTY_FUNNEL = { invited: 0, started: 0, completed: 0, shortlisted: 0 };

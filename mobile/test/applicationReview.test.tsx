@@ -9,7 +9,6 @@ import {
   pressButton,
   renderRoute,
 } from './support/renderRoute';
-import './support/reducedMotion';
 import { recruiter } from './support/users';
 
 const renderApplication = () => renderRoute('/applications/application-1', { user: recruiter });

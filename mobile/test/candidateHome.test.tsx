@@ -1,5 +1,3 @@
-import './support/reducedMotion';
-
 import type { InterviewSummary } from '@spotlit/common/api';
 import { screen } from '@testing-library/react-native';
 

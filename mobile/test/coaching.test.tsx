@@ -1,5 +1,3 @@
-import './support/reducedMotion';
-
 import { screen } from '@testing-library/react-native';
 
 import { stubApi } from './support/api';

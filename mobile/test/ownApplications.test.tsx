@@ -10,7 +10,6 @@ import {
   pressButton,
   renderRoute,
 } from './support/renderRoute';
-import './support/reducedMotion';
 
 describe('My applications', () => {
   test('without applications, offers to enter an invite code', async () => {

@@ -1,8 +1,6 @@
 import { addSkills } from '@spotlit/common/poolSkills';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import './support/reducedMotion';
-
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { beijing, createPage, memberProfile, outsiderProfile, reportOption } from './support/pool';
 import {

@@ -1,8 +1,6 @@
 import type { Company, OpeningListItem } from '@spotlit/common/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import './support/reducedMotion';
-
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { beijing, card, createPage, downloadedProfile } from './support/pool';
 import { advanceTime, getPathname, pressButton, renderRoute } from './support/renderRoute';

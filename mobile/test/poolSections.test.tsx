@@ -1,5 +1,3 @@
-import './support/reducedMotion';
-
 import type { Company } from '@spotlit/common/api';
 import { screen } from '@testing-library/react-native';
 

@@ -1,5 +1,3 @@
-import './support/reducedMotion';
-
 import type { Report } from '@spotlit/common/api';
 import { fireEvent, screen } from '@testing-library/react-native';
 

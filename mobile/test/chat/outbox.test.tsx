@@ -1,5 +1,3 @@
-import '../support/reducedMotion';
-
 import { screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError, stubApiPending } from '../support/api';

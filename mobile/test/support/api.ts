@@ -98,9 +98,11 @@ async function getResponseBody(config: InternalAxiosRequestConfig): Promise<unkn
 }
 
 axios.defaults.adapter = async (config) => {
+  let cancelRequest: () => void = () => undefined;
   const cancellation = new Promise((_resolve, reject) => {
-    config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+    cancelRequest = () => reject(new CanceledError());
   });
+  config.signal?.addEventListener?.('abort', cancelRequest);
   const response = { status: 200, statusText: '', headers: {}, config };
   try {
     return { ...response, data: await Promise.race([getResponseBody(config), cancellation]) };
@@ -109,6 +111,8 @@ axios.defaults.adapter = async (config) => {
     const { status, code, details } = error;
     const data = { code, message: code, details };
     throw new AxiosError(code, undefined, config, undefined, { ...response, status, data });
+  } finally {
+    config.signal?.removeEventListener?.('abort', cancelRequest);
   }
 };
 

@@ -13,9 +13,6 @@ import { createFakeDevices, type FakeDevices } from './devices';
 import { serverEvents } from './socketMock';
 import { candidate } from './users';
 
-// Importing expo-router's testing library replaces the Reanimated mock with one that lacks this hook.
-Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
-
 interface RenderOptions {
   /** null renders signed out. Defaults to a candidate. */
   user?: User | null;
