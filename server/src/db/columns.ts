@@ -1,8 +1,22 @@
-import { timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { HasDefault, IsPrimaryKey, NotNull } from 'drizzle-orm';
+import {
+  timestamp,
+  uuid,
+  type PgTimestampBuilderInitial,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 
-export const idColumn = () => uuid().primaryKey().defaultRandom();
+type TimestampColumn = PgTimestampBuilderInitial<''>;
+
+export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
+  return uuid().primaryKey().defaultRandom();
+}
 
 /** Millisecond precision, so that a value survives a round trip through a Date or a cursor. */
-export const timestampColumn = () => timestamp({ withTimezone: true, precision: 3 });
+export function timestampColumn(): TimestampColumn {
+  return timestamp({ withTimezone: true, precision: 3 });
+}
 
-export const createdAtColumn = () => timestampColumn().notNull().defaultNow();
+export function createdAtColumn(): HasDefault<NotNull<TimestampColumn>> {
+  return timestampColumn().notNull().defaultNow();
+}

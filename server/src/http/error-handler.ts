@@ -29,7 +29,6 @@ function convertToHttpError(error: unknown): HttpError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // Express recognizes an error handler by its four parameters.
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars
   return (error: unknown, request, response, _next) => {
     const httpError = convertToHttpError(error);
     if (httpError.status >= 500) {
