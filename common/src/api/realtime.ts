@@ -26,6 +26,10 @@ export function connectRealtime({
     void invalidateTopics(queryClient, [topic]);
   });
   socket.on('signed-out', onSignedOut);
+  // A token that was revoked while no socket was open is refused at the handshake.
+  socket.on('connect_error', ({ message }) => {
+    if (message === 'unauthorized') onSignedOut();
+  });
 
   return () => {
     socket.disconnect();

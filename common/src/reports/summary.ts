@@ -1,4 +1,5 @@
 import type { CompetencyScore, ReportAnswer, ScoreSummary } from '../api/generated';
+import type { Tone } from '../tokens';
 
 interface ScoreNote {
   /** A key of `labels.scoreNote`. */
@@ -8,6 +9,13 @@ interface ScoreNote {
 
 /** A key of `labels.answerNote`. */
 export type AnswerNote = 'unscored' | 'typed' | NonNullable<ReportAnswer['flag']>;
+
+export const ANSWER_NOTE_TONES: Record<AnswerNote, Tone> = {
+  unscored: 'warning',
+  typed: 'info',
+  too_short: 'danger',
+  implausible_pace: 'danger',
+};
 
 /** What a reader must know beside a score. Empty for a complete, spoken, unflagged interview. */
 export function listScoreNotes(score: ScoreSummary | null): ScoreNote[] {

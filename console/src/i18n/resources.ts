@@ -10,6 +10,7 @@ import { reports } from '@spotlit/common/i18n/screens/reports';
 import { sharedTranslations } from '@spotlit/common/i18n/sharedTranslations';
 
 import { operator } from '../operator/translations';
+import { results } from './domains/results';
 import { shell } from './domains/shell';
 
 const domains = {
@@ -23,6 +24,7 @@ const domains = {
   operator,
   pool,
   reports,
+  results,
   shell,
 };
 

@@ -14,7 +14,7 @@ export function Notice({ tone = 'info', title, children }: NoticeProps): ReactEl
     <div
       data-tone={tone}
       role={tone === 'danger' ? 'alert' : undefined}
-      className="flex gap-2.5 rounded-input bg-tone-tint p-3.5"
+      className="flex break-inside-avoid gap-2.5 rounded-input bg-tone-tint p-3.5"
     >
       <Icon aria-hidden size={20} className="shrink-0 text-tone-text" />
       <div className="min-w-0 flex-1 space-y-1 text-secondary">

@@ -1,7 +1,7 @@
 import type { ApplicationOverview } from '@spotlit/common/api';
 import type { ApplicationFilter } from '@spotlit/common/applications/filter';
+import { getExportFileName } from '@spotlit/common/applications/names';
 import { fetchApplicationsCsv } from '@spotlit/common/queries/applications';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function ExportButton({ opening, filter }: ExportButtonProps): ReactEleme
 
   async function exportTable(): Promise<void> {
     await sharing.shareFile({
-      name: `${opening.title} ${format(new Date(), 'yyyy-MM-dd')}.csv`,
+      name: getExportFileName(opening.title),
       mimeType: 'text/csv',
       content: await fetchApplicationsCsv(opening.id, filter),
     });

@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from '@spotlit/common/applications/feedback';
 import { useAddApplicationNote } from '@spotlit/common/queries/applications';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
@@ -8,8 +9,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useDraft } from '@/hooks/useDraft';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-
-const MAX_NOTE_LENGTH = 2000;
 
 interface NoteFormProps {
   applicationId: string;

@@ -1,4 +1,5 @@
 import type { ApplicationDetail } from '@spotlit/common/api';
+import { RATINGS } from '@spotlit/common/applications/feedback';
 import { useRateApplication } from '@spotlit/common/queries/applications';
 import { sizes } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
@@ -12,8 +13,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-
-const RATINGS = [1, 2, 3, 4, 5];
 
 /** Pressing the current rating removes it. */
 function StarInput({

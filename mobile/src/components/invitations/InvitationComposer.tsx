@@ -1,4 +1,5 @@
 import type { InvitationPreview, Opening } from '@spotlit/common/api';
+import { NAME_LIST_LIMITS } from '@spotlit/common/openings/nameList';
 import {
   useInvitationStatus,
   usePreviewPastedInvitations,
@@ -23,8 +24,6 @@ import { NameListFileRow } from './NameListFileRow';
 import { PreviewPanel } from './PreviewPanel';
 import { ReminderCard } from './ReminderCard';
 
-const MAX_TEXT_LENGTH = 300_000;
-
 export function InvitationComposer({ opening }: { opening: Opening }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -39,8 +38,8 @@ export function InvitationComposer({ opening }: { opening: Opening }): ReactElem
 
   async function submitText(): Promise<void> {
     if (text.trim() === '') return setTextError(t('invitations.compose.empty'));
-    if (text.length > MAX_TEXT_LENGTH)
-      return setTextError(t('errors.too_many_rows', { maxRowCount: 5000 }));
+    if (text.length > NAME_LIST_LIMITS.textLength)
+      return setTextError(t('errors.too_many_rows', { maxRowCount: NAME_LIST_LIMITS.rowCount }));
     try {
       const preview = await previewText.mutateAsync({ path: { openingId }, body: { text } });
       setResult({ preview, source: 'text' });

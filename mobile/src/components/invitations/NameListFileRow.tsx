@@ -1,4 +1,5 @@
 import type { InvitationPreview } from '@spotlit/common/api';
+import { NAME_LIST_LIMITS } from '@spotlit/common/openings/nameList';
 import { usePreviewInvitationFile } from '@spotlit/common/queries/invitations';
 import { colors } from '@spotlit/common/tokens';
 import { useState, type ReactElement } from 'react';
@@ -12,8 +13,6 @@ import { useAsyncPress } from '@/components/ui/useAsyncPress';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
-const MAX_MEGABYTES = 50;
-const UPLOAD_TIMEOUT_MS = 120_000;
 // Android file managers report a CSV file under any of the first four types.
 const MIME_TYPES = [
   'text/csv',
@@ -37,10 +36,10 @@ export function NameListFileRow({ openingId, onPreview }: NameListFileRowProps):
   const { isPending, handlePress } = useAsyncPress(async () => {
     const file = await files.pickDocument(MIME_TYPES);
     if (!file) return;
-    if (file.size > MAX_MEGABYTES * 2 ** 20) {
+    if (file.size > NAME_LIST_LIMITS.megabytes * 2 ** 20) {
       return setFailure({
         fileName: file.name,
-        message: t('errors.too_large', { maxMegabytes: MAX_MEGABYTES }),
+        message: t('errors.too_large', { maxMegabytes: NAME_LIST_LIMITS.megabytes }),
       });
     }
     setFailure(undefined);
@@ -48,7 +47,7 @@ export function NameListFileRow({ openingId, onPreview }: NameListFileRowProps):
       // The generated type names Blob, which React Native cannot build from bytes. axios sends both.
       const body = (await files.readBytes(file)) as unknown as Blob;
       onPreview(
-        await previewFile.mutateAsync({ path: { openingId }, body, timeout: UPLOAD_TIMEOUT_MS }),
+        await previewFile.mutateAsync({ path: { openingId }, body, timeout: NAME_LIST_LIMITS.uploadTimeoutMs }),
       );
     } catch (error) {
       setFailure({ fileName: file.name, message: getErrorMessage(error) });

@@ -1,5 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { InvitationPreview } from '@spotlit/common/api';
+import { planInvitations, PREVIEW_GROUPS, type PreviewEntry } from '@spotlit/common/openings/nameList';
 import { useInviteCandidates } from '@spotlit/common/queries/invitations';
 import { spacing } from '@spotlit/common/tokens';
 import { useState, type ReactElement } from 'react';
@@ -16,9 +17,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 
-import { PreviewRow, type PreviewEntry } from './PreviewRow';
-
-const GROUPS = ['invitees', 'duplicates', 'problems'] as const;
+import { PreviewRow } from './PreviewRow';
 
 interface PreviewPanelProps {
   openingId: string;
@@ -41,12 +40,8 @@ export function PreviewPanel({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const inviteCandidates = useInviteCandidates();
-  const [group, setGroup] = useState(GROUPS.find((name) => preview[name].length > 0) ?? 'invitees');
-  const invitees = preview.invitees
-    .slice(0, remainingCount)
-    .map(({ phone, name }) => ({ phone, name }));
-  const isOverLimit = invitees.length < preview.invitees.length;
-  const skippedCount = preview.duplicates.length + preview.problems.length;
+  const [group, setGroup] = useState(PREVIEW_GROUPS.find((name) => preview[name].length > 0) ?? 'invitees');
+  const { invitees, isOverLimit, skippedCount, isComplete } = planInvitations(preview, remainingCount);
 
   async function sendInvitations(): Promise<void> {
     const { sentCount } = await inviteCandidates.mutateAsync({
@@ -54,14 +49,14 @@ export function PreviewPanel({
       body: { invitees },
     });
     showToast(t('invitations.preview.sent', { count: sentCount }));
-    onSent(!isOverLimit && preview.problems.length === 0);
+    onSent(isComplete);
   }
 
   return (
     <Column fill style={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
       <SegmentedControl
         label={t('invitations.preview.groups')}
-        options={GROUPS.map((value) => ({
+        options={PREVIEW_GROUPS.map((value) => ({
           value,
           label: t(`invitations.preview.${value}`, { total: preview[value].length }),
         }))}

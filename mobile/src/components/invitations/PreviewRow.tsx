@@ -1,4 +1,4 @@
-import type { InvitationPreview } from '@spotlit/common/api';
+import type { PreviewEntry } from '@spotlit/common/openings/nameList';
 import { formatPhone } from '@spotlit/common/phone';
 import { spacing, type Tone } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
@@ -8,8 +8,6 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-
-export type PreviewEntry = InvitationPreview[keyof InvitationPreview][number];
 
 interface RowContentProps {
   rowNumber: number;

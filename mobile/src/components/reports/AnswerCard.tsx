@@ -1,6 +1,6 @@
 import type { Report, ReportAnswer } from '@spotlit/common/api';
 import { formatDuration } from '@spotlit/common/format';
-import { listAnswerNotes, type AnswerNote } from '@spotlit/common/reports/summary';
+import { ANSWER_NOTE_TONES, listAnswerNotes } from '@spotlit/common/reports/summary';
 import { spacing, type Tone } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,13 +23,6 @@ interface AnswerCardProps {
   isExpanded: boolean;
   onToggle: () => void;
 }
-
-const NOTE_TONES: Record<AnswerNote, Tone> = {
-  unscored: 'warning',
-  typed: 'info',
-  too_short: 'danger',
-  implausible_pace: 'danger',
-};
 
 export function AnswerCard({
   answer,
@@ -60,7 +53,7 @@ export function AnswerCard({
             {listAnswerNotes(answer).map((note) => (
               <Notice
                 key={note}
-                tone={NOTE_TONES[note]}
+                tone={ANSWER_NOTE_TONES[note]}
                 message={t(`reports.answer.notes.${note}`)}
               />
             ))}
@@ -82,7 +75,7 @@ function AnswerSummary({ answer, showsTakes }: { answer: ReportAnswer; showsTake
   ];
   const chips = listAnswerNotes(answer).map((note): { label: string; tone?: Tone } => ({
     label: t(`labels.answerNote.${note}`),
-    tone: NOTE_TONES[note],
+    tone: ANSWER_NOTE_TONES[note],
   }));
   if (answer.isCustom) chips.push({ label: t('reports.answer.custom'), tone: 'brand' });
   if (showsTakes && content?.retakeUsed) chips.push({ label: t('reports.answer.retake') });
