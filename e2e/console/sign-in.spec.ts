@@ -1,7 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import * as api from '@spotlit/common/api';
 
-import { createCandidate, createPhoneNumber, getSignInCode } from '../support/accounts';
+import {
+  callDevRoute,
+  createCandidate,
+  createPhoneNumber,
+  getSignInCode,
+  loadAccount,
+} from '../support/accounts';
 import { CONSOLE_URL, createStaff, expectAccessible, openConsole, test } from '../support/console';
 
 async function requestCode(page: Page, accountType: string, phone: string): Promise<void> {
@@ -24,6 +30,25 @@ test('an expert signs in and is pointed to the phone app', async ({ page }) => {
 
   await expect(page.getByText('Your work is in the phone app')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a new candidate signs in to their reports', async ({ page }) => {
+  await page.goto(CONSOLE_URL);
+
+  await signIn(page, 'Candidate', createPhoneNumber());
+
+  await expect(page.getByText('No reports yet')).toBeVisible();
+});
+
+test('a link to an employer’s page survives sign-in', async ({ page }) => {
+  const { token } = await callDevRoute<{ token: string }>('/fixtures/company-admin', {});
+  const { phone } = await loadAccount(token);
+  await page.goto(`${CONSOLE_URL}/shared-reports`);
+
+  await signIn(page, 'Employer', phone);
+
+  await expect(page).toHaveURL(`${CONSOLE_URL}/shared-reports`);
+  await expect(page.getByText('No shared reports yet')).toBeVisible();
 });
 
 test('an invalid number is explained beside the field', async ({ page }) => {

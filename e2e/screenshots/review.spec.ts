@@ -1,10 +1,7 @@
 import * as api from '@spotlit/common/api';
 
 import { applyToOpening, createOpeningFixture } from '../hiring/fixtures';
-import {
-  createCandidate,
-  createEmployer,
-} from '../support/accounts';
+import { createCandidate, createEmployer } from '../support/accounts';
 import { openApp } from '../support/app';
 import { joinDemoCompany } from '../support/demoCompany';
 import { test } from '../support/screenshots';

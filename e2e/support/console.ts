@@ -51,3 +51,8 @@ export async function expectAccessible(page: Page): Promise<void> {
     .map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }));
   expect(seriousViolations).toEqual([]);
 }
+
+/** Waits until the open answer's video has loaded its metadata. */
+export async function waitForVideo(page: Page): Promise<void> {
+  await expect(page.locator('video')).not.toHaveJSProperty('readyState', 0);
+}

@@ -20,8 +20,13 @@ interface InvitationPlan {
   isComplete: boolean;
 }
 
-export function planInvitations(preview: InvitationPreview, remainingCount?: number): InvitationPlan {
-  const invitees = preview.invitees.slice(0, remainingCount).map(({ phone, name }) => ({ phone, name }));
+export function planInvitations(
+  preview: InvitationPreview,
+  remainingCount?: number,
+): InvitationPlan {
+  const invitees = preview.invitees
+    .slice(0, remainingCount)
+    .map(({ phone, name }) => ({ phone, name }));
   const isOverLimit = invitees.length < preview.invitees.length;
   return {
     invitees,

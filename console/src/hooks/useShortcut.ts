@@ -7,7 +7,9 @@ export const SHORTCUT_KEYS = { next: 'J', previous: 'K', shortlist: 'S', reject:
 const TEXT_ENTRY_SELECTOR = 'textarea, select, input:not([type=checkbox], [type=radio])';
 
 /** WCAG 2.1.4 requires that single-character shortcuts can be turned off. */
-export const useShortcutSettings = create(persist(() => ({ isEnabled: true }), { name: 'console.shortcuts' }));
+export const useShortcutSettings = create(
+  persist(() => ({ isEnabled: true }), { name: 'console.shortcuts' }),
+);
 
 function isShortcutEvent({ target, repeat, altKey, ctrlKey, metaKey }: KeyboardEvent): boolean {
   if (repeat || altKey || ctrlKey || metaKey) return false;

@@ -22,7 +22,10 @@ export function AnalyticsPage(): ReactElement {
                 label={t('analytics.scope')}
                 options={[
                   { value: 'opening', label: t('analytics.thisOpening') },
-                  { value: 'position', label: t('analytics.allOpenings', { count: analytics.positionOpeningCount }) },
+                  {
+                    value: 'position',
+                    label: t('analytics.allOpenings', { count: analytics.positionOpeningCount }),
+                  },
                 ]}
                 value={scope}
                 onChange={setScope}

@@ -1,4 +1,8 @@
-import { DEFAULT_SORT, isFilterActive, type ApplicationFilter } from '@spotlit/common/applications/filter';
+import {
+  DEFAULT_SORT,
+  isFilterActive,
+  type ApplicationFilter,
+} from '@spotlit/common/applications/filter';
 import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
 import { useApplications } from '@spotlit/common/queries/applications';
 import { useState, type ReactElement } from 'react';
@@ -23,11 +27,22 @@ export function CandidatesPage(): ReactElement {
   const filter = { ...enteredFilter, search };
 
   const empty = isFilterActive(filter) ? (
-    <EmptyState icon={IoSearch} tone="neutral" title={t('applications.table.noMatchTitle')} message={t('applications.table.noMatchMessage')}>
-      <Button onClick={() => setEnteredFilter({ sort: filter.sort })}>{t('applications.table.clearFilters')}</Button>
+    <EmptyState
+      icon={IoSearch}
+      tone="neutral"
+      title={t('applications.table.noMatchTitle')}
+      message={t('applications.table.noMatchMessage')}
+    >
+      <Button onClick={() => setEnteredFilter({ sort: filter.sort })}>
+        {t('applications.table.clearFilters')}
+      </Button>
     </EmptyState>
   ) : (
-    <EmptyState icon={IoPeople} title={t('applications.table.emptyTitle')} message={t('applications.table.emptyMessage')}>
+    <EmptyState
+      icon={IoPeople}
+      title={t('applications.table.emptyTitle')}
+      message={t('applications.table.emptyMessage')}
+    >
       <LinkButton variant="primary" to={`/openings/${opening.id}/invite`}>
         {t('applications.table.emptyAction')}
       </LinkButton>
@@ -37,7 +52,11 @@ export function CandidatesPage(): ReactElement {
   return (
     <>
       <div className="flex flex-wrap items-center gap-3 print:hidden">
-        <CandidateFilters openingId={opening.id} filter={enteredFilter} onChange={setEnteredFilter} />
+        <CandidateFilters
+          openingId={opening.id}
+          filter={enteredFilter}
+          onChange={setEnteredFilter}
+        />
         <ExportButton opening={opening} filter={filter} />
       </div>
       <ApplicationsView
@@ -45,7 +64,12 @@ export function CandidatesPage(): ReactElement {
         query={useApplications(opening.id, filter)}
         basePath={`/openings/${opening.id}/candidates`}
         getSubtitle={({ activityAt }) => formatRelativeTime(activityAt)}
-        extraColumns={[{ header: t('applications.table.status'), renderCell: ({ status }) => <ApplicationStatusChip status={status} /> }]}
+        extraColumns={[
+          {
+            header: t('applications.table.status'),
+            renderCell: ({ status }) => <ApplicationStatusChip status={status} />,
+          },
+        ]}
         empty={empty}
       />
     </>

@@ -15,7 +15,14 @@ export function InvitePage(): ReactElement {
   const query = useInvitationStatus(opening.id);
 
   if (!opening.isAccepting) {
-    return <EmptyState icon={IoLockClosed} tone="neutral" title={t('results.invite.closedTitle')} message={t('results.invite.closedMessage')} />;
+    return (
+      <EmptyState
+        icon={IoLockClosed}
+        tone="neutral"
+        title={t('results.invite.closedTitle')}
+        message={t('results.invite.closedMessage')}
+      />
+    );
   }
   return (
     <QueryState query={query}>

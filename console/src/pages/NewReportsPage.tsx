@@ -18,8 +18,16 @@ export function NewReportsPage(): ReactElement {
         label={title}
         query={useNewReports()}
         basePath="/new-reports"
-        getSubtitle={({ opening, activityAt }) => `${opening.title} · ${formatRelativeTime(activityAt)}`}
-        empty={<EmptyState icon={IoCheckmarkDone} title={t('applications.newReports.emptyTitle')} message={t('applications.newReports.emptyMessage')} />}
+        getSubtitle={({ opening, activityAt }) =>
+          `${opening.title} · ${formatRelativeTime(activityAt)}`
+        }
+        empty={
+          <EmptyState
+            icon={IoCheckmarkDone}
+            title={t('applications.newReports.emptyTitle')}
+            message={t('applications.newReports.emptyMessage')}
+          />
+        }
       />
     </Page>
   );

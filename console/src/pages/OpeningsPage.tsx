@@ -18,7 +18,14 @@ export function OpeningsPage(): ReactElement {
     <Page
       title={t('openings.list.title')}
       subtitle={company?.name}
-      actions={<Tabs label={t('openings.list.status')} options={options} value={status} onChange={setStatus} />}
+      actions={
+        <Tabs
+          label={t('openings.list.status')}
+          options={options}
+          value={status}
+          onChange={setStatus}
+        />
+      }
     >
       <OpeningsTable status={status} />
     </Page>

@@ -13,10 +13,19 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/i18n/language';
 
-function InterviewResult({ interview: { status, score } }: { interview: InterviewSummary }): ReactElement {
+function InterviewResult({
+  interview: { status, score },
+}: {
+  interview: InterviewSummary;
+}): ReactElement {
   const { t } = useTranslation();
   if (status === 'done') return <ScoreCell score={score} />;
-  return <StatusChip tone={status === 'failed' ? 'danger' : 'info'} label={t(`labels.interviewStatus.${status}`)} />;
+  return (
+    <StatusChip
+      tone={status === 'failed' ? 'danger' : 'info'}
+      label={t(`labels.interviewStatus.${status}`)}
+    />
+  );
 }
 
 export function ReportsPage(): ReactElement {
@@ -32,9 +41,22 @@ export function ReportsPage(): ReactElement {
         getDetailId={({ reportId }) => reportId}
         titleHeader={t('results.interview')}
         getTitle={({ opening, position }) => opening?.title ?? position.title[language]}
-        renderSubtitle={({ company, finishedAt, startedAt }) => `${company?.name ?? t('reports.practice')} · ${formatDate(finishedAt ?? startedAt)}`}
-        columns={[{ header: t('results.score'), renderCell: (interview) => <InterviewResult interview={interview} /> }]}
-        empty={<EmptyState icon={IoDocumentText} title={t('reports.list.emptyTitle')} message={t('results.noReportsMessage')} />}
+        renderSubtitle={({ company, finishedAt, startedAt }) =>
+          `${company?.name ?? t('reports.practice')} · ${formatDate(finishedAt ?? startedAt)}`
+        }
+        columns={[
+          {
+            header: t('results.score'),
+            renderCell: (interview) => <InterviewResult interview={interview} />,
+          },
+        ]}
+        empty={
+          <EmptyState
+            icon={IoDocumentText}
+            title={t('reports.list.emptyTitle')}
+            message={t('results.noReportsMessage')}
+          />
+        }
         renderDetail={(reportId) => <ReportPane reportId={reportId} />}
       />
     </Page>

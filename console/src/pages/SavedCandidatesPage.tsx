@@ -22,9 +22,22 @@ export function SavedCandidatesPage(): ReactElement {
         getDetailId={({ id }) => id}
         titleHeader={t('applications.table.candidate')}
         getTitle={({ displayName }) => displayName ?? t('applications.anonymous')}
-        renderSubtitle={({ position, city }) => `${position.title[language]} · ${city.name[language]}`}
-        columns={[{ header: t('applications.table.score'), renderCell: ({ score }) => <ScoreCell score={score} /> }]}
-        empty={<EmptyState icon={IoBookmark} title={t('pool.saved.emptyTitle')} message={t('results.saved.emptyMessage')} />}
+        renderSubtitle={({ position, city }) =>
+          `${position.title[language]} · ${city.name[language]}`
+        }
+        columns={[
+          {
+            header: t('applications.table.score'),
+            renderCell: ({ score }) => <ScoreCell score={score} />,
+          },
+        ]}
+        empty={
+          <EmptyState
+            icon={IoBookmark}
+            title={t('pool.saved.emptyTitle')}
+            message={t('results.saved.emptyMessage')}
+          />
+        }
         renderDetail={(downloadId) => <SavedCandidatePane downloadId={downloadId} />}
       />
     </Page>

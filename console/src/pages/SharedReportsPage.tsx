@@ -25,9 +25,22 @@ export function SharedReportsPage(): ReactElement {
         getDetailId={({ reportId }) => reportId}
         titleHeader={t('applications.table.candidate')}
         getTitle={({ candidateName }) => candidateName ?? t('applications.anonymous')}
-        renderSubtitle={({ position, createdAt }) => `${position.title[language]} · ${formatDate(createdAt)}`}
-        columns={[{ header: t('applications.table.score'), renderCell: ({ score }) => <ScoreCell score={score} /> }]}
-        empty={<EmptyState icon={IoShareSocial} title={t('applications.sharedReports.emptyTitle')} message={t('applications.sharedReports.emptyMessage')} />}
+        renderSubtitle={({ position, createdAt }) =>
+          `${position.title[language]} · ${formatDate(createdAt)}`
+        }
+        columns={[
+          {
+            header: t('applications.table.score'),
+            renderCell: ({ score }) => <ScoreCell score={score} />,
+          },
+        ]}
+        empty={
+          <EmptyState
+            icon={IoShareSocial}
+            title={t('applications.sharedReports.emptyTitle')}
+            message={t('applications.sharedReports.emptyMessage')}
+          />
+        }
         renderDetail={(reportId) => <ReportPane reportId={reportId} />}
       />
     </Page>

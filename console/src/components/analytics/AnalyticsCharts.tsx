@@ -15,11 +15,18 @@ import { ScoreHistogram } from './ScoreHistogram';
 
 const SCORE_NOTES = ['partial', 'typed', 'flagged'] as const;
 
-function KeyFigures({ analytics: { averageScore, completeCount, funnel } }: { analytics: Analytics }): ReactElement {
+function KeyFigures({
+  analytics: { averageScore, completeCount, funnel },
+}: {
+  analytics: Analytics;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatter();
   const figures = [
-    { label: t('analytics.completionRate'), value: formatPercent(funnel.completed / funnel.invited) },
+    {
+      label: t('analytics.completionRate'),
+      value: formatPercent(funnel.completed / funnel.invited),
+    },
     { label: t('analytics.reports'), value: formatNumber(completeCount) },
   ];
   return (
@@ -49,7 +56,11 @@ export function AnalyticsCharts({ analytics }: { analytics: Analytics }): ReactE
 
   if (funnel.invited === 0) {
     return (
-      <EmptyState icon={IoBarChart} title={t('analytics.emptyTitle')} message={t('analytics.emptyMessage')}>
+      <EmptyState
+        icon={IoBarChart}
+        title={t('analytics.emptyTitle')}
+        message={t('analytics.emptyMessage')}
+      >
         <LinkButton variant="primary" to={`/openings/${opening.id}/invite`}>
           {t('applications.table.emptyAction')}
         </LinkButton>
@@ -75,7 +86,13 @@ export function AnalyticsCharts({ analytics }: { analytics: Analytics }): ReactE
         )}
       </div>
       {notes.length > 0 && <Notice tone="neutral">{notes.join(' ')}</Notice>}
-      {completeCount === 0 && <EmptyState icon={IoBarChart} title={t('analytics.noScoresTitle')} message={t('analytics.noScoresMessage')} />}
+      {completeCount === 0 && (
+        <EmptyState
+          icon={IoBarChart}
+          title={t('analytics.noScoresTitle')}
+          message={t('analytics.noScoresMessage')}
+        />
+      )}
     </>
   );
 }

@@ -15,10 +15,19 @@ export function ScoreHistogram({ histogram }: Pick<Analytics, 'histogram'>): Rea
       <p>{t('analytics.countAxis')}</p>
       <div className="flex">
         {histogram.map(({ minScore, maxScore, count }) => (
-          <div key={minScore} role="img" aria-label={t('analytics.bin', { minScore, maxScore, count })} className="flex-1 text-center">
+          <div
+            key={minScore}
+            role="img"
+            aria-label={t('analytics.bin', { minScore, maxScore, count })}
+            className="flex-1 text-center"
+          >
             <div className="flex h-60 flex-col justify-end border-b border-line-strong px-1.5 pt-6">
               <span className="pb-1 text-small font-semibold text-primary">{count || ''}</span>
-              <div data-tone={getScoreTone(minScore)} style={{ height: `${(100 * count) / maxCount}%` }} className="shrink-0 rounded-t-[6px] bg-tone" />
+              <div
+                data-tone={getScoreTone(minScore)}
+                style={{ height: `${(100 * count) / maxCount}%` }}
+                className="shrink-0 rounded-t-[6px] bg-tone"
+              />
             </div>
             <p className="pt-1.5 whitespace-nowrap">
               {minScore}–{maxScore}
@@ -29,7 +38,11 @@ export function ScoreHistogram({ histogram }: Pick<Analytics, 'histogram'>): Rea
       <div className="flex flex-wrap items-center gap-2">
         <p className="flex-1">{t('analytics.scoreAxis')}</p>
         {countByScoreBand(histogram).map(({ band, minScore, count }) => (
-          <StatusChip key={band} tone={getScoreTone(minScore)} label={`${t(`labels.scoreBand.${band}`)} ${count}`} />
+          <StatusChip
+            key={band}
+            tone={getScoreTone(minScore)}
+            label={`${t(`labels.scoreBand.${band}`)} ${count}`}
+          />
         ))}
       </div>
     </div>

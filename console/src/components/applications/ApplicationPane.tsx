@@ -22,13 +22,20 @@ interface ApplicationProps {
   application: ApplicationDetail;
 }
 
-function MissingReport({ application: { status, activityAt, opening } }: ApplicationProps): ReactElement {
+function MissingReport({
+  application: { status, activityAt, opening },
+}: ApplicationProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
 
   if (status !== 'invited' && status !== 'started') {
     return (
-      <EmptyState icon={IoPersonRemove} tone="neutral" title={t('applications.detail.withdrawn.title')} message={t('applications.detail.withdrawn.message')} />
+      <EmptyState
+        icon={IoPersonRemove}
+        tone="neutral"
+        title={t('applications.detail.withdrawn.title')}
+        message={t('applications.detail.withdrawn.message')}
+      />
     );
   }
   return (
@@ -37,12 +44,17 @@ function MissingReport({ application: { status, activityAt, opening } }: Applica
       title={t(`applications.detail.${status}.title`)}
       message={t(`applications.detail.${status}.message`, { date: formatDate(activityAt) })}
     >
-      <LinkButton to={`/openings/${opening.id}/invite`}>{t('applications.detail.remind')}</LinkButton>
+      <LinkButton to={`/openings/${opening.id}/invite`}>
+        {t('applications.detail.remind')}
+      </LinkButton>
     </EmptyState>
   );
 }
 
-function ApplicationReport({ application, reportId }: ApplicationProps & { reportId: string }): ReactElement {
+function ApplicationReport({
+  application,
+  reportId,
+}: ApplicationProps & { reportId: string }): ReactElement {
   const { t } = useTranslation();
   const { id, isReviewPending, reviewReason: reason } = application;
   return (
@@ -50,11 +62,15 @@ function ApplicationReport({ application, reportId }: ApplicationProps & { repor
       {isReviewPending && (
         <Notice title={t('applications.reviewRequested')}>
           <p>{t('applications.detail.reviewHint')}</p>
-          {reason && <p className="text-primary">{t('applications.detail.reviewReason', { reason })}</p>}
+          {reason && (
+            <p className="text-primary">{t('applications.detail.reviewReason', { reason })}</p>
+          )}
         </Notice>
       )}
-      <QueryState query={useReport(reportId)}>{(report) => <ReportView report={report} />}</QueryState>
-      <div className="grid items-start gap-4 @xl:grid-cols-[15rem_1fr] print:hidden">
+      <QueryState query={useReport(reportId)}>
+        {(report) => <ReportView report={report} />}
+      </QueryState>
+      <div className="grid gap-4 @xl:grid-cols-[15rem_1fr] print:hidden">
         <RatingCard application={application} />
         <TeamNotes applicationId={id} />
       </div>
@@ -74,11 +90,19 @@ function LoadedApplication({ application }: ApplicationProps): ReactElement {
       isPrintable={reportId !== null}
       actions={reportId && <DecisionControls application={application} />}
     >
-      {reportId ? <ApplicationReport application={application} reportId={reportId} /> : <MissingReport application={application} />}
+      {reportId ? (
+        <ApplicationReport application={application} reportId={reportId} />
+      ) : (
+        <MissingReport application={application} />
+      )}
     </DetailPane>
   );
 }
 
 export function ApplicationPane({ applicationId }: { applicationId: string }): ReactElement {
-  return <QueryState query={useApplication(applicationId)}>{(application) => <LoadedApplication application={application} />}</QueryState>;
+  return (
+    <QueryState query={useApplication(applicationId)}>
+      {(application) => <LoadedApplication application={application} />}
+    </QueryState>
+  );
 }

@@ -20,7 +20,11 @@ interface ApplicationsViewProps<Row> {
 }
 
 /** A table of applications beside the open one, with the shortcuts for deciding. */
-export function ApplicationsView<Row extends ApplicationSummary>({ getSubtitle, extraColumns = [], ...splitViewProps }: ApplicationsViewProps<Row>): ReactElement {
+export function ApplicationsView<Row extends ApplicationSummary>({
+  getSubtitle,
+  extraColumns = [],
+  ...splitViewProps
+}: ApplicationsViewProps<Row>): ReactElement {
   const { t } = useTranslation();
   return (
     <SplitView
@@ -32,7 +36,9 @@ export function ApplicationsView<Row extends ApplicationSummary>({ getSubtitle, 
       renderSubtitle={(row) => (
         <>
           <p className="truncate">{getSubtitle(row)}</p>
-          {row.humanRating !== null && <p>{t('applications.teamRating', { rating: row.humanRating.toFixed(1) })}</p>}
+          {row.humanRating !== null && (
+            <p>{t('applications.teamRating', { rating: row.humanRating.toFixed(1) })}</p>
+          )}
           {row.isReviewPending && (
             <p data-tone="info" className="text-tone-text">
               {t('applications.reviewRequested')}
@@ -40,7 +46,13 @@ export function ApplicationsView<Row extends ApplicationSummary>({ getSubtitle, 
           )}
         </>
       )}
-      columns={[{ header: t('applications.table.score'), renderCell: ({ score }) => <ScoreCell score={score} /> }, ...extraColumns]}
+      columns={[
+        {
+          header: t('applications.table.score'),
+          renderCell: ({ score }) => <ScoreCell score={score} />,
+        },
+        ...extraColumns,
+      ]}
       renderDetail={(id) => <ApplicationPane applicationId={id} />}
     />
   );

@@ -1,5 +1,9 @@
 import type { ApplicationSort, ApplicationStatus } from '@spotlit/common/api';
-import { APPLICATION_SORTS, MIN_SCORE_OPTIONS, type ApplicationFilter } from '@spotlit/common/applications/filter';
+import {
+  APPLICATION_SORTS,
+  MIN_SCORE_OPTIONS,
+  type ApplicationFilter,
+} from '@spotlit/common/applications/filter';
 import { APPLICATION_STATUSES, getStatusCount } from '@spotlit/common/applications/status';
 import { useApplicationOverview } from '@spotlit/common/queries/applications';
 import type { ReactElement } from 'react';
@@ -13,17 +17,28 @@ interface CandidateFiltersProps {
   onChange: (filter: ApplicationFilter) => void;
 }
 
-export function CandidateFilters({ openingId, filter, onChange }: CandidateFiltersProps): ReactElement {
+export function CandidateFilters({
+  openingId,
+  filter,
+  onChange,
+}: CandidateFiltersProps): ReactElement {
   const { t } = useTranslation();
   const { data: overview } = useApplicationOverview(openingId);
   const updateFilter = (changes: ApplicationFilter) => onChange({ ...filter, ...changes });
-  const appendCount = (label: string, count?: number) => (count === undefined ? label : `${label} (${count})`);
+  const appendCount = (label: string, count?: number) =>
+    count === undefined ? label : `${label} (${count})`;
 
   const statusOptions = APPLICATION_STATUSES.map((status) => ({
     value: status,
-    label: appendCount(t(`labels.applicationStatus.${status}`), overview && getStatusCount(overview, status)),
+    label: appendCount(
+      t(`labels.applicationStatus.${status}`),
+      overview && getStatusCount(overview, status),
+    ),
   }));
-  const scoreOptions = MIN_SCORE_OPTIONS.map((score) => ({ value: String(score), label: t('pool.search.scoreChip', { score }) }));
+  const scoreOptions = MIN_SCORE_OPTIONS.map((score) => ({
+    value: String(score),
+    label: t('pool.search.scoreChip', { score }),
+  }));
 
   return (
     <>
@@ -36,9 +51,14 @@ export function CandidateFilters({ openingId, filter, onChange }: CandidateFilte
       <Select
         hideLabel
         label={t('applications.table.status')}
-        options={[{ value: '', label: appendCount(t('results.filter.allStatuses'), overview?.totalCount) }, ...statusOptions]}
+        options={[
+          { value: '', label: appendCount(t('results.filter.allStatuses'), overview?.totalCount) },
+          ...statusOptions,
+        ]}
         value={filter.status ?? ''}
-        onChange={({ target }) => updateFilter({ status: (target.value as ApplicationStatus) || undefined })}
+        onChange={({ target }) =>
+          updateFilter({ status: (target.value as ApplicationStatus) || undefined })
+        }
       />
       <Select
         hideLabel
@@ -51,14 +71,19 @@ export function CandidateFilters({ openingId, filter, onChange }: CandidateFilte
       <Select
         hideLabel
         label={t('applications.table.sortBy')}
-        options={APPLICATION_SORTS.map((sort) => ({ value: sort, label: t(`labels.applicationSort.${sort}`) }))}
+        options={APPLICATION_SORTS.map((sort) => ({
+          value: sort,
+          label: t(`labels.applicationSort.${sort}`),
+        }))}
         value={filter.sort}
         onChange={({ target }) => updateFilter({ sort: target.value as ApplicationSort })}
       />
       <Checkbox
         label={appendCount(t('applications.table.humanReview'), overview?.pendingReviewCount)}
         checked={filter.humanReview === 'pending'}
-        onChange={({ target }) => updateFilter({ humanReview: target.checked ? 'pending' : undefined })}
+        onChange={({ target }) =>
+          updateFilter({ humanReview: target.checked ? 'pending' : undefined })
+        }
       />
     </>
   );

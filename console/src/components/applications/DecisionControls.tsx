@@ -11,13 +11,19 @@ import { SHORTCUT_KEYS, useShortcut } from '@/hooks/useShortcut';
 
 import { ApplicationStatusChip } from './ApplicationStatusChip';
 
-export function DecisionControls({ application }: { application: ApplicationDetail }): ReactElement {
+export function DecisionControls({
+  application,
+}: {
+  application: ApplicationDetail;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatter();
   const { mutate, isPending } = useDecideApplications();
   const { id: applicationId, status, decisionVersion, decidedBy, decidedAt } = application;
   const currentDecision = getDecision(status);
-  const deciderName = decidedBy ? (decidedBy.displayName ?? t('applications.detail.formerColleague')) : t('applications.decision.integration');
+  const deciderName = decidedBy
+    ? (decidedBy.displayName ?? t('applications.detail.formerColleague'))
+    : t('applications.decision.integration');
 
   function decide(decision: ApplicationDecision | null): void {
     if (isPending || decision === currentDecision) return;
@@ -40,15 +46,30 @@ export function DecisionControls({ application }: { application: ApplicationDeta
         )}
       </div>
       {currentDecision ? (
-        <Button variant="ghost" aria-keyshortcuts={SHORTCUT_KEYS.undo} disabled={isPending} onClick={() => decide(null)}>
+        <Button
+          variant="ghost"
+          aria-keyshortcuts={SHORTCUT_KEYS.undo}
+          disabled={isPending}
+          onClick={() => decide(null)}
+        >
           {t('applications.decision.undo')}
         </Button>
       ) : (
         <>
-          <Button aria-keyshortcuts={SHORTCUT_KEYS.reject} disabled={isPending} onClick={() => decide('rejected')}>
+          <Button
+            aria-keyshortcuts={SHORTCUT_KEYS.reject}
+            disabled={isPending}
+            onClick={() => decide('rejected')}
+          >
             {t('applications.decision.reject')}
           </Button>
-          <Button variant="primary" icon={IoCheckmark} aria-keyshortcuts={SHORTCUT_KEYS.shortlist} disabled={isPending} onClick={() => decide('shortlisted')}>
+          <Button
+            variant="primary"
+            icon={IoCheckmark}
+            aria-keyshortcuts={SHORTCUT_KEYS.shortlist}
+            disabled={isPending}
+            onClick={() => decide('shortlisted')}
+          >
             {t('applications.decision.shortlist')}
           </Button>
         </>

@@ -10,14 +10,26 @@ import { IoDownloadOutline } from 'react-icons/io5';
 import { Button } from '@/components/ui/Button';
 import { saveFile } from '@/saveFile';
 
-export function ExportButton({ opening, filter }: { opening: Opening; filter: ApplicationFilter }): ReactElement {
+export function ExportButton({
+  opening,
+  filter,
+}: {
+  opening: Opening;
+  filter: ApplicationFilter;
+}): ReactElement {
   const { t } = useTranslation();
   const exportTable = useMutation({
     mutationFn: () => fetchApplicationsCsv(opening.id, filter),
-    onSuccess: (csv) => saveFile(getExportFileName(opening.title), new Blob([csv], { type: 'text/csv' })),
+    onSuccess: (csv) =>
+      saveFile(getExportFileName(opening.title), new Blob([csv], { type: 'text/csv' })),
   });
   return (
-    <Button icon={IoDownloadOutline} className="ml-auto" loading={exportTable.isPending} onClick={() => exportTable.mutate()}>
+    <Button
+      icon={IoDownloadOutline}
+      className="ml-auto"
+      loading={exportTable.isPending}
+      onClick={() => exportTable.mutate()}
+    >
       {t('applications.table.export')}
     </Button>
   );

@@ -13,10 +13,14 @@ export function RatingCard({ application }: { application: ApplicationDetail }):
   const { mutate, isPending, variables } = useRateApplication();
   const { id, ratings, ownRating, isReviewPending } = application;
   const shownRating = isPending ? variables.body.rating : ownRating;
-  const saveRating = (rating: number | null) => mutate({ path: { applicationId: id }, body: { rating } });
+  const saveRating = (rating: number | null) =>
+    mutate({ path: { applicationId: id }, body: { rating } });
 
   return (
-    <Card title={t('applications.detail.yourRating')} description={t('applications.detail.ratingHint')}>
+    <Card
+      title={t('applications.detail.yourRating')}
+      description={t('applications.detail.ratingHint')}
+    >
       <div data-tone="warning" className="-ml-1.5 flex">
         {RATINGS.map((rating) => (
           <button
@@ -26,7 +30,11 @@ export function RatingCard({ application }: { application: ApplicationDetail }):
             onClick={() => saveRating(rating === shownRating ? null : rating)}
             className="rounded-pill p-1.5 text-muted hover:bg-surface"
           >
-            {rating <= (shownRating ?? 0) ? <IoStar aria-hidden size={24} className="text-tone" /> : <IoStarOutline aria-hidden size={24} />}
+            {rating <= (shownRating ?? 0) ? (
+              <IoStar aria-hidden size={24} className="text-tone" />
+            ) : (
+              <IoStarOutline aria-hidden size={24} />
+            )}
           </button>
         ))}
       </div>
@@ -37,8 +45,12 @@ export function RatingCard({ application }: { application: ApplicationDetail }):
       )}
       {ratings.map(({ reviewer, rating }) => (
         <p key={reviewer.id} className="flex justify-between gap-3 text-secondary">
-          <span className="truncate">{reviewer.displayName ?? t('applications.detail.formerColleague')}</span>
-          <span className="shrink-0 font-semibold">{t('applications.detail.stars', { count: rating })}</span>
+          <span className="truncate">
+            {reviewer.displayName ?? t('applications.detail.formerColleague')}
+          </span>
+          <span className="shrink-0 font-semibold">
+            {t('applications.detail.stars', { count: rating })}
+          </span>
         </p>
       ))}
     </Card>

@@ -1,6 +1,10 @@
 import type { ApplicationNote } from '@spotlit/common/api';
 import { MAX_NOTE_LENGTH } from '@spotlit/common/applications/feedback';
-import { useAddApplicationNote, useApplicationNotes, useDeleteApplicationNote } from '@spotlit/common/queries/applications';
+import {
+  useAddApplicationNote,
+  useApplicationNotes,
+  useDeleteApplicationNote,
+} from '@spotlit/common/queries/applications';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoTrashOutline } from 'react-icons/io5';
@@ -26,7 +30,10 @@ function NoteForm({ applicationId }: TeamNotesProps): ReactElement {
 
   async function saveNote(): Promise<void> {
     if (!draft) return;
-    const isSaved = await mutateAsync({ path: { applicationId }, body: draft }).then(() => true, () => false);
+    const isSaved = await mutateAsync({ path: { applicationId }, body: draft }).then(
+      () => true,
+      () => false,
+    );
     if (isSaved) setDraft(undefined);
   }
 
@@ -43,7 +50,13 @@ function NoteForm({ applicationId }: TeamNotesProps): ReactElement {
         error={error ? getErrorMessage(error) : undefined}
         onChange={(event) => setDraft({ id: crypto.randomUUID(), text: event.target.value })}
       />
-      <Button size="small" className="self-end" disabled={!draft?.text.trim()} loading={isPending} onClick={saveNote}>
+      <Button
+        size="small"
+        className="self-end"
+        disabled={!draft?.text.trim()}
+        loading={isPending}
+        onClick={saveNote}
+      >
         {t('applications.notes.add')}
       </Button>
     </div>
@@ -69,11 +82,18 @@ function Note({ applicationId, note }: TeamNotesProps & { note: ApplicationNote 
     <div className="flex items-start gap-2 border-t border-line pt-3">
       <div className="min-w-0 flex-1">
         <p className="text-caption text-muted">
-          {note.author.displayName ?? t('applications.detail.formerColleague')} · {formatRelativeTime(note.createdAt)}
+          {note.author.displayName ?? t('applications.detail.formerColleague')} ·{' '}
+          {formatRelativeTime(note.createdAt)}
         </p>
         <p className="whitespace-pre-line">{note.text}</p>
       </div>
-      {note.isOwn && <IconButton icon={IoTrashOutline} label={t('applications.notes.delete')} onClick={confirmDeletion} />}
+      {note.isOwn && (
+        <IconButton
+          icon={IoTrashOutline}
+          label={t('applications.notes.delete')}
+          onClick={confirmDeletion}
+        />
+      )}
     </div>
   );
 }
@@ -85,10 +105,19 @@ export function TeamNotes({ applicationId }: TeamNotesProps): ReactElement {
     <Card title={t('applications.notes.title')} description={t('applications.notes.description')}>
       <NoteForm applicationId={applicationId} />
       <QueryState query={query}>
-        {({ pages }) => pages.flatMap((page) => page.items).map((note) => <Note key={note.id} applicationId={applicationId} note={note} />)}
+        {({ pages }) =>
+          pages
+            .flatMap((page) => page.items)
+            .map((note) => <Note key={note.id} applicationId={applicationId} note={note} />)
+        }
       </QueryState>
       {query.hasNextPage && (
-        <Button variant="ghost" size="small" loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
+        <Button
+          variant="ghost"
+          size="small"
+          loading={query.isFetchingNextPage}
+          onClick={() => query.fetchNextPage()}
+        >
           {t('applications.notes.showOlder')}
         </Button>
       )}

@@ -14,7 +14,13 @@ import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { NameListFileInput } from './NameListFileInput';
 import { PreviewDialog } from './PreviewDialog';
 
-export function InvitationCard({ openingId, status }: { openingId: string; status: InvitationStatus }): ReactElement {
+export function InvitationCard({
+  openingId,
+  status,
+}: {
+  openingId: string;
+  status: InvitationStatus;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const previewText = usePreviewPastedInvitations();
@@ -39,9 +45,15 @@ export function InvitationCard({ openingId, status }: { openingId: string; statu
   return (
     <Card
       title={t('invitations.compose.title')}
-      description={t('invitations.compose.allowance', { remaining: formatNumber(status.remainingCount), limit: formatNumber(status.dailyLimit) })}
+      description={t('invitations.compose.allowance', {
+        remaining: formatNumber(status.remainingCount),
+        limit: formatNumber(status.dailyLimit),
+      })}
     >
-      <NameListFileInput openingId={openingId} onPreview={(preview) => setResult({ preview, source: 'file' })} />
+      <NameListFileInput
+        openingId={openingId}
+        onPreview={(preview) => setResult({ preview, source: 'file' })}
+      />
       <TextArea
         rows={9}
         label={t('results.invite.pasted')}
@@ -54,7 +66,12 @@ export function InvitationCard({ openingId, status }: { openingId: string; statu
           setText(event.target.value);
         }}
       />
-      <Button variant="primary" className="self-end" loading={previewText.isPending} onClick={submitText}>
+      <Button
+        variant="primary"
+        className="self-end"
+        loading={previewText.isPending}
+        onClick={submitText}
+      >
         {t('invitations.compose.submit')}
       </Button>
       {result && (

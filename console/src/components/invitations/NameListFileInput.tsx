@@ -21,10 +21,15 @@ export function NameListFileInput({ openingId, onPreview }: NameListFileInputPro
   function previewFile(file: File): void {
     const { megabytes: maxMegabytes, uploadTimeoutMs: timeout } = NAME_LIST_LIMITS;
     const showFailure = (message: string) => setFailure({ fileName: file.name, message });
-    if (file.size > maxMegabytes * 2 ** 20) return showFailure(t('errors.too_large', { maxMegabytes }));
+    if (file.size === 0) return showFailure(t('errors.empty_file'));
+    if (file.size > maxMegabytes * 2 ** 20)
+      return showFailure(t('errors.too_large', { maxMegabytes }));
 
     setFailure(undefined);
-    mutate({ path: { openingId }, body: file, timeout }, { onSuccess: onPreview, onError: (error) => showFailure(getErrorMessage(error)) });
+    mutate(
+      { path: { openingId }, body: file, timeout },
+      { onSuccess: onPreview, onError: (error) => showFailure(getErrorMessage(error)) },
+    );
   }
 
   return (

@@ -1,5 +1,9 @@
 import type { InvitationPreview } from '@spotlit/common/api';
-import { planInvitations, PREVIEW_GROUPS, type PreviewEntry } from '@spotlit/common/openings/nameList';
+import {
+  planInvitations,
+  PREVIEW_GROUPS,
+  type PreviewEntry,
+} from '@spotlit/common/openings/nameList';
 import { formatPhone } from '@spotlit/common/phone';
 import { useInviteCandidates } from '@spotlit/common/queries/invitations';
 import { useState, type ReactElement } from 'react';
@@ -31,10 +35,16 @@ function EntryTable({ entries }: { entries: PreviewEntry[] }): ReactElement {
     <Table
       label={t('invitations.preview.groups')}
       // One pasted line can hold several numbers, so rowNumber is not unique.
-      rows={entries.slice(0, visibleCount).map((entry, index) => ({ ...entry, key: String(index) }))}
+      rows={entries
+        .slice(0, visibleCount)
+        .map((entry, index) => ({ ...entry, key: String(index) }))}
       getRowKey={({ key }) => key}
       columns={[
-        { header: t('results.invite.row'), className: 'w-16 text-muted', renderCell: ({ rowNumber }) => rowNumber },
+        {
+          header: t('results.invite.row'),
+          className: 'w-16 text-muted',
+          renderCell: ({ rowNumber }) => rowNumber,
+        },
         {
           header: t('results.invite.entry'),
           className: 'w-48 font-semibold wrap-anywhere',
@@ -44,7 +54,11 @@ function EntryTable({ entries }: { entries: PreviewEntry[] }): ReactElement {
       ]}
       footer={
         visibleCount < entries.length && (
-          <Button variant="ghost" size="small" onClick={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
+          <Button
+            variant="ghost"
+            size="small"
+            onClick={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          >
             {t('shell.loadMore')}
           </Button>
         )
@@ -62,11 +76,22 @@ interface PreviewDialogProps {
   onClose: () => void;
 }
 
-export function PreviewDialog({ openingId, preview, remainingCount, onSent, onClose }: PreviewDialogProps): ReactElement {
+export function PreviewDialog({
+  openingId,
+  preview,
+  remainingCount,
+  onSent,
+  onClose,
+}: PreviewDialogProps): ReactElement {
   const { t } = useTranslation();
   const inviteCandidates = useInviteCandidates();
-  const [group, setGroup] = useState(PREVIEW_GROUPS.find((name) => preview[name].length > 0) ?? 'invitees');
-  const { invitees, isOverLimit, skippedCount, isComplete } = planInvitations(preview, remainingCount);
+  const [group, setGroup] = useState(
+    PREVIEW_GROUPS.find((name) => preview[name].length > 0) ?? 'invitees',
+  );
+  const { invitees, isOverLimit, skippedCount, isComplete } = planInvitations(
+    preview,
+    remainingCount,
+  );
 
   function sendInvitations(): void {
     inviteCandidates.mutate(
@@ -84,7 +109,10 @@ export function PreviewDialog({ openingId, preview, remainingCount, onSent, onCl
     <Dialog title={t('invitations.preview.title')} onClose={onClose}>
       <Tabs
         label={t('invitations.preview.groups')}
-        options={PREVIEW_GROUPS.map((value) => ({ value, label: t(`invitations.preview.${value}`, { total: preview[value].length }) }))}
+        options={PREVIEW_GROUPS.map((value) => ({
+          value,
+          label: t(`invitations.preview.${value}`, { total: preview[value].length }),
+        }))}
         value={group}
         onChange={setGroup}
       />
@@ -92,10 +120,18 @@ export function PreviewDialog({ openingId, preview, remainingCount, onSent, onCl
         {preview[group].length > 0 ? (
           <EntryTable key={group} entries={preview[group]} />
         ) : (
-          <EmptyState icon={IoList} tone="neutral" title={t(`invitations.preview.empty.${group}`)} />
+          <EmptyState
+            icon={IoList}
+            tone="neutral"
+            title={t(`invitations.preview.empty.${group}`)}
+          />
         )}
       </div>
-      {isOverLimit && <Notice tone="warning">{t('invitations.preview.overLimit', { remaining: remainingCount })}</Notice>}
+      {isOverLimit && (
+        <Notice tone="warning">
+          {t('invitations.preview.overLimit', { remaining: remainingCount })}
+        </Notice>
+      )}
       <DialogActions>
         <p data-tone="warning" className="flex-1 text-tone-text">
           {skippedCount > 0 && t('invitations.preview.skipped', { count: skippedCount })}

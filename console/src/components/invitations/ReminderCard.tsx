@@ -8,7 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { requestConfirmation } from '@/components/ui/confirm';
 import { showToast } from '@/components/ui/toast';
 
-export function ReminderCard({ openingId, status }: { openingId: string; status: InvitationStatus }): ReactElement {
+export function ReminderCard({
+  openingId,
+  status,
+}: {
+  openingId: string;
+  status: InvitationStatus;
+}): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useRemindCandidates();
   const count = status.remindableCount;
@@ -20,13 +26,24 @@ export function ReminderCard({ openingId, status }: { openingId: string; status:
       confirmLabel: t('invitations.reminders.confirm'),
     });
     if (!isConfirmed) return;
-    mutate({ path: { openingId } }, { onSuccess: ({ sentCount }) => showToast(t('invitations.reminders.sent', { count: sentCount })) });
+    mutate(
+      { path: { openingId } },
+      {
+        onSuccess: ({ sentCount }) =>
+          showToast(t('invitations.reminders.sent', { count: sentCount })),
+      },
+    );
   }
 
   return (
-    <Card title={t('invitations.reminders.title', { count: status.unfinishedCount })} description={t('invitations.reminders.rule')}>
+    <Card
+      title={t('invitations.reminders.title', { count: status.unfinishedCount })}
+      description={t('invitations.reminders.rule')}
+    >
       <Button disabled={count === 0} loading={isPending} onClick={sendReminders}>
-        {count > 0 ? t('invitations.reminders.action', { count }) : t('invitations.reminders.nobody')}
+        {count > 0
+          ? t('invitations.reminders.action', { count })
+          : t('invitations.reminders.nobody')}
       </Button>
     </Card>
   );

@@ -33,7 +33,8 @@ export function OpeningsTable({ status }: { status: OpeningStatus }): ReactEleme
             {opening.title}
           </Link>
           <p className="truncate text-muted">
-            {opening.city.name[language]} · {t('openings.questionCount', { count: opening.questionCount })}
+            {opening.city.name[language]} ·{' '}
+            {t('openings.questionCount', { count: opening.questionCount })}
           </p>
         </div>
       ),
@@ -41,7 +42,9 @@ export function OpeningsTable({ status }: { status: OpeningStatus }): ReactEleme
     ...FUNNEL_COLUMNS.map((stage) => ({
       header: t(`openings.funnel.${stage}`),
       className: 'min-w-24 text-right',
-      renderCell: ({ funnel }: OpeningListItem) => <span className="text-body font-semibold">{formatNumber(funnel[stage])}</span>,
+      renderCell: ({ funnel }: OpeningListItem) => (
+        <span className="text-body font-semibold">{formatNumber(funnel[stage])}</span>
+      ),
     })),
     {
       header: t('openings.share.code'),
@@ -51,13 +54,16 @@ export function OpeningsTable({ status }: { status: OpeningStatus }): ReactEleme
     {
       header: t('results.openings.deadline'),
       className: 'min-w-32 whitespace-nowrap text-muted',
-      renderCell: ({ deadline }) => (deadline ? formatDate(deadline) : t('openings.editor.noDeadline')),
+      renderCell: ({ deadline }) =>
+        deadline ? formatDate(deadline) : t('openings.editor.noDeadline'),
     },
     {
       header: t('openings.list.status'),
       renderCell: (opening) => {
         const state = getOpeningState(opening);
-        return <StatusChip tone={OPENING_STATE_TONES[state]} label={t(`labels.openingState.${state}`)} />;
+        return (
+          <StatusChip tone={OPENING_STATE_TONES[state]} label={t(`labels.openingState.${state}`)} />
+        );
       },
     },
   ];
@@ -73,7 +79,11 @@ export function OpeningsTable({ status }: { status: OpeningStatus }): ReactEleme
         <EmptyState
           icon={IoBriefcase}
           title={t(`openings.list.${status}.emptyTitle`)}
-          message={t(status === 'open' ? 'results.openings.emptyMessage' : 'openings.list.closed.emptyMessage')}
+          message={t(
+            status === 'open'
+              ? 'results.openings.emptyMessage'
+              : 'openings.list.closed.emptyMessage',
+          )}
         />
       }
     />

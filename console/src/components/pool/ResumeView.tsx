@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 
-function Section({ name, children }: { name: keyof ResumeSections; children: ReactNode }): ReactElement {
+function Section({
+  name,
+  children,
+}: {
+  name: keyof ResumeSections;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <section className="space-y-3 border-t border-line pt-4 text-secondary">
@@ -21,8 +27,12 @@ function Entry({ entry }: { entry: ResumeEntry }): ReactElement {
   return (
     <div className="break-inside-avoid">
       <div className="flex justify-between gap-4">
-        <p className="min-w-0 font-semibold text-primary">{[entry.title, entry.organization].filter(Boolean).join(' · ')}</p>
-        <p className="shrink-0 text-muted">{formatEntryPeriod(entry, formatter, t('labels.resumePeriod.present'))}</p>
+        <p className="min-w-0 font-semibold text-primary">
+          {[entry.title, entry.organization].filter(Boolean).join(' · ')}
+        </p>
+        <p className="shrink-0 text-muted">
+          {formatEntryPeriod(entry, formatter, t('labels.resumePeriod.present'))}
+        </p>
       </div>
       <ul className="mt-1 list-disc pl-5">
         {listDetailLines(entry.details).map((line, index) => (

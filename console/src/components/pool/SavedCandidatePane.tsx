@@ -34,7 +34,12 @@ function LoadedProfile({ profile }: { profile: DownloadedProfile }): ReactElemen
       title={displayName ?? t('applications.anonymous')}
       subtitle={details.filter(Boolean).join(' · ')}
       actions={
-        <Tabs label={t('pool.profile.sections')} options={TABS.map((value) => ({ value, label: t(`pool.profile.${value}`) }))} value={tab} onChange={setTab} />
+        <Tabs
+          label={t('pool.profile.sections')}
+          options={TABS.map((value) => ({ value, label: t(`pool.profile.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
       }
     >
       <div className="flex flex-wrap gap-2 empty:hidden">
@@ -51,12 +56,21 @@ function LoadedProfile({ profile }: { profile: DownloadedProfile }): ReactElemen
       {tab === 'report' && <ReportView report={profile.report} />}
       {tab === 'resume' && resume && <ResumeView resume={resume} />}
       {tab === 'resume' && !resume && (
-        <EmptyState icon={IoDocumentText} tone="neutral" title={t('pool.profile.noResumeTitle')} message={t('pool.profile.noResumeMessage')} />
+        <EmptyState
+          icon={IoDocumentText}
+          tone="neutral"
+          title={t('pool.profile.noResumeTitle')}
+          message={t('pool.profile.noResumeMessage')}
+        />
       )}
     </DetailPane>
   );
 }
 
 export function SavedCandidatePane({ downloadId }: { downloadId: string }): ReactElement {
-  return <QueryState query={useDownloadedProfile(downloadId)}>{(profile) => <LoadedProfile profile={profile} />}</QueryState>;
+  return (
+    <QueryState query={useDownloadedProfile(downloadId)}>
+      {(profile) => <LoadedProfile profile={profile} />}
+    </QueryState>
+  );
 }

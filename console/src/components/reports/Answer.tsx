@@ -17,7 +17,9 @@ function Transcript({ content }: { content: AnswerContent }): ReactElement {
   const quotes = content.assessment?.evidence.map(({ quote }) => quote) ?? [];
   return (
     <div>
-      <h4 className="mb-1 text-caption font-semibold text-muted">{t('reports.feedback.transcript')}</h4>
+      <h4 className="mb-1 text-caption font-semibold text-muted">
+        {t('reports.feedback.transcript')}
+      </h4>
       <p data-tone="success" className="leading-relaxed whitespace-pre-line text-secondary">
         {highlightQuotes(content.transcript, quotes).map(({ text, isHighlighted }, index) =>
           isHighlighted ? (
@@ -50,24 +52,41 @@ export function Answer({ answer, report, isCurrent }: AnswerProps): ReactElement
     t(`labels.competency.${answer.competency}`),
     content && formatDuration(content.durationSec),
     takes?.retakeUsed && t('reports.answer.retake'),
-    takes?.interruptionCount && t('reports.answer.interruptions', { count: takes.interruptionCount }),
+    takes?.interruptionCount &&
+      t('reports.answer.interruptions', { count: takes.interruptionCount }),
   ];
 
   return (
-    <section className={`space-y-5 border-line print:block print:border-t print:pt-5 ${isCurrent ? '' : 'hidden'}`}>
+    <section
+      className={`space-y-5 border-line print:block print:border-t print:pt-5 ${isCurrent ? '' : 'hidden'}`}
+    >
       <div className="flex break-inside-avoid items-start gap-5">
         {isCurrent && content?.videoUrl && (
-          <AnswerVideo label={t('reports.player.label', { number })} videoUrl={content.videoUrl} thumbnailUrl={content.thumbnailUrl} />
+          <AnswerVideo
+            label={t('reports.player.label', { number })}
+            videoUrl={content.videoUrl}
+            thumbnailUrl={content.thumbnailUrl}
+          />
         )}
         <div className="min-w-0 flex-1 space-y-2.5">
           <div className="flex items-baseline justify-between gap-3">
-            <p className="text-caption font-semibold text-muted">{details.filter(Boolean).join(' · ')}</p>
+            <p className="text-caption font-semibold text-muted">
+              {details.filter(Boolean).join(' · ')}
+            </p>
             <ScoreText score={answer.score} />
           </div>
-          {content ? <h3 className="font-sans text-body font-semibold">{content.question}</h3> : <p className="text-muted">{t('reports.answer.redacted')}</p>}
+          {content ? (
+            <h3 className="font-sans text-body font-semibold">{content.question}</h3>
+          ) : (
+            <p className="text-muted">{t('reports.answer.redacted')}</p>
+          )}
           {answer.isCustom && <StatusChip tone="brand" label={t('reports.answer.custom')} />}
           {listAnswerNotes(answer).map((note) => (
-            <Notice key={note} tone={ANSWER_NOTE_TONES[note]} title={t(`labels.answerNote.${note}`)}>
+            <Notice
+              key={note}
+              tone={ANSWER_NOTE_TONES[note]}
+              title={t(`labels.answerNote.${note}`)}
+            >
               {t(`reports.answer.notes.${note}`)}
             </Notice>
           ))}

@@ -16,7 +16,15 @@ function Block({ title, children }: { title: string; children: ReactNode }): Rea
   );
 }
 
-function Point({ tone, lead, comment }: { tone: Tone; lead: string; comment: string }): ReactElement {
+function Point({
+  tone,
+  lead,
+  comment,
+}: {
+  tone: Tone;
+  lead: string;
+  comment: string;
+}): ReactElement {
   return (
     <div data-tone={tone} className="border-l-2 border-tone pl-3">
       <p className="text-tone-text">{lead}</p>
@@ -31,7 +39,10 @@ interface AnswerFeedbackProps {
   language: Language;
 }
 
-export function AnswerFeedback({ content: { assessment, delivery }, language }: AnswerFeedbackProps): ReactElement | null {
+export function AnswerFeedback({
+  content: { assessment, delivery },
+  language,
+}: AnswerFeedbackProps): ReactElement | null {
   const { t } = useTranslation();
   if (!assessment) return null;
   const { evidence, gaps, criteria, outline, advice } = assessment;
@@ -49,7 +60,12 @@ export function AnswerFeedback({ content: { assessment, delivery }, language }: 
         {gaps.length > 0 && (
           <Block title={t('reports.feedback.gaps')}>
             {gaps.map(({ criterion, comment }, index) => (
-              <Point key={index} tone="warning" lead={t(`labels.criterion.${criterion}`)} comment={comment} />
+              <Point
+                key={index}
+                tone="warning"
+                lead={t(`labels.criterion.${criterion}`)}
+                comment={comment}
+              />
             ))}
           </Block>
         )}
@@ -72,7 +88,8 @@ export function AnswerFeedback({ content: { assessment, delivery }, language }: 
         {delivery && (
           <Block title={t('reports.delivery.title')}>
             <p className="font-semibold">
-              {delivery.unitsPerMinute} {t(`reports.delivery.unit.${language}`)} · {delivery.fillerCount}{' '}
+              {delivery.unitsPerMinute} {t(`reports.delivery.unit.${language}`)} ·{' '}
+              {delivery.fillerCount}{' '}
               {t('reports.delivery.fillers', { count: delivery.fillerCount })}
             </p>
             <p>{t(`reports.delivery.pace.${delivery.pace}`)}</p>

@@ -14,7 +14,10 @@ const BASELINE_OFFSETS = { top: 0, right: -3, bottom: 8, left: -3 };
 
 export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElement {
   const { t } = useTranslation();
-  const entries = scores.map(({ competency, score }) => ({ score, label: t(`labels.competency.${competency}`) }));
+  const entries = scores.map(({ competency, score }) => ({
+    score,
+    label: t(`labels.competency.${competency}`),
+  }));
   const { axes, rings, polygon } = buildRadarGeometry(entries, CENTER, RADIUS);
   const description = entries.map(({ label, score }) => `${label} ${score}`).join(', ');
 
@@ -28,16 +31,28 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
       {rings.map((points) => (
         <polygon key={points} points={points} className="fill-none stroke-line" />
       ))}
-      <polygon points={polygon} strokeLinejoin="round" className="fill-brand/30 stroke-brand stroke-2" />
+      <polygon
+        points={polygon}
+        strokeLinejoin="round"
+        className="fill-brand/30 stroke-brand stroke-2"
+      />
       {axes.map(({ label, score, end, scorePoint, labelAnchor, labelSide }) => {
         const isStacked = TEXT_ANCHORS[labelSide] !== 'middle';
         return (
           <g key={label} data-tone={getScoreTone(score)}>
             <line x1={CENTER.x} y1={CENTER.y} x2={end.x} y2={end.y} className="stroke-line" />
             <circle cx={scorePoint.x} cy={scorePoint.y} r={3.5} className="fill-tone" />
-            <text x={labelAnchor.x} y={labelAnchor.y + BASELINE_OFFSETS[labelSide]} textAnchor={TEXT_ANCHORS[labelSide]} className="fill-secondary">
+            <text
+              x={labelAnchor.x}
+              y={labelAnchor.y + BASELINE_OFFSETS[labelSide]}
+              textAnchor={TEXT_ANCHORS[labelSide]}
+              className="fill-secondary"
+            >
               {label}
-              <tspan {...(isStacked ? { x: labelAnchor.x, dy: LINE_HEIGHT } : { dx: 5 })} className="fill-tone-text font-semibold">
+              <tspan
+                {...(isStacked ? { x: labelAnchor.x, dy: LINE_HEIGHT } : { dx: 5 })}
+                className="fill-tone-text font-semibold"
+              >
                 {score}
               </tspan>
             </text>

@@ -16,7 +16,11 @@ import { ReportView } from './ReportView';
 function OwnApplicationStatus({ reportId }: { reportId: string }): ReactElement | undefined {
   const { t } = useTranslation();
   const status = useOwnApplication(reportId).data?.status;
-  return status && <StatusChip tone={STATUS_TONES[status]} label={t(`labels.ownApplicationStatus.${status}`)} />;
+  return (
+    status && (
+      <StatusChip tone={STATUS_TONES[status]} label={t(`labels.ownApplicationStatus.${status}`)} />
+    )
+  );
 }
 
 function LoadedReport({ report }: { report: Report }): ReactElement {
@@ -26,7 +30,9 @@ function LoadedReport({ report }: { report: Report }): ReactElement {
   const { audience, candidate, opening, position, createdAt } = report;
   const isOwn = audience === 'candidate';
   const positionTitle = opening?.title ?? position.title[language];
-  const details = isOwn ? [candidate.displayName, opening?.company.name ?? t('reports.practice')] : [positionTitle];
+  const details = isOwn
+    ? [candidate.displayName, opening?.company.name ?? t('reports.practice')]
+    : [positionTitle];
 
   return (
     <DetailPane
@@ -41,5 +47,9 @@ function LoadedReport({ report }: { report: Report }): ReactElement {
 
 /** The user's own report, or one that was shared with their company. */
 export function ReportPane({ reportId }: { reportId: string }): ReactElement {
-  return <QueryState query={useReport(reportId)}>{(report) => <LoadedReport report={report} />}</QueryState>;
+  return (
+    <QueryState query={useReport(reportId)}>
+      {(report) => <LoadedReport report={report} />}
+    </QueryState>
+  );
 }

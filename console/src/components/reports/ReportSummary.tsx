@@ -25,19 +25,29 @@ export function ReportSummary({ report }: { report: Report }): ReactElement {
           {extremes &&
             EXTREMES.map((extreme) => (
               <p key={extreme} className="font-semibold">
-                <span className="block text-caption font-normal text-muted">{t(`reports.${extreme}`)}</span>
+                <span className="block text-caption font-normal text-muted">
+                  {t(`reports.${extreme}`)}
+                </span>
                 {t(`labels.competency.${extremes[extreme].competency}`)}
               </p>
             ))}
           <ScoreNotes score={score} />
           {interruptionCount > 0 && (
-            <p className="text-caption text-muted">{t('reports.totalInterruptions', { count: interruptionCount })}</p>
+            <p className="text-caption text-muted">
+              {t('reports.totalInterruptions', { count: interruptionCount })}
+            </p>
           )}
         </div>
       </div>
       <div className="w-95">
-        {score.overall === null && <Notice title={t('reports.noOverallTitle')}>{t('reports.noOverallMessage')}</Notice>}
-        {competencyScores.length >= MIN_RADAR_AXES ? <RadarChart scores={competencyScores} /> : <CompetencyBars scores={competencyScores} />}
+        {score.overall === null && (
+          <Notice title={t('reports.noOverallTitle')}>{t('reports.noOverallMessage')}</Notice>
+        )}
+        {competencyScores.length >= MIN_RADAR_AXES ? (
+          <RadarChart scores={competencyScores} />
+        ) : (
+          <CompetencyBars scores={competencyScores} />
+        )}
       </div>
     </div>
   );

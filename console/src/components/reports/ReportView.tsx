@@ -14,7 +14,11 @@ export function ReportView({ report }: { report: Report }): ReactElement {
   return (
     <div className="space-y-4">
       <ReportSummary report={report} />
-      <div role="group" aria-label={t('reports.answers')} className="flex flex-wrap gap-2 print:hidden">
+      <div
+        role="group"
+        aria-label={t('reports.answers')}
+        className="flex flex-wrap gap-2 print:hidden"
+      >
         {report.answers.map(({ id, index, score }) => (
           <button
             key={id}
@@ -23,14 +27,22 @@ export function ReportView({ report }: { report: Report }): ReactElement {
             className="h-9 rounded-pill border border-line bg-surface-secondary px-4 font-semibold tabular-nums hover:bg-surface aria-pressed:border-brand aria-pressed:bg-brand-tint"
           >
             {t('reports.questionChip', { number: index + 1 })}{' '}
-            <span data-tone={score === null ? 'neutral' : getScoreTone(score)} className="ml-1 text-tone-text">
+            <span
+              data-tone={score === null ? 'neutral' : getScoreTone(score)}
+              className="ml-1 text-tone-text"
+            >
               {score ?? '–'}
             </span>
           </button>
         ))}
       </div>
       {report.answers.map((answer) => (
-        <Answer key={answer.id} answer={answer} report={report} isCurrent={answer.index === currentIndex} />
+        <Answer
+          key={answer.id}
+          answer={answer}
+          report={report}
+          isCurrent={answer.index === currentIndex}
+        />
       ))}
       <p className="text-caption text-muted">{t('results.scoringNote')}</p>
     </div>

@@ -9,7 +9,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 /** The number and its band, as text. */
 export function ScoreText({ score }: { score: number | null }): ReactElement {
   const { t } = useTranslation();
-  if (score === null) return <span className="text-caption whitespace-nowrap text-muted">{t('common.noScore')}</span>;
+  if (score === null)
+    return <span className="text-caption whitespace-nowrap text-muted">{t('common.noScore')}</span>;
   return (
     <span data-tone={getScoreTone(score)} className="whitespace-nowrap text-tone-text tabular-nums">
       <span className="text-body font-semibold">{score}</span>{' '}
@@ -21,7 +22,9 @@ export function ScoreText({ score }: { score: number | null }): ReactElement {
 /** Says which answers were unscored, typed or flagged. Renders nothing if none was. */
 export function ScoreNotes({ score }: { score: ScoreSummary | null }): ReactElement | null {
   const { t } = useTranslation();
-  const notes = listScoreNotes(score).map(({ kind, values }) => t(`labels.scoreNote.${kind}`, values));
+  const notes = listScoreNotes(score).map(({ kind, values }) =>
+    t(`labels.scoreNote.${kind}`, values),
+  );
   if (notes.length === 0) return null;
   return (
     <p data-tone="warning" className="text-caption text-tone-text">
@@ -33,10 +36,10 @@ export function ScoreNotes({ score }: { score: ScoreSummary | null }): ReactElem
 export function ScoreCell({ score }: { score: ScoreSummary | null }): ReactElement {
   if (!score) return <span className="text-muted">–</span>;
   return (
-    <>
+    <div className="min-w-22">
       <ScoreText score={score.overall} />
       <ScoreNotes score={score} />
-    </>
+    </div>
   );
 }
 
@@ -50,10 +53,23 @@ export function ScoreRing({ score }: { score: number | null }): ReactElement {
       data-tone={score === null ? 'neutral' : getScoreTone(score)}
       className="relative flex size-28 shrink-0 flex-col items-center justify-center"
     >
-      <svg viewBox="0 0 100 100" fill="none" strokeWidth={7} className="absolute inset-0 -rotate-90">
+      <svg
+        viewBox="0 0 100 100"
+        fill="none"
+        strokeWidth={7}
+        className="absolute inset-0 -rotate-90"
+      >
         <circle cx={50} cy={50} r={46} className="stroke-surface" />
         {!!score && (
-          <circle cx={50} cy={50} r={46} pathLength={100} strokeDasharray={`${score} 100`} strokeLinecap="round" className="stroke-tone" />
+          <circle
+            cx={50}
+            cy={50}
+            r={46}
+            pathLength={100}
+            strokeDasharray={`${score} 100`}
+            strokeLinecap="round"
+            className="stroke-tone"
+          />
         )}
       </svg>
       <span className="font-heading text-[2.25rem] leading-none font-bold">{score ?? '–'}</span>

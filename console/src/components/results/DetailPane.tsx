@@ -14,20 +14,35 @@ interface DetailPaneProps {
 }
 
 /** The content of a SplitView's detail, which is all that a printed page shows. */
-export function DetailPane({ title, subtitle, actions, isPrintable = true, children }: DetailPaneProps): ReactElement {
+export function DetailPane({
+  title,
+  subtitle,
+  actions,
+  isPrintable = true,
+  children,
+}: DetailPaneProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <div className="flex min-h-17 shrink-0 items-center gap-2 border-b border-line bg-surface-secondary py-2 pr-3 pl-5 print:px-0">
         <div className="min-w-0 flex-1">
-          <h2 title={title} className="truncate text-heading print:text-title print:whitespace-normal">
+          <h2
+            title={title}
+            className="truncate text-heading print:text-title print:whitespace-normal"
+          >
             {title}
           </h2>
           {subtitle && <p className="truncate text-caption text-muted">{subtitle}</p>}
         </div>
         <div className="flex items-center gap-2 print:hidden">
           {actions}
-          {isPrintable && <IconButton icon={IoPrintOutline} label={t('results.print')} onClick={() => window.print()} />}
+          {isPrintable && (
+            <IconButton
+              icon={IoPrintOutline}
+              label={t('results.print')}
+              onClick={() => window.print()}
+            />
+          )}
         </div>
         <div className="hidden print:block">
           <Brand />

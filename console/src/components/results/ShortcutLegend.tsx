@@ -6,7 +6,13 @@ import { SHORTCUT_KEYS, useShortcutSettings } from '@/hooks/useShortcut';
 
 const DECISION_SHORTCUTS = ['shortlist', 'reject', 'undo'] as const;
 
-function Shortcut({ name, label }: { name: keyof typeof SHORTCUT_KEYS; label: string }): ReactElement {
+function Shortcut({
+  name,
+  label,
+}: {
+  name: keyof typeof SHORTCUT_KEYS;
+  label: string;
+}): ReactElement {
   return (
     <li className="flex items-center gap-1.5">
       <kbd className="w-5.5 rounded-[6px] border border-b-2 border-line-strong text-center font-sans font-semibold text-primary">
@@ -26,7 +32,9 @@ export function ShortcutLegend({ hasDecisions }: { hasDecisions: boolean }): Rea
         <Shortcut name="next" label={t('results.shortcuts.next')} />
         <Shortcut name="previous" label={t('results.shortcuts.previous')} />
         {hasDecisions &&
-          DECISION_SHORTCUTS.map((name) => <Shortcut key={name} name={name} label={t(`applications.decision.${name}`)} />)}
+          DECISION_SHORTCUTS.map((name) => (
+            <Shortcut key={name} name={name} label={t(`applications.decision.${name}`)} />
+          ))}
       </ul>
       <Checkbox
         label={t('results.shortcuts.label')}

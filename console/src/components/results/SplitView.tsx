@@ -61,7 +61,12 @@ export function SplitView<Row extends { id: string }>(props: SplitViewProps<Row>
       return (
         <>
           {id ? (
-            <Link replace to={`${basePath}/${id}`} title={title} className="block truncate font-semibold">
+            <Link
+              replace
+              to={`${basePath}/${id}`}
+              title={title}
+              className="block truncate font-semibold"
+            >
               {title}
             </Link>
           ) : (
@@ -77,7 +82,7 @@ export function SplitView<Row extends { id: string }>(props: SplitViewProps<Row>
     <>
       {!detailId && ids[0] && <Navigate replace to={`${basePath}/${ids[0]}`} />}
       <div className="flex min-h-0 flex-1 gap-4 print:block">
-        <div className="flex w-[37%] max-w-xl min-w-80 shrink-0 flex-col print:hidden">
+        <div className="grid w-[37%] max-w-xl min-w-96 shrink-0 grid-cols-1 grid-rows-1 print:hidden">
           <PagedTable
             label={label}
             query={query}
@@ -92,7 +97,11 @@ export function SplitView<Row extends { id: string }>(props: SplitViewProps<Row>
           {detailId ? (
             <Fragment key={detailId}>{props.renderDetail(detailId)}</Fragment>
           ) : (
-            <EmptyState icon={IoHourglass} title={t('results.noSelectionTitle')} message={t('results.noSelectionMessage')} />
+            <EmptyState
+              icon={IoHourglass}
+              title={t('results.noSelectionTitle')}
+              message={t('results.noSelectionMessage')}
+            />
           )}
         </article>
       </div>

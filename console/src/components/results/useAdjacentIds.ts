@@ -4,7 +4,10 @@ import { useState } from 'react';
  * The ids before and after currentId. When a decision removes the current row from a filtered
  * list, they are the neighbours of the index that it last had.
  */
-export function useAdjacentIds(ids: string[], currentId: string | undefined): { previousId?: string; nextId?: string } {
+export function useAdjacentIds(
+  ids: string[],
+  currentId: string | undefined,
+): { previousId?: string; nextId?: string } {
   const index = currentId === undefined ? -1 : ids.indexOf(currentId);
   const [lastIndex, setLastIndex] = useState(0);
   if (index !== -1 && index !== lastIndex) setLastIndex(index);

@@ -1,5 +1,11 @@
 import type { User } from '@spotlit/common/api';
-import { IoBookmarkOutline, IoBriefcaseOutline, IoDocumentTextOutline, IoFileTrayFullOutline, IoShareSocialOutline } from 'react-icons/io5';
+import {
+  IoBookmarkOutline,
+  IoBriefcaseOutline,
+  IoDocumentTextOutline,
+  IoFileTrayFullOutline,
+  IoShareSocialOutline,
+} from 'react-icons/io5';
 
 import { operatorNavigation } from '@/operator/routes';
 
@@ -12,7 +18,11 @@ const CANDIDATE_NAVIGATION: NavigationItem[] = [
 const EMPLOYER_NAVIGATION: NavigationItem[] = [
   { path: '/openings', labelKey: 'openings.list.title', icon: IoBriefcaseOutline },
   { path: '/new-reports', labelKey: 'applications.newReports.title', icon: IoFileTrayFullOutline },
-  { path: '/shared-reports', labelKey: 'applications.sharedReports.title', icon: IoShareSocialOutline },
+  {
+    path: '/shared-reports',
+    labelKey: 'applications.sharedReports.title',
+    icon: IoShareSocialOutline,
+  },
   { path: '/saved-candidates', labelKey: 'pool.saved.title', icon: IoBookmarkOutline },
 ];
 

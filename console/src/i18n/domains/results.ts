@@ -5,7 +5,8 @@ export const results = defineTranslations({
     print: 'Print report',
     interview: 'Interview',
     score: 'Score',
-    noReportsMessage: 'Take an interview in the Spotlit app on your phone. Its report appears here as soon as it is scored.',
+    noReportsMessage:
+      'Take an interview in the Spotlit app on your phone. Its report appears here as soon as it is scored.',
     noSelectionTitle: 'No report to show yet',
     noSelectionMessage: 'It opens here as soon as an interview is finished and scored.',
     scoringNote: 'Scored by AI from the words alone, never from face, voice or accent.',
@@ -21,12 +22,17 @@ export const results = defineTranslations({
       fromFile: 'From a file',
       pasted: 'Or paste a list',
       byLink: 'By link or code',
-      closedTitle: 'This position isn’t accepting candidates', closedMessage: 'Reopen it or extend its deadline in the phone app.',
+      closedTitle: 'This position isn’t accepting candidates',
+      closedMessage: 'Reopen it or extend its deadline in the phone app.',
       row: 'Row',
       entry: 'Entry',
       detail: 'Detail',
     },
-    saved: { subtitle: 'Downloaded from the talent pool', emptyMessage: 'Profiles that your team downloads from the talent pool in the phone app are kept here.' },
+    saved: {
+      subtitle: 'Downloaded from the talent pool',
+      emptyMessage:
+        'Profiles that your team downloads from the talent pool in the phone app are kept here.',
+    },
   },
   zh: {
     print: '打印报告',
@@ -48,11 +54,15 @@ export const results = defineTranslations({
       fromFile: '从文件导入',
       pasted: '或粘贴名单',
       byLink: '通过链接或邀请码',
-      closedTitle: '该职位已停止接收候选人', closedMessage: '可在手机端重新开放或延长截止日期。',
+      closedTitle: '该职位已停止接收候选人',
+      closedMessage: '可在手机端重新开放或延长截止日期。',
       row: '行号',
       entry: '内容',
       detail: '说明',
     },
-    saved: { subtitle: '从人才库下载的候选人', emptyMessage: '团队在手机端从人才库下载的候选人会保存在这里。' },
+    saved: {
+      subtitle: '从人才库下载的候选人',
+      emptyMessage: '团队在手机端从人才库下载的候选人会保存在这里。',
+    },
   },
 });

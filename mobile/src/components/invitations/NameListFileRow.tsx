@@ -47,7 +47,11 @@ export function NameListFileRow({ openingId, onPreview }: NameListFileRowProps):
       // The generated type names Blob, which React Native cannot build from bytes. axios sends both.
       const body = (await files.readBytes(file)) as unknown as Blob;
       onPreview(
-        await previewFile.mutateAsync({ path: { openingId }, body, timeout: NAME_LIST_LIMITS.uploadTimeoutMs }),
+        await previewFile.mutateAsync({
+          path: { openingId },
+          body,
+          timeout: NAME_LIST_LIMITS.uploadTimeoutMs,
+        }),
       );
     } catch (error) {
       setFailure({ fileName: file.name, message: getErrorMessage(error) });

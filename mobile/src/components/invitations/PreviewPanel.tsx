@@ -1,6 +1,10 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { InvitationPreview } from '@spotlit/common/api';
-import { planInvitations, PREVIEW_GROUPS, type PreviewEntry } from '@spotlit/common/openings/nameList';
+import {
+  planInvitations,
+  PREVIEW_GROUPS,
+  type PreviewEntry,
+} from '@spotlit/common/openings/nameList';
 import { useInviteCandidates } from '@spotlit/common/queries/invitations';
 import { spacing } from '@spotlit/common/tokens';
 import { useState, type ReactElement } from 'react';
@@ -40,8 +44,13 @@ export function PreviewPanel({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const inviteCandidates = useInviteCandidates();
-  const [group, setGroup] = useState(PREVIEW_GROUPS.find((name) => preview[name].length > 0) ?? 'invitees');
-  const { invitees, isOverLimit, skippedCount, isComplete } = planInvitations(preview, remainingCount);
+  const [group, setGroup] = useState(
+    PREVIEW_GROUPS.find((name) => preview[name].length > 0) ?? 'invitees',
+  );
+  const { invitees, isOverLimit, skippedCount, isComplete } = planInvitations(
+    preview,
+    remainingCount,
+  );
 
   async function sendInvitations(): Promise<void> {
     const { sentCount } = await inviteCandidates.mutateAsync({
