@@ -1,6 +1,7 @@
 import { runUntilSignal } from '../src/process.ts';
 import { readDevEnvironment } from './environment.ts';
 import { createCoreFixtureRouter } from './fixtures/core.ts';
+import { createFailedJobFixtureRouter } from './fixtures/failed-jobs.ts';
 import { createPointsFixtureRouter } from './fixtures/points.ts';
 import { createPaymentRouter } from './payment-router.ts';
 import { createSmsRouter } from './sms-router.ts';
@@ -22,6 +23,7 @@ await runUntilSignal(async () => {
       createPaymentRouter(fakes.paymentGateway),
       createCoreFixtureRouter(dependencies, fakes),
       createPointsFixtureRouter(dependencies),
+      createFailedJobFixtureRouter(dependencies),
     ],
   });
   console.log(`API: ${server.url}`);

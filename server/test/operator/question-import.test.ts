@@ -111,7 +111,7 @@ test('reads a GBK file with Chinese headers and values under a title row', async
       '行业',
     ],
     [
-      '团队合作',
+      '团队协作',
       '客人很多时，你如何与同事配合？',
       'How do you share a rush?',
       'gbk-host',
@@ -126,6 +126,15 @@ test('reads a GBK file with Chinese headers and values under a title row', async
   expect(await listItems('questions', { search: '客人很多时' })).toMatchObject([
     { competency: 'teamwork', position: { title: { zh: '接待' } } },
   ]);
+});
+
+test.each([
+  ['a repeated header', HEADER],
+  ['a row of punctuation', ['-----']],
+])('skips %s', async (_name, row) => {
+  const preview = await previewFile([HEADER, ...buildRows(2).toSpliced(1, 0, row)]);
+
+  expect(preview).toMatchObject({ rowCount: 2, errorCount: 0 });
 });
 
 test('reads an xlsx file', async () => {

@@ -59,3 +59,9 @@ export async function readHeader<Key extends string>(
     `no header in the first ${MAX_LEADING_ROW_COUNT} rows`,
   );
 }
+
+/** False for a rule of punctuation, and for the header that joined or paged exports repeat. */
+export function isDataRow({ cells: headerCells }: Header<string>, { cells }: TableRow): boolean {
+  const hasText = cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
+  return hasText && headerCells.some((cell, index) => cell !== cells[index]);
+}

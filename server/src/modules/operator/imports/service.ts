@@ -13,7 +13,7 @@ import {
 import { recordAuditEntry } from '../audit/service.ts';
 import { COURSE_FORMAT } from './course-format.ts';
 import { buildTemplateRows, type ImportFormat, type ImportPlan } from './format.ts';
-import { readHeader } from './header.ts';
+import { isDataRow, readHeader } from './header.ts';
 import { QUESTION_FORMAT } from './question-format.ts';
 import { RowReader, shortenCell } from './row-reader.ts';
 import type { ImportKind, ImportSummary, RowError } from './schemas.ts';
@@ -42,8 +42,7 @@ async function readImport<Key extends string>(
   let errorCount = 0;
 
   for await (const row of rows) {
-    // Files that were joined, or exported page by page, repeat the header.
-    if (header.cells.every((cell, index) => cell === row.cells[index])) continue;
+    if (!isDataRow(header, row)) continue;
     rowCount += 1;
     if (rowCount > MAX_IMPORT_ROW_COUNT) throw createRowLimitError(MAX_IMPORT_ROW_COUNT);
 
