@@ -10,6 +10,8 @@ import type { KeyTerms, QuestionSource } from './tables.ts';
 
 const PATTERNS_PER_TOPIC = 7;
 const BEHAVIOURAL_QUESTIONS_PER_COMPETENCY = 3;
+const HAN_LATIN_BOUNDARY =
+  /(?<=\p{Script=Han})(?=[A-Za-z0-9])|(?<=[A-Za-z0-9+#%])(?=\p{Script=Han})/gu;
 
 export interface ComposedQuestion {
   id: string;
@@ -47,6 +49,11 @@ function fillPattern(pattern: LocalizedText, topic: LocalizedText): LocalizedTex
     en: pattern.en.replace('{topic}', () => topic.en),
     zh: pattern.zh.replace('{topic}', () => topic.zh),
   };
+}
+
+/** Inserts a space between Han and Latin characters, as the app's Chinese interface text does. */
+function insertScriptSpaces({ en, zh }: LocalizedText): LocalizedText {
+  return { en, zh: zh.replace(HAN_LATIN_BOUNDARY, ' ') };
 }
 
 function composeTopicQuestions(
@@ -121,6 +128,7 @@ function composePosition(
     questions: drafts.map((draft) => ({
       id: deriveStableId(`question ${code} ${draft.text.en}`),
       ...draft,
+      text: insertScriptSpaces(draft.text),
     })),
   };
 }
