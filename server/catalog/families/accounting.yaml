@@ -53,7 +53,7 @@ questions:
 positions:
   - code: accountant
     title: [Accountant, 会计]
-    aliases: [staff accountant, general ledger accountant, 财务, 总账会计, 主办会计, 财务会计]
+    aliases: [staff accountant, general ledger accountant, CPA, chartered accountant, financial accountant, accounting, finance officer, accounting manager, 财务, 总账会计, 主办会计, 财务会计, 会记, 做账]
     task:
       - [closing the books at month end, 完成月末结账]
       - [preparing the monthly financial statements, 编制月度财务报表]
@@ -85,7 +85,7 @@ positions:
       - [a cheque register, 支票领用登记簿]
   - code: bookkeeper
     title: [Bookkeeper, 代理记账会计]
-    aliases: [accounting clerk, accounts assistant, 代账会计, 会计助理, 记账员, 外勤会计]
+    aliases: [accounting clerk, accounts assistant, finance assistant, finance clerk, 代账会计, 会计助理, 记账员, 外勤会计, 财务助理]
     task:
       - [posting a small business's monthly receipts, 录入小企业的当月票据]
       - [setting up books for a new client, 为新客户建账]
@@ -101,7 +101,7 @@ positions:
       - [a client filing calendar, 客户申报进度表]
   - code: cost-accountant
     title: [Cost Accountant, 成本会计]
-    aliases: [cost analyst, factory accountant, 成本核算员, 工厂会计, 成本专员]
+    aliases: [cost analyst, factory accountant, management accountant, 成本核算员, 工厂会计, 成本专员]
     task:
       - [allocating factory overhead to products, 把制造费用分摊到产品]
       - [valuing work in progress at month end, 核算月末在产品成本]
@@ -117,7 +117,7 @@ positions:
       - [an inventory movement report, 存货收发存报表]
   - code: tax-accountant
     title: [Tax Accountant, 税务会计]
-    aliases: [tax specialist, tax manager, 税务专员, 办税员, 税务经理]
+    aliases: [tax specialist, tax manager, tax preparer, 税务专员, 办税员, 税务经理]
     task:
       - [filing a monthly VAT return, 办理增值税月度申报]
       - [preparing the annual corporate income tax return, 办理企业所得税汇算清缴]
@@ -133,7 +133,7 @@ positions:
       - [the digital invoicing platform, 数电发票平台]
   - code: accounts-payable-specialist
     title: [Accounts Payable Specialist, 应付会计]
-    aliases: [AP clerk, accounts payable, 应付账款专员, 费用会计, 报销会计]
+    aliases: [AP clerk, accounts payable, purchase ledger clerk, 应付账款专员, 费用会计, 报销会计]
     task:
       - [matching invoices to orders and goods receipts, 核对发票订单与入库单]
       - [reviewing employee expense claims, 审核员工费用报销]
@@ -149,7 +149,7 @@ positions:
       - [vendor master data, 供应商主数据]
   - code: accounts-receivable-specialist
     title: [Accounts Receivable Specialist, 应收会计]
-    aliases: [AR clerk, credit controller, billing specialist, 往来会计, 开票员, 结算专员]
+    aliases: [AR clerk, credit controller, billing specialist, sales ledger clerk, billing clerk, invoicing clerk, 往来会计, 开票员, 结算专员]
     task:
       - [applying customer payments to invoices, 核销客户回款]
       - [issuing sales invoices against contracts, 按合同开具销售发票]
@@ -165,7 +165,7 @@ positions:
       - [the days sales outstanding metric, 应收账款周转天数指标]
   - code: external-auditor
     title: [External Auditor, 审计师]
-    aliases: [audit associate, CPA, 注册会计师, 审计助理, 事务所审计]
+    aliases: [audit associate, CPA, auditor, 注册会计师, 审计助理, 事务所审计]
     task:
       - [setting materiality for an audit, 确定审计重要性水平]
       - [testing revenue cut-off, 执行收入截止测试]
@@ -197,7 +197,7 @@ positions:
       - [audit data analytics, 审计数据分析工具]
   - code: financial-analyst
     title: [Financial Analyst, 财务分析师]
-    aliases: [FP&A analyst, finance business partner, 财务BP, 预算专员, 经营分析]
+    aliases: [FP&A analyst, finance business partner, budget analyst, commercial analyst, finance analyst, 财务BP, 预算专员, 经营分析]
     task:
       - [building the annual operating budget, 编制年度经营预算]
       - [explaining results against budget, 分析预算执行差异]
@@ -213,7 +213,7 @@ positions:
       - [a price and volume bridge, 量价差异分析表]
   - code: finance-manager
     title: [Finance Manager, 财务经理]
-    aliases: [financial controller, accounting manager, 财务主管, 会计主管, 财务负责人]
+    aliases: [financial controller, accounting manager, controller, comptroller, finance business partner, 财务主管, 会计主管, 财务负责人]
     competencies: [professional_knowledge, attention_to_detail, integrity, communication, planning, leadership]
     task:
       - [reviewing the team's month-end close, 复核团队的月结工作]

@@ -106,7 +106,7 @@ positions:
       - [stacking a compressor rotor, 堆叠装配压气机转子]
       - [arranging blades by moment weight, 按质量矩排列叶片]
       - [measuring blade tip clearance, 测量叶尖间隙]
-      - [wire locking engine fasteners, 给发动机紧固件打保险丝]
+      - [wire-locking engine fasteners, 给发动机紧固件打保险丝]
     problem:
       - [rotor runout beyond the limit, 转子跳动超限]
       - [a nick on a blade edge, 叶片边缘被碰伤]

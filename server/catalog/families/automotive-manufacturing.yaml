@@ -105,7 +105,7 @@ positions:
     task:
       - [selecting crankshaft bearing shells, 选配曲轴轴瓦]
       - [installing pistons and rings, 装配活塞和活塞环]
-      - [setting valve timing on a new engine, 给新发动机对正时]
+      - [setting valve timing on a new engine, 校对新发动机的正时机构]
       - [tightening a cylinder head in stages, 分步拧紧缸盖螺栓]
     problem:
       - [a crankshaft that turns too stiffly, 曲轴回转力矩过大]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: airline-pilot
     title: [Airline Pilot, 民航飞行员]
-    aliases: [first officer, captain, 飞行员, 机长, 副驾驶]
+    aliases: [first officer, captain, pilot, 飞行员, 机长, 副驾驶]
     task:
       - [briefing an instrument approach, 做仪表进近简令]
       - [landing in a strong crosswind, 在大侧风中落地]
@@ -69,7 +69,7 @@ positions:
       - [airborne weather radar, 机载气象雷达]
   - code: flight-attendant
     title: [Flight Attendant, 空中乘务员]
-    aliases: [cabin crew, air steward, 空乘, 空姐, 空少, 客舱乘务员]
+    aliases: [cabin crew, air steward, air hostess, stewardess, cruise ship staff, 空乘, 空姐, 空少, 客舱乘务员]
     task:
       - [arming and cross-checking cabin doors, 操作滑梯预位并互检]
       - [briefing exit row passengers, 评估紧急出口座位旅客]
@@ -101,7 +101,7 @@ positions:
       - [a short-term conflict alert, 短期冲突告警]
   - code: aircraft-maintenance-technician
     title: [Aircraft Maintenance Technician, 飞机维修员]
-    aliases: [aircraft mechanic, A&P mechanic, 机务, 航线机务, 飞机维修工程师]
+    aliases: [aircraft mechanic, A&P mechanic, aircraft engineer, 机务, 航线机务, 飞机维修工程师]
     task:
       - [doing a transit walk-around, 做过站绕机检查]
       - [changing an aircraft main wheel, 更换飞机主轮]
@@ -149,7 +149,7 @@ positions:
       - [terminal aerodrome forecasts, 机场天气预报报文]
   - code: airport-passenger-service-agent
     title: [Airport Passenger Service Agent, 机场地勤服务员]
-    aliases: [check-in agent, gate agent, 地勤, 值机员, 机场客服]
+    aliases: [check-in agent, gate agent, ground staff, 地勤, 值机员, 机场客服]
     task:
       - [checking in an international passenger, 办理国际航班值机]
       - [boarding a full flight, 组织满舱航班登机]
@@ -254,7 +254,7 @@ positions:
     problem:
       - [the onset of vortex ring state, 直升机进入涡环状态]
       - [a loss of tail rotor effectiveness, 尾桨效应丧失]
-      - [dust blinding the pilot on landing, 着陆时扬尘遮蔽视线]
+      - [a dust cloud hiding the ground on landing, 着陆时扬尘遮蔽视线]
     tool:
       - [a height-velocity diagram, 高度速度回避区图]
       - [a hover performance chart, 悬停性能图表]

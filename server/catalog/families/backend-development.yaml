@@ -53,7 +53,7 @@ questions:
 positions:
   - code: backend-developer
     title: [Backend Developer, 后端开发工程师]
-    aliases: [backend engineer, server-side developer, 后端, 后台开发, 服务端开发]
+    aliases: [backend engineer, server-side developer, Ruby developer, Ruby on Rails developer, Rust developer, Scala developer, API developer, 后端, 后台开发, 服务端开发]
     task:
       - [designing a REST API for a new feature, 为新功能设计REST接口]
       - [modelling database tables for an order system, 设计订单系统的表结构]
@@ -69,7 +69,7 @@ positions:
       - [a MySQL execution plan, MySQL执行计划]
   - code: software-engineer
     title: [Software Engineer, 软件工程师]
-    aliases: [software developer, programmer, SWE, 程序员, 软件开发, 码农]
+    aliases: [software developer, programmer, SWE, engineer, developer, coder, software dev, SDE, computer programmer, software engineering, 程序员, 软件开发, 码农, 工程师, 程序猿, 研发工程师]
     task:
       - [breaking a requirement into coding tasks, 把需求拆解成开发任务]
       - [refactoring a tangled legacy module, 重构混乱的遗留模块]
@@ -120,7 +120,7 @@ positions:
     aliases: [Golang developer, Golang engineer, Golang, Go语言开发, Go后端]
     task:
       - [building a worker pool with channels, 用channel实现协程池]
-      - [propagating timeouts through a Go call chain, 在Go调用链中传递超时]
+      - [propagating timeouts through a Go call chain, 在Go调用链中做超时控制]
       - [implementing graceful shutdown for a service, 实现服务的优雅退出]
       - [reducing heap allocations on a hot path, 减少热点路径的堆内存分配]
     problem:
@@ -213,7 +213,7 @@ positions:
       - [Docker Compose, Docker Compose编排文件]
   - code: software-architect
     title: [Software Architect, 软件架构师]
-    aliases: [system architect, technical architect, 架构师, 系统架构师, 技术架构师]
+    aliases: [system architect, technical architect, solutions architect, 架构师, 系统架构师, 技术架构师]
     competencies: [professional_knowledge, problem_solving, teamwork, attention_to_detail, learning, leadership]
     task:
       - [splitting a monolith into services, 把单体应用拆分成微服务]
@@ -263,7 +263,7 @@ positions:
       - [a multi-signature wallet, 多签钱包]
   - code: erp-developer
     title: [ERP Developer, ERP开发工程师]
-    aliases: [ABAP developer, SAP developer, ERP二次开发, 金蝶开发, 用友开发]
+    aliases: [ABAP developer, SAP developer, Salesforce developer, Dynamics developer, ERP二次开发, 金蝶开发, 用友开发]
     task:
       - [customising an ERP document workflow, 二次开发ERP单据流程]
       - [building an interface between ERP and warehouse systems, 开发ERP与仓储系统的接口]
@@ -282,7 +282,7 @@ positions:
     aliases: [distributed systems engineer, database kernel developer, 存储研发, 数据库内核开发, 基础架构研发]
     task:
       - [implementing a write-ahead log, 实现预写日志]
-      - [rebalancing shards without downtime, 在不停机时迁移数据分片]
+      - [rebalancing shards without downtime, 不停机迁移数据分片]
       - [tuning compaction in an LSM tree, 调优LSM树的合并策略]
       - [verifying consistency through fault injection, 用故障注入验证一致性]
     problem:

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: bank-teller
     title: [Bank Teller, 银行柜员]
-    aliases: [teller, bank clerk, 柜员, 综合柜员, 银行职员]
+    aliases: [teller, bank clerk, bank cashier, banking associate, 柜员, 综合柜员, 银行职员]
     task:
       - [processing a large cash withdrawal, 办理大额现金取款]
       - [opening a personal bank account, 办理个人开户]
@@ -101,7 +101,7 @@ positions:
       - [risk-adjusted customer return, 客户综合收益测算]
   - code: personal-banker
     title: [Personal Banker, 银行理财经理]
-    aliases: [retail relationship manager, bank wealth manager, 理财经理, 个人客户经理, 零售客户经理]
+    aliases: [retail relationship manager, bank wealth manager, banker, relationship banker, 理财经理, 个人客户经理, 零售客户经理]
     task:
       - [assessing a depositor's risk tolerance, 为客户做风险承受能力测评]
       - [explaining a floating-value wealth product, 讲解净值型理财产品]
@@ -117,7 +117,7 @@ positions:
       - [a customer asset overview, 客户资产视图]
   - code: loan-officer
     title: [Loan Officer, 信贷专员]
-    aliases: [loan consultant, small business lender, credit officer, 信贷员, 贷款专员, 普惠客户经理, 贷款顾问]
+    aliases: [loan consultant, small business lender, credit officer, loan processor, 信贷员, 贷款专员, 普惠客户经理, 贷款顾问]
     task:
       - [visiting a small shop to verify its income, 上门核实小微商户的收入]
       - [matching a borrower to a loan product, 为借款人匹配贷款产品]
@@ -149,7 +149,7 @@ positions:
       - [a property title search, 不动产查册记录]
   - code: credit-analyst
     title: [Credit Analyst, 授信审查员]
-    aliases: [credit underwriter, credit approver, 信审, 信贷审批, 信审专员, 信用分析师]
+    aliases: [credit underwriter, credit approver, loan underwriter, mortgage underwriter, 信审, 信贷审批, 信审专员, 信用分析师]
     task:
       - [judging a borrower's capacity to repay, 判断借款人的还款能力]
       - [assessing how easily collateral could be sold, 评估抵押物的变现能力]

@@ -181,7 +181,7 @@ positions:
       - [the UN 38.3 test series, UN 38.3运输测试标准]
   - code: plc-engineer
     title: [PLC Engineer, PLC工程师]
-    aliases: [controls engineer, PLC programmer, 自动化工程师, 电气自动化工程师, PLC编程]
+    aliases: [controls engineer, PLC programmer, automation engineer, 自动化工程师, 电气自动化工程师, PLC编程]
     task:
       - [programming an automatic machine sequence, 编写设备自动流程程序]
       - [tuning a servo axis, 整定伺服轴]
@@ -197,7 +197,7 @@ positions:
       - [an input and output list, IO分配表]
   - code: industrial-robot-engineer
     title: [Industrial Robot Engineer, 工业机器人工程师]
-    aliases: [robot programmer, robot technician, 机器人调试工程师, 机器人应用工程师, 机械手调试]
+    aliases: [robot programmer, robot technician, robotics engineer, mechatronics engineer, 机器人调试工程师, 机器人应用工程师, 机械手调试]
     task:
       - [programming a palletising robot, 编写机器人码垛程序]
       - [setting interlock zones between robots, 设置多台机器人的干涉区]

@@ -89,7 +89,7 @@ positions:
     task:
       - [formulating a hair colour, 调配染膏颜色]
       - [bleaching dark hair, 给深色头发漂色]
-      - [judging softening during a perm, 判断烫发的软化程度]
+      - [judging hair softness during a perm, 判断烫发的软化程度]
       - [covering grey roots, 给白发根补染]
     problem:
       - [patchy colour over old dye, 旧染发上色不均]
@@ -117,7 +117,7 @@ positions:
       - [a practice mannequin head, 练习头模]
   - code: beautician
     title: [Beautician, 美容师]
-    aliases: [esthetician, beauty therapist, facialist, 皮肤管理师, 美容技师, 美容学徒]
+    aliases: [esthetician, beauty therapist, facialist, cosmetologist, waxing specialist, 皮肤管理师, 美容技师, 美容学徒]
     task:
       - [analysing a client's skin type, 判断顾客的肤质]
       - [giving a deep cleansing facial, 做面部深层清洁]
@@ -149,7 +149,7 @@ positions:
       - [cuticle nippers, 死皮剪]
   - code: lash-technician
     title: [Lash Technician, 美睫师]
-    aliases: [lash artist, eyelash extension technician, 睫毛师, 嫁接睫毛, 美睫技师]
+    aliases: [lash artist, eyelash extension technician, brow artist, 睫毛师, 嫁接睫毛, 美睫技师]
     task:
       - [mapping lashes for an eye shape, 按眼型设计睫毛款式]
       - [attaching single lash extensions, 单根嫁接睫毛]
@@ -170,7 +170,7 @@ positions:
       - [creating a bridal look, 打造新娘妆]
       - [matching foundation to skin tone, 按肤色调配粉底]
       - [correcting uneven eyes with makeup, 用眼妆调整大小眼]
-      - [changing a look between events, 在转场时快速改妆]
+      - [changing a look between events, 利用转场间隙快速改妆]
     problem:
       - [makeup melting in the heat, 天热导致脱妆]
       - [foundation caking on dry skin, 干皮上妆卡粉]
@@ -197,7 +197,7 @@ positions:
       - [cosmetic pigments, 纹绣色乳]
   - code: tattoo-artist
     title: [Tattoo Artist, 纹身师]
-    aliases: [tattooist, ink artist, 刺青师, 文身师, 纹身学徒]
+    aliases: [tattooist, ink artist, body piercer, 刺青师, 文身师, 纹身学徒]
     task:
       - [drawing a custom tattoo, 绘制定制纹身手稿]
       - [lining a tattoo, 给纹身割线]
@@ -218,7 +218,7 @@ positions:
       - [relaxing tight neck and shoulder muscles, 放松僵硬的肩颈]
       - [adjusting massage pressure, 调整按摩力度]
       - [pacing a full-body massage, 安排全身按摩的节奏]
-      - [using body weight to spare the wrists, 借助体重发力保护手腕]
+      - [applying deep pressure with body weight, 借助体重发力保护手腕]
     problem:
       - [soreness the day after a massage, 顾客按摩后第二天酸痛]
       - [a drunk client asking for a massage, 顾客酒后要求按摩]
@@ -229,7 +229,7 @@ positions:
       - [a percussion massager, 筋膜枪]
   - code: foot-care-therapist
     title: [Foot Care Therapist, 足疗师]
-    aliases: [reflexologist, pedicurist, 足浴技师, 修脚师, 足疗技师]
+    aliases: [reflexologist, pedicurist, podiatrist, 足浴技师, 修脚师, 足疗技师, 采耳, 修脚]
     task:
       - [working the reflex zones of the foot, 按摩足底反射区]
       - [paring thick calluses, 修除脚底厚茧]
@@ -294,10 +294,10 @@ positions:
       - [a salon product usage sheet, 院装产品耗用表]
   - code: image-consultant
     title: [Image Consultant, 形象顾问]
-    aliases: [personal stylist, colour consultant, 形象设计师, 穿搭师, 色彩顾问]
+    aliases: [personal stylist, colour consultant, fashion stylist, personal shopper, 形象设计师, 穿搭师, 色彩顾问]
     task:
       - [analysing a client's personal colours, 为顾客做色彩诊断]
-      - [dressing different body shapes, 按体型搭配服装]
+      - [choosing clothes for a client's body shape, 按体型搭配服装]
       - [building a capsule wardrobe, 规划胶囊衣橱]
       - [shopping with a client, 陪顾客选购服装]
     problem:

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: electrician
     title: [Electrician, 电工]
-    aliases: [building electrician, sparky, 建筑电工, 安装电工, 低压电工, 强电工]
+    aliases: [building electrician, sparky, journeyman electrician, electrician's mate, electrical technician, electrical fitter, 建筑电工, 安装电工, 低压电工, 强电工]
     task:
       - [wiring a distribution board, 给配电箱接线]
       - [pulling wires through conduit, 在线管内穿线]
@@ -69,7 +69,7 @@ positions:
       - [a building wiring diagram, 建筑配电系统图]
   - code: plumber
     title: [Plumber, 水暖工]
-    aliases: [plumbing technician, 水工, 水管工, 水暖师傅, 给排水安装]
+    aliases: [plumbing technician, plumber's mate, bathroom fitter, 水工, 水管工, 水暖师傅, 给排水安装]
     task:
       - [heat-fusing plastic water pipes, 热熔连接给水管]
       - [laying waste pipes to a fall, 按坡度铺设排水管]
@@ -101,7 +101,7 @@ positions:
       - [a photo record of concealed pipe runs, 水电走向留档照片]
   - code: hvac-technician
     title: [HVAC Technician, 暖通空调安装工]
-    aliases: [HVAC installer, air conditioning installer, 空调安装工, 中央空调安装, 暖通工, 空调师傅]
+    aliases: [HVAC installer, air conditioning installer, aircon installer, air conditioning engineer, AC repair, AC technician, 空调安装工, 中央空调安装, 暖通工, 空调师傅]
     task:
       - [brazing refrigerant lines under nitrogen, 充氮焊接冷媒铜管]
       - [evacuating a new multi-split system, 给多联机系统抽真空]
@@ -197,7 +197,7 @@ positions:
       - [a sprinkler inspector's test valve, 末端试水装置]
   - code: low-voltage-systems-installer
     title: [Low-Voltage Systems Installer, 弱电安装工]
-    aliases: [CCTV installer, security systems installer, 弱电工, 监控安装, 安防技术员]
+    aliases: [CCTV installer, security systems installer, alarm installer, data cabler, fire alarm engineer, AV installer, 弱电工, 监控安装, 安防技术员]
     task:
       - [positioning surveillance cameras, 布点安装监控摄像头]
       - [wiring an access-controlled door, 给门禁系统接线]
@@ -213,7 +213,7 @@ positions:
       - [a cable tone tracer, 寻线仪]
   - code: heating-installer
     title: [Heating Installer, 采暖安装工]
-    aliases: [heating engineer, boiler installer, 地暖工, 暖气安装, 壁挂炉安装]
+    aliases: [heating engineer, boiler installer, boiler engineer, 地暖工, 暖气安装, 壁挂炉安装]
     task:
       - [laying underfloor heating loops, 盘铺地暖管]
       - [sizing radiators for a room, 按房间选配暖气片]

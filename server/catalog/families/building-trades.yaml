@@ -53,7 +53,7 @@ questions:
 positions:
   - code: construction-laborer
     title: [Construction Laborer, 建筑小工]
-    aliases: [construction worker, site labourer, 工地小工, 建筑工人, 力工, 工地杂工]
+    aliases: [construction worker, site labourer, builder, general laborer, groundworker, fencer, fence installer, site operative, hod carrier, ground worker, manual labour, tradesman, 工地小工, 建筑工人, 力工, 工地杂工, 工地]
     task:
       - [moving and stacking materials on site, 搬运码放工地材料]
       - [mixing mortar for a masonry crew, 给砌筑班组拌砂浆]
@@ -69,7 +69,7 @@ positions:
       - [a jumping jack tamper, 冲击夯]
   - code: bricklayer
     title: [Bricklayer, 砌筑工]
-    aliases: [brick mason, blocklayer, 瓦工, 泥瓦匠, 砌墙师傅]
+    aliases: [brick mason, blocklayer, brickie, mason, 瓦工, 泥瓦匠, 砌墙师傅, 泥工, 泥瓦工, 泥水工]
     task:
       - [setting out the first course of bricks, 排砖撂底]
       - [building a wall of aerated concrete blocks, 砌筑加气块墙体]
@@ -85,7 +85,7 @@ positions:
       - [a plumb bob and straightedge, 线坠和托线板]
   - code: formwork-carpenter
     title: [Formwork Carpenter, 模板工]
-    aliases: [shuttering carpenter, form setter, 工地木工, 支模工, 铝模工]
+    aliases: [shuttering carpenter, form setter, framer, 工地木工, 支模工, 铝模工]
     task:
       - [erecting beam and slab forms, 支设梁板模板]
       - [bracing shear wall forms, 加固剪力墙模板]
@@ -277,7 +277,7 @@ positions:
       - [a spray foam rig, 聚氨酯喷涂机]
   - code: road-worker
     title: [Road Worker, 筑路养护工]
-    aliases: [road maintenance worker, paving labourer, 修路工, 养路工, 市政工人]
+    aliases: [road maintenance worker, paving labourer, paver, highway maintenance worker, flagger, 修路工, 养路工, 市政工人]
     task:
       - [patching an asphalt pothole, 修补沥青路面坑槽]
       - [laying kerbstones to a line, 挂线安装路缘石]

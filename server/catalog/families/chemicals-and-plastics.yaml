@@ -73,7 +73,7 @@ positions:
     task:
       - [bringing a distillation column to steady state, 把精馏塔调到稳定状态]
       - [raising the feed rate of a unit, 给装置提负荷]
-      - [directing field operators during a start-up, 在开车时指挥外操]
+      - [directing field operators during a start-up, 指挥外操配合装置开车]
       - [moving a loop from manual to automatic, 把回路从手动投到自动]
     problem:
       - [a distillation column flooding, 精馏塔发生液泛]

@@ -69,7 +69,7 @@ positions:
       - [a structural load takedown, 结构荷载统计表]
   - code: civil-engineer
     title: [Civil Engineer, 土木工程师]
-    aliases: [site civil engineer, civil designer, 土木工程, 总图工程师, 场地设计]
+    aliases: [site civil engineer, civil designer, engineer, 土木工程, 总图工程师, 场地设计]
     task:
       - [grading a sloping development site, 做坡地场地竖向设计]
       - [balancing cut and fill, 平衡场地土方]
@@ -199,7 +199,7 @@ positions:
     title: [Traffic Engineer, 交通工程师]
     aliases: [transport planner, transportation engineer, 交通规划师, 交通设计, 信号配时工程师]
     task:
-      - [timing signals at a junction, 设计交叉口信号配时]
+      - [timing signals at a junction, 设计交叉口信号配时方案]
       - [assessing a development's traffic impact, 编制交通影响评价]
       - [forecasting travel demand, 预测出行需求]
       - [channelising a busy intersection, 做路口渠化设计]
@@ -277,7 +277,7 @@ positions:
       - [a laser plummet, 激光垂准仪]
   - code: civil-drafter
     title: [Civil Drafter, 土建绘图员]
-    aliases: [CAD technician, CAD drafter, CAD绘图员, 制图员, CAD制图]
+    aliases: [CAD technician, CAD drafter, Revit technician, CAD绘图员, 制图员, CAD制图]
     task:
       - [drafting from an engineer's markups, 按工程师草图绘制土建图]
       - [drawing road cross sections, 绘制道路横断面图]

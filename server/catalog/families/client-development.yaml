@@ -53,7 +53,7 @@ questions:
 positions:
   - code: frontend-developer
     title: [Frontend Developer, 前端开发工程师]
-    aliases: [front-end engineer, web developer, React developer, 前端, Web前端, Vue开发]
+    aliases: [front-end engineer, web developer, React developer, JavaScript developer, TypeScript developer, Angular developer, Vue developer, WordPress developer, 前端, Web前端, Vue开发]
     task:
       - [cutting a page's first load time, 缩短页面首屏加载时间]
       - [building a reusable form component, 封装可复用的表单组件]
@@ -69,12 +69,12 @@ positions:
       - [the Vite build tool, Vite构建工具]
   - code: android-developer
     title: [Android Developer, 安卓开发工程师]
-    aliases: [Android engineer, Kotlin developer, Android, 安卓, Android开发]
+    aliases: [Android engineer, Kotlin developer, Android, app developer, mobile developer, 安卓, Android开发]
     task:
       - [speeding up an Android app's cold start, 优化安卓应用的冷启动]
       - [scheduling background work within Android limits, 在安卓限制下调度后台任务]
       - [shrinking the size of an APK, 缩减APK包体积]
-      - [preserving state across Activity recreation, 在Activity重建时保存状态]
+      - [preserving state across Activity recreation, 保存并恢复Activity状态]
     problem:
       - [a spike in ANR reports, ANR上报量突然上升]
       - [a leaked Activity, Activity发生内存泄漏]

@@ -118,7 +118,7 @@ positions:
       - [the CDASH standard, CDASH标准]
   - code: biostatistician
     title: [Biostatistician, 生物统计师]
-    aliases: [clinical statistician, medical statistician, 临床统计师, 医学统计师]
+    aliases: [clinical statistician, medical statistician, statistician, 临床统计师, 医学统计师]
     task:
       - [calculating a trial's sample size, 估算试验样本量]
       - [writing a statistical analysis plan, 撰写统计分析计划]
@@ -289,6 +289,6 @@ positions:
       - [a committee member with a conflict of interest, 伦理委员存在利益冲突]
       - [a participant complaining about compensation, 受试者投诉补偿问题]
     tool:
-      - [the Declaration of Helsinki, 《赫尔辛基宣言》]
+      - [international research ethics guidelines, 国际研究伦理指南]
       - [an ethics review worksheet, 伦理审查工作表]
       - [the expedited review criteria, 简易审查适用标准]

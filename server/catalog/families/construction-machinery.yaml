@@ -53,7 +53,7 @@ questions:
 positions:
   - code: excavator-operator
     title: [Excavator Operator, 挖掘机司机]
-    aliases: [digger driver, heavy equipment operator, 挖机司机, 钩机师傅, 挖掘机驾驶员]
+    aliases: [digger driver, heavy equipment operator, plant operator, backhoe operator, JCB driver, heavy machinery operator, 挖机司机, 钩机师傅, 挖掘机驾驶员]
     task:
       - [digging a trench to grade, 按标高开挖沟槽]
       - [trimming a slope with a bucket, 用挖斗修整边坡]
@@ -117,7 +117,7 @@ positions:
       - [a tag line, 溜绳]
   - code: wheel-loader-operator
     title: [Wheel Loader Operator, 装载机司机]
-    aliases: [loader driver, front-end loader operator, 铲车司机, 铲车工, 装载机驾驶员]
+    aliases: [loader driver, front-end loader operator, dumper driver, loading shovel driver, skid steer operator, 铲车司机, 铲车工, 装载机驾驶员]
     task:
       - [filling a bucket from a stockpile, 从料堆铲装砂石]
       - [feeding batching plant hoppers, 给搅拌站料仓上料]
@@ -277,7 +277,7 @@ positions:
       - [a concrete batch ticket, 混凝土发货单]
   - code: heavy-equipment-mechanic
     title: [Heavy Equipment Mechanic, 工程机械维修工]
-    aliases: [plant mechanic, heavy equipment technician, 挖机修理工, 工程机械服务工程师, 液压维修工]
+    aliases: [plant mechanic, heavy equipment technician, plant fitter, agricultural mechanic, forklift engineer, 挖机修理工, 工程机械服务工程师, 液压维修工]
     task:
       - [resealing a boom cylinder, 更换动臂油缸油封]
       - [overhauling a hydraulic main pump, 大修液压主泵]

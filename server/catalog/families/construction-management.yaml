@@ -53,7 +53,7 @@ questions:
 positions:
   - code: construction-project-manager
     title: [Construction Project Manager, 工程项目经理]
-    aliases: [construction manager, site manager, 建造师, 施工项目经理, 土建项目经理]
+    aliases: [construction manager, site manager, general contractor, superintendent, contractor, 建造师, 施工项目经理, 土建项目经理]
     competencies: [professional_knowledge, planning, communication, problem_solving, integrity, leadership]
     task:
       - [mobilising a new construction site, 组织新项目进场开工]
@@ -70,7 +70,7 @@ positions:
       - [a site cash flow forecast, 工程项目资金计划]
   - code: site-engineer
     title: [Site Engineer, 施工员]
-    aliases: [field engineer, construction engineer, 土建施工员, 现场工程师, 土建工程师, 栋号长]
+    aliases: [field engineer, construction engineer, project engineer, setting out engineer, 土建施工员, 现场工程师, 土建工程师, 栋号长]
     task:
       - [briefing a crew on a new operation, 给班组做技术交底]
       - [organising an overnight concrete pour, 组织夜间混凝土浇筑]
@@ -86,7 +86,7 @@ positions:
       - [an automatic level, 自动安平水准仪]
   - code: construction-foreman
     title: [Construction Foreman, 施工班组长]
-    aliases: [site foreman, crew leader, 工长, 包工头, 工地带班]
+    aliases: [site foreman, crew leader, site supervisor, ganger, 工长, 包工头, 工地带班]
     competencies: [professional_knowledge, planning, communication, problem_solving, integrity, leadership]
     task:
       - [assigning the day's work to a site crew, 给工地班组派工]
@@ -103,7 +103,7 @@ positions:
       - [a mock-up of approved workmanship, 工序实体样板]
   - code: quantity-surveyor
     title: [Quantity Surveyor, 造价工程师]
-    aliases: [cost estimator, QS, 预算员, 造价员, 工程预算, 结算员]
+    aliases: [cost estimator, QS, estimator, construction estimator, 预算员, 造价员, 工程预算, 结算员]
     task:
       - [taking off quantities from drawings, 按施工图计算工程量]
       - [pricing a site variation, 给变更签证组价]
@@ -151,7 +151,7 @@ positions:
       - [a site hazard correction notice, 工地隐患整改单]
   - code: construction-quality-inspector
     title: [Construction Quality Inspector, 工程质量员]
-    aliases: [construction QA QC, building inspector, 工地质检员, 土建质量员, 验房师]
+    aliases: [construction QA QC, building inspector, home inspector, building surveyor, 工地质检员, 土建质量员, 验房师]
     task:
       - [measuring finished walls and floors, 开展墙地面实测实量]
       - [inspecting reinforcement before a pour, 做浇筑前的钢筋检查]
@@ -213,22 +213,6 @@ positions:
       - [Primavera P6, P6进度软件]
       - [a construction progress S-curve, 工程进度S曲线]
       - [a three-week look-ahead, 三周滚动施工计划]
-  - code: construction-bid-specialist
-    title: [Construction Bid Specialist, 工程投标专员]
-    aliases: [construction tender coordinator, bid writer, 投标员, 标书员, 工程招投标]
-    task:
-      - [reading a works tender for rejection clauses, 梳理施工招标废标条款]
-      - [writing a construction technical proposal, 编写施工技术标]
-      - [assembling contractor qualifications, 整理施工资质和业绩]
-      - [attending a pre-bid site visit, 参加标前现场踏勘]
-    problem:
-      - [a tender addendum just before closing, 截标前收到补遗文件]
-      - [a bid bond that has not cleared, 投标保证金未到账]
-      - [a named site manager becoming unavailable, 拟派项目经理已有在建工程]
-    tool:
-      - [a public works tender portal, 建设工程电子招投标平台]
-      - [a bidder's digital signing key, 投标CA锁]
-      - [a works tender scoring table, 施工评标办法]
   - code: mep-engineer
     title: [MEP Engineer, 机电工程师]
     aliases: [MEP coordinator, building services engineer, 机电施工员, 水电工程师, 安装工程师]

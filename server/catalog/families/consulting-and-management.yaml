@@ -53,7 +53,7 @@ questions:
 positions:
   - code: project-manager
     title: [Project Manager, 项目经理]
-    aliases: [PMP, IT project manager, program manager, 项目管理, 项目主管, 交付经理]
+    aliases: [PMP, IT project manager, program manager, programme manager, delivery manager, PMO, change manager, portfolio coordinator, 项目管理, 项目主管, 交付经理]
     competencies: [professional_knowledge, communication, planning, problem_solving, results_orientation, leadership]
     task:
       - [kicking off a cross-functional project, 启动跨部门项目]
@@ -105,7 +105,7 @@ positions:
     aliases: [strategy consultant, business consultant, consultant, 咨询顾问, 战略咨询, 企业管理咨询]
     task:
       - [structuring an ambiguous client problem, 拆解客户的模糊问题]
-      - [sizing a market with little data, 在数据有限时估算市场规模]
+      - [sizing a market with little data, 用有限的数据估算市场规模]
       - [interviewing a client's executives, 访谈客户高管]
       - [building the storyline of a final report, 搭建咨询报告的逻辑主线]
     problem:
@@ -115,7 +115,7 @@ positions:
     tool:
       - [a MECE issue tree, MECE议题树]
       - [the pyramid principle, 金字塔原理]
-      - [an expert interview network, 行业专家访谈网络]
+      - [an expert interview guide, 行业专家访谈提纲]
   - code: corporate-strategy-manager
     title: [Corporate Strategy Manager, 战略规划经理]
     aliases: [strategy manager, strategic planning analyst, 战略分析师, 战略经理, 企划经理]
@@ -134,7 +134,7 @@ positions:
       - [a strategy map, 战略地图]
   - code: general-manager
     title: [General Manager, 总经理]
-    aliases: [CEO, managing director, chief executive, 首席执行官, 副总经理, 分公司总经理]
+    aliases: [CEO, managing director, chief executive, manager, director, business owner, founder, president, executive director, business manager, entrepreneur, 首席执行官, 副总经理, 分公司总经理, 经理, 老总, 副总]
     competencies: [professional_knowledge, communication, planning, problem_solving, results_orientation, leadership]
     task:
       - [setting the company's annual business goals, 确定公司年度经营目标]
@@ -233,7 +233,7 @@ positions:
       - [the ISSB disclosure standards, ISSB披露准则]
   - code: translator
     title: [Translator, 笔译员]
-    aliases: [written translator, English translator, 翻译, 英语翻译, 日语翻译, 笔译]
+    aliases: [written translator, English translator, translation, linguist, subtitler, 翻译, 英语翻译, 日语翻译, 笔译]
     task:
       - [translating a technical manual, 翻译技术手册]
       - [researching an unfamiliar term, 查证陌生的专业术语]
@@ -295,3 +295,19 @@ positions:
       - [statistical yearbooks, 统计年鉴]
       - [location quotient analysis, 区位熵分析]
       - [project sensitivity analysis, 项目敏感性分析]
+  - code: operations-manager
+    title: [Operations Manager, 运营经理]
+    aliases: [business operations manager, ops manager, operations supervisor, operations coordinator, 运营主管, 营运经理]
+    task:
+      - [setting weekly operating targets, 制定每周经营指标]
+      - [matching staffing to the workload, 按业务量调配人手]
+      - [running a monthly operations review, 组织月度业务复盘]
+      - [standardising how several teams work, 统一多个团队的作业流程]
+    problem:
+      - [operating costs rising faster than revenue, 运营成本涨得比收入快]
+      - [a growing backlog of customer orders, 客户订单越积越多]
+      - [work stalling between two departments, 工作卡在两个部门之间]
+    tool:
+      - [an operations scorecard, 运营指标记分卡]
+      - [a capacity forecast, 业务承载量预测表]
+      - [a business continuity plan for daily operations, 日常运营连续性预案]

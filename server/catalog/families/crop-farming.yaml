@@ -53,7 +53,7 @@ questions:
 positions:
   - code: farm-worker
     title: [Farm Worker, 农场工人]
-    aliases: [farmhand, farm labourer, 农工, 种植工, 采摘工, 农民]
+    aliases: [farmhand, farm labourer, farm hand, fruit picker, ranch hand, crop picker, agricultural worker, harvest worker, farming, 农工, 种植工, 采摘工, 农民]
     task:
       - [transplanting seedlings by hand, 人工移栽秧苗]
       - [weeding and thinning a row, 给作物除草间苗]
@@ -102,7 +102,7 @@ positions:
       - [satellite crop imagery, 卫星长势遥感图]
   - code: grain-farmer
     title: [Grain Farmer, 粮食种植员]
-    aliases: [arable farmer, rice farmer, 种粮大户, 水稻种植, 大田种植, 小麦种植]
+    aliases: [arable farmer, rice farmer, farmer, 种粮大户, 水稻种植, 大田种植, 小麦种植, 农民, 种地]
     task:
       - [raising rice seedlings in trays, 用秧盘育水稻秧]
       - [choosing a sowing date and rate, 确定播期和播量]

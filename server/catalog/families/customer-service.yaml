@@ -53,7 +53,7 @@ questions:
 positions:
   - code: customer-service-representative
     title: [Customer Service Representative, 客服专员]
-    aliases: [customer service agent, customer support, CSR, 客服, 客服代表, 客户服务]
+    aliases: [customer service agent, customer support, CSR, customer service advisor, customer care, customer service assistant, customer relations officer, customer experience agent, client services, member services, support agent, 客服, 客服代表, 客户服务]
     task:
       - [answering a question about a bill, 解答客户的账单疑问]
       - [verifying identity before changing an account, 在修改账户前核实客户身份]
@@ -69,7 +69,7 @@ positions:
       - [a goodwill compensation allowance, 客服补偿权限]
   - code: call-center-agent
     title: [Call Center Agent, 呼叫中心坐席]
-    aliases: [call centre operator, hotline agent, 电话客服, 话务员, 热线客服, 接线员]
+    aliases: [call centre operator, hotline agent, call handler, telephone operator, switchboard operator, contact centre advisor, 电话客服, 话务员, 热线客服, 接线员]
     task:
       - [taking control of a rambling call, 引导通话回到正题]
       - [putting a caller on hold and transferring, 让来电客户等待并转接]
@@ -85,7 +85,7 @@ positions:
       - [standard call greetings and closings, 电话服务规范用语]
   - code: live-chat-agent
     title: [Live Chat Agent, 在线客服]
-    aliases: [chat support agent, online customer service, 网络客服, 文字客服, 线上客服, 居家客服]
+    aliases: [chat support agent, online customer service, 网络客服, 文字客服, 线上客服, 居家客服, 淘宝客服, 电商客服]
     task:
       - [handling several chats at once, 同时接待多个在线会话]
       - [conveying warmth in written replies, 用文字传达服务的温度]
@@ -133,7 +133,7 @@ positions:
       - [a complaint settlement letter, 投诉和解确认书]
   - code: customer-service-manager
     title: [Customer Service Manager, 客服经理]
-    aliases: [call center manager, support team leader, 客服主管, 客服组长, 客服总监]
+    aliases: [call center manager, support team leader, contact centre manager, 客服主管, 客服组长, 客服总监]
     competencies: [professional_knowledge, customer_focus, communication, problem_solving, adaptability, leadership]
     task:
       - [setting targets for a support team, 设定客服团队的考核指标]
@@ -205,7 +205,7 @@ positions:
       - [moving agents between queues in real time, 实时调配各队列的坐席]
       - [planning support staffing for a sales peak, 测算大促期间的客服人力]
     problem:
-      - [many agents absent on the same morning, 多名坐席同一天临时缺勤]
+      - [a wave of agent absences on one morning, 多名坐席同一天临时缺勤]
       - [call abandonment spiking at lunchtime, 午间电话放弃率飙升]
       - [agents refusing night shifts, 坐席都不愿上夜班]
     tool:

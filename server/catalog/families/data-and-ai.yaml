@@ -53,7 +53,7 @@ questions:
 positions:
   - code: data-analyst
     title: [Data Analyst, 数据分析师]
-    aliases: [analytics specialist, SQL analyst, 数据分析, 数据专员, 商业分析师, 数分]
+    aliases: [analytics specialist, SQL analyst, reporting analyst, insights analyst, marketing analyst, 数据分析, 数据专员, 商业分析师, 数分]
     task:
       - [analysing a conversion funnel, 分析转化漏斗]
       - [defining the metrics for a business line, 搭建业务指标体系]
@@ -69,10 +69,10 @@ positions:
       - [RFM segmentation, RFM用户分层模型]
   - code: data-scientist
     title: [Data Scientist, 数据科学家]
-    aliases: [applied scientist, data mining engineer, 数据挖掘, 数据建模, 数据科学]
+    aliases: [applied scientist, data mining engineer, data science, 数据挖掘, 数据建模, 数据科学]
     task:
       - [designing an online controlled experiment, 设计线上对照实验]
-      - [estimating causal effects without an experiment, 在无法实验时估计因果效应]
+      - [estimating causal effects without an experiment, 用观测数据估计因果效应]
       - [building a churn prediction model, 构建用户流失预测模型]
       - [forecasting a seasonal time series, 预测带季节性的时间序列]
     problem:
@@ -133,7 +133,7 @@ positions:
       - [FineReport templates, 帆软报表模板]
   - code: machine-learning-engineer
     title: [Machine Learning Engineer, 算法工程师]
-    aliases: [ML engineer, AI engineer, 机器学习工程师, 人工智能工程师, 深度学习, AI算法]
+    aliases: [ML engineer, AI engineer, deep learning engineer, AI researcher, 机器学习工程师, 人工智能工程师, 深度学习, AI算法]
     task:
       - [engineering features for a prediction task, 为预测任务构造特征]
       - [tuning a model's hyperparameters, 调整模型超参数]
@@ -181,7 +181,7 @@ positions:
       - [DeepSpeed distributed training, DeepSpeed分布式训练]
   - code: ai-application-engineer
     title: [AI Application Engineer, 大模型应用工程师]
-    aliases: [LLM engineer, prompt engineer, AI agent developer, AI应用开发, 智能体开发, 提示词工程师]
+    aliases: [LLM engineer, prompt engineer, AI agent developer, AI engineer, AI应用开发, 智能体开发, 提示词工程师]
     task:
       - [building retrieval over company documents, 搭建企业文档的检索增强问答]
       - [designing tool calls for an AI agent, 为智能体设计工具调用]

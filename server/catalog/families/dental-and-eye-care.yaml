@@ -261,7 +261,7 @@ positions:
       - [a pupillometer, 瞳距仪]
   - code: ophthalmic-technician
     title: [Ophthalmic Technician, 眼科特检技师]
-    aliases: [ophthalmic assistant, eye technician, 眼科技师, 眼科检查员, 眼科护士]
+    aliases: [ophthalmic assistant, eye technician, optometry assistant, optical assistant, optometric technician, 眼科技师, 眼科检查员, 眼科护士]
     task:
       - [running a visual field test, 给患者做视野检查]
       - [photographing the retina, 拍摄眼底照片]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: e-commerce-operations-specialist
     title: [E-commerce Operations Specialist, 电商运营]
-    aliases: [ecommerce specialist, online store operator, 淘宝运营, 天猫运营, 京东运营, 拼多多运营]
+    aliases: [ecommerce specialist, online store operator, online store assistant, online seller, eBay seller, dropshipping, 淘宝运营, 天猫运营, 京东运营, 拼多多运营, 运营, 电商助理, 电商运营助理, 运营助理, 网店运营]
     task:
       - [building a new product into a bestseller, 把新品打造成爆款]
       - [optimising a product title for search, 优化商品标题关键词]
@@ -67,22 +67,6 @@ positions:
       - [a marketplace analytics dashboard, 生意参谋]
       - [a seller back office, 千牛商家后台]
       - [a competitor listing tracker, 竞品链接监控表]
-  - code: e-commerce-assistant
-    title: [E-commerce Assistant, 电商运营助理]
-    aliases: [online store assistant, listing assistant, 电商助理, 淘宝助理, 商品上架员, 网店助理]
-    task:
-      - [uploading new products with their variants, 上架多规格新品]
-      - [compiling the daily shop report, 整理店铺日报]
-      - [submitting products for platform campaigns, 提报平台活动商品]
-      - [replying to buyer reviews, 回复买家评价]
-    problem:
-      - [a product published at the wrong price, 商品上架时标错价格]
-      - [a campaign application being rejected, 活动报名被驳回]
-      - [variant images attached to the wrong options, 规格图与选项对应错误]
-    tool:
-      - [a bulk listing template, 批量上架模板]
-      - [a product master data sheet, 商品资料总表]
-      - [a banned advertising word checker, 广告违禁词检测工具]
   - code: e-commerce-manager
     title: [E-commerce Manager, 电商经理]
     aliases: [head of ecommerce, ecommerce director, 电商总监, 电商主管, 网店店长]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: kindergarten-teacher
     title: [Kindergarten Teacher, 幼儿园教师]
-    aliases: [preschool teacher, nursery teacher, 幼师, 幼儿园老师, 幼教, 主班老师]
+    aliases: [preschool teacher, nursery teacher, early years practitioner, early childhood educator, 幼师, 幼儿园老师, 幼教, 主班老师]
     task:
       - [setting up learning corners, 创设班级活动区角]
       - [leading circle time, 组织集体教学活动]
@@ -69,7 +69,7 @@ positions:
       - [loose parts for play, 低结构游戏材料]
   - code: childcare-assistant
     title: [Childcare Assistant, 保育员]
-    aliases: [nursery assistant, childcare worker, 保育师, 保育老师, 幼儿园阿姨]
+    aliases: [nursery assistant, childcare worker, nursery nurse, daycare worker, lunchtime supervisor, preschool assistant, creche worker, 保育师, 保育老师, 幼儿园阿姨]
     task:
       - [serving meals to young children, 照顾幼儿进餐]
       - [supervising nap time, 看护幼儿午睡]
@@ -146,8 +146,8 @@ positions:
       - [kindergarten places going unfilled, 幼儿园生源不足]
     tool:
       - [a preschool quality rating scale, 保教质量评估指南]
-      - [a child collection card system, 幼儿接送卡制度]
-      - [a kindergarten parent committee, 幼儿园家委会制度]
+      - [child pickup cards, 幼儿接送卡]
+      - [a kindergarten parent survey, 幼儿园家长问卷]
   - code: preschool-english-teacher
     title: [Preschool English Teacher, 幼儿英语老师]
     aliases: [kindergarten English teacher, bilingual preschool teacher, 幼儿园英语老师, 双语幼师, 英语启蒙老师]
@@ -166,7 +166,7 @@ positions:
       - [English big books, 英文大书]
   - code: special-education-teacher
     title: [Special Education Teacher, 特殊教育教师]
-    aliases: [SEN teacher, special needs teacher, 特教老师, 特教, 培智老师]
+    aliases: [SEN teacher, special needs teacher, SENCO, 特教老师, 特教, 培智老师]
     task:
       - [writing individual learning goals, 为特殊学生制定个别化目标]
       - [teaching shopping skills, 教特殊学生购物]
@@ -182,7 +182,7 @@ positions:
       - [an adaptive behaviour scale, 适应行为量表]
   - code: autism-intervention-teacher
     title: [Autism Intervention Teacher, 孤独症康复教师]
-    aliases: [ABA therapist, behavior technician, RBT, 自闭症康复老师, ABA老师, 行为干预师]
+    aliases: [ABA therapist, behavior technician, RBT, BCBA, 自闭症康复老师, ABA老师, 行为干预师]
     task:
       - [teaching a child to make requests, 教孩子主动提要求]
       - [building joint attention, 训练孩子的共同注意]
@@ -198,7 +198,7 @@ positions:
       - [an ABC behaviour record, ABC行为记录表]
   - code: inclusion-support-teacher
     title: [Inclusion Support Teacher, 融合教育老师]
-    aliases: [shadow teacher, resource teacher, special education aide, 影子老师, 资源教师, 陪读老师]
+    aliases: [shadow teacher, resource teacher, special education aide, classroom assistant, teacher's aide, paraprofessional, SEN teaching assistant, 影子老师, 资源教师, 陪读老师]
     task:
       - [supporting a pupil in a mainstream lesson, 在普通课堂辅助特需学生]
       - [helping a pupil join playground games, 帮特需学生加入同伴游戏]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: school-principal
     title: [School Principal, 校长]
-    aliases: [headteacher, head of school, vice principal, 中学校长, 小学校长, 副校长]
+    aliases: [headteacher, head of school, vice principal, deputy head, assistant principal, 中学校长, 小学校长, 副校长]
     competencies: [professional_knowledge, communication, planning, integrity, problem_solving, leadership]
     task:
       - [setting a school's direction, 确定学校的办学方向]
@@ -84,10 +84,10 @@ positions:
     tool:
       - [a lesson observation form, 课堂观察量表]
       - [value-added assessment, 增值评价]
-      - [a teacher mentoring scheme, 师徒结对制度]
+      - [a new teacher mentoring plan, 青年教师带教计划]
   - code: academic-affairs-officer
     title: [Academic Affairs Officer, 教务专员]
-    aliases: [registrar, academic coordinator, 教务老师, 教务员, 教学秘书, 教务助理]
+    aliases: [registrar, academic coordinator, school secretary, school administrator, academic advisor, 教务老师, 教务员, 教学秘书, 教务助理]
     task:
       - [building a term timetable, 编排学期课表]
       - [maintaining student enrolment records, 维护学生学籍]
@@ -138,7 +138,7 @@ positions:
     aliases: [overseas education adviser, college application counselor, 留学咨询师, 留学文案, 升学指导]
     task:
       - [building a university shortlist, 为学生制定选校方案]
-      - [coaching a personal statement, 指导学生写个人陈述]
+      - [coaching a student on a personal statement, 指导学生写个人陈述]
       - [preparing a student for a visa interview, 辅导留学签证面谈]
       - [comparing offers with a family, 帮家庭比较录取结果]
     problem:

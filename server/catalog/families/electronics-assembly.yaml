@@ -149,7 +149,7 @@ positions:
       - [a solder pot analysis report, 锡槽成分化验报告]
   - code: pcb-repair-technician
     title: [PCB Repair Technician, 电路板维修员]
-    aliases: [rework technician, board debug technician, PCBA维修, 产线修理工, 主板维修员]
+    aliases: [rework technician, board debug technician, electronics technician, PCBA维修, 产线修理工, 主板维修员]
     task:
       - [tracing a dead board from its schematic, 对照原理图排查不上电的板子]
       - [reballing a BGA chip, 给BGA芯片植球]

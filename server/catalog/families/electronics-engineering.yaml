@@ -53,7 +53,7 @@ questions:
 positions:
   - code: hardware-engineer
     title: [Hardware Engineer, 硬件工程师]
-    aliases: [electronics engineer, circuit designer, 电子工程师, 硬件开发, 电路设计工程师]
+    aliases: [electronics engineer, circuit designer, computer engineer, 电子工程师, 硬件开发, 电路设计工程师]
     task:
       - [drawing a schematic around a new processor, 围绕新处理器设计原理图]
       - [bringing up a first prototype board, 调试首版样板]
@@ -189,7 +189,7 @@ positions:
       - [running USB compliance measurements, 进行USB一致性测试]
     problem:
       - [one boot failure in a thousand power cycles, 上千次开关机中出现一次启动失败]
-      - [a designer dismissing a marginal waveform, 研发不认可波形临界的问题]
+      - [a designer dismissing a marginal waveform, 研发不认为临界波形有风险]
       - [too few boards for the validation schedule, 样板数量不够排测试]
     tool:
       - [a programmable DC supply, 程控直流电源]
@@ -197,7 +197,7 @@ positions:
       - [an active oscilloscope probe, 示波器有源探头]
   - code: electrical-design-engineer
     title: [Electrical Design Engineer, 电气设计工程师]
-    aliases: [electrical engineer, control panel designer, 电气工程师, 电气设计, 电控设计]
+    aliases: [electrical engineer, control panel designer, electrical engineering, 电气工程师, 电气设计, 电控设计]
     task:
       - [drawing machine wiring schematics, 绘制设备电气原理图]
       - [sizing breakers and cables for a machine, 为设备选配断路器和电缆]

@@ -66,10 +66,10 @@ positions:
     tool:
       - [a high-visibility vest, 环卫反光背心]
       - [an electric street cleaning cart, 电动保洁车]
-      - [a litter picker, 垃圾夹]
+      - [a street cleaning tricycle, 环卫保洁三轮车]
   - code: refuse-collector
     title: [Refuse Collector, 垃圾清运工]
-    aliases: [garbage collector, bin lorry driver, 垃圾车司机, 清运工, 垃圾收运员]
+    aliases: [garbage collector, bin lorry driver, binman, bin man, garbage man, trash collector, dustman, 垃圾车司机, 清运工, 垃圾收运员]
     task:
       - [emptying bins into a compactor truck, 把垃圾桶挂上压缩车]
       - [planning a refuse collection round, 安排垃圾收运路线]
@@ -229,7 +229,7 @@ positions:
       - [a thermal desorption unit, 热脱附设备]
   - code: ehs-specialist
     title: [EHS Specialist, EHS专员]
-    aliases: [EHS engineer, HSE officer, safety officer, 安全员, 安全工程师, 安环专员]
+    aliases: [EHS engineer, HSE officer, safety officer, health and safety officer, 安全员, 安全工程师, 安环专员]
     task:
       - [assessing hazards in a workshop, 开展车间危险源辨识]
       - [investigating a workplace injury, 调查工伤事故]

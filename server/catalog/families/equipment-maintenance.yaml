@@ -53,7 +53,7 @@ questions:
 positions:
   - code: maintenance-mechanic
     title: [Maintenance Mechanic, 机修工]
-    aliases: [industrial mechanic, maintenance technician, 设备维修工, 机修, 维修钳工]
+    aliases: [industrial mechanic, maintenance technician, maintenance engineer, mechanical fitter, maintenance tech, 设备维修工, 机修, 维修钳工, 设备维修]
     task:
       - [replacing a failed machine bearing, 更换损坏的设备轴承]
       - [tensioning belts and chains, 张紧传动皮带和链条]
@@ -85,7 +85,7 @@ positions:
       - [a machine ladder diagram, 设备梯形图]
   - code: equipment-engineer
     title: [Equipment Engineer, 设备工程师]
-    aliases: [plant equipment engineer, maintenance engineer, 设备管理工程师, 设备技术员, ME工程师]
+    aliases: [plant equipment engineer, maintenance engineer, reliability engineer, 设备管理工程师, 设备技术员, ME工程师]
     task:
       - [writing a specification for a new machine, 编写新设备技术要求]
       - [setting preventive maintenance standards, 制定预防性维护标准]

@@ -69,7 +69,7 @@ positions:
       - [a proxy editing workflow, 代理剪辑流程]
   - code: videographer
     title: [Videographer, 摄像师]
-    aliases: [camera operator, cinematographer, 摄像, 视频拍摄, 跟拍摄像, 摄影指导]
+    aliases: [camera operator, cinematographer, cameraman, director of photography, 摄像, 视频拍摄, 跟拍摄像, 摄影指导]
     task:
       - [framing a two-camera interview, 布置双机位访谈]
       - [shooting a moving follow shot, 拍摄运动跟随镜头]
@@ -85,7 +85,7 @@ positions:
       - [neutral density filters, ND减光镜]
   - code: film-director
     title: [Film Director, 导演]
-    aliases: [director, commercial director, 影视导演, 短剧导演, 广告导演, 执行导演]
+    aliases: [director, commercial director, filmmaker, film maker, 影视导演, 短剧导演, 广告导演, 执行导演]
     competencies: [professional_knowledge, teamwork, problem_solving, planning, communication, leadership]
     task:
       - [breaking a scene into shots, 给一场戏分镜]
@@ -102,7 +102,7 @@ positions:
       - [a table read, 剧本围读]
   - code: film-producer
     title: [Film Producer, 制片人]
-    aliases: [line producer, production coordinator, 制片, 执行制片, 制片助理, 制片主任]
+    aliases: [line producer, production coordinator, TV producer, production assistant, video producer, 制片, 执行制片, 制片助理, 制片主任]
     competencies: [professional_knowledge, teamwork, problem_solving, planning, communication, leadership]
     task:
       - [budgeting a shoot from the script, 按剧本编制拍摄预算]
@@ -119,7 +119,7 @@ positions:
       - [a cast and crew deal memo, 演职人员聘用合同]
   - code: screenwriter
     title: [Screenwriter, 编剧]
-    aliases: [scriptwriter, story editor, 短剧编剧, 影视编剧, 剧本策划]
+    aliases: [scriptwriter, story editor, playwright, 短剧编剧, 影视编剧, 剧本策划]
     task:
       - [outlining a series episode by episode, 撰写分集大纲]
       - [writing dialogue with subtext, 写有潜台词的对白]
@@ -277,3 +277,19 @@ positions:
       - [a vision switcher, 视频切换台]
       - [a multiviewer, 多画面监看屏]
       - [a talkback and tally system, 内部通话和Tally系统]
+  - code: content-creator
+    title: [Content Creator, 自媒体博主]
+    aliases: [YouTuber, influencer, vlogger, blogger, podcaster, TikToker, 自媒体, 博主, UP主, 网红]
+    task:
+      - [choosing topics for a personal channel, 为个人账号确定选题]
+      - [filming a video single-handedly, 独自拍摄一条视频]
+      - [working a sponsor into an episode, 把商单自然地融入内容]
+      - [writing a title and designing a thumbnail, 设计视频标题和封面]
+    problem:
+      - [views dropping for several weeks, 播放量连续几周下滑]
+      - [a wave of hostile comments, 评论区涌入大量恶评]
+      - [a copyright claim on an upload, 作品因版权投诉被下架]
+    tool:
+      - [a channel analytics dashboard, 创作者数据后台]
+      - [a clip-on wireless microphone, 无线领夹麦克风]
+      - [a personal posting schedule, 账号更新计划表]

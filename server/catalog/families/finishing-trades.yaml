@@ -53,7 +53,7 @@ questions:
 positions:
   - code: tiler
     title: [Tiler, 贴砖工]
-    aliases: [tile setter, tile installer, 瓷砖工, 贴砖师傅, 泥水工]
+    aliases: [tile setter, tile installer, 瓷砖工, 贴砖师傅, 泥水工, 瓦工, 泥工, 贴瓷砖]
     task:
       - [planning a bathroom tile layout, 给卫生间排砖]
       - [laying large-format porcelain slabs, 铺贴大规格岩板]
@@ -69,7 +69,7 @@ positions:
       - [a notched trowel, 齿形刮板]
   - code: house-painter
     title: [House Painter, 建筑油漆工]
-    aliases: [painter and decorator, painter, 油工, 刮腻子, 刷墙师傅, 大白工]
+    aliases: [painter and decorator, painter, decorator, painting contractor, 油工, 刮腻子, 刷墙师傅, 大白工]
     task:
       - [skimming and sanding walls for paint, 批刮打磨墙面腻子]
       - [spraying emulsion in a room, 喷涂室内乳胶漆]
@@ -85,7 +85,7 @@ positions:
       - [a paint colour fan deck, 涂料色卡]
   - code: plasterer
     title: [Plasterer, 抹灰工]
-    aliases: [renderer, stucco mason, 粉刷工, 抹灰师傅, 批荡工]
+    aliases: [renderer, stucco mason, skimmer, 粉刷工, 抹灰师傅, 批荡工]
     task:
       - [setting plaster screeds on a wall, 打灰饼冲筋]
       - [rendering an outside wall, 给外墙抹灰]
@@ -101,7 +101,7 @@ positions:
       - [plaster corner beads, 抹灰护角条]
   - code: finish-carpenter
     title: [Finish Carpenter, 装修木工]
-    aliases: [carpenter, joiner, 木工, 木工师傅, 木匠]
+    aliases: [carpenter, joiner, chippy, woodworker, shopfitter, 木工, 木工师傅, 木匠, 装修工人]
     task:
       - [building a fitted cupboard on site, 现场打制柜体]
       - [installing timber wall panelling, 安装木饰面护墙板]
@@ -117,7 +117,7 @@ positions:
       - [a brad nailer, 气动直钉枪]
   - code: drywall-and-ceiling-installer
     title: [Drywall and Ceiling Installer, 吊顶隔墙工]
-    aliases: [drywaller, ceiling fixer, 吊顶工, 轻钢龙骨工, 集成吊顶安装]
+    aliases: [drywaller, ceiling fixer, dryliner, 吊顶工, 轻钢龙骨工, 集成吊顶安装]
     task:
       - [framing a metal stud partition, 安装轻钢龙骨隔墙]
       - [levelling a suspended ceiling grid, 调平吊顶龙骨]
@@ -149,7 +149,7 @@ positions:
       - [a carpet knee kicker, 地毯膝撑]
   - code: door-and-window-installer
     title: [Door and Window Installer, 门窗安装工]
-    aliases: [window fitter, door fitter, 门窗师傅, 木门安装, 封阳台]
+    aliases: [window fitter, door fitter, glazier, 门窗师傅, 木门安装, 封阳台]
     task:
       - [measuring openings for new windows, 测量门窗洞口]
       - [fixing an aluminium window frame, 固定断桥铝窗框]
@@ -173,7 +173,7 @@ positions:
       - [cutting a worktop for a sink, 给台面开水槽孔]
     problem:
       - [a panel missing from a cabinet order, 定制柜少发板件]
-      - [a hidden pipe behind a fixing point, 柜体固定点后有暗管]
+      - [a hidden pipe behind a fixing point, 打孔固定柜体时发现暗管]
       - [a drawer that hits the door frame, 抽屉拉出时碰门套]
     tool:
       - [a cabinet assembly drawing, 柜体安装图]

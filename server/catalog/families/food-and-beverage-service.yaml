@@ -53,7 +53,7 @@ questions:
 positions:
   - code: restaurant-server
     title: [Restaurant Server, 餐厅服务员]
-    aliases: [waiter, waitress, 服务员, 前厅服务员, 火锅店服务员, 点菜员]
+    aliases: [waiter, waitress, server, wait staff, waiting staff, front of house, food server, cafe assistant, table service, hospitality assistant, 服务员, 前厅服务员, 火锅店服务员, 点菜员, 饭店服务员]
     task:
       - [taking an order for a large table, 为一大桌客人点菜]
       - [looking after six tables at once, 同时照看六张台]
@@ -69,7 +69,7 @@ positions:
       - [a stocked side station, 备餐柜]
   - code: restaurant-manager
     title: [Restaurant Manager, 餐厅经理]
-    aliases: [front of house manager, food and beverage manager, 餐饮店长, 前厅经理, 餐厅领班, 餐饮经理]
+    aliases: [front of house manager, food and beverage manager, bar manager, cafe manager, catering manager, pub manager, fast food manager, coffee shop manager, 餐饮店长, 前厅经理, 餐厅领班, 餐饮经理]
     competencies: [professional_knowledge, customer_focus, teamwork, attention_to_detail, adaptability, leadership]
     task:
       - [leading a pre-service briefing, 召开餐前例会]
@@ -102,7 +102,7 @@ positions:
       - [a table reservation book, 订餐登记簿]
   - code: food-runner
     title: [Food Runner, 传菜员]
-    aliases: [busser, expediter, 传菜, 跑菜员, 划单员, 上菜员]
+    aliases: [busser, expediter, busboy, 传菜, 跑菜员, 划单员, 上菜员]
     task:
       - [checking dishes against tickets, 对照单据划菜]
       - [carrying a loaded tray through a crowd, 端着满托盘穿过人群]
@@ -118,7 +118,7 @@ positions:
       - [a sauce and accompaniment chart, 菜品跟料对照表]
   - code: barista
     title: [Barista, 咖啡师]
-    aliases: [coffee maker, cafe assistant, 咖啡店店员, 咖啡学徒, 咖啡店兼职]
+    aliases: [coffee maker, cafe assistant, coffee shop, Starbucks barista, 咖啡店店员, 咖啡学徒, 咖啡店兼职]
     task:
       - [dialling in espresso each morning, 在早班调试浓缩咖啡]
       - [steaming milk for latte art, 打发奶泡并拉花]
@@ -166,12 +166,12 @@ positions:
       - [a tea shaker, 雪克杯]
   - code: bartender
     title: [Bartender, 调酒师]
-    aliases: [mixologist, barback, 吧员, 酒吧调酒, 酒吧服务员]
+    aliases: [mixologist, barback, bar staff, barman, barmaid, bar person, 吧员, 酒吧调酒, 酒吧服务员]
     task:
       - [balancing a classic sour, 调出酸甜平衡的经典鸡尾酒]
       - [creating a signature cocktail, 创作特调鸡尾酒]
       - [cutting clear ice, 切凿透明冰块]
-      - [counting open bottles at closing, 在打烊时盘点开瓶酒]
+      - [counting open bottles at closing, 盘点当晚的开瓶酒]
     problem:
       - [an intoxicated guest demanding another drink, 醉酒客人坚持再要一杯]
       - [spirit usage exceeding sales, 基酒用量与销量对不上]
@@ -230,7 +230,7 @@ positions:
       - [baker's percentages, 烘焙百分比]
   - code: pastry-chef
     title: [Pastry Chef, 西点师]
-    aliases: [patissier, dessert chef, 甜品师, 西点学徒, 甜点师傅]
+    aliases: [patissier, dessert chef, chocolatier, confectioner, 甜品师, 西点学徒, 甜点师傅]
     task:
       - [tempering chocolate, 给巧克力调温]
       - [making macaron shells, 制作马卡龙饼壳]
@@ -246,7 +246,7 @@ positions:
       - [silicone dessert moulds, 硅胶甜品模具]
   - code: cake-decorator
     title: [Cake Decorator, 裱花师]
-    aliases: [cake designer, cake artist, 蛋糕师, 蛋糕裱花, 翻糖师]
+    aliases: [cake designer, cake artist, cake maker, 蛋糕师, 蛋糕裱花, 翻糖师]
     task:
       - [icing a cake with sharp edges, 给蛋糕抹出直角面]
       - [piping buttercream flowers, 裱制奶油霜花朵]
@@ -262,7 +262,7 @@ positions:
       - [a food colour airbrush, 食用色素喷枪]
   - code: banquet-captain
     title: [Banquet Captain, 宴会领班]
-    aliases: [banquet server, catering supervisor, 宴会服务员, 宴会主管, 婚宴服务]
+    aliases: [banquet server, catering supervisor, caterer, event staff, 宴会服务员, 宴会主管, 婚宴服务]
     competencies: [professional_knowledge, customer_focus, teamwork, attention_to_detail, adaptability, leadership]
     task:
       - [setting a ballroom for thirty tables, 给三十桌宴会摆台]

@@ -134,7 +134,7 @@ positions:
       - [a hygiene zoning map, 卫生分区图]
   - code: meat-processing-worker
     title: [Meat Processing Worker, 肉类分割工]
-    aliases: [meat cutter, boner, 分割工, 屠宰工, 剔骨工]
+    aliases: [meat cutter, boner, slaughterman, abattoir worker, 分割工, 屠宰工, 剔骨工]
     task:
       - [boning a pork shoulder, 给猪前腿剔骨]
       - [breaking a carcass into primal cuts, 把胴体分割成大块]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: landscape-maintenance-worker
     title: [Landscape Maintenance Worker, 绿化养护工]
-    aliases: [groundskeeper, landscaper, 绿化工, 园林工人, 绿化养护, 小区绿化]
+    aliases: [groundskeeper, landscaper, lawn care, landscaping, 绿化工, 园林工人, 绿化养护, 小区绿化]
     task:
       - [clipping a hedge level, 把绿篱修剪平整]
       - [watering street planting in summer, 在夏季给道路绿化浇水]
@@ -118,7 +118,7 @@ positions:
       - [landscaping acceptance standards, 园林绿化验收规范]
   - code: tree-nursery-grower
     title: [Tree Nursery Grower, 苗圃技术员]
-    aliases: [nursery worker, tree propagator, 苗圃工, 苗木培育, 育苗工, 苗圃管理]
+    aliases: [nursery worker, tree propagator, horticulturist, garden centre assistant, 苗圃工, 苗木培育, 育苗工, 苗圃管理]
     task:
       - [treating tree seed before sowing, 给林木种子催芽]
       - [budding ornamental trees, 给观赏苗木芽接]
@@ -134,7 +134,7 @@ positions:
       - [a tree spade, 挖树机]
   - code: turf-manager
     title: [Turf Manager, 草坪养护师]
-    aliases: [greenkeeper, sports turf groundsman, 草坪工, 球场草坪养护, 草坪总监, 草坪技术员]
+    aliases: [greenkeeper, sports turf groundsman, groundsman, 草坪工, 球场草坪养护, 草坪总监, 草坪技术员]
     task:
       - [setting mowing heights through the year, 按季节确定剪草高度]
       - [aerating and topdressing turf, 给草坪打孔覆沙]
@@ -191,7 +191,7 @@ positions:
     problem:
       - [a permanent plot that cannot be found, 固定样地找不到标记]
       - [dense canopy blocking satellite positioning, 林冠遮挡导致定位漂移]
-      - [a tree species that is hard to identify, 遇到难以辨认的树种]
+      - [a tree species that is hard to identify, 样地里的树种难以辨认]
     tool:
       - [a diameter tape, 胸径尺]
       - [a hypsometer, 测高器]

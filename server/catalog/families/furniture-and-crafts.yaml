@@ -53,7 +53,7 @@ questions:
 positions:
   - code: cabinetmaker
     title: [Cabinetmaker, 家具木工]
-    aliases: [furniture maker, joiner, 实木家具木工, 木匠, 家具师傅]
+    aliases: [furniture maker, joiner, wood machinist, 实木家具木工, 木匠, 家具师傅]
     task:
       - [cutting a mortise and tenon joint, 制作榫卯结构]
       - [gluing up a solid wood tabletop, 拼接实木桌面]
@@ -197,7 +197,7 @@ positions:
       - [a carver's mallet, 雕刻木槌]
   - code: goldsmith
     title: [Goldsmith, 金银首饰工匠]
-    aliases: [bench jeweller, silversmith, 金工师傅, 执模师傅, 打金师傅]
+    aliases: [bench jeweller, silversmith, jeweller, jeweler, 金工师傅, 执模师傅, 打金师傅]
     task:
       - [making a ring from precious metal stock, 用贵金属料手工打制戒指]
       - [cleaning up a jewellery casting, 给首饰铸件执模]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: unity-developer
     title: [Unity Developer, Unity开发工程师]
-    aliases: [Unity programmer, game developer, U3D, 游戏开发, 游戏客户端, Unity3D]
+    aliases: [Unity programmer, game developer, U3D, Unity3D, 游戏开发, 游戏客户端]
     task:
       - [organising asset bundles for hot updates, 规划热更新资源包]
       - [reducing draw calls in a game interface, 降低游戏界面的DrawCall]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: civil-servant
     title: [Civil Servant, 公务员]
-    aliases: [government officer, public administration officer, 考公, 事业单位, 事业编, 科员, 选调生]
+    aliases: [government officer, public administration officer, civil service, government worker, council worker, government job, administrative officer, town clerk, 考公, 事业单位, 事业编, 科员, 选调生]
     task:
       - [drafting an official notice, 起草机关公文]
       - [preparing a briefing from field research, 撰写基层调研报告]
@@ -69,7 +69,7 @@ positions:
       - [an action tracking register, 督查督办台账]
   - code: community-affairs-officer
     title: [Community Affairs Officer, 社区工作者]
-    aliases: [neighbourhood officer, residents committee officer, 社区专职工作者, 居委会, 社区干事, 街道办工作人员]
+    aliases: [neighbourhood officer, residents committee officer, community worker, community organizer, 社区专职工作者, 居委会, 社区干事, 街道办工作人员]
     task:
       - [chairing a residents' meeting, 主持居民议事会]
       - [verifying a hardship application, 核实困难家庭的申请]
@@ -113,7 +113,7 @@ positions:
       - [a proxy with no authorisation, 代办人没有委托书]
     tool:
       - [a one-stop government service platform, 一体化政务服务平台]
-      - [a written list of missing documents, 一次性告知单]
+      - [a missing documents notice, 一次性告知单]
       - [an electronic licence database, 电子证照库]
   - code: village-official
     title: [Village Official, 村务工作者]
@@ -197,7 +197,7 @@ positions:
       - [a formal tax notice, 税务事项通知书]
   - code: policy-analyst
     title: [Policy Analyst, 政策研究员]
-    aliases: [policy researcher, policy advisor, 政策研究, 智库研究员, 政策分析师]
+    aliases: [policy researcher, policy advisor, lobbyist, public affairs, political advisor, 政策研究, 智库研究员, 政策分析师]
     task:
       - [writing a two-page policy memo, 撰写两页纸的决策建议]
       - [evaluating a pilot programme, 评估政策试点效果]
@@ -245,7 +245,7 @@ positions:
       - [an industrial land availability map, 产业用地资源图]
   - code: nonprofit-program-officer
     title: [Nonprofit Program Officer, 公益项目专员]
-    aliases: [NGO officer, charity fundraiser, 公益项目官员, 基金会项目, 筹款专员, 志愿者管理]
+    aliases: [NGO officer, charity fundraiser, charity worker, NGO worker, volunteer coordinator, aid worker, 公益项目官员, 基金会项目, 筹款专员, 志愿者管理]
     task:
       - [writing a grant proposal for a charity, 撰写公益项目申请书]
       - [selecting beneficiaries fairly, 公平筛选受助对象]
@@ -258,7 +258,7 @@ positions:
     tool:
       - [a logical framework, 项目逻辑框架]
       - [a donor database, 捐赠人数据库]
-      - [charity disclosure rules, 慈善信息公开规定]
+      - [a charity disclosure platform, 慈善信息公开平台]
   - code: public-complaints-officer
     title: [Public Complaints Officer, 信访接待员]
     aliases: [petitions officer, ombudsman caseworker, 信访, 12345话务员, 政务热线, 接诉即办]
@@ -291,3 +291,35 @@ positions:
       - [a survey collection tablet, 调查数据采集终端]
       - [an indicator definition manual, 统计指标解释手册]
       - [a household spending diary, 住户收支记账本]
+  - code: funeral-director
+    title: [Funeral Director, 殡葬礼仪师]
+    aliases: [undertaker, mortician, funeral arranger, 殡仪服务员, 入殓师, 殡葬]
+    task:
+      - [planning a funeral with a bereaved family, 与家属商定治丧方案]
+      - [conducting a farewell ceremony, 主持告别仪式]
+      - [preparing the deceased for viewing, 为逝者整理遗容]
+      - [explaining funeral costs, 向家属说明殡葬费用]
+    problem:
+      - [relatives disagreeing over funeral arrangements, 家属对丧事安排意见不一]
+      - [a mourner collapsing during a service, 家属在仪式上晕倒]
+      - [missing paperwork delaying a cremation, 手续不全导致火化延误]
+    tool:
+      - [identification tags for the deceased, 遗体身份识别牌]
+      - [an order of service, 告别仪式流程单]
+      - [a mortuary trolley, 遗体接运推车]
+  - code: fundraiser
+    title: [Fundraiser, 筹款专员]
+    aliases: [fundraising officer, donor relations officer, charity fundraiser, 公益筹款, 劝募员, 募捐专员]
+    task:
+      - [asking a donor for a major gift, 向捐赠人劝募大额捐款]
+      - [planning an online giving campaign, 策划线上募捐活动]
+      - [signing up monthly donors, 发展月捐人]
+      - [reporting back on how a gift was spent, 向捐赠人反馈善款去向]
+    problem:
+      - [a pledged donation failing to arrive, 认捐款项迟迟不到账]
+      - [a donor attaching unsuitable conditions, 捐赠人附加不合理条件]
+      - [an appeal falling far short of its goal, 募捐金额远低于目标]
+    tool:
+      - [a donor prospect list, 潜在捐赠人名单]
+      - [a written case for support, 筹款项目说明书]
+      - [a gift agreement, 捐赠协议]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: university-lecturer
     title: [University Lecturer, 大学讲师]
-    aliases: [lecturer, college teacher, 大学老师, 高校教师, 专任教师]
+    aliases: [lecturer, college teacher, college instructor, adjunct professor, 大学老师, 高校教师, 专任教师]
     task:
       - [designing a new undergraduate course, 设计一门本科新课]
       - [lecturing to a hundred students, 给上百人的大班授课]
@@ -102,7 +102,7 @@ positions:
       - [a student conversation record, 谈心谈话记录]
   - code: teaching-assistant
     title: [Teaching Assistant, 助教]
-    aliases: [TA, graduate assistant, 课程助教, 教学助理, 大学助教]
+    aliases: [TA, graduate assistant, teacher assistant, 课程助教, 教学助理, 大学助教]
     task:
       - [leading a problem-solving tutorial, 带习题课]
       - [grading a stack of coursework, 批改大量课程作业]
@@ -134,7 +134,7 @@ positions:
       - [a job task analysis chart, 岗位能力分析表]
   - code: workshop-training-instructor
     title: [Workshop Training Instructor, 实训指导教师]
-    aliases: [trade instructor, technical school instructor, 实训老师, 技校老师, 实习指导教师]
+    aliases: [trade instructor, technical school instructor, NVQ assessor, 实训老师, 技校老师, 实习指导教师]
     task:
       - [demonstrating a machine to trainees, 向学生示范设备操作]
       - [circulating during hands-on practice, 在实训中巡回指导]
@@ -183,7 +183,7 @@ positions:
       - [faculty promotion criteria, 教师职称评审标准]
   - code: career-services-adviser
     title: [Career Services Adviser, 就业指导老师]
-    aliases: [career counselor, career coach, 职业规划师, 生涯规划师, 就业办老师]
+    aliases: [career counselor, career coach, employment advisor, 职业规划师, 生涯规划师, 就业办老师]
     task:
       - [reviewing a graduate's resume, 帮毕业生修改简历]
       - [organising a campus job fair, 筹办校园双选会]
@@ -199,7 +199,7 @@ positions:
       - [a career decision balance sheet, 生涯决策平衡单]
   - code: clinical-skills-instructor
     title: [Clinical Skills Instructor, 医护专业教师]
-    aliases: [nursing instructor, medical educator, 护理教师, 医学院老师, 临床带教老师]
+    aliases: [nursing instructor, medical educator, nurse educator, 护理教师, 医学院老师, 临床带教老师]
     task:
       - [teaching injections on a manikin, 在模型上教注射操作]
       - [writing a clinical simulation scenario, 编写临床情景模拟案例]
@@ -226,7 +226,7 @@ positions:
       - [students ignoring kitchen hygiene rules, 学员不守操作卫生要求]
       - [a student unable to repeat a flavour, 学员做不出稳定的口味]
     tool:
-      - [a demonstration kitchen, 烹饪示教室]
+      - [an overhead demonstration camera, 烹饪示教摄像设备]
       - [a teaching recipe card, 教学菜谱卡]
       - [sand for wok tossing practice, 翻锅练习用沙]
   - code: automotive-technology-instructor

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: nanny
     title: [Nanny, 育儿嫂]
-    aliases: [babysitter, childminder, au pair, 育婴师, 育儿保姆, 带孩子阿姨]
+    aliases: [babysitter, childminder, au pair, mother's help, governess, 育婴师, 育儿保姆, 带孩子阿姨, 带娃阿姨, 带孩子]
     task:
       - [introducing solid foods, 给宝宝添加辅食]
       - [building a baby's sleep routine, 帮宝宝养成规律睡眠]
@@ -62,7 +62,7 @@ positions:
     problem:
       - [a baby rolling off the bed, 宝宝从床上摔下来]
       - [a baby's fever while the parents are away, 父母不在时宝宝发烧]
-      - [grandparents undoing a child's routine, 家里老人打乱孩子的作息]
+      - [a child's routine being disrupted by relatives, 家里老人打乱孩子的作息]
     tool:
       - [a baby food maker, 辅食机]
       - [a child car seat, 儿童安全座椅]
@@ -105,7 +105,7 @@ positions:
     task:
       - [shopping and cooking for a household, 给雇主一家买菜做饭]
       - [sorting and washing family laundry, 分类洗涤一家人的衣物]
-      - [ironing shirts at home, 熨烫雇主的衬衫]
+      - [ironing an employer's shirts, 熨烫雇主的衬衫]
       - [keeping a lived-in home tidy, 保持雇主家日常整洁]
     problem:
       - [a wool sweater shrinking in the wash, 羊毛衫被洗缩水]
@@ -117,7 +117,7 @@ positions:
       - [a garment steamer, 挂烫机]
   - code: house-cleaner
     title: [House Cleaner, 家庭保洁员]
-    aliases: [home cleaner, hourly maid, 钟点工, 小时工, 家政保洁, 上门保洁]
+    aliases: [home cleaner, hourly maid, domestic cleaner, carpet cleaner, end of tenancy cleaner, 钟点工, 小时工, 家政保洁, 上门保洁, 开荒保洁]
     task:
       - [degreasing a home kitchen, 清除厨房重油污]
       - [removing bathroom limescale, 清除卫生间水垢]
@@ -133,7 +133,7 @@ positions:
       - [a magnetic window cleaner, 双面擦窗器]
   - code: commercial-cleaner
     title: [Commercial Cleaner, 保洁员]
-    aliases: [cleaner, janitor, custodian, 保洁, 保洁阿姨, 清洁工]
+    aliases: [cleaner, janitor, custodian, office cleaner, cleaning lady, sanitation worker, janitorial, 保洁, 保洁阿姨, 清洁工]
     task:
       - [cleaning a busy public restroom, 打扫人流量大的卫生间]
       - [cleaning offices before staff arrive, 在上班前打扫办公区]
@@ -149,7 +149,7 @@ positions:
       - [a janitorial cart, 保洁工具车]
   - code: elder-care-worker
     title: [Elder Care Worker, 养老护理员]
-    aliases: [caregiver, care assistant, nursing home aide, 养老院护工, 老年护理员, 照护师]
+    aliases: [caregiver, care assistant, nursing home aide, residential care worker, activities coordinator, aged care worker, aged carer, night carer, companion, 养老院护工, 老年护理员, 照护师]
     task:
       - [moving a resident from bed to wheelchair, 把老人从床上转移到轮椅]
       - [helping a frail resident bathe, 帮体弱的老人洗澡]
@@ -165,7 +165,7 @@ positions:
       - [a turning chart, 翻身记录卡]
   - code: hospital-care-aide
     title: [Hospital Care Aide, 医院护工]
-    aliases: [nursing assistant, CNA, orderly, 护工, 医疗护理员, 陪护]
+    aliases: [nursing assistant, CNA, orderly, healthcare assistant, HCA, hospital porter, patient care technician, nurse aide, ward assistant, patient sitter, 护工, 医疗护理员, 陪护]
     task:
       - [giving a bed bath, 给卧床病人擦浴]
       - [helping a patient walk after an operation, 扶术后病人下床活动]
@@ -181,7 +181,7 @@ positions:
       - [an intake and output sheet, 出入量记录单]
   - code: home-care-aide
     title: [Home Care Aide, 居家养老护理员]
-    aliases: [home carer, personal care aide, elder companion, 照顾老人保姆, 居家护理员, 长护险护理员]
+    aliases: [home carer, personal care aide, elder companion, caregiver, care worker, support worker, home health aide, personal care assistant, home help, domiciliary carer, live-in carer, 照顾老人保姆, 居家护理员, 长护险护理员]
     task:
       - [reminding an older client to take medicines, 提醒居家老人按时吃药]
       - [preparing soft meals for an older client, 给老人做软烂易嚼的饭菜]
@@ -278,7 +278,7 @@ positions:
       - [a smart home control panel, 智能家居控制面板]
   - code: laundry-worker
     title: [Laundry Worker, 洗衣师]
-    aliases: [dry cleaner, laundry attendant, presser, 干洗师, 洗衣工, 干洗店店员]
+    aliases: [dry cleaner, laundry attendant, presser, linen attendant, hotel laundry attendant, ironing, launderette attendant, 干洗师, 洗衣工, 干洗店店员, 布草员, 酒店洗衣工]
     task:
       - [inspecting garments at drop-off, 收衣时检查衣物]
       - [removing an old stain, 去除陈旧污渍]
@@ -294,7 +294,7 @@ positions:
       - [garment care symbols, 洗涤标志]
   - code: home-service-coordinator
     title: [Home Service Coordinator, 家政经纪人]
-    aliases: [domestic staffing agent, nanny agency consultant, 家政顾问, 家政老师, 家政派单员]
+    aliases: [domestic staffing agent, nanny agency consultant, care coordinator, 家政顾问, 家政老师, 家政派单员]
     task:
       - [matching a helper to a household, 为客户匹配家政阿姨]
       - [checking a helper's references, 核实家政员的从业经历]

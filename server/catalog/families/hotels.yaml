@@ -53,7 +53,7 @@ questions:
 positions:
   - code: hotel-front-desk-agent
     title: [Hotel Front Desk Agent, 酒店前台]
-    aliases: [hotel receptionist, front desk clerk, 前台接待员, 宾馆前台, 酒店接待, 总台]
+    aliases: [hotel receptionist, front desk clerk, guest service agent, hotel clerk, 前台接待员, 宾馆前台, 酒店接待, 总台]
     task:
       - [checking in a walk-in guest, 为上门散客办理入住]
       - [settling a guest folio at checkout, 为退房客人结算账单]
@@ -69,7 +69,7 @@ positions:
       - [a card pre-authorisation terminal, 信用卡预授权终端]
   - code: room-attendant
     title: [Room Attendant, 客房服务员]
-    aliases: [hotel housekeeper, chambermaid, 客房保洁, 客房阿姨, 酒店保洁, 做房]
+    aliases: [hotel housekeeper, chambermaid, housekeeping, hotel cleaner, housekeeping assistant, 客房保洁, 客房阿姨, 酒店保洁, 做房]
     task:
       - [cleaning a checkout room, 清扫退房后的客房]
       - [making a hotel bed, 按酒店标准铺床]
@@ -118,7 +118,7 @@ positions:
       - [an annotated city map, 标注好的城市地图]
   - code: bell-attendant
     title: [Bell Attendant, 酒店行李员]
-    aliases: [bellhop, doorman, hotel porter, 门童, 行李生, 泊车员]
+    aliases: [bellhop, doorman, hotel porter, porter, bellboy, 门童, 行李生, 泊车员]
     task:
       - [escorting guests and bags to a room, 带客人和行李进房]
       - [distributing a tour group's luggage, 分送团队行李]
@@ -140,7 +140,7 @@ positions:
       - [preparing a hotel's annual budget, 编制酒店年度预算]
       - [reporting results to the hotel's owners, 向酒店业主汇报经营情况]
       - [leading a hotel pre-opening, 主持酒店筹开]
-      - [renovating floors while staying open, 在不停业时翻新客房]
+      - [renovating floors while staying open, 边营业边翻新客房]
     problem:
       - [an owner refusing to fund brand standards, 业主不愿为品牌标准投入]
       - [occupancy lost to newer hotels, 客源被新开酒店分流]
@@ -216,7 +216,7 @@ positions:
       - [a competitor rate shopper, 竞争酒店比价工具]
   - code: night-auditor
     title: [Night Auditor, 酒店夜审]
-    aliases: [hotel night clerk, night receptionist, 夜审员, 夜班前台, 酒店日审]
+    aliases: [hotel night clerk, night receptionist, night porter, 夜审员, 夜班前台, 酒店日审]
     task:
       - [running the end-of-day close, 执行夜审过账]
       - [reconciling outlet charges to rooms, 核对各营业点挂房账]
@@ -260,24 +260,8 @@ positions:
       - [an entourage giving conflicting instructions, 随行人员指令互相矛盾]
     tool:
       - [a guest preference sheet, 贵宾喜好表]
-      - [a butler's pantry, 管家工作间]
+      - [a butler's guest request log, 管家服务日志]
       - [a shoe care kit, 皮鞋护理套装]
-  - code: hotel-laundry-attendant
-    title: [Hotel Laundry Attendant, 酒店洗衣工]
-    aliases: [linen attendant, laundry worker, 布草员, 洗衣房员工, 布草洗涤工]
-    task:
-      - [sorting soiled hotel linen, 分拣脏布草]
-      - [treating wine and makeup stains, 去除酒渍和化妆品渍]
-      - [checking guest laundry before washing, 在洗涤前检查客衣]
-      - [issuing staff uniforms, 收发员工制服]
-    problem:
-      - [white towels turning grey, 白毛巾发灰发硬]
-      - [a guest's garment shrinking, 客衣洗后缩水]
-      - [linen counts not matching the floors, 布草数量与楼层对不上]
-    tool:
-      - [a washer-extractor, 工业洗脱机]
-      - [a flatwork ironer, 床单烫平机]
-      - [a detergent dosing system, 洗涤剂分配器]
   - code: hotel-sales-manager
     title: [Hotel Sales Manager, 酒店销售经理]
     aliases: [group sales manager, catering sales, 酒店销售, 宴会销售, 会议销售, 婚宴销售]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: human-resources-specialist
     title: [Human Resources Specialist, 人事专员]
-    aliases: [HR generalist, HR assistant, HR, 人力资源专员, 人事助理, 人事行政]
+    aliases: [HR generalist, HR assistant, HR, HR advisor, HR coordinator, HR officer, people operations, personnel officer, onboarding specialist, 人力资源专员, 人事助理, 人事行政, 人力资源]
     task:
       - [onboarding a new employee, 办理新员工入职]
       - [renewing employment contracts, 办理劳动合同续签]
@@ -69,7 +69,7 @@ positions:
       - [the staff roster, 员工花名册]
   - code: recruiter
     title: [Recruiter, 招聘专员]
-    aliases: [talent acquisition specialist, technical recruiter, 招聘, 招聘HR, 招聘经理, 招聘主管]
+    aliases: [talent acquisition specialist, technical recruiter, talent sourcer, resourcer, talent partner, hiring manager, staffing specialist, 招聘, 招聘HR, 招聘经理, 招聘主管]
     task:
       - [clarifying a vacancy with the hiring manager, 与用人部门明确招聘需求]
       - [screening a large pile of applications, 筛选大量简历]
@@ -198,7 +198,7 @@ positions:
       - [a performance improvement plan, 绩效改进计划]
   - code: learning-and-development-specialist
     title: [Learning and Development Specialist, 培训专员]
-    aliases: [L&D specialist, training manager, training coordinator, 企业培训, 培训主管, 培训经理]
+    aliases: [L&D specialist, training manager, training coordinator, L&D manager, 企业培训, 培训主管, 培训经理]
     task:
       - [analysing a department's training needs, 调研部门的培训需求]
       - [designing a new employee induction, 设计新员工入职培训]
@@ -282,7 +282,7 @@ positions:
     task:
       - [hiring a hundred temporary workers in a week, 一周内招到上百名临时工]
       - [settling agency workers in at a client site, 安排派遣员工到厂入职]
-      - [agreeing billed hours with a client, 与用工单位核对结算工时]
+      - [agreeing billed hours with a client, 与用工单位核对工时账单]
       - [building local labour supply channels, 开拓劳务招工渠道]
     problem:
       - [half the recruits missing on day one, 报到当天一半人没来]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: insurance-agent
     title: [Insurance Agent, 保险代理人]
-    aliases: [insurance sales, life insurance advisor, 保险销售, 保险顾问, 寿险顾问, 保险业务员]
+    aliases: [insurance sales, life insurance advisor, 保险销售, 保险顾问, 寿险顾问, 保险业务员, 卖保险]
     task:
       - [analysing a household's protection gap, 分析客户的保障缺口]
       - [reviewing a client's existing policies, 为客户做保单检视]
@@ -106,7 +106,7 @@ positions:
       - [pricing fire cover for a factory, 为工厂财产险定价]
       - [setting deductibles and liability limits, 设定免赔额与责任限额]
       - [assessing a commercial vehicle fleet, 评估营运车队的承保风险]
-      - [reviewing an unprofitable book at renewal, 在续保时梳理亏损业务]
+      - [reviewing an unprofitable book at renewal, 梳理待续保的亏损业务]
     problem:
       - [market rates falling below the technical price, 市场费率低于风险成本]
       - [too much exposure in one flood zone, 同一洪涝区域风险累积过高]
@@ -117,7 +117,7 @@ positions:
       - [industry hazard grades, 行业风险等级表]
   - code: insurance-claims-specialist
     title: [Insurance Claims Specialist, 保险理赔专员]
-    aliases: [claims examiner, claims handler, 理赔员, 理赔专员, 核赔, 医疗理赔]
+    aliases: [claims examiner, claims handler, claims adjuster, claims processor, 理赔员, 理赔专员, 核赔, 医疗理赔]
     task:
       - [deciding whether a claim falls within cover, 认定案件是否属于保险责任]
       - [calculating a medical expense payout, 理算医疗费用赔款]

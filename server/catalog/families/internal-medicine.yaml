@@ -53,7 +53,7 @@ questions:
 positions:
   - code: general-practitioner
     title: [General Practitioner, 全科医生]
-    aliases: [GP, family doctor, family physician, 社区医生, 家庭医生, 乡村医生]
+    aliases: [GP, family doctor, family physician, doctor, physician, 社区医生, 家庭医生, 乡村医生, 医生, 大夫, 医师, 临床医生]
     task:
       - [assessing a patient with vague fatigue, 接诊主诉乏力的患者]
       - [managing several chronic conditions together, 管理多种慢病共存的患者]
@@ -69,7 +69,7 @@ positions:
       - [a chronic disease register, 慢病管理台账]
   - code: internist
     title: [Internist, 内科医生]
-    aliases: [doctor, physician, hospitalist, 医生, 内科医师, 临床医生]
+    aliases: [doctor, physician, hospitalist, medical resident, registrar, 医生, 内科医师, 临床医生, 住院医师, 内科大夫]
     task:
       - [working up a new medical admission, 为新入院内科患者拟定诊疗计划]
       - [leading a morning medical round, 进行内科晨间查房]
@@ -156,7 +156,7 @@ positions:
       - [investigating an adrenal mass, 评估肾上腺占位的功能]
       - [screening for diabetic complications, 筛查糖尿病并发症]
     problem:
-      - [diabetic ketoacidosis, 患者发生酮症酸中毒]
+      - [a case of diabetic ketoacidosis, 患者发生酮症酸中毒]
       - [recurrent hypoglycemia at night, 患者夜间反复低血糖]
       - [a thyroid storm, 患者出现甲亢危象]
     tool:
@@ -213,7 +213,7 @@ positions:
       - [residual disease monitoring, 微小残留病监测]
   - code: pediatrician
     title: [Pediatrician, 儿科医生]
-    aliases: [paediatrician, children's doctor, 儿科医师, 小儿科医生, 儿保医生]
+    aliases: [paediatrician, children's doctor, 儿科医师, 小儿科医生, 儿保医生, 儿科大夫]
     task:
       - [assessing an infant with fever, 接诊发热的婴儿]
       - [evaluating a child's growth, 评估儿童生长发育]
@@ -229,7 +229,7 @@ positions:
       - [a pediatric dosing handbook, 儿童用药剂量手册]
   - code: emergency-physician
     title: [Emergency Physician, 急诊科医生]
-    aliases: [ER doctor, emergency doctor, 急诊医师, 急救医生, 120医生]
+    aliases: [ER doctor, emergency doctor, A&E doctor, 急诊医师, 急救医生, 120医生]
     task:
       - [leading a resuscitation, 指挥心肺复苏抢救]
       - [doing a primary trauma survey, 对创伤患者做初次评估]

@@ -85,7 +85,7 @@ positions:
       - [a benchmark account list, 对标账号库]
   - code: content-operations-specialist
     title: [Content Operations Specialist, 内容运营]
-    aliases: [content manager, content curator, website editor, 内容编辑, 网站编辑, 频道运营]
+    aliases: [content manager, content curator, website editor, content marketing, content strategist, 内容编辑, 网站编辑, 频道运营]
     task:
       - [curating the featured slots on a home page, 编排首页推荐位]
       - [defining what counts as quality content, 制定优质内容标准]
@@ -101,7 +101,7 @@ positions:
       - [content consumption reports, 内容消费数据报表]
   - code: user-operations-specialist
     title: [User Operations Specialist, 用户运营]
-    aliases: [lifecycle marketer, retention specialist, CRM specialist, 会员运营, 用户运营专员]
+    aliases: [lifecycle marketer, retention specialist, CRM specialist, loyalty manager, 会员运营, 用户运营专员]
     task:
       - [segmenting users by lifecycle stage, 按生命周期给用户分层]
       - [winning back lapsed users, 召回流失用户]
@@ -245,7 +245,7 @@ positions:
       - [the merchant back office, 商家经营后台]
   - code: operations-strategy-analyst
     title: [Operations Strategy Analyst, 策略运营]
-    aliases: [strategy and operations, city operations, marketplace analyst, 运营策略, 城市运营, 运力运营]
+    aliases: [strategy and operations, city operations, marketplace analyst, pricing analyst, 运营策略, 城市运营, 运力运营]
     task:
       - [balancing supply and demand across a city, 调节城市内的供需平衡]
       - [allocating a subsidy budget across zones, 在各区域分配补贴预算]

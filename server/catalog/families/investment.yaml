@@ -53,7 +53,7 @@ questions:
 positions:
   - code: equity-research-analyst
     title: [Equity Research Analyst, 行业研究员]
-    aliases: [equity analyst, securities analyst, stock analyst, 证券分析师, 股票研究员, 行研]
+    aliases: [equity analyst, securities analyst, stock analyst, investment analyst, 证券分析师, 股票研究员, 行研]
     task:
       - [forecasting a listed company's earnings, 预测上市公司的盈利]
       - [writing an initiation report on a stock, 撰写个股深度报告]
@@ -133,7 +133,7 @@ positions:
       - [an accretion and dilution analysis, 每股收益增厚摊薄分析]
   - code: financial-advisor
     title: [Financial Advisor, 理财顾问]
-    aliases: [financial planner, wealth manager, private banker, CFP, 理财规划师, 财富顾问, 投资顾问]
+    aliases: [financial planner, wealth manager, private banker, CFP, paraplanner, IFA, 理财规划师, 财富顾问, 投资顾问]
     task:
       - [building a long-term financial plan, 制定长期财务规划]
       - [allocating a wealthy client's assets, 为高净值客户配置资产]
@@ -160,12 +160,12 @@ positions:
       - [a client asking the broker to trade for them, 客户要求代为操作账户]
       - [a trading app failing at the open, 开盘时交易软件故障]
     tool:
-      - [investor suitability rules, 投资者适当性制度]
+      - [an investor suitability questionnaire, 投资者适当性问卷]
       - [a brokerage commission schedule, 交易佣金费率表]
       - [the firm's morning market briefing, 券商晨会资讯]
   - code: securities-trader
     title: [Securities Trader, 证券交易员]
-    aliases: [trader, execution trader, futures trader, 交易员, 债券交易员, 期货交易员, 操盘手]
+    aliases: [trader, execution trader, futures trader, day trader, forex trader, 交易员, 债券交易员, 期货交易员, 操盘手]
     task:
       - [executing a large order with little impact, 低冲击地执行大额订单]
       - [preparing a plan before the market opens, 制定盘前交易计划]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: systems-administrator
     title: [Systems Administrator, 运维工程师]
-    aliases: [sysadmin, Linux administrator, 运维, Linux运维, 系统管理员, 系统运维]
+    aliases: [sysadmin, Linux administrator, infrastructure engineer, Linux admin, IT administrator, 运维, Linux运维, 系统管理员, 系统运维]
     task:
       - [patching a fleet of Linux servers, 给大批Linux服务器打补丁]
       - [configuring an Nginx reverse proxy, 配置Nginx反向代理]
@@ -69,7 +69,7 @@ positions:
       - [a bastion host, 堡垒机]
   - code: devops-engineer
     title: [DevOps Engineer, DevOps工程师]
-    aliases: [platform engineer, release engineer, CI/CD engineer, 运维开发, DevOps, 研发效能工程师]
+    aliases: [platform engineer, release engineer, CI/CD engineer, DevOps, Kubernetes engineer, 运维开发, 研发效能工程师]
     task:
       - [building a continuous delivery pipeline, 搭建持续交付流水线]
       - [setting up canary releases, 配置金丝雀发布]
@@ -117,7 +117,7 @@ positions:
       - [cloud audit logs, 云操作审计日志]
   - code: network-engineer
     title: [Network Engineer, 网络工程师]
-    aliases: [network administrator, CCNA, HCIP, 网工, 网络运维, 数通工程师]
+    aliases: [network administrator, CCNA, HCIP, network technician, 网工, 网络运维, 数通工程师]
     task:
       - [planning VLANs and IP ranges, 规划VLAN与IP地址]
       - [replacing a core switch, 割接更换核心交换机]
@@ -133,7 +133,7 @@ positions:
       - [BGP routing policies, BGP路由策略]
   - code: database-administrator
     title: [Database Administrator, 数据库管理员]
-    aliases: [DBA, MySQL DBA, Oracle DBA, 数据库工程师, 数据库运维]
+    aliases: [DBA, MySQL DBA, Oracle DBA, SQL developer, 数据库工程师, 数据库运维]
     task:
       - [restoring a database to a point in time, 把数据库恢复到指定时间点]
       - [altering a huge table online, 在线变更大表结构]
@@ -149,7 +149,7 @@ positions:
       - [Percona XtraBackup, XtraBackup备份工具]
   - code: it-support-specialist
     title: [IT Support Specialist, 桌面运维工程师]
-    aliases: [help desk technician, desktop support, IT technician, IT支持, 网管, IT专员]
+    aliases: [help desk technician, desktop support, IT technician, 1st line support, first line support, service desk analyst, computer technician, tech support, helpdesk agent, application support, PC technician, IT guy, IT支持, 网管, IT专员, IT技术员]
     task:
       - [setting up a new employee's laptop, 为新员工配置电脑]
       - [talking a user through a fix remotely, 远程指导用户排除故障]
@@ -198,7 +198,7 @@ positions:
       - [a rack elevation diagram, 机柜设备布局图]
   - code: software-implementation-consultant
     title: [Software Implementation Consultant, 软件实施工程师]
-    aliases: [implementation engineer, ERP consultant, SAP consultant, 实施顾问, ERP实施, 交付工程师]
+    aliases: [implementation engineer, ERP consultant, SAP consultant, Salesforce admin, CRM administrator, IT consultant, 实施顾问, ERP实施, 交付工程师]
     task:
       - [mapping a customer's processes to the software, 把客户流程对应到系统配置]
       - [importing opening data for go-live, 导入系统上线的期初数据]
@@ -214,7 +214,7 @@ positions:
       - [a fit-gap analysis, 需求差异分析表]
   - code: technical-support-engineer
     title: [Technical Support Engineer, 技术支持工程师]
-    aliases: [application support, support engineer, L2 support, 技术支持, 售后技术支持, 应用运维]
+    aliases: [application support, support engineer, L2 support, field service engineer, 技术支持, 售后技术支持, 应用运维, 售后工程师]
     task:
       - [reproducing a customer's software fault, 复现客户反馈的软件故障]
       - [escalating a defect to developers, 把产品缺陷升级给研发]
@@ -262,7 +262,7 @@ positions:
       - [a device management console, 终端统一管理平台]
   - code: systems-integration-engineer
     title: [Systems Integration Engineer, 系统集成工程师]
-    aliases: [integration engineer, IT infrastructure engineer, 系统集成, 集成工程师, 信创工程师]
+    aliases: [integration engineer, IT infrastructure engineer, systems engineer, 系统集成, 集成工程师, 信创工程师]
     task:
       - [surveying a site before an IT installation, 在集成项目进场前勘察现场]
       - [drawing up a hardware configuration list, 编制软硬件配置清单]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: news-reporter
     title: [News Reporter, 记者]
-    aliases: [journalist, correspondent, 新闻记者, 文字记者, 采编, 全媒体记者]
+    aliases: [journalist, correspondent, news writer, 新闻记者, 文字记者, 采编, 全媒体记者]
     task:
       - [covering breaking news at the scene, 在现场采访突发新闻]
       - [writing a news lead, 撰写新闻导语]
@@ -115,10 +115,10 @@ positions:
     tool:
       - [an editorial code of conduct, 采编行为准则]
       - [readership analytics, 读者阅读数据]
-      - [a three-stage review process, 三审制度]
+      - [a manuscript review form, 书稿三审单]
   - code: book-editor
     title: [Book Editor, 图书编辑]
-    aliases: [publishing editor, manuscript editor, 责任编辑, 出版编辑, 教辅编辑, 文字编辑]
+    aliases: [publishing editor, manuscript editor, editorial assistant, 责任编辑, 出版编辑, 教辅编辑, 文字编辑]
     task:
       - [restructuring a book manuscript, 调整书稿结构]
       - [writing queries to an author, 给作者写退改意见]
@@ -150,7 +150,7 @@ positions:
       - [an author publishing contract, 图书出版合同]
   - code: proofreader
     title: [Proofreader, 校对员]
-    aliases: [copy editor, copy checker, 校对, 文字校对, 审校, 编校]
+    aliases: [copy editor, copy checker, sub editor, 校对, 文字校对, 审校, 编校]
     task:
       - [reading proofs against the original, 对照原稿校对清样]
       - [checking contents against page numbers, 核对目录与页码]
@@ -198,7 +198,7 @@ positions:
       - [news photo editing rules, 新闻图片后期规范]
   - code: news-anchor
     title: [News Anchor, 新闻主播]
-    aliases: [newsreader, broadcast presenter, 播音员, 电视主持人, 出镜记者]
+    aliases: [newsreader, broadcast presenter, TV presenter, broadcaster, 播音员, 电视主持人, 出镜记者]
     task:
       - [marking up a bulletin script, 在播出前备稿]
       - [interviewing a correspondent live, 与前方记者直播连线]
@@ -248,7 +248,7 @@ positions:
     title: [Sports Journalist, 体育记者]
     aliases: [sports reporter, sports writer, 体育编辑, 跟队记者, 体育解说]
     task:
-      - [filing a match report at the final whistle, 在终场时发出战报]
+      - [filing a match report at the final whistle, 赶发终场战报]
       - [interviewing athletes in the mixed zone, 在混合区采访运动员]
       - [explaining a team's tactics to casual fans, 向普通球迷解读战术]
       - [following one club through a season, 跟队报道整个赛季]
@@ -292,3 +292,19 @@ positions:
       - [a rights catalogue, 版权推介书目]
       - [royalty statements, 版税结算单]
       - [a rights availability database, 版权授权状态库]
+  - code: writer
+    title: [Writer, 撰稿人]
+    aliases: [author, content writer, freelance writer, novelist, ghostwriter, poet, columnist, 作家, 写手, 网文作者, 小说作者]
+    task:
+      - [pitching an article to an editor, 向编辑提报稿件选题]
+      - [outlining a long piece of writing, 为长篇作品搭建大纲]
+      - [researching an unfamiliar subject for a commission, 为约稿查证陌生领域的资料]
+      - [revising a first draft, 修改自己的初稿]
+    problem:
+      - [a draft stalling close to its deadline, 临近交稿却写不下去]
+      - [an editor asking for a complete rewrite, 编辑要求整篇重写]
+      - [a published piece being plagiarised, 发表的作品被人抄袭]
+    tool:
+      - [a research notes library, 写作素材库]
+      - [a publication's submission guidelines, 刊物的投稿须知]
+      - [a commissioning agreement, 约稿合同]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: chinese-cuisine-chef
     title: [Chinese Cuisine Chef, 中餐厨师]
-    aliases: [wok chef, Chinese cook, 厨师, 炒菜师傅, 炒锅, 川菜厨师]
+    aliases: [wok chef, Chinese cook, chef, 厨师, 炒菜师傅, 炒锅, 川菜厨师, 大厨, 湘菜厨师, 粤菜厨师]
     task:
       - [stir-frying over a fierce flame, 用旺火爆炒菜肴]
       - [velveting sliced meat, 给肉片上浆滑油]
@@ -69,7 +69,7 @@ positions:
       - [house-made compound sauces, 自制复合酱料]
   - code: western-cuisine-cook
     title: [Western Cuisine Cook, 西餐厨师]
-    aliases: [line cook, chef de partie, cook, 西厨, 西餐师傅, 牛排师傅]
+    aliases: [line cook, chef de partie, cook, chef, commis chef, grill cook, 西厨, 西餐师傅, 牛排师傅]
     task:
       - [cooking steaks to order, 按熟度要求煎牛排]
       - [making a hollandaise sauce, 制作荷兰酱]
@@ -85,7 +85,7 @@ positions:
       - [a meat probe thermometer, 肉类探针温度计]
   - code: head-chef
     title: [Head Chef, 厨师长]
-    aliases: [executive chef, kitchen manager, sous chef, 行政总厨, 主厨, 后厨主管]
+    aliases: [executive chef, kitchen manager, sous chef, head cook, kitchen supervisor, private chef, 行政总厨, 主厨, 后厨主管]
     competencies: [professional_knowledge, attention_to_detail, teamwork, adaptability, integrity, leadership]
     task:
       - [designing a seasonal menu, 设计换季菜单]
@@ -102,7 +102,7 @@ positions:
       - [a kitchen HACCP plan, 后厨HACCP计划]
   - code: prep-cook
     title: [Prep Cook, 切配厨师]
-    aliases: [kitchen assistant, commis chef, 切配, 配菜员, 打荷, 帮厨]
+    aliases: [kitchen assistant, commis chef, kitchen hand, kitchen helper, kitchen staff, food prep, back of house, 切配, 配菜员, 打荷, 帮厨, 后厨帮工, 配菜, 后厨, 洗菜工]
     task:
       - [cutting vegetables into even shreds, 把蔬菜切成均匀细丝]
       - [assembling ingredients for each ticket, 按单抓码配菜]
@@ -177,12 +177,12 @@ positions:
       - [dressed salads going limp, 拌好的凉菜塌软]
       - [braised meats drying and darkening, 卤味表面发干发黑]
     tool:
-      - [a dedicated cold dish room, 凉菜专间]
+      - [a cold kitchen disinfection lamp, 凉菜间紫外线消毒灯]
       - [a deli slicer, 熟食切片机]
       - [a garnish carving set, 食品雕刻刀]
   - code: barbecue-cook
     title: [Barbecue Cook, 烧烤师傅]
-    aliases: [grill cook, pitmaster, 烧烤师, 烤串师傅, 烤肉师傅, 烧烤学徒]
+    aliases: [grill cook, pitmaster, BBQ cook, kebab chef, 烧烤师, 烤串师傅, 烤肉师傅, 烧烤学徒]
     task:
       - [marinating and skewering lamb, 腌制并穿好羊肉串]
       - [building heat zones with charcoal, 用炭火布置高低温区]
@@ -210,7 +210,7 @@ positions:
       - [marinade leaking from a hanging bird, 鹅腔料汁在炉内漏出]
     tool:
       - [a hanging roast oven, 烧腊挂炉]
-      - [a duck drying room, 晾坯间]
+      - [a duck drying rack, 晾坯架]
       - [a pork skin pricker, 松肉针]
   - code: sushi-chef
     title: [Sushi Chef, 日料厨师]
@@ -230,7 +230,7 @@ positions:
       - [a bamboo rolling mat, 寿司竹帘]
   - code: canteen-cook
     title: [Canteen Cook, 食堂厨师]
-    aliases: [cafeteria cook, school cook, 大锅菜厨师, 团餐厨师, 食堂阿姨, 做饭阿姨]
+    aliases: [cafeteria cook, school cook, lunch lady, dinner lady, cafeteria worker, catering assistant, dietary aide, care home cook, 大锅菜厨师, 团餐厨师, 食堂阿姨, 做饭阿姨, 煮饭阿姨]
     task:
       - [cooking one dish for three hundred people, 做三百人份的大锅菜]
       - [planning a week of canteen meals, 安排食堂一周菜谱]
@@ -246,7 +246,7 @@ positions:
       - [a heated serving counter, 保温售饭台]
   - code: fast-food-crew-member
     title: [Fast Food Crew Member, 快餐店员工]
-    aliases: [crew member, fry cook, 餐厅服务组, 汉堡店员工, 炸鸡店员工, 快餐店兼职]
+    aliases: [crew member, fry cook, sandwich artist, burger flipper, drive-thru crew, food service worker, counter staff, KFC crew, concession worker, counter attendant, 餐厅服务组, 汉堡店员工, 炸鸡店员工, 快餐店兼职, 麦当劳, 肯德基]
     task:
       - [assembling burgers to the standard, 按标准组装汉堡]
       - [breading and frying chicken, 给鸡块裹粉炸制]
@@ -292,3 +292,19 @@ positions:
       - [a blind dish tasting form, 菜品盲测评分表]
       - [an automatic stir-fry machine, 自动炒菜机]
       - [a blast chiller, 急速冷却柜]
+  - code: snack-and-breakfast-cook
+    title: [Snack and Breakfast Cook, 小吃师傅]
+    aliases: [street food cook, breakfast cook, short order cook, food truck cook, 早餐师傅, 早点师傅, 炸鸡师傅, 煎饼师傅]
+    task:
+      - [prepping for the breakfast rush, 为早餐高峰备料]
+      - [wrapping and cooking wontons, 包制并煮馄饨]
+      - [making savoury pancakes to order, 现点现做煎饼]
+      - [keeping several small orders moving, 同时制作多份小吃]
+    problem:
+      - [frying oil darkening too quickly, 炸油很快变黑]
+      - [a popular snack selling out early, 招牌小吃早早卖断]
+      - [batter sticking to the griddle, 面糊总是粘鏊子]
+    tool:
+      - [a flat-top griddle, 平板扒炉]
+      - [a countertop deep fryer, 台式炸炉]
+      - [a heated display cabinet, 保温展示柜]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: litigation-lawyer
     title: [Litigation Lawyer, 诉讼律师]
-    aliases: [lawyer, attorney, litigator, 律师, 执业律师, 民商事律师]
+    aliases: [lawyer, attorney, litigator, solicitor, barrister, immigration lawyer, personal injury lawyer, advocate, 律师, 执业律师, 民商事律师]
     task:
       - [drafting a statement of claim, 起草民事起诉状]
       - [challenging the other side's evidence in court, 在庭审中进行质证]
@@ -117,7 +117,7 @@ positions:
       - [a cross-examination outline, 法庭发问提纲]
   - code: corporate-lawyer
     title: [Corporate Lawyer, 非诉律师]
-    aliases: [transactional lawyer, M&A lawyer, capital markets lawyer, 公司律师, 证券律师, 涉外律师]
+    aliases: [transactional lawyer, M&A lawyer, capital markets lawyer, solicitor, attorney, 公司律师, 证券律师, 涉外律师]
     task:
       - [conducting legal due diligence, 开展法律尽职调查]
       - [drafting a shareholders' agreement, 起草股东协议]
@@ -145,7 +145,7 @@ positions:
       - [local tribunals ruling differently on one issue, 各地裁审口径不一致]
     tool:
       - [the Labour Contract Law, 劳动合同法]
-      - [an arbitration application, 劳动仲裁申请书]
+      - [an arbitration application template, 劳动仲裁申请书模板]
       - [workplace chat records as evidence, 工作聊天记录证据]
   - code: family-lawyer
     title: [Family Lawyer, 家事律师]
@@ -165,7 +165,7 @@ positions:
       - [judicial guidance on succession, 继承编司法解释]
   - code: compliance-officer
     title: [Compliance Officer, 合规专员]
-    aliases: [compliance manager, compliance analyst, ethics officer, 合规, 合规经理, 风控合规]
+    aliases: [compliance manager, compliance analyst, ethics officer, risk and compliance, regulatory officer, company secretary, 合规, 合规经理, 风控合规]
     task:
       - [assessing the impact of a new regulation, 评估新法规对业务的影响]
       - [vetting an intermediary for bribery risk, 审查中间商的贿赂风险]
@@ -194,7 +194,7 @@ positions:
     tool:
       - [a privacy impact assessment, 个人信息保护影响评估]
       - [a data processing agreement, 数据委托处理协议]
-      - [the GDPR, 欧盟通用数据保护条例]
+      - [a GDPR compliance checklist, GDPR合规检查清单]
   - code: patent-attorney
     title: [Patent Attorney, 专利代理师]
     aliases: [patent agent, patent engineer, 专利代理人, 专利工程师, 专利撰写]
@@ -256,7 +256,7 @@ positions:
       - [an heir left out of an application, 申请人漏报了继承人]
       - [an issued certificate being challenged, 已出具的公证书被申请复查]
     tool:
-      - [notarial procedure rules, 公证程序规则]
+      - [a notarial case management system, 公证办证系统]
       - [an identity verification terminal, 人证核验设备]
       - [a notarial interview record, 公证询问笔录]
   - code: mediator
@@ -292,3 +292,51 @@ positions:
       - [a legal risk map, 法律风险地图]
       - [a litigation portfolio report, 诉讼案件总览报告]
       - [outside counsel billing guidelines, 外部律师费用管理办法]
+  - code: court-clerk
+    title: [Court Clerk, 法院书记员]
+    aliases: [court reporter, judicial assistant, stenographer, law clerk, 书记员, 法官助理, 速录员]
+    task:
+      - [taking the record of a hearing, 制作庭审笔录]
+      - [serving court documents on the parties, 向当事人送达诉讼文书]
+      - [scheduling a list of hearings, 安排案件开庭排期]
+      - [assembling a closed case file, 整理装订结案卷宗]
+    problem:
+      - [a party refusing to sign the hearing record, 当事人拒绝在庭审笔录上签字]
+      - [a defendant who cannot be located for service, 被告下落不明无法送达]
+      - [a clerical error in an issued judgment, 已发出的判决书有笔误]
+    tool:
+      - [a court case management system, 法院办案系统]
+      - [a stenotype machine, 速录机]
+      - [a proof of service form, 送达回证]
+  - code: judge
+    title: [Judge, 法官]
+    aliases: [magistrate, judicial officer, 审判员, 员额法官]
+    task:
+      - [identifying the issues in dispute, 归纳案件争议焦点]
+      - [presiding over a contested hearing, 主持争议较大的庭审]
+      - [weighing conflicting witness evidence, 审查相互矛盾的证言]
+      - [writing the reasons for a judgment, 撰写裁判理由]
+    problem:
+      - [a litigant disrupting the courtroom, 当事人扰乱法庭秩序]
+      - [key evidence submitted after the deadline, 关键证据逾期才提交]
+      - [an outsider trying to influence a case, 有人为案件说情打招呼]
+    tool:
+      - [a search of comparable judgments, 类案检索报告]
+      - [the rules on burden of proof, 举证责任规则]
+      - [a pretrial conference, 庭前会议]
+  - code: prosecutor
+    title: [Prosecutor, 检察官]
+    aliases: [district attorney, public prosecutor, crown prosecutor, 公诉人, 检察官助理]
+    task:
+      - [deciding whether to bring charges, 审查案件是否应当起诉]
+      - [drafting an indictment, 撰写起诉书]
+      - [questioning a defendant at trial, 当庭讯问被告人]
+      - [directing further police investigation, 引导侦查机关补充侦查]
+    problem:
+      - [a defendant retracting a confession in court, 被告人在庭上推翻有罪供述]
+      - [evidence that was obtained unlawfully, 发现证据系非法取得]
+      - [a victim objecting to a decision not to charge, 被害人不服不起诉决定]
+    tool:
+      - [a prosecution evidence outline, 公诉举证提纲]
+      - [guidelines on sentencing recommendations, 量刑建议指导意见]
+      - [an electronic case file system, 电子卷宗系统]

@@ -69,7 +69,7 @@ positions:
       - [a ride wind speed alarm, 游乐设施风速报警仪]
   - code: theme-park-performer
     title: [Theme Park Performer, 乐园演职人员]
-    aliases: [character performer, mascot performer, 景区NPC, 人偶演员, 巡游演员, 景区演员]
+    aliases: [character performer, mascot performer, entertainer, children's entertainer, 景区NPC, 人偶演员, 巡游演员, 景区演员]
     task:
       - [greeting guests in character, 以角色身份与游客互动]
       - [performing along a parade route, 沿花车路线巡游表演]
@@ -105,7 +105,7 @@ positions:
     competencies: [professional_knowledge, customer_focus, adaptability, communication, attention_to_detail, leadership]
     task:
       - [scheduling films across screens, 给各影厅排片]
-      - [raising concession sales, 提升卖品收入]
+      - [running a concession sales promotion, 提升卖品收入]
       - [selling private screenings, 洽谈企业包场]
       - [hosting a cast visit, 承接主创路演]
     problem:
@@ -171,7 +171,7 @@ positions:
       - [assigning roles to players, 给玩家分配角色]
       - [learning a new mystery script, 吃透一个新本]
       - [giving a hint without spoiling the puzzle, 在不剧透的前提下扶车]
-      - [revealing the full story at the end, 在结束时复盘真相]
+      - [revealing the full story at the end, 给玩家复盘真相]
     problem:
       - [a player who already knows the ending, 有玩家提前知道答案]
       - [a player dropping out before the start, 开场前有人跳车]
@@ -227,7 +227,7 @@ positions:
     tool:
       - [a table light timer, 台球灯控计费系统]
       - [a cue tip shaper, 皮头修整器]
-      - [eight-ball rules, 中式八球规则]
+      - [an eight-ball rulebook, 中式八球规则]
   - code: outdoor-adventure-guide
     title: [Outdoor Adventure Guide, 户外领队]
     aliases: [hiking guide, outdoor instructor, 徒步领队, 登山向导, 拓展教练, 户外教练]
@@ -278,7 +278,7 @@ positions:
       - [team voice recordings, 队内语音录音]
   - code: entertainment-streamer
     title: [Entertainment Streamer, 娱乐主播]
-    aliases: [game streamer, live entertainer, 游戏主播, 才艺主播, 聊天主播, 语音主播]
+    aliases: [game streamer, live entertainer, streamer, 游戏主播, 才艺主播, 聊天主播, 语音主播]
     task:
       - [planning a three-hour variety stream, 策划三小时的直播内容]
       - [commentating while playing, 边玩边解说]
@@ -308,3 +308,35 @@ positions:
       - [club media players and a mixer, 打碟机和混音台]
       - [rekordbox, rekordbox软件]
       - [harmonic mixing, 调性混音法]
+  - code: ticket-clerk
+    title: [Ticket Clerk, 售票员]
+    aliases: [box office clerk, ticket seller, ticket agent, ticket checker, 景区售票员, 检票员]
+    task:
+      - [selling admission tickets at peak times, 在客流高峰售卖门票]
+      - [checking eligibility for a concession ticket, 核验优惠票的购票资格]
+      - [issuing tickets for a group booking, 为团队预订出票]
+      - [balancing ticket sales at closing, 核对当日票款]
+    problem:
+      - [an online ticket that will not scan, 网购门票扫不出来]
+      - [a visitor demanding a refund on a used ticket, 游客要求退已使用的票]
+      - [tickets selling out with a queue still waiting, 门票售罄但还有人排队]
+    tool:
+      - [a box office ticketing system, 门票售票系统]
+      - [a handheld ticket scanner, 手持验票机]
+      - [a daily ticket sales report, 售票日报表]
+  - code: gaming-companion
+    title: [Gaming Companion, 游戏陪玩]
+    aliases: [pro gaming partner, paid gaming teammate, 陪玩, 陪玩师, 电竞陪练]
+    task:
+      - [agreeing on a session plan with a player, 与下单玩家商定陪玩内容]
+      - [guiding a beginner through a match, 带新手玩家打完一局]
+      - [keeping voice chat lively during a game, 在游戏语音中活跃气氛]
+      - [reviewing a lost match with a client, 陪客户复盘输掉的对局]
+    problem:
+      - [a client losing their temper after a losing streak, 客户连输几局后发脾气]
+      - [a client asking to pay outside the platform, 客户要求绕开平台私下转账]
+      - [a dropped connection in a ranked match, 排位赛打到一半掉线]
+    tool:
+      - [a session booking platform, 陪玩接单平台]
+      - [team voice chat software, 开黑语音软件]
+      - [a game statistics tracker, 战绩查询工具]

@@ -85,7 +85,7 @@ positions:
       - [an egg collection belt, 自动集蛋带]
   - code: dairy-farm-worker
     title: [Dairy Farm Worker, 奶牛养殖员]
-    aliases: [milker, dairy herdsperson, 挤奶工, 奶牛饲养员, 牧场技术员, 犊牛饲养员]
+    aliases: [milker, dairy herdsperson, dairy farmer, 挤奶工, 奶牛饲养员, 牧场技术员, 犊牛饲养员]
     task:
       - [preparing udders for milking, 做挤奶前的乳房准备]
       - [feeding colostrum to a newborn calf, 给初生犊牛灌初乳]
@@ -101,7 +101,7 @@ positions:
       - [cow activity collars, 奶牛活动量项圈]
   - code: cattle-and-sheep-farmer
     title: [Cattle and Sheep Farmer, 牛羊饲养员]
-    aliases: [rancher, shepherd, 养牛, 养羊, 放牧员, 肉牛养殖]
+    aliases: [rancher, shepherd, cowboy, 养牛, 养羊, 放牧员, 肉牛养殖]
     task:
       - [rotating stock between pastures, 安排划区轮牧]
       - [making maize silage, 制作玉米青贮]

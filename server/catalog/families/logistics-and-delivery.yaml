@@ -53,10 +53,10 @@ questions:
 positions:
   - code: courier
     title: [Courier, 快递员]
-    aliases: [parcel courier, delivery associate, 快递小哥, 派件员, 收派员, 送快递]
+    aliases: [parcel courier, delivery associate, courier driver, parcel delivery, Amazon driver, UPS driver, 快递小哥, 派件员, 收派员, 送快递]
     task:
       - [arranging parcels in delivery order, 按派送顺序码放快件]
-      - [inspecting a parcel at pickup, 在揽件时开箱验视]
+      - [inspecting a parcel at pickup, 对揽收的快件开箱验视]
       - [collecting cash on delivery, 收取到付款和代收货款]
       - [winning regular senders on a round, 开发片区寄件客户]
     problem:
@@ -69,7 +69,7 @@ positions:
       - [an electric delivery tricycle, 快递电动三轮车]
   - code: food-delivery-rider
     title: [Food Delivery Rider, 外卖骑手]
-    aliases: [delivery rider, bike courier, 外卖员, 送餐员, 骑手, 跑腿, 美团骑手]
+    aliases: [delivery rider, bike courier, DoorDash driver, Deliveroo rider, food courier, pizza delivery, Uber Eats driver, takeaway driver, 外卖员, 送餐员, 骑手, 跑腿, 美团骑手, 外卖小哥, 送外卖]
     task:
       - [sequencing several meal orders, 安排多单取送顺序]
       - [carrying soup and drinks without spills, 配送汤水和饮品]
@@ -85,7 +85,7 @@ positions:
       - [a battery swap cabinet, 换电柜]
   - code: postal-carrier
     title: [Postal Carrier, 邮政投递员]
-    aliases: [mail carrier, postman, 邮递员, 投递员, 邮差]
+    aliases: [mail carrier, postman, mailman, postal worker, postie, post office clerk, leaflet distributor, 邮递员, 投递员, 邮差]
     task:
       - [sequencing letters for a walk, 按投递段排信]
       - [delivering registered mail, 投递挂号信]
@@ -110,7 +110,7 @@ positions:
     problem:
       - [a parcel taken by the wrong person, 快件被别人错拿]
       - [fresh food spoiling before collection, 生鲜件久放变质]
-      - [a parcel shop with no shelf space left, 驿站货架爆满]
+      - [a lack of shelf space for incoming parcels, 驿站货架爆满]
     tool:
       - [a pickup code system, 取件码系统]
       - [a self-service parcel checkout scanner, 自助出库仪]
@@ -134,7 +134,7 @@ positions:
       - [a station service scorecard, 网点服务质量考核表]
   - code: mover
     title: [Mover, 搬家工]
-    aliases: [removals worker, furniture mover, 搬家师傅, 搬家工人, 搬家公司]
+    aliases: [removals worker, furniture mover, removals, moving helper, 搬家师傅, 搬家工人, 搬家公司, 搬家]
     task:
       - [estimating the size of a house move, 估算搬家物品体积]
       - [carrying a piano down stairs, 把钢琴抬下楼梯]
@@ -150,7 +150,7 @@ positions:
       - [a stair-climbing trolley, 爬楼搬运车]
   - code: logistics-coordinator
     title: [Logistics Coordinator, 物流专员]
-    aliases: [logistics specialist, transport coordinator, 物流助理, 物流跟单, 物流文员, 运输专员]
+    aliases: [logistics specialist, transport coordinator, logistics analyst, shipping coordinator, traffic clerk, transport clerk, expeditor, 物流助理, 物流跟单, 物流文员, 运输专员]
     task:
       - [booking carriers for the day's orders, 为当日订单安排承运商]
       - [consolidating part loads, 合并零担货物拼车]
@@ -215,7 +215,7 @@ positions:
       - [a block space agreement, 包板协议]
   - code: supply-chain-planner
     title: [Supply Chain Planner, 供应链计划员]
-    aliases: [demand planner, supply planner, 供应链专员, 需求计划, 补货计划员, 供应链分析师]
+    aliases: [demand planner, supply planner, supply chain analyst, 供应链专员, 需求计划, 补货计划员, 供应链分析师]
     task:
       - [forecasting demand by product, 按单品预测需求]
       - [setting safety stock across depots, 设定各仓安全库存]
@@ -283,7 +283,7 @@ positions:
     aliases: [logistics sales, freight broker, 货代销售, 物流业务员, 揽货员]
     task:
       - [finding shippers on a trade lane, 按航线开发货主]
-      - [quoting a door-to-door rate, 报门到门运价]
+      - [quoting a door-to-door rate, 给客户报门到门运价]
       - [designing a trial shipment for a prospect, 为意向货主设计试运方案]
       - [agreeing freight credit terms, 商定运费账期]
     problem:
@@ -294,3 +294,19 @@ positions:
       - [a freight quotation sheet, 物流报价单]
       - [shipper trade data, 货主进出口数据]
       - [a margin per shipment report, 单票毛利报表]
+  - code: customs-broker
+    title: [Customs Broker, 报关员]
+    aliases: [customs declarant, customs clerk, customs clearance agent, 报关, 报检员, 清关专员]
+    task:
+      - [classifying goods for a customs declaration, 为报关货物确定税号]
+      - [checking trade documents before filing an entry, 审核报关随附单证]
+      - [attending a customs examination, 陪同海关查验货物]
+      - [calculating duty and import tax, 核算进口关税和增值税]
+    problem:
+      - [customs querying a declared value, 海关质疑申报价格]
+      - [cargo that does not match its declaration, 实货与报关单不符]
+      - [a missing import licence holding up release, 缺少进口许可证无法放行]
+    tool:
+      - [a customs single window portal, 单一窗口申报系统]
+      - [a customs declaration elements catalogue, 规范申报目录]
+      - [advance classification rulings, 海关归类预裁定]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: cnc-machinist
     title: [CNC Machinist, CNC操作员]
-    aliases: [CNC operator, machining centre operator, CNC操机, 加工中心操作工, 数控操作工]
+    aliases: [CNC operator, machining centre operator, CNC setter, machine setter, CNC操机, 加工中心操作工, 数控操作工]
     task:
       - [setting a work offset on a machining centre, 在加工中心上分中对刀]
       - [proving out a new CNC program, 试运行新的数控程序]
@@ -266,7 +266,7 @@ positions:
       - [writing the routing for a machined part, 编制零件的机加工工艺路线]
       - [allocating stock between machining operations, 分配各工序的加工余量]
       - [running a cutting tool trial, 组织刀具试切验证]
-      - [estimating machining hours for a quote, 为报价核算机加工工时]
+      - [estimating machining hours for a quote, 核算机加工工时用于报价]
     problem:
       - [a machined housing distorting after release, 壳体加工后应力变形]
       - [short tool life on titanium parts, 钛合金加工刀具寿命过短]

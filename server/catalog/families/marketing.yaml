@@ -69,7 +69,7 @@ positions:
       - [a marketing expense tracker, 市场费用台账]
   - code: marketing-manager
     title: [Marketing Manager, 市场经理]
-    aliases: [marketing director, head of marketing, CMO, 市场总监, 营销总监, 市场部负责人]
+    aliases: [marketing director, head of marketing, CMO, campaign manager, 市场总监, 营销总监, 市场部负责人]
     competencies: [professional_knowledge, results_orientation, customer_focus, communication, planning, leadership]
     task:
       - [writing the annual marketing plan, 制定年度市场计划]
@@ -102,7 +102,7 @@ positions:
       - [a brand house framework, 品牌屋模型]
   - code: digital-advertising-specialist
     title: [Digital Advertising Specialist, 信息流优化师]
-    aliases: [paid social specialist, performance marketer, digital marketer, 广告投放, 广告优化师, 投手, 海外投放]
+    aliases: [paid social specialist, performance marketer, digital marketer, media buyer, Facebook ads, 广告投放, 广告优化师, 投手, 海外投放]
     task:
       - [structuring a new paid social account, 搭建信息流广告账户]
       - [testing ad creatives against each other, 测试不同的广告素材]
@@ -118,7 +118,7 @@ positions:
       - [automated conversion bidding, oCPM智能出价]
   - code: search-advertising-specialist
     title: [Search Advertising Specialist, SEM竞价专员]
-    aliases: [PPC specialist, Google Ads specialist, SEM, 竞价推广, 百度推广, 谷歌推广]
+    aliases: [PPC specialist, Google Ads specialist, SEM, PPC executive, 竞价推广, 百度推广, 谷歌推广]
     task:
       - [grouping keywords by search intent, 按搜索意图给关键词分组]
       - [adjusting bids by time and region, 按时段与地域调整出价]
@@ -139,7 +139,7 @@ positions:
       - [researching keywords for organic traffic, 挖掘自然搜索关键词]
       - [auditing a site's technical SEO, 诊断网站的技术SEO]
       - [earning quality backlinks, 获取高质量外链]
-      - [preserving rankings through a site migration, 在网站改版时保住排名]
+      - [preserving rankings through a site migration, 在网站改版中保住排名]
     problem:
       - [traffic falling after an algorithm update, 算法更新后自然流量大跌]
       - [new pages not being indexed, 新页面迟迟不被收录]
@@ -159,14 +159,14 @@ positions:
     problem:
       - [a headline struck out by legal review, 标题因违禁词被法务否决]
       - [a client cramming in every selling point, 客户要求塞进所有卖点]
-      - [running out of ideas before a deadline, 截稿在即却没有灵感]
+      - [a creative block before a deadline, 截稿在即却没有灵感]
     tool:
       - [a swipe file of strong ads, 优秀文案素材库]
       - [the AIDA formula, AIDA文案模型]
-      - [advertising law on product claims, 广告法的宣传用语规定]
+      - [a list of banned advertising claims, 广告禁用词清单]
   - code: public-relations-specialist
     title: [Public Relations Specialist, 公关专员]
-    aliases: [PR manager, communications specialist, media relations, 公关, 公关经理, 媒介专员, 舆情专员]
+    aliases: [PR manager, communications specialist, media relations, PR, communications officer, press officer, publicist, communications manager, internal communications, spokesperson, 公关, 公关经理, 媒介专员, 舆情专员]
     task:
       - [pitching a story to journalists, 向记者推介报道选题]
       - [writing a press release, 撰写企业新闻稿]
@@ -246,7 +246,7 @@ positions:
       - [customer case studies, 客户成功案例]
   - code: influencer-marketing-specialist
     title: [Influencer Marketing Specialist, 达人营销专员]
-    aliases: [influencer manager, KOL specialist, KOL投放, 达人媒介, 红人营销, 种草投放]
+    aliases: [influencer manager, KOL specialist, affiliate manager, KOL投放, 达人媒介, 红人营销, 种草投放]
     task:
       - [shortlisting influencers for a brand, 为品牌筛选合作达人]
       - [briefing an influencer without stifling them, 给达人写合作内容要求]
@@ -292,3 +292,19 @@ positions:
       - [a lead scoring model, 线索评分模型]
       - [a marketing automation platform, 营销自动化平台]
       - [a gated white paper, 留资下载的白皮书]
+  - code: digital-marketing-specialist
+    title: [Digital Marketing Specialist, 数字营销专员]
+    aliases: [digital marketer, digital marketing manager, online marketing, email marketing, growth marketer, 网络营销, 网络推广, 线上推广]
+    task:
+      - [splitting a budget across online channels, 在各线上渠道间分配预算]
+      - [planning an online promotion across channels, 策划跨渠道的线上推广]
+      - [improving a campaign landing page, 优化推广落地页]
+      - [reporting on return by marketing channel, 分析各营销渠道的回报]
+    problem:
+      - [website traffic rising without more enquiries, 网站流量涨了咨询却没涨]
+      - [marketing emails landing in spam, 营销邮件被归入垃圾箱]
+      - [two channels claiming the same sale, 两个渠道争同一笔转化的功劳]
+    tool:
+      - [campaign tracking links, 推广追踪链接]
+      - [a website analytics report, 网站流量分析报表]
+      - [an email marketing platform, 邮件营销平台]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: mechanical-engineer
     title: [Mechanical Engineer, 机械工程师]
-    aliases: [mechanical design engineer, machine designer, 机械设计工程师, 机械设计, 机械研发]
+    aliases: [mechanical design engineer, machine designer, engineer, design engineer, 机械设计工程师, 机械设计, 机械研发, 工程师]
     task:
       - [sizing a shaft and its bearings, 校核轴并选配轴承]
       - [laying out a new machine concept, 制定新机器的总体方案]
@@ -85,7 +85,7 @@ positions:
       - [a 3D-printed mock-up, 3D打印手板]
   - code: mechanical-drafter
     title: [Mechanical Drafter, 机械制图员]
-    aliases: [mechanical draughtsman, CAD detailer, 机械绘图员, 机械CAD, 出图员]
+    aliases: [mechanical draughtsman, CAD detailer, CAD designer, draftsman, 机械绘图员, 机械CAD, 出图员]
     task:
       - [detailing parts from an assembly model, 根据装配模型拆画零件图]
       - [measuring and drawing a worn part, 测绘磨损的零件]
@@ -245,7 +245,7 @@ positions:
       - [a vessel design data sheet, 容器设计条件单]
   - code: mechanical-assembler
     title: [Mechanical Assembler, 机械装配工]
-    aliases: [assembly fitter, machine builder, 装配钳工, 设备装配工, 机械组装]
+    aliases: [assembly fitter, machine builder, assembler, 装配钳工, 设备装配工, 机械组装, 装配工]
     task:
       - [installing linear guide rails, 安装直线导轨]
       - [heat fitting a bearing onto a shaft, 把轴承热装到轴上]
@@ -261,7 +261,7 @@ positions:
       - [a set of feeler gauges, 塞尺]
   - code: mechanical-test-engineer
     title: [Mechanical Test Engineer, 机械测试工程师]
-    aliases: [durability engineer, test rig engineer, 机械试验工程师, 台架测试, 振动测试工程师]
+    aliases: [durability engineer, test rig engineer, test technician, engineering technician, 机械试验工程师, 台架测试, 振动测试工程师]
     task:
       - [designing a durability test rig, 设计耐久试验台架]
       - [bonding strain gauges to a component, 给零件粘贴应变片]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: medical-laboratory-technologist
     title: [Medical Laboratory Technologist, 医学检验技师]
-    aliases: [medical lab technician, clinical laboratory scientist, 检验师, 检验科技师, 检验士]
+    aliases: [medical lab technician, clinical laboratory scientist, lab tech, lab technician, biomedical scientist, medical technologist, lab assistant, 检验师, 检验科技师, 检验士, 检验科]
     task:
       - [reviewing a blood smear, 复检血涂片]
       - [authorising biochemistry results, 审核生化检验结果]
@@ -69,7 +69,7 @@ positions:
       - [a hospital laboratory information system, 检验信息系统]
   - code: radiologic-technologist
     title: [Radiologic Technologist, 放射技师]
-    aliases: [radiographer, X-ray technician, CT technologist, 影像技师, CT技师, 放射科技师]
+    aliases: [radiographer, X-ray technician, CT technologist, x-ray tech, imaging technician, 影像技师, CT技师, 放射科技师]
     task:
       - [positioning a patient for a chest X-ray, 为患者摆位拍胸片]
       - [timing a contrast CT scan, 把握增强CT的扫描时机]

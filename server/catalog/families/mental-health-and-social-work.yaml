@@ -53,7 +53,7 @@ questions:
 positions:
   - code: psychiatrist
     title: [Psychiatrist, 精神科医生]
-    aliases: [mental health doctor, psychiatric physician, 精神科医师, 心理医生, 心理科医生]
+    aliases: [mental health doctor, psychiatric physician, shrink, 精神科医师, 心理医生, 心理科医生]
     task:
       - [conducting a mental state examination, 做精神状况检查]
       - [distinguishing bipolar disorder from depression, 鉴别双相障碍与抑郁症]
@@ -69,7 +69,7 @@ positions:
       - [modified electroconvulsive therapy, 改良电休克治疗]
   - code: counselor
     title: [Counselor, 心理咨询师]
-    aliases: [counsellor, mental health counselor, therapist, 心理咨询, 心理辅导师, 情感咨询师]
+    aliases: [counsellor, mental health counselor, therapist, psychotherapist, life coach, CBT therapist, wellbeing practitioner, 心理咨询, 心理辅导师, 情感咨询师]
     task:
       - [conducting a counselling intake, 做咨询初始访谈]
       - [agreeing on counselling goals, 与来访者商定咨询目标]
@@ -101,7 +101,7 @@ positions:
       - [the Wechsler intelligence scales, 韦氏智力量表]
   - code: school-counselor
     title: [School Counselor, 心理老师]
-    aliases: [school psychologist, student counsellor, 心理健康教师, 学校心理咨询师, 心理辅导老师]
+    aliases: [school psychologist, student counsellor, pastoral care, 心理健康教师, 学校心理咨询师, 心理辅导老师]
     task:
       - [screening students for emotional distress, 开展学生心理普查]
       - [teaching a mental wellbeing lesson, 上心理健康课]
@@ -133,7 +133,7 @@ positions:
       - [emotionally focused therapy, 情绪聚焦疗法]
   - code: social-worker
     title: [Social Worker, 社会工作者]
-    aliases: [caseworker, case manager, 社工, 社工师, 驻站社工, 项目社工]
+    aliases: [caseworker, case manager, housing officer, outreach worker, welfare officer, 社工, 社工师, 驻站社工, 项目社工]
     task:
       - [making a first casework home visit, 对个案做首次入户探访]
       - [writing a case service plan, 撰写个案服务计划]
@@ -165,7 +165,7 @@ positions:
       - [a medical aid resource directory, 医疗救助资源手册]
   - code: child-welfare-worker
     title: [Child Welfare Worker, 儿童社工]
-    aliases: [child protection worker, children's social worker, 儿童主任, 未保社工, 儿童福利工作者]
+    aliases: [child protection worker, children's social worker, family support worker, residential childcare worker, foster care worker, safeguarding officer, 儿童主任, 未保社工, 儿童福利工作者]
     task:
       - [assessing a child's safety at home, 评估儿童的家庭监护状况]
       - [interviewing a child about harm, 向儿童了解受伤害的经过]
@@ -176,7 +176,7 @@ positions:
       - [a foster placement breaking down, 寄养关系难以维持]
       - [a child retracting a disclosure, 孩子收回之前的陈述]
     tool:
-      - [the mandatory reporting procedure, 强制报告制度]
+      - [a child protection referral form, 儿童保护转介表]
       - [a child safety plan, 儿童安全计划]
       - [a life story book, 生命故事册]
   - code: youth-worker
@@ -245,7 +245,7 @@ positions:
       - [an emergency rescue referral protocol, 紧急救援联动流程]
   - code: community-corrections-social-worker
     title: [Community Corrections Social Worker, 社区矫正社工]
-    aliases: [probation caseworker, reentry case manager, 司法社工, 矫正社工, 帮教社工]
+    aliases: [probation caseworker, reentry case manager, probation officer, parole officer, 司法社工, 矫正社工, 帮教社工]
     task:
       - [preparing a pre-sentence social report, 撰写审前社会调查报告]
       - [drawing up an individual correction plan, 制定个别化矫正方案]
@@ -261,7 +261,7 @@ positions:
       - [a supervision contact log, 矫正走访记录]
   - code: disability-support-coordinator
     title: [Disability Support Coordinator, 助残社工]
-    aliases: [disability caseworker, employment support specialist, 残疾人就业辅导员, 残障社工, 残疾人专职委员]
+    aliases: [disability caseworker, employment support specialist, support worker, direct support professional, mental health support worker, job coach, 残疾人就业辅导员, 残障社工, 残疾人专职委员]
     task:
       - [matching a disabled client to a job, 为残障人士匹配岗位]
       - [negotiating workplace adjustments, 与雇主协商合理便利]
@@ -277,12 +277,12 @@ positions:
       - [a vocational ability assessment, 职业能力评估表]
   - code: art-therapist
     title: [Art Therapist, 艺术治疗师]
-    aliases: [expressive arts therapist, creative therapist, 艺术疗愈师, 绘画治疗师]
+    aliases: [expressive arts therapist, creative therapist, play therapist, 艺术疗愈师, 绘画治疗师]
     task:
       - [choosing art materials for a client, 为来访者选择创作媒材]
       - [exploring a drawing with its maker, 和来访者一起探索画作]
       - [leading a group mural, 带领团体共同绘画]
-      - [reviewing artwork at the end of therapy, 在结案时回顾系列作品]
+      - [reviewing artwork at the end of therapy, 与来访者做结案作品回顾]
     problem:
       - [a client insisting they cannot draw, 来访者坚称自己不会画]
       - [a client destroying their artwork, 来访者毁掉自己的作品]

@@ -213,7 +213,7 @@ positions:
       - [a pot control unit, 槽控机]
   - code: metallurgist
     title: [Metallurgist, 金属材料工程师]
-    aliases: [materials engineer, metallurgical engineer, 材料工程师, 冶金工程师, 金相工程师]
+    aliases: [materials engineer, metallurgical engineer, materials scientist, 材料工程师, 冶金工程师, 金相工程师]
     task:
       - [developing an alloy composition, 设计合金成分]
       - [interpreting a metal microstructure, 分析金相组织]

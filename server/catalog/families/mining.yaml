@@ -186,7 +186,7 @@ positions:
       - [hoisting a cage of workers, 提升载人罐笼]
       - [testing overwind protection, 试验过卷保护]
       - [lowering long materials down a shaft, 沿井筒下放长材料]
-      - [driving the hoist for a shaft inspection, 配合井筒检查慢速开车]
+      - [driving the hoist for a shaft inspection, 为井筒检查慢速运行提升机]
     problem:
       - [an unclear hoisting signal, 提升信号不清]
       - [a slack rope alarm, 出现松绳报警]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: librarian
     title: [Librarian, 图书管理员]
-    aliases: [library assistant, circulation clerk, 图书馆员, 图书馆管理员, 图书室管理员]
+    aliases: [library assistant, circulation clerk, library clerk, 图书馆员, 图书馆管理员, 图书室管理员]
     task:
       - [checking books in and out, 办理图书借还]
       - [shelving returns in call number order, 按索书号上架排架]
@@ -149,7 +149,7 @@ positions:
       - [visitor tracking studies, 观众行为观察报告]
   - code: museum-docent
     title: [Museum Docent, 博物馆讲解员]
-    aliases: [museum guide, gallery interpreter, 讲解员, 展厅讲解, 纪念馆讲解员, 科技馆辅导员]
+    aliases: [museum guide, gallery interpreter, visitor assistant, 讲解员, 展厅讲解, 纪念馆讲解员, 科技馆辅导员]
     task:
       - [bringing a single artefact to life, 讲活一件文物]
       - [learning the script for a new exhibition, 准备新展的讲解稿]
@@ -201,7 +201,7 @@ positions:
     task:
       - [accessioning a new object, 为新藏品登记入藏]
       - [packing an artwork for transport, 给外借文物包装]
-      - [checking condition at a loan handover, 在借展时点交文物]
+      - [checking condition at a loan handover, 点交借展文物]
       - [reorganising an object store, 调整文物库房排架]
     problem:
       - [humidity swinging in a display case, 展柜湿度大幅波动]
@@ -273,7 +273,7 @@ positions:
       - [a cover lot failing to sell, 封面拍品流拍]
     tool:
       - [an auction price database, 拍卖成交数据库]
-      - [a catalogue raisonne, 艺术家作品全集]
+      - [a catalogue raisonné, 艺术家作品全集]
       - [the conditions of sale, 拍卖规则]
   - code: cultural-heritage-officer
     title: [Cultural Heritage Officer, 文化遗产保护专员]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: registered-nurse
     title: [Registered Nurse, 护士]
-    aliases: [RN, staff nurse, ward nurse, 临床护士, 病房护士, 护师]
+    aliases: [RN, staff nurse, ward nurse, nurse, general nurse, LPN, LVN, licensed practical nurse, enrolled nurse, travel nurse, general nursing, nursing, surgical nurse, 临床护士, 病房护士, 护师, 护理, 住院部护士]
     task:
       - [admitting a new patient to the ward, 为新入院患者做护理评估]
       - [inserting a peripheral IV catheter, 给患者穿刺静脉留置针]
@@ -101,7 +101,7 @@ positions:
       - [an emergency triage scale, 急诊分诊分级标准]
   - code: operating-room-nurse
     title: [Operating Room Nurse, 手术室护士]
-    aliases: [OR nurse, scrub nurse, theatre nurse, 器械护士, 巡回护士]
+    aliases: [OR nurse, scrub nurse, theatre nurse, surgical tech, operating department practitioner, theatre practitioner, 器械护士, 巡回护士]
     task:
       - [setting up a sterile instrument table, 铺设无菌器械台]
       - [counting sponges and instruments, 清点手术敷料和器械]
@@ -117,7 +117,7 @@ positions:
       - [a pneumatic tourniquet, 气压止血仪]
   - code: pediatric-nurse
     title: [Pediatric Nurse, 儿科护士]
-    aliases: [paediatric nurse, children's nurse, 儿童护士, 小儿护士]
+    aliases: [paediatric nurse, children's nurse, pediatric RN, 儿童护士, 小儿护士]
     task:
       - [starting an IV on a toddler, 给幼儿做静脉穿刺]
       - [checking a weight-based dose, 按体重核算患儿药量]
@@ -213,7 +213,7 @@ positions:
       - [verbal de-escalation techniques, 言语降阶技术]
   - code: outpatient-nurse
     title: [Outpatient Nurse, 门诊护士]
-    aliases: [clinic nurse, practice nurse, 诊所护士, 输液室护士, 体检护士]
+    aliases: [clinic nurse, practice nurse, infusion nurse, 诊所护士, 输液室护士, 体检护士]
     task:
       - [performing an antibiotic skin test, 给患者做抗生素皮试]
       - [giving an intramuscular injection, 给患者做肌内注射]
@@ -229,7 +229,7 @@ positions:
       - [an outpatient infusion card, 门诊输液卡]
   - code: community-nurse
     title: [Community Nurse, 社区护士]
-    aliases: [home health nurse, district nurse, 上门护士, 网约护士, 公卫护士]
+    aliases: [home health nurse, district nurse, health visitor, nurse practitioner, 上门护士, 网约护士, 公卫护士]
     task:
       - [making a first nursing visit at home, 做首次上门护理评估]
       - [changing a feeding tube at home, 上门更换胃管]
@@ -245,13 +245,13 @@ positions:
       - [the childhood immunisation schedule, 儿童免疫规划程序表]
   - code: head-nurse
     title: [Head Nurse, 护士长]
-    aliases: [nurse manager, charge nurse, nursing supervisor, 护理部主任, 护理主管]
+    aliases: [nurse manager, charge nurse, nursing supervisor, ward sister, 护理部主任, 护理主管]
     competencies: [professional_knowledge, attention_to_detail, communication, teamwork, adaptability, leadership]
     task:
       - [drawing up a nursing roster, 编排护士班次]
       - [leading a nursing ward round, 主持护理查房]
       - [auditing nursing quality, 检查病区护理质量]
-      - [signing off a new nurse for night duty, 考核新护士独立值夜班]
+      - [signing off a new nurse for night duty, 考核新护士的夜班胜任力]
     problem:
       - [several nurses resigning in one month, 一个月内多名护士辞职]
       - [a rise in inpatient falls, 病区跌倒事件增多]

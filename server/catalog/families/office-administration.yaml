@@ -53,7 +53,7 @@ questions:
 positions:
   - code: administrative-assistant
     title: [Administrative Assistant, 行政专员]
-    aliases: [admin assistant, office administrator, 行政, 行政助理, 行政文员]
+    aliases: [admin assistant, office administrator, administrator, office assistant, virtual assistant, team assistant, business administrator, business support officer, program assistant, 行政, 行政助理, 行政文员]
     task:
       - [ordering and issuing office supplies, 采购并发放办公用品]
       - [organising the company's annual party, 筹办公司年会]
@@ -69,7 +69,7 @@ positions:
       - [a shared room booking calendar, 会议室预订日历]
   - code: office-clerk
     title: [Office Clerk, 文员]
-    aliases: [general clerk, clerical assistant, 办公室文员, 内勤, 办公文员, 助理文员]
+    aliases: [general clerk, clerical assistant, clerk, office worker, office junior, office temp, 办公室文员, 内勤, 办公文员, 助理文员]
     task:
       - [formatting a long document for printing, 排版打印长篇文档]
       - [merging forms from several departments, 汇总各部门报送的表格]
@@ -101,7 +101,7 @@ positions:
       - [business reception etiquette, 商务接待礼仪]
   - code: executive-assistant
     title: [Executive Assistant, 总经理助理]
-    aliases: [EA, personal assistant, chief of staff, 总助, 董事长助理, 总裁助理]
+    aliases: [EA, personal assistant, chief of staff, PA, executive secretary, 总助, 董事长助理, 总裁助理, 助理]
     task:
       - [managing an executive's crowded calendar, 管理高管的密集日程]
       - [briefing an executive before a meeting, 为高管准备会前简报]
@@ -117,7 +117,7 @@ positions:
       - [a key contacts file, 重要联系人档案]
   - code: secretary
     title: [Secretary, 文秘]
-    aliases: [office secretary, administrative secretary, 秘书, 办公室文秘, 行政秘书]
+    aliases: [office secretary, administrative secretary, secretarial, 秘书, 办公室文秘, 行政秘书]
     task:
       - [taking minutes at a management meeting, 撰写办公会会议纪要]
       - [drafting a leader's speech, 起草领导讲话稿]
@@ -150,12 +150,12 @@ positions:
       - [a staff service satisfaction survey, 行政服务满意度调查]
   - code: data-entry-clerk
     title: [Data Entry Clerk, 数据录入员]
-    aliases: [data entry operator, typist, 录入员, 打字员, 信息录入, 录单员]
+    aliases: [data entry operator, typist, transcriptionist, data processor, 录入员, 打字员, 信息录入, 录单员]
     task:
       - [keying handwritten forms into a system, 把手写表单录入系统]
       - [proofreading a batch of entered records, 校对一批已录入的数据]
       - [preparing a spreadsheet for bulk import, 整理批量导入的表格]
-      - [building typing speed without losing accuracy, 在保证准确时提高录入速度]
+      - [building typing speed without losing accuracy, 又快又准地录入数据]
     problem:
       - [an unreadable figure on a source form, 原始单据字迹无法辨认]
       - [a whole column shifted by one row, 整列数据错位了一行]
@@ -166,7 +166,7 @@ positions:
       - [spreadsheet validation rules, 表格数据验证规则]
   - code: records-clerk
     title: [Records Clerk, 档案管理员]
-    aliases: [file clerk, records manager, 档案员, 档案专员, 档案整理, 档案数字化]
+    aliases: [file clerk, records manager, filing clerk, 档案员, 档案专员, 档案整理, 档案数字化]
     task:
       - [cataloguing a year's company records, 整理编目全年的文书档案]
       - [digitising paper files, 对纸质档案做数字化加工]
@@ -200,7 +200,7 @@ positions:
     title: [Statistics Clerk, 统计员]
     aliases: [statistical assistant, reporting clerk, 统计文员, 数据统计员, 统计专员, 报表专员]
     task:
-      - [compiling daily output and hours figures, 统计每日产量与工时]
+      - [compiling daily output and hours figures, 统计每日工时与产量]
       - [filing returns with the statistics bureau, 向统计部门报送报表]
       - [designing a form for collecting figures, 设计数据收集表]
       - [preparing year-on-year comparison tables, 制作同比环比报表]

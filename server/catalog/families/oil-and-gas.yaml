@@ -53,10 +53,10 @@ questions:
 positions:
   - code: drilling-rig-worker
     title: [Drilling Rig Worker, 钻井工]
-    aliases: [roughneck, floorhand, derrickhand, 钻工, 井架工]
+    aliases: [roughneck, floorhand, derrickhand, roustabout, oil rig worker, 钻工, 井架工]
     task:
       - [making a drill pipe connection, 在钻台上接单根]
-      - [racking stands during a trip, 在起钻时排放立柱]
+      - [racking stands during a trip, 起钻排放立柱]
       - [running casing on the rig floor, 在钻台配合下套管]
       - [changing a mud pump piston, 更换泥浆泵活塞]
     problem:
@@ -86,7 +86,7 @@ positions:
       - [a weight indicator, 指重表]
   - code: drilling-engineer
     title: [Drilling Engineer, 钻井工程师]
-    aliases: [well engineer, well planner, 钻井技术员, 钻井监督, 钻井设计]
+    aliases: [well engineer, well planner, petroleum engineer, 钻井技术员, 钻井监督, 钻井设计]
     task:
       - [designing a casing programme, 设计井身结构]
       - [selecting a bit for a formation, 按地层优选钻头]
@@ -182,7 +182,7 @@ positions:
       - [a cement pumping unit, 固井水泥车]
   - code: oil-production-operator
     title: [Oil Production Operator, 采油工]
-    aliases: [lease operator, pumper, 采气工, 油田操作工, 巡井工]
+    aliases: [lease operator, pumper, oil worker, 采气工, 油田操作工, 巡井工]
     task:
       - [making rounds of producing wells, 巡检生产井]
       - [changing stuffing box packing, 更换光杆盘根]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: actor
     title: [Actor, 演员]
-    aliases: [actress, stage actor, 话剧演员, 短剧演员, 影视演员, 群演]
+    aliases: [actress, stage actor, film extra, acting, 话剧演员, 短剧演员, 影视演员, 群演]
     task:
       - [building a character from a script, 根据剧本塑造人物]
       - [learning a long monologue, 背熟大段独白]
@@ -69,7 +69,7 @@ positions:
       - [floor marks on set, 片场走位标记]
   - code: singer
     title: [Singer, 歌手]
-    aliases: [vocalist, choir singer, 驻唱歌手, 声乐演员, 合唱队员, 唱歌主播]
+    aliases: [vocalist, choir singer, rapper, 驻唱歌手, 声乐演员, 合唱队员, 唱歌主播]
     task:
       - [warming up the voice, 在演出前开嗓]
       - [choosing keys and songs for a set, 为一场演出选歌定调]
@@ -85,7 +85,7 @@ positions:
       - [breath support exercises, 气息练习法]
   - code: musician
     title: [Musician, 乐手]
-    aliases: [instrumentalist, orchestra player, 演奏员, 乐队乐手, 钢琴伴奏, 吉他手]
+    aliases: [instrumentalist, orchestra player, guitarist, pianist, drummer, violinist, 演奏员, 乐队乐手, 钢琴伴奏, 吉他手]
     task:
       - [sight-reading a new part, 视奏新分谱]
       - [practising a difficult passage, 攻克高难度乐段]
@@ -133,7 +133,7 @@ positions:
       - [structured improvisation, 命题即兴法]
   - code: master-of-ceremonies
     title: [Master of Ceremonies, 司仪]
-    aliases: [emcee, event host, 主持人, 婚礼主持, 活动主持, MC]
+    aliases: [emcee, event host, MC, presenter, host, 主持人, 婚礼主持, 活动主持]
     task:
       - [writing links between programme items, 撰写节目串词]
       - [warming up a quiet room, 给冷清的现场暖场]
@@ -197,7 +197,7 @@ positions:
       - [notation software, 打谱软件]
   - code: sound-engineer
     title: [Sound Engineer, 音响师]
-    aliases: [audio engineer, live sound technician, 调音师, 混音师, 录音师, 音控]
+    aliases: [audio engineer, live sound technician, AV technician, sound designer, 调音师, 混音师, 录音师, 音控]
     task:
       - [running a band's sound check, 给乐队试音]
       - [tuning a PA to the room, 按场地调试扩声系统]
@@ -229,7 +229,7 @@ positions:
       - [a DMX tester, DMX信号测试仪]
   - code: stage-manager
     title: [Stage Manager, 舞台监督]
-    aliases: [production stage manager, stagehand, 舞监, 舞台管理, 演出统筹, 催场]
+    aliases: [production stage manager, stagehand, stage crew, roadie, 舞监, 舞台管理, 演出统筹, 催场]
     competencies: [professional_knowledge, teamwork, adaptability, learning, communication, leadership]
     task:
       - [calling cues during a performance, 在演出中发出各项指令]

@@ -69,7 +69,7 @@ positions:
       - [a dispensing error log, 调剂差错登记本]
   - code: community-pharmacist
     title: [Community Pharmacist, 执业药师]
-    aliases: [retail pharmacist, drugstore pharmacist, 驻店药师, 药店药师, 执业西药师]
+    aliases: [retail pharmacist, drugstore pharmacist, pharmacist, chemist, 驻店药师, 药店药师, 执业西药师, 药剂师, 药师]
     task:
       - [recommending an over-the-counter remedy, 为顾客推荐非处方药]
       - [validating a prescription brought to the store, 审核顾客带来的处方]
@@ -89,7 +89,7 @@ positions:
     task:
       - [reconciling medicines on admission, 为入院患者做药物重整]
       - [adjusting doses for kidney impairment, 按肾功能调整给药剂量]
-      - [advising on antibiotics during rounds, 在查房时提出抗菌药建议]
+      - [advising on antibiotics during rounds, 在查房中提出抗菌药建议]
       - [running an anticoagulation clinic, 开展抗凝药学门诊]
     problem:
       - [a doctor rejecting a dosing recommendation, 医生不采纳剂量建议]
@@ -179,7 +179,7 @@ positions:
     tool:
       - [defined daily dose reports, 抗菌药物使用强度报表]
       - [a drug and therapeutics committee charter, 药事委员会工作章程]
-      - [a pharmacoeconomic evaluation, 药物经济学评价]
+      - [pharmacoeconomic evaluation methods, 药物经济学评价]
   - code: drug-distribution-quality-officer
     title: [Drug Distribution Quality Officer, 医药经营质量管理员]
     aliases: [GSP officer, GDP responsible person, 药品质管员, GSP专员, 医药质量负责人]
@@ -276,3 +276,19 @@ positions:
       - [the MedDRA dictionary, MedDRA术语集]
       - [the Argus safety database, Argus安全数据库]
       - [disproportionality analysis, 比例失衡分析法]
+  - code: pharmacy-sales-assistant
+    title: [Pharmacy Sales Assistant, 药店营业员]
+    aliases: [pharmacy assistant, pharmacy counter assistant, drugstore clerk, 药店店员, 药房营业员, 药店导购]
+    task:
+      - [helping a customer choose a cold remedy, 帮顾客挑选感冒药]
+      - [checking pharmacy shelves for short-dated stock, 排查货架上的近效期药品]
+      - [taking a medical insurance payment, 为顾客办理医保刷卡]
+      - [arranging medicines by category, 按分类陈列药品]
+    problem:
+      - [a customer demanding antibiotics without a prescription, 顾客没有处方却坚持买抗生素]
+      - [a customer returning an opened medicine, 顾客要退已拆封的药]
+      - [a shopper picking two products with the same ingredient, 顾客拿了两种成分相同的药]
+    tool:
+      - [a pharmacy till system, 药店收银系统]
+      - [a medicine fridge temperature log, 药品冷藏柜温度记录]
+      - [a restricted medicine sales register, 限售药品销售登记簿]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: police-officer
     title: [Police Officer, 民警]
-    aliases: [patrol officer, policeman, 警察, 公安, 派出所民警, 巡警]
+    aliases: [patrol officer, policeman, cop, policewoman, constable, sheriff, state trooper, law enforcement, 警察, 公安, 派出所民警, 巡警]
     task:
       - [responding to a domestic disturbance call, 处置家庭纠纷警情]
       - [stopping and questioning a suspicious person, 盘查可疑人员]
@@ -66,10 +66,10 @@ positions:
     tool:
       - [a body-worn camera, 执法记录仪]
       - [a police duty belt, 单警装备]
-      - [use-of-force guidelines, 警械使用规定]
+      - [a police incident report form, 接处警登记表]
   - code: auxiliary-police-officer
     title: [Auxiliary Police Officer, 辅警]
-    aliases: [police support officer, community support officer, 协警, 警务辅助人员, 勤务辅警, 文职辅警]
+    aliases: [police support officer, community support officer, PCSO, crossing guard, 协警, 警务辅助人员, 勤务辅警, 文职辅警]
     task:
       - [assisting an officer at a call-out, 协助民警出警]
       - [holding a cordon, 看守现场警戒线]
@@ -82,12 +82,12 @@ positions:
     tool:
       - [a police radio, 警用对讲机]
       - [a shield and restraint pole, 盾牌和防暴钢叉]
-      - [the rules on auxiliary police duties, 辅警职责权限规定]
+      - [a patrol duty log, 巡逻勤务日志]
   - code: traffic-police-officer
     title: [Traffic Police Officer, 交警]
     aliases: [traffic officer, highway patrol, 交通警察, 交通辅警, 铁骑, 交通协管员]
     task:
-      - [directing a junction when signals fail, 在信号灯故障时指挥路口]
+      - [directing a junction when signals fail, 指挥信号灯故障的路口]
       - [running a drink-driving checkpoint, 设卡查处酒驾]
       - [establishing fault in a collision, 认定交通事故责任]
       - [clearing a route for an ambulance, 为救护车开辟通道]
@@ -101,7 +101,7 @@ positions:
       - [a collision scene diagram, 交通事故现场图]
   - code: criminal-investigator
     title: [Criminal Investigator, 刑警]
-    aliases: [detective, police investigator, 刑事警察, 侦查员, 刑侦, 经侦]
+    aliases: [detective, police investigator, private investigator, FBI agent, 刑事警察, 侦查员, 刑侦, 经侦]
     task:
       - [interviewing a suspect, 讯问犯罪嫌疑人]
       - [canvassing for witnesses, 走访排查目击证人]
@@ -117,7 +117,7 @@ positions:
       - [the rules of criminal evidence, 刑事证据规则]
   - code: crime-scene-technician
     title: [Crime Scene Technician, 刑事技术员]
-    aliases: [crime scene investigator, forensic technician, 现场勘查员, 痕迹检验, 痕检, 刑事技术]
+    aliases: [crime scene investigator, forensic technician, CSI, forensic scientist, 现场勘查员, 痕迹检验, 痕检, 刑事技术]
     task:
       - [developing latent fingerprints, 显现潜在指纹]
       - [photographing a crime scene, 拍照固定案发现场]
@@ -165,7 +165,7 @@ positions:
       - [a legal data request, 调取证据通知书]
   - code: correctional-officer
     title: [Correctional Officer, 监狱警察]
-    aliases: [prison officer, detention officer, 狱警, 看守所民警, 监所辅警, 管教]
+    aliases: [prison officer, detention officer, jailer, custody officer, 狱警, 看守所民警, 监所辅警, 管教]
     task:
       - [searching a cell block, 清查监舍]
       - [receiving a new inmate, 收押新入监人员]
@@ -181,7 +181,7 @@ positions:
       - [a conduct points record, 计分考核记录]
   - code: border-control-officer
     title: [Border Control Officer, 边检警察]
-    aliases: [immigration officer, passport control officer, 边检, 移民管理警察, 边检辅警]
+    aliases: [immigration officer, passport control officer, border patrol, 边检, 移民管理警察, 边检辅警]
     task:
       - [comparing a traveller with a passport photo, 做人证对照]
       - [asking about the purpose of a visit, 询问旅客入境事由]
@@ -192,7 +192,7 @@ positions:
       - [several flights landing at once, 多个航班同时抵达造成拥堵]
       - [a traveller subject to an exit ban, 旅客被限制出境]
     tool:
-      - [a travel document examiner, 证件文检仪]
+      - [a passport inspection device, 证件文检仪]
       - [automated border gates, 边检快捷通道]
       - [a passport specimen library, 各国证件样本库]
   - code: police-dog-handler
@@ -213,7 +213,7 @@ positions:
       - [a long tracking line, 追踪长绳]
   - code: firefighter
     title: [Firefighter, 消防员]
-    aliases: [fireman, fire and rescue officer, 专职消防员, 消防战斗员, 消防救援, 企业消防员]
+    aliases: [fireman, fire and rescue officer, firewoman, 专职消防员, 消防战斗员, 消防救援, 企业消防员]
     task:
       - [searching a smoke-filled building, 在浓烟建筑内搜救]
       - [laying hose to an upper floor, 向高层铺设水带]
@@ -245,7 +245,7 @@ positions:
       - [a smoke detector tester, 烟感探测器试验器]
   - code: emergency-dispatcher
     title: [Emergency Dispatcher, 接警调度员]
-    aliases: [911 dispatcher, emergency call taker, 接警员, 110接警员, 119接警员, 120调度员]
+    aliases: [911 dispatcher, emergency call taker, police dispatcher, 999 call handler, 接警员, 110接警员, 119接警员, 120调度员]
     task:
       - [locating a caller who is lost, 确定说不清地址的报警人位置]
       - [grading an emergency call, 给警情分级]
@@ -277,7 +277,7 @@ positions:
       - [a relief stockpile register, 应急物资储备台账]
   - code: search-and-rescue-technician
     title: [Search and Rescue Technician, 应急救援员]
-    aliases: [rescue worker, rope rescue technician, 救援队员, 搜救员, 山岳救援, 水域救援]
+    aliases: [rescue worker, rope rescue technician, coast guard, 救援队员, 搜救员, 山岳救援, 水域救援]
     task:
       - [rigging a rope rescue system, 架设绳索救援系统]
       - [searching a collapsed structure, 搜索倒塌建筑]
@@ -291,3 +291,19 @@ positions:
       - [a life detection radar, 雷达生命探测仪]
       - [a throw bag, 水域救援抛绳包]
       - [rescue shoring struts, 救援支撑套具]
+  - code: soldier
+    title: [Soldier, 军人]
+    aliases: [army, military, armed forces, navy, air force, marine, airman, infantry, national guard, 士兵, 当兵, 军士, 军官]
+    task:
+      - [standing sentry duty at night, 执行夜间哨位执勤]
+      - [navigating across unfamiliar ground, 在陌生地域按图行进]
+      - [maintaining issued equipment, 保养配发的装备]
+      - [reinforcing a dyke during flood relief, 在抗洪中加固堤坝]
+    problem:
+      - [losing radio contact on an exercise, 演练中与上级失去联络]
+      - [a squad member injured in field training, 战友在野外训练中受伤]
+      - [kit missing at an equipment check, 点验时发现装备短缺]
+    tool:
+      - [a field radio, 野战电台]
+      - [a military map and compass, 军用地图和指北针]
+      - [an individual first aid kit, 单兵急救包]

@@ -56,7 +56,7 @@ positions:
     aliases: [control room operator, unit operator, 集控运行, 电厂运行, 火电运行, 集控巡检]
     task:
       - [starting a coal unit from cold, 冷态启动燃煤机组]
-      - [running a unit at minimum load, 在深度调峰时监盘]
+      - [running a unit at minimum load, 在深度调峰工况下监盘]
       - [controlling main steam temperature, 调整主蒸汽温度]
       - [changing over coal mills, 切换磨煤机]
     problem:

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: purchasing-specialist
     title: [Purchasing Specialist, 采购专员]
-    aliases: [buyer, purchaser, procurement specialist, 采购, 采购员, 采购助理]
+    aliases: [buyer, purchaser, procurement specialist, procurement officer, purchasing agent, procurement analyst, 采购, 采购员, 采购助理]
     task:
       - [collecting and comparing supplier quotes, 向供应商询价比价]
       - [turning a requisition into a purchase order, 根据请购单下达采购订单]
@@ -69,7 +69,7 @@ positions:
       - [a purchase price history, 历史采购价格表]
   - code: procurement-manager
     title: [Procurement Manager, 采购经理]
-    aliases: [purchasing manager, head of procurement, 采购主管, 采购总监, 采购负责人]
+    aliases: [purchasing manager, head of procurement, category manager, vendor manager, 采购主管, 采购总监, 采购负责人]
     competencies: [professional_knowledge, communication, integrity, planning, attention_to_detail, leadership]
     task:
       - [setting annual cost-saving targets for buyers, 制定采购团队的年度降本目标]
@@ -166,7 +166,7 @@ positions:
       - [authorised distributor stock listings, 授权代理商库存平台]
   - code: export-sales-representative
     title: [Export Sales Representative, 外贸业务员]
-    aliases: [international sales, foreign trade specialist, 外贸, 外贸销售, 海外销售, 外贸专员]
+    aliases: [international sales, foreign trade specialist, 外贸, 外贸销售, 海外销售, 外贸专员, 国际贸易]
     task:
       - [replying to an overseas enquiry, 回复海外客户的询盘]
       - [writing cold emails to importers, 给海外买家写开发信]
@@ -198,7 +198,7 @@ positions:
       - [a sealed reference sample, 封样]
   - code: trade-documentation-clerk
     title: [Trade Documentation Clerk, 外贸单证员]
-    aliases: [export documentation specialist, shipping documents clerk, 单证员, 单证专员, 进出口单证]
+    aliases: [export documentation specialist, shipping documents clerk, export clerk, import export coordinator, export administrator, 单证员, 单证专员, 进出口单证]
     task:
       - [preparing a full set of export documents, 缮制全套出口单据]
       - [checking the terms of an incoming credit, 审核来证条款]

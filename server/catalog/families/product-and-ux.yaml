@@ -258,7 +258,7 @@ positions:
       - [users rejecting what they had signed off, 用户不认可已确认的需求]
     tool:
       - [BPMN process models, BPMN流程模型]
-      - [use case specifications, 用例规约]
+      - [written use case specifications, 用例规约]
       - [a decision table, 业务决策表]
   - code: technical-writer
     title: [Technical Writer, 技术文档工程师]

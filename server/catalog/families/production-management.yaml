@@ -53,7 +53,7 @@ questions:
 positions:
   - code: general-factory-worker
     title: [General Factory Worker, 普工]
-    aliases: [factory worker, production operator, 操作工, 流水线工人, 工厂普工, 车间工人]
+    aliases: [factory worker, production operator, machine operator, production operative, production worker, assembly line worker, temp worker, line worker, manufacturing associate, factory hand, process operator, production assistant, general operative, seasonal worker, summer job, utility worker, 操作工, 流水线工人, 工厂普工, 车间工人, 暑假工, 寒假工, 临时工, 小时工, 工人, 进厂]
     task:
       - [learning a new station on the line, 熟悉流水线上的新工位]
       - [getting a workstation ready for the shift, 做好开工前的工位准备]
@@ -69,7 +69,7 @@ positions:
       - [a red reject bin, 红色不良品箱]
   - code: factory-packer
     title: [Factory Packer, 包装工]
-    aliases: [packer, packing operator, 包装员, 装箱工, 车间打包工]
+    aliases: [packer, packing operator, packaging operator, 包装员, 装箱工, 车间打包工]
     task:
       - [packing a product with its accessories, 把产品和配件装盒]
       - [applying carton labels and shipping marks, 粘贴外箱标签和唛头]
@@ -85,7 +85,7 @@ positions:
       - [a packing specification sheet, 包装规范书]
   - code: production-line-leader
     title: [Production Line Leader, 生产班组长]
-    aliases: [line lead, shift leader, 线长, 拉长, 生产组长]
+    aliases: [line lead, shift leader, team leader, 线长, 拉长, 生产组长, 组长, 班长]
     competencies: [professional_knowledge, results_orientation, teamwork, problem_solving, attention_to_detail, leadership]
     task:
       - [running a start-of-shift meeting, 召开班前会]
@@ -102,7 +102,7 @@ positions:
       - [a shift handover book, 班组交接本]
   - code: production-supervisor
     title: [Production Supervisor, 车间主任]
-    aliases: [workshop supervisor, manufacturing supervisor, 生产主管, 车间主管, 制造课长]
+    aliases: [workshop supervisor, manufacturing supervisor, supervisor, production manager, factory supervisor, 生产主管, 车间主管, 制造课长, 生产经理]
     competencies: [professional_knowledge, results_orientation, teamwork, problem_solving, attention_to_detail, leadership]
     task:
       - [allocating orders across several lines, 给多条产线分配任务]
@@ -119,7 +119,7 @@ positions:
       - [an overtime roster, 加班排班表]
   - code: plant-manager
     title: [Plant Manager, 厂长]
-    aliases: [factory manager, production manager, 生产经理, 工厂厂长, 生产总监]
+    aliases: [factory manager, production manager, manufacturing manager, 生产经理, 工厂厂长, 生产总监]
     competencies: [professional_knowledge, results_orientation, teamwork, problem_solving, attention_to_detail, leadership]
     task:
       - [setting the annual factory budget, 编制工厂年度预算]
@@ -136,7 +136,7 @@ positions:
       - [a plant safety accountability system, 安全生产责任制]
   - code: production-planner
     title: [Production Planner, 生产计划员]
-    aliases: [production scheduler, master scheduler, PMC, 生管, 排产员]
+    aliases: [production scheduler, master scheduler, PMC, 生管, 排产员, 计划员]
     task:
       - [building a weekly production schedule, 编排周生产计划]
       - [checking capacity before promising a date, 核算产能并回复交期]
@@ -202,7 +202,7 @@ positions:
     title: [Industrial Engineer, 工业工程师]
     aliases: [IE engineer, methods engineer, IE工程师, IE专员, 工时工程师]
     task:
-      - [setting a standard time for an operation, 测定工序标准工时]
+      - [setting a standard time for an operation, 测定工序的工时定额]
       - [balancing an assembly line, 平衡装配线]
       - [planning a workshop layout, 规划车间布局]
       - [calculating staffing for a new product, 测算新产品人力需求]
@@ -232,7 +232,7 @@ positions:
       - [a spaghetti diagram, 动线图]
   - code: manufacturing-engineer
     title: [Manufacturing Engineer, 制造工艺工程师]
-    aliases: [process engineer, production engineer, 工艺工程师, PE工程师, 制程工程师]
+    aliases: [process engineer, production engineer, process technician, 工艺工程师, PE工程师, 制程工程师, 工艺员]
     task:
       - [writing assembly work instructions, 编写装配作业指导书]
       - [error-proofing a manual operation, 给手工工序设计防错]

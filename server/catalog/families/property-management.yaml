@@ -53,7 +53,7 @@ questions:
 positions:
   - code: property-manager
     title: [Property Manager, 物业经理]
-    aliases: [estate manager, community association manager, 物业项目经理, 物业主管, 小区经理]
+    aliases: [estate manager, community association manager, building manager, block manager, HOA manager, 物业项目经理, 物业主管, 小区经理]
     competencies: [professional_knowledge, customer_focus, problem_solving, communication, attention_to_detail, leadership]
     task:
       - [budgeting a residential estate's year, 编制小区年度物业预算]
@@ -86,7 +86,7 @@ positions:
       - [a property work order app, 物业工单系统]
   - code: building-maintenance-technician
     title: [Building Maintenance Technician, 物业维修工]
-    aliases: [handyman, maintenance worker, 物业工程, 综合维修工, 物业水电工, 万能工]
+    aliases: [handyman, maintenance worker, caretaker, maintenance man, maintenance assistant, multi trade, facilities technician, apartment maintenance, odd jobs, general maintenance, 物业工程, 综合维修工, 物业水电工, 万能工, 维修工, 物业电工]
     task:
       - [making a repair inside an occupied flat, 入户维修]
       - [repairing corridor lighting, 检修楼道照明]
@@ -102,7 +102,7 @@ positions:
       - [a chargeable repairs price list, 有偿维修价目表]
   - code: facilities-manager
     title: [Facilities Manager, 设施经理]
-    aliases: [facility manager, FM, IFM经理, 设施管理, 物业设施主管]
+    aliases: [facility manager, FM, workplace manager, IFM经理, 设施管理, 物业设施主管]
     competencies: [professional_knowledge, customer_focus, problem_solving, communication, attention_to_detail, leadership]
     task:
       - [tendering workplace service contracts, 招标办公场所外包服务]
@@ -168,7 +168,7 @@ positions:
       - [a concierge handover book, 礼宾交接本]
   - code: parking-attendant
     title: [Parking Attendant, 停车场管理员]
-    aliases: [car park attendant, valet, 车场管理员, 停车收费员, 车管员]
+    aliases: [car park attendant, valet, traffic warden, 车场管理员, 停车收费员, 车管员]
     task:
       - [directing cars at peak hours, 在高峰期引导车辆停放]
       - [registering a monthly parking permit, 办理月租车登记]
@@ -249,7 +249,7 @@ positions:
       - [a park output and occupancy report, 园区产值和入驻率报表]
   - code: pool-maintenance-technician
     title: [Pool Maintenance Technician, 泳池维护员]
-    aliases: [pool cleaner, pool service technician, 泳池保洁, 泳池水质管理员, 泳池机房工]
+    aliases: [pool cleaner, pool service technician, pool boy, 泳池保洁, 泳池水质管理员, 泳池机房工]
     task:
       - [balancing pool water chemistry, 调节泳池水质]
       - [vacuuming a pool floor, 给泳池池底吸污]
@@ -295,3 +295,19 @@ positions:
       - [a rope descender, 绳索下降器]
       - [a backup rope fall arrester, 安全绳自锁器]
       - [a roof-mounted cleaning cradle, 擦窗机]
+  - code: pest-control-technician
+    title: [Pest Control Technician, 消杀员]
+    aliases: [exterminator, pest controller, fumigator, 有害生物防制员, 灭鼠, 除虫, 白蚁防治员]
+    task:
+      - [surveying a building for signs of pests, 勘查建筑内的虫鼠迹象]
+      - [treating a kitchen for cockroaches, 给厨房做灭蟑处理]
+      - [sealing rodent entry points, 封堵老鼠进出的通道]
+      - [diluting an insecticide for indoor use, 配制室内用的杀虫药液]
+    problem:
+      - [bedbugs returning after treatment, 臭虫在消杀后再次出现]
+      - [a pet getting at rodent bait, 宠物误食鼠药]
+      - [termites spreading behind a wall, 白蚁在墙内蔓延]
+    tool:
+      - [tamper-resistant bait stations, 带锁毒饵站]
+      - [an ultra-low-volume fogger, 超低容量喷雾器]
+      - [insect monitoring traps, 虫害监测粘板]

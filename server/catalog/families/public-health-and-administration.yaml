@@ -101,7 +101,7 @@ positions:
       - [an infection control risk assessment, 感控风险评估表]
   - code: hospital-administrator
     title: [Hospital Administrator, 医院院长]
-    aliases: [hospital director, healthcare manager, 医院运营经理, 医院管理, 医院行政]
+    aliases: [hospital director, healthcare manager, hospital manager, 医院运营经理, 医院管理, 医院行政]
     competencies: [professional_knowledge, communication, planning, integrity, problem_solving, leadership]
     task:
       - [planning a hospital's specialty development, 规划医院的学科建设]
@@ -167,7 +167,7 @@ positions:
       - [an itemised hospital bill, 住院费用明细清单]
   - code: medical-receptionist
     title: [Medical Receptionist, 导医]
-    aliases: [patient service representative, hospital receptionist, 医院前台, 导诊, 诊所前台, 挂号员]
+    aliases: [patient service representative, hospital receptionist, medical secretary, dental receptionist, ward clerk, patient coordinator, medical office assistant, medical scheduler, 医院前台, 导诊, 诊所前台, 挂号员]
     task:
       - [directing patients to the right department, 引导患者找对科室]
       - [registering a first-time patient, 为初诊患者建档挂号]
@@ -194,7 +194,7 @@ positions:
       - [a doctor practising outside their registration, 医生超范围执业]
       - [a rise in unplanned reoperations, 非计划再次手术增多]
     tool:
-      - [the core medical safety rules, 医疗质量安全核心制度]
+      - [a clinical safety audit checklist, 医疗核心制度检查表]
       - [a patient safety root cause analysis, 患者安全事件根因分析]
       - [a physician credential file, 医师技术档案]
   - code: health-manager
@@ -247,7 +247,7 @@ positions:
       - [public venue hygiene standards, 公共场所卫生标准]
   - code: paramedic
     title: [Paramedic, 院前急救员]
-    aliases: [EMT, emergency medical technician, 急救员, 120急救员, 医疗救护员]
+    aliases: [EMT, emergency medical technician, ambulance driver, emergency care assistant, first responder, first aider, medic, 急救员, 120急救员, 医疗救护员, 救护车司机]
     task:
       - [assessing safety at an emergency scene, 评估急救现场的安全]
       - [immobilising a suspected spinal injury, 固定疑似脊柱损伤的伤员]
@@ -293,3 +293,19 @@ positions:
       - [a sickness absence register, 因病缺勤登记表]
       - [a school first aid kit, 校园急救箱]
       - [a student allergy list, 学生过敏信息表]
+  - code: medical-assistant
+    title: [Medical Assistant, 医生助理]
+    aliases: [clinical assistant, physician assistant, doctor's assistant, CMA, medical scribe, physician associate, 医助, 医师助理, 诊所助理]
+    task:
+      - [taking a history before a consultation, 在接诊前采集患者病史]
+      - [preparing a room for a minor procedure, 为门诊小手术准备诊室]
+      - [recording vital signs in a clinic, 测量并记录门诊患者的生命体征]
+      - [arranging referrals and follow-up visits, 安排患者转诊和复诊]
+    problem:
+      - [a patient asking for a diagnosis before seeing the doctor, 患者没见到医生就追问诊断]
+      - [an abnormal result that nobody has reviewed, 异常检查结果一直没人查看]
+      - [a clinic list running an hour late, 门诊比预约时间晚了一小时]
+    tool:
+      - [a patient intake form, 初诊信息登记表]
+      - [a clinic vital signs monitor, 诊室生命体征监测仪]
+      - [a follow-up call list, 复诊随访名单]

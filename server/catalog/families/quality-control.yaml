@@ -53,7 +53,7 @@ questions:
 positions:
   - code: quality-inspector
     title: [Quality Inspector, 质检员]
-    aliases: [QC inspector, quality checker, QC, 品检员, 检验员]
+    aliases: [QC inspector, quality checker, QC, quality control, QA inspector, QC technician, quality technician, 品检员, 检验员, 品管, 品检]
     task:
       - [inspecting a part against its drawing, 对照图纸检验零件]
       - [judging cosmetic defects, 判定外观缺陷]
@@ -181,7 +181,7 @@ positions:
       - [a design lessons-learned library, 设计经验教训库]
   - code: quality-manager
     title: [Quality Manager, 质量经理]
-    aliases: [QA manager, head of quality, 品质经理, 品质主管, 质量总监]
+    aliases: [QA manager, head of quality, quality assurance manager, QC manager, 品质经理, 品质主管, 质量总监]
     competencies: [professional_knowledge, attention_to_detail, integrity, communication, problem_solving, leadership]
     task:
       - [setting annual factory quality objectives, 制定工厂年度质量目标]
@@ -280,7 +280,7 @@ positions:
     title: [Six Sigma Black Belt, 六西格玛黑带]
     aliases: [Six Sigma specialist, quality improvement engineer, 黑带, 六西格玛工程师, 质量改进专家]
     task:
-      - [scoping a variation reduction project, 界定减少波动的改进项目]
+      - [scoping a variation reduction project, 界定改进项目的范围和目标]
       - [testing a suspected cause statistically, 用假设检验验证可疑原因]
       - [optimising a process with response surfaces, 用响应曲面优化过程]
       - [mentoring green belts, 辅导绿带项目]

@@ -101,7 +101,7 @@ positions:
       - [a train evacuation ladder, 列车应急梯]
   - code: train-conductor
     title: [Train Conductor, 列车长]
-    aliases: [train manager, chief conductor, 客运车长, 高铁列车长, 乘务长]
+    aliases: [train manager, chief conductor, train guard, ticket inspector, 客运车长, 高铁列车长, 乘务长]
     competencies: [professional_knowledge, attention_to_detail, teamwork, adaptability, integrity, leadership]
     task:
       - [briefing a train crew before departure, 召开列车出乘会]
@@ -198,7 +198,7 @@ positions:
       - [a switch list, 调车作业通知单]
   - code: track-maintenance-worker
     title: [Track Maintenance Worker, 铁路线路工]
-    aliases: [track worker, platelayer, 线路工, 工务段养路工, 轨道检修工]
+    aliases: [track worker, platelayer, railway worker, railroad worker, 线路工, 工务段养路工, 轨道检修工]
     task:
       - [lifting and tamping a low joint, 起道捣固低接头]
       - [replacing a damaged sleeper, 更换失效轨枕]

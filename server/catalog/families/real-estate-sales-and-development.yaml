@@ -53,7 +53,7 @@ questions:
 positions:
   - code: real-estate-agent
     title: [Real Estate Agent, 房产经纪人]
-    aliases: [realtor, estate agent, 房产中介, 二手房经纪人, 房产销售]
+    aliases: [realtor, estate agent, sales negotiator, property consultant, real estate broker, property agent, 房产中介, 二手房经纪人, 房产销售, 卖房]
     task:
       - [winning a resale listing, 争取二手房源委托]
       - [planning a route of home viewings, 安排二手房带看路线]
@@ -65,7 +65,7 @@ positions:
       - [a listing with no viewings for months, 房源挂牌数月无人看]
     tool:
       - [a shared property listing system, 房源管理系统]
-      - [recent sales in the same estate, 同小区近期成交记录]
+      - [comparable home sales data, 同小区近期成交记录]
       - [a virtual home tour, VR看房]
   - code: new-home-sales-consultant
     title: [New Home Sales Consultant, 置业顾问]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: physical-therapist
     title: [Physical Therapist, 康复治疗师]
-    aliases: [physiotherapist, physio, PT, 物理治疗师, 康复师, PT治疗师]
+    aliases: [physiotherapist, physio, PT, therapist, 物理治疗师, 康复师, PT治疗师]
     task:
       - [retraining walking after a stroke, 训练卒中患者步行]
       - [mobilising a frozen shoulder, 为肩周炎患者做关节松动]
@@ -245,7 +245,7 @@ positions:
       - [a nine-hole peg test, 九孔插板测试]
   - code: clinical-dietitian
     title: [Clinical Dietitian, 临床营养师]
-    aliases: [dietitian, nutritionist, 营养师, 营养科医师, 注册营养师]
+    aliases: [dietitian, nutritionist, dietician, 营养师, 营养科医师, 注册营养师]
     task:
       - [calculating a patient's energy needs, 计算患者的能量需求]
       - [planning meals for a person with diabetes, 为糖尿病患者设计食谱]
@@ -261,7 +261,7 @@ positions:
       - [a food exchange list, 食物交换份表]
   - code: rehabilitation-assistant
     title: [Rehabilitation Assistant, 康复理疗技师]
-    aliases: [physiotherapy assistant, PTA, 康复助理, 理疗技师, 物理因子治疗师]
+    aliases: [physiotherapy assistant, PTA, physio assistant, therapy aide, 康复助理, 理疗技师, 物理因子治疗师]
     task:
       - [placing electrodes for electrotherapy, 为电疗患者放置电极]
       - [setting up neck traction, 给患者做颈椎牵引]
@@ -291,3 +291,19 @@ positions:
       - [melodic intonation therapy, 旋律发音治疗]
       - [small percussion instruments, 小型打击乐器]
       - [clinical improvisation, 临床即兴演奏法]
+  - code: chiropractor
+    title: [Chiropractor, 整脊师]
+    aliases: [osteopath, manual therapist, 脊椎矫正师, 正脊师, 体态矫正师]
+    task:
+      - [screening for risks before a spinal adjustment, 排查整脊手法的禁忌证]
+      - [assessing spinal joint movement, 评估脊柱各节段的活动度]
+      - [adjusting a stiff lower back, 用手法调整僵硬的腰椎]
+      - [teaching posture exercises for desk workers, 教久坐人群做姿势训练]
+    problem:
+      - [a patient feeling dizzy after a neck adjustment, 患者在颈椎调整后头晕]
+      - [back pain with new leg weakness, 腰痛患者新出现下肢无力]
+      - [a patient expecting a cure in one visit, 患者指望调一次就痊愈]
+    tool:
+      - [a drop table, 顿压整脊床]
+      - [a handheld adjusting instrument, 整脊枪]
+      - [standing spinal X-rays, 站立位脊柱X光片]

@@ -110,7 +110,7 @@ positions:
     problem:
       - [a homeowner fearing a hidden solar loan, 农户担心被办光伏贷款]
       - [a rival promising impossible output, 同行夸大发电收益]
-      - [no connection capacity after a sale, 签单后台区没有接入容量]
+      - [a lack of grid capacity after a sale, 签单后台区没有接入容量]
     tool:
       - [a rooftop solar proposal, 屋顶光伏方案书]
       - [satellite roof measurement, 卫星图屋顶测量工具]

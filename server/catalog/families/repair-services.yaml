@@ -53,7 +53,7 @@ questions:
 positions:
   - code: auto-mechanic
     title: [Auto Mechanic, 汽车维修工]
-    aliases: [car mechanic, automotive technician, 汽修工, 汽车机修, 修车师傅, 汽修学徒]
+    aliases: [car mechanic, automotive technician, car tech, MOT tester, vehicle technician, lube tech, motor mechanic, service technician, master technician, garage mechanic, 汽修工, 汽车机修, 修车师傅, 汽修学徒, 汽修]
     task:
       - [replacing a timing chain, 更换正时链条]
       - [carrying out a routine car service, 做汽车常规保养]
@@ -101,7 +101,7 @@ positions:
       - [live cell voltage data, 单体电压数据流]
   - code: auto-body-technician
     title: [Auto Body Technician, 汽车钣金工]
-    aliases: [panel beater, collision repair technician, 钣金师傅, 汽车钣金, 凹陷修复师]
+    aliases: [panel beater, collision repair technician, 钣金师傅, 汽车钣金, 凹陷修复师, 钣金喷漆, 钣喷]
     task:
       - [pulling a dent from a car door, 修复车门凹陷]
       - [replacing a rear quarter panel, 切割更换后翼子板]
@@ -117,7 +117,7 @@ positions:
       - [a body measuring system, 车身测量系统]
   - code: auto-refinish-painter
     title: [Auto Refinish Painter, 汽车喷漆工]
-    aliases: [car painter, automotive refinisher, 汽车油漆工, 喷漆师傅, 汽车调漆师]
+    aliases: [car painter, automotive refinisher, car sprayer, 汽车油漆工, 喷漆师傅, 汽车调漆师]
     task:
       - [matching a metallic car colour, 调配汽车金属漆]
       - [blending paint into the next panel, 给相邻板件做驳口过渡]
@@ -133,7 +133,7 @@ positions:
       - [an infrared paint curing lamp, 红外烤灯]
   - code: car-detailer
     title: [Car Detailer, 汽车美容师]
-    aliases: [car washer, window tinter, 洗车工, 汽车美容, 汽车贴膜师, 洗车师傅]
+    aliases: [car washer, window tinter, car wash attendant, car valeter, 洗车工, 汽车美容, 汽车贴膜师, 洗车师傅]
     task:
       - [washing a car without swirl marks, 精洗车身漆面]
       - [polishing out light scratches, 抛光去除车漆划痕]
@@ -165,11 +165,11 @@ positions:
       - [a tread depth gauge, 胎纹深度尺]
   - code: automotive-service-advisor
     title: [Automotive Service Advisor, 汽车服务顾问]
-    aliases: [service writer, service advisor, 售后服务顾问, 4S店SA, 维修接待]
+    aliases: [service writer, service advisor, parts advisor, car rental agent, 售后服务顾问, 4S店SA, 维修接待]
     task:
       - [checking in a car with its owner, 和车主环车预检]
       - [getting approval for extra repairs, 向车主确认维修增项]
-      - [explaining a repair bill at collection, 在交车时讲解结算单]
+      - [explaining a repair bill at collection, 向取车客户讲解结算单]
       - [arranging an insurance repair, 对接事故车保险定损]
     problem:
       - [a car not ready at the promised time, 车辆未能按时交付]
@@ -245,7 +245,7 @@ positions:
       - [a memory stress test, 内存压力测试软件]
   - code: appliance-repair-technician
     title: [Appliance Repair Technician, 家电维修工]
-    aliases: [appliance technician, white goods engineer, 家电维修, 家电维修师傅, 空调维修, 家电清洗]
+    aliases: [appliance technician, white goods engineer, repairman, washing machine engineer, 家电维修, 家电维修师傅, 空调维修, 家电清洗]
     task:
       - [replacing washing machine bearings, 更换洗衣机轴承]
       - [recharging a refrigerator, 给冰箱查漏加冷媒]
@@ -296,7 +296,7 @@ positions:
     aliases: [watchmaker, horologist, 修表师傅, 手表维修, 钟表匠]
     task:
       - [servicing a mechanical movement, 给机械机芯洗油]
-      - [regulating a watch's rate, 调校手表走时]
+      - [regulating a watch's rate, 调校手表的走时精度]
       - [replacing a watch crystal, 更换手表表镜]
       - [refinishing a watch case, 翻新表壳]
     problem:

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: long-haul-truck-driver
     title: [Long-Haul Truck Driver, 长途货车司机]
-    aliases: [truck driver, HGV driver, 货车司机, 半挂司机, A2司机, 卡车司机]
+    aliases: [truck driver, HGV driver, lorry driver, trucker, CDL driver, LGV driver, class 1 driver, class 2 driver, flatbed driver, semi driver, OTR driver, artic driver, owner operator, regional driver, trucking, 货车司机, 半挂司机, A2司机, 卡车司机, 大车司机, B2司机]
     task:
       - [coupling a semi-trailer, 连接半挂车]
       - [descending a long grade fully loaded, 重载下长坡]
@@ -69,7 +69,7 @@ positions:
       - [truck navigation with height limits, 货车限高导航]
   - code: delivery-van-driver
     title: [Delivery Van Driver, 城配司机]
-    aliases: [delivery driver, van driver, 送货司机, C1司机, 厢货司机, 货拉拉司机]
+    aliases: [delivery driver, van driver, driver, multi-drop driver, driver's mate, box truck driver, route driver, 7.5 tonne driver, 送货司机, C1司机, 厢货司机, 货拉拉司机, 司机, 送货员, 跟车员]
     task:
       - [loading a van in drop order, 按送货顺序装车]
       - [planning a multi-drop city round, 规划市内多点送货路线]
@@ -85,7 +85,7 @@ positions:
       - [an on-demand freight app, 同城货运接单软件]
   - code: bus-driver
     title: [Bus Driver, 公交车司机]
-    aliases: [transit operator, city bus driver, 公交司机, 公交驾驶员, A3司机]
+    aliases: [transit operator, city bus driver, PCV driver, 公交司机, 公交驾驶员, A3司机]
     task:
       - [pulling a bus into a crowded stop, 驾驶公交车进站停靠]
       - [turning a bus across a cycle lane, 驾驶公交车右转过路口]
@@ -101,7 +101,7 @@ positions:
       - [a bus door camera, 下客门监控屏]
   - code: taxi-and-ride-hailing-driver
     title: [Taxi and Ride-Hailing Driver, 出租车网约车司机]
-    aliases: [taxi driver, Uber driver, 网约车司机, 出租车司机, 滴滴司机, 专车司机]
+    aliases: [taxi driver, Uber driver, driver, cabbie, cab driver, Lyft driver, 网约车司机, 出租车司机, 滴滴司机, 专车司机, 司机, 的哥, 开滴滴]
     task:
       - [choosing where to wait for fares, 选择候客区域]
       - [finding a rider at a busy pickup, 在人多的上车点找乘客]
@@ -117,12 +117,12 @@ positions:
       - [an in-car trip recorder, 行程录音录像设备]
   - code: chauffeur
     title: [Chauffeur, 商务司机]
-    aliases: [company driver, personal driver, 司机, 专职司机, 行政司机, 领导司机]
+    aliases: [company driver, personal driver, driver, car driver, private driver, limo driver, 司机, 专职司机, 行政司机, 领导司机, 驾驶员, 小车司机, 开车]
     task:
       - [meeting a guest at the airport, 到机场接重要客人]
       - [rehearsing a route to a meeting, 提前踩点会议路线]
       - [keeping an executive car ready, 保持商务用车随时可用]
-      - [driving smoothly while a passenger works, 在乘客办公时平稳驾驶]
+      - [driving smoothly while a passenger works, 为车上办公的乘客平稳驾驶]
     problem:
       - [an executive changing plans en route, 领导途中临时改行程]
       - [someone asking about conversations in the car, 有人打听车内谈话]
@@ -133,7 +133,7 @@ positions:
       - [business seating etiquette, 商务乘车礼仪]
   - code: coach-driver
     title: [Coach Driver, 大客车司机]
-    aliases: [tour bus driver, shuttle driver, 大巴司机, A1司机, 班车司机, 旅游车司机]
+    aliases: [tour bus driver, shuttle driver, minibus driver, 大巴司机, A1司机, 班车司机, 旅游车司机]
     task:
       - [driving a coach on mountain roads, 驾驶大巴走盘山路]
       - [briefing coach passengers on safety, 做发车前安全告知]
@@ -181,7 +181,7 @@ positions:
       - [a tanker emergency shut-off valve, 罐车紧急切断阀]
   - code: dump-and-mixer-truck-driver
     title: [Dump and Mixer Truck Driver, 工程车司机]
-    aliases: [dump truck driver, mixer driver, 渣土车司机, 搅拌车司机, 自卸车司机, B2司机]
+    aliases: [dump truck driver, mixer driver, tipper driver, cement truck driver, 渣土车司机, 搅拌车司机, 自卸车司机, B2司机]
     task:
       - [tipping a load on uneven ground, 在不平的场地举斗卸料]
       - [backing up to a concrete pump, 倒车对准泵车料斗]
@@ -202,7 +202,7 @@ positions:
       - [walking around a customer's car before driving, 接车前绕车验车]
       - [learning an unfamiliar car's controls, 快速熟悉陌生车型]
       - [parking a customer's car in a tight garage, 把客户的车停进窄车位]
-      - [getting back from a remote drop-off, 安排偏远订单的返程]
+      - [getting back from a remote drop-off, 安排偏远订单返程]
     problem:
       - [a drunk owner wanting to park the car, 醉酒车主要自己停车]
       - [an owner blaming the driver for an old scratch, 车主把旧划痕算到代驾头上]
@@ -229,7 +229,7 @@ positions:
       - [a learner hours record, 学时记录系统]
   - code: vehicle-dispatcher
     title: [Vehicle Dispatcher, 车辆调度员]
-    aliases: [truck dispatcher, transport dispatcher, 调度员, 运输调度, 公交调度员]
+    aliases: [truck dispatcher, transport dispatcher, transport planner, transport coordinator, route planner, 调度员, 运输调度, 公交调度员, 物流调度]
     task:
       - [matching vehicles to tomorrow's jobs, 为次日任务派车]
       - [finding return loads, 给返程车配货]
@@ -249,7 +249,7 @@ positions:
     competencies: [professional_knowledge, attention_to_detail, adaptability, customer_focus, integrity, leadership]
     task:
       - [calculating cost per kilometre, 核算单车公里成本]
-      - [road-testing driver applicants, 路考应聘司机]
+      - [road-testing driver applicants, 对应聘司机进行路考]
       - [planning fleet servicing and renewals, 安排车队保养和年审]
       - [deciding when to replace vehicles, 确定车辆淘汰时机]
     problem:

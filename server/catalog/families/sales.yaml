@@ -53,7 +53,7 @@ questions:
 positions:
   - code: sales-representative
     title: [Sales Representative, 销售代表]
-    aliases: [sales rep, salesperson, 销售, 业务员, 销售专员, 销售顾问]
+    aliases: [sales rep, salesperson, sales, salesman, saleswoman, sales executive, account executive, sales consultant, B2B sales, outside sales, commercial rep, 销售, 业务员, 销售专员, 销售顾问, 销售员, 跑业务]
     task:
       - [making a first visit to a prospect, 首次拜访意向客户]
       - [finding new customers in a territory, 在片区内开发新客户]
@@ -69,7 +69,7 @@ positions:
       - [a product sample kit, 产品样品包]
   - code: telesales-representative
     title: [Telesales Representative, 电话销售]
-    aliases: [telemarketer, inside sales, 电销, 电话营销, 电销专员]
+    aliases: [telemarketer, inside sales, SDR, BDR, appointment setter, lead generator, cold caller, sales agent, phone sales, 电销, 电话营销, 电销专员, 网络销售]
     task:
       - [opening a cold call, 做陌生电话的开场]
       - [grading prospects after a short call, 在简短通话后给客户分级]
@@ -85,7 +85,7 @@ positions:
       - [recordings of successful sales calls, 成单电话录音]
   - code: key-account-manager
     title: [Key Account Manager, 大客户经理]
-    aliases: [account executive, account manager, KA经理, 大客户销售, 客户经理, ToB销售]
+    aliases: [account executive, account manager, relationship manager, client manager, client partner, KA经理, 大客户销售, 客户经理, ToB销售]
     task:
       - [mapping a large customer's decision makers, 梳理大客户的决策链]
       - [negotiating an annual framework agreement, 谈判年度框架协议]
@@ -101,7 +101,7 @@ positions:
       - [share-of-wallet analysis, 客户采购份额分析]
   - code: sales-manager
     title: [Sales Manager, 销售经理]
-    aliases: [sales supervisor, sales team leader, 销售主管, 区域经理, 业务经理]
+    aliases: [sales supervisor, sales team leader, area sales manager, regional sales manager, territory manager, 销售主管, 区域经理, 业务经理]
     competencies: [professional_knowledge, communication, customer_focus, results_orientation, integrity, leadership]
     task:
       - [dividing a sales target among representatives, 把销售目标分解到个人]
@@ -118,7 +118,7 @@ positions:
       - [a team sales leaderboard, 团队业绩排行榜]
   - code: sales-director
     title: [Sales Director, 销售总监]
-    aliases: [head of sales, VP of sales, 销售副总, 大区总监, 销售负责人]
+    aliases: [head of sales, VP of sales, commercial director, chief revenue officer, 销售副总, 大区总监, 销售负责人]
     competencies: [professional_knowledge, communication, customer_focus, results_orientation, integrity, leadership]
     task:
       - [setting the annual sales strategy, 制定年度销售战略]
@@ -151,7 +151,7 @@ positions:
       - [distributor sell-through data, 经销商动销数据]
   - code: business-development-manager
     title: [Business Development Manager, 商务拓展经理]
-    aliases: [BD manager, partnerships manager, BD, 商务经理, 商务专员, 市场拓展]
+    aliases: [BD manager, partnerships manager, BD, biz dev, commercial manager, growth manager, 商务经理, 商务专员, 市场拓展]
     task:
       - [screening potential business partners, 筛选潜在合作伙伴]
       - [negotiating a revenue-sharing deal, 洽谈收入分成合作]
@@ -247,7 +247,7 @@ positions:
       - [a mobile order-taking app, 访销下单软件]
   - code: sales-assistant
     title: [Sales Assistant, 销售助理]
-    aliases: [sales coordinator, sales support, 销售内勤, 商务助理, 销售文员, 销售运营]
+    aliases: [sales coordinator, sales support, sales operations analyst, sales administrator, order processor, 销售内勤, 商务助理, 销售文员, 销售运营]
     task:
       - [entering and tracking sales orders, 录入并跟踪销售订单]
       - [preparing a quotation for a salesperson, 为业务员制作报价单]
@@ -263,7 +263,7 @@ positions:
       - [the ERP sales order module, ERP销售订单模块]
   - code: bid-specialist
     title: [Bid Specialist, 投标专员]
-    aliases: [proposal writer, tender specialist, 标书专员, 招投标专员, 标书制作]
+    aliases: [proposal writer, tender specialist, bid writer, 标书专员, 招投标专员, 标书制作, 标书员, 投标员, 工程投标专员]
     task:
       - [analysing the requirements of a tender, 解读招标文件的要求]
       - [compiling the commercial section of a bid, 编制商务标书]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: primary-school-teacher
     title: [Primary School Teacher, 小学教师]
-    aliases: [elementary teacher, teacher, 小学老师, 老师, 教师, 全科教师]
+    aliases: [elementary teacher, teacher, school teacher, 小学老师, 老师, 教师, 全科教师]
     task:
       - [establishing routines with first graders, 给一年级新生建立课堂常规]
       - [teaching early reading, 教低年级学生识字阅读]
@@ -78,7 +78,7 @@ positions:
     problem:
       - [essays built from memorised templates, 学生作文千篇一律]
       - [students skipping the set classics, 学生不愿读名著]
-      - [an unexpected reading of a text, 学生对课文提出另类解读]
+      - [a student's unexpected reading of a text, 学生对课文提出另类解读]
     tool:
       - [close reading, 文本细读法]
       - [the national Chinese textbook, 统编语文教材]
@@ -229,7 +229,7 @@ positions:
       - [a circuit training layout, 循环练习法]
   - code: school-music-teacher
     title: [School Music Teacher, 音乐教师]
-    aliases: [music teacher, choir teacher, 音乐老师, 小学音乐老师, 中学音乐老师]
+    aliases: [music teacher, choir teacher, band director, 音乐老师, 小学音乐老师, 中学音乐老师]
     task:
       - [teaching a class to sing in parts, 教全班唱多声部歌曲]
       - [leading a music appreciation lesson, 上音乐欣赏课]
@@ -307,3 +307,35 @@ positions:
       - [a class code of conduct, 班级公约]
       - [a homeroom journal, 班主任工作手册]
       - [end-of-term student comments, 学生期末评语]
+  - code: secondary-school-teacher
+    title: [Secondary School Teacher, 中学教师]
+    aliases: [teacher, high school teacher, middle school teacher, drama teacher, business teacher, head of department, 老师, 教师, 初中老师, 高中老师]
+    task:
+      - [planning a teaching unit for teenagers, 设计中学单元教学方案]
+      - [going over a midterm exam with a class, 讲评期中考试试卷]
+      - [organising revision for a leaving exam, 组织毕业班复习备考]
+      - [setting homework for mixed abilities, 给不同水平的学生分层布置作业]
+    problem:
+      - [a teenager openly defying instructions, 学生在课堂上公开顶撞]
+      - [homework being copied across a class, 班里抄作业成风]
+      - [a strong student's marks suddenly dropping, 优等生成绩突然下滑]
+    tool:
+      - [a secondary curriculum standard, 中学课程标准]
+      - [a question-by-question exam analysis, 考试逐题得分分析表]
+      - [guided study worksheets, 导学案]
+  - code: substitute-teacher
+    title: [Substitute Teacher, 代课老师]
+    aliases: [supply teacher, cover teacher, relief teacher, cover supervisor, 代课教师, 临聘教师]
+    task:
+      - [settling a class on first meeting, 稳住初次见面的班级]
+      - [picking up another teacher's lesson plan, 接着原任老师的教案上课]
+      - [learning pupils' names quickly, 快速记住学生的名字]
+      - [handing a class back to its teacher, 向原任老师交还班级]
+    problem:
+      - [arriving to find no lesson materials, 到校才发现没有教学材料]
+      - [pupils testing an unfamiliar teacher, 学生故意试探新来的老师]
+      - [a cover lesson in an unfamiliar subject, 临时要代不熟悉的科目]
+    tool:
+      - [a class seating plan, 班级座位表]
+      - [a set of reserve lesson activities, 备用课堂活动方案]
+      - [a cover lesson record, 代课记录表]

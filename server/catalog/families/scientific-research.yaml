@@ -53,7 +53,7 @@ questions:
 positions:
   - code: research-scientist
     title: [Research Scientist, 科研人员]
-    aliases: [researcher, postdoc, research fellow, 研究员, 博士后, 科学家]
+    aliases: [researcher, postdoc, research fellow, scientist, PhD student, 研究员, 博士后, 科学家]
     task:
       - [writing a research grant proposal, 撰写科研基金申请书]
       - [identifying a gap in the literature, 从文献中找到研究空白]
@@ -69,7 +69,7 @@ positions:
       - [a research roadmap, 研究技术路线图]
   - code: laboratory-research-assistant
     title: [Laboratory Research Assistant, 实验室研究助理]
-    aliases: [research assistant, lab technician, lab assistant, 实验员, 研究助理, 实验室技术员]
+    aliases: [research assistant, lab technician, lab assistant, research technician, science technician, 实验员, 研究助理, 实验室技术员]
     task:
       - [making up buffers, 配制缓冲液]
       - [running a pilot experiment, 做预实验]
@@ -85,7 +85,7 @@ positions:
       - [a refrigerated centrifuge, 冷冻离心机]
   - code: molecular-biologist
     title: [Molecular Biologist, 分子生物学研究员]
-    aliases: [biologist, biology researcher, 生物研究员, 分子实验员, 生物研发工程师]
+    aliases: [biologist, biology researcher, biochemist, geneticist, biotechnologist, 生物研究员, 分子实验员, 生物研发工程师]
     task:
       - [cloning a gene into a plasmid, 构建基因表达质粒]
       - [designing PCR primers, 设计PCR引物]
@@ -245,7 +245,7 @@ positions:
       - [a proof assistant, 形式化证明工具]
   - code: ecologist
     title: [Ecologist, 生态学研究员]
-    aliases: [wildlife biologist, conservation scientist, 生态调查员, 生物多样性研究员, 生态学家]
+    aliases: [wildlife biologist, conservation scientist, marine biologist, conservationist, botanist, 生态调查员, 生物多样性研究员, 生态学家]
     task:
       - [laying out vegetation plots, 布设植被样方]
       - [estimating a wild population, 估算野生种群数量]
@@ -291,3 +291,19 @@ positions:
       - [Astropy, Astropy工具包]
       - [an astronomical spectrograph, 天文光谱仪]
       - [the Gaia star catalogue, 盖亚星表]
+  - code: economist
+    title: [Economist, 经济研究员]
+    aliases: [economic analyst, macro analyst, 经济学家, 宏观研究员, 经济分析师]
+    task:
+      - [forecasting economic growth, 预测经济增速]
+      - [interpreting a new inflation release, 解读最新的通胀数据]
+      - [estimating the effect of a tax change, 测算税收调整的影响]
+      - [writing an economic outlook, 撰写经济形势展望]
+    problem:
+      - [official statistics being heavily revised, 官方统计数据大幅修订]
+      - [leading indicators pointing in opposite directions, 几项先行指标相互矛盾]
+      - [a sudden shock invalidating a forecast, 突发冲击让原有预测失效]
+    tool:
+      - [a vector autoregression model, 向量自回归模型]
+      - [input-output tables, 投入产出表]
+      - [seasonal adjustment methods, 季节调整方法]

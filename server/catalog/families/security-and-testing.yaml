@@ -53,7 +53,7 @@ questions:
 positions:
   - code: software-tester
     title: [Software Tester, 软件测试工程师]
-    aliases: [QA engineer, QA analyst, manual tester, 软件测试, 功能测试, 测试员]
+    aliases: [QA engineer, QA analyst, manual tester, tester, QA, QA tester, 软件测试, 功能测试, 测试员, 测试, 测试工程师]
     task:
       - [writing test cases from a requirement, 根据需求编写测试用例]
       - [choosing the scope of a regression run, 确定回归测试的范围]
@@ -150,7 +150,7 @@ positions:
       - [a requirements traceability matrix, 需求跟踪矩阵]
   - code: cybersecurity-engineer
     title: [Cybersecurity Engineer, 网络安全工程师]
-    aliases: [security engineer, information security engineer, 网络安全, 信息安全, 安全运维, 网安]
+    aliases: [security engineer, information security engineer, security analyst, infosec, cyber security analyst, network security, 网络安全, 信息安全, 安全运维, 网安]
     task:
       - [hardening servers to a security baseline, 按安全基线加固服务器]
       - [reviewing firewall rules, 梳理防火墙策略]
@@ -170,7 +170,7 @@ positions:
     task:
       - [agreeing the scope of an authorised test, 确定授权测试的范围]
       - [testing an application for broken access control, 检测应用的越权漏洞]
-      - [demonstrating impact without harming data, 在不破坏数据时验证危害]
+      - [demonstrating impact without harming data, 在不破坏数据的前提下验证危害]
       - [writing a penetration test report, 撰写渗透测试报告]
     problem:
       - [a promising lead outside the agreed scope, 发现的线索超出授权范围]
@@ -238,7 +238,7 @@ positions:
       - [writing a security gap report, 编写安全差距分析报告]
     problem:
       - [security policies that exist only on paper, 安全制度只停留在纸面]
-      - [evidence created just before the assessment, 测评证据是临时补造的]
+      - [evidence created just before the assessment, 测评证据被发现是临时补造]
       - [administrators sharing one privileged account, 多名管理员共用特权账号]
     tool:
       - [the ISO 27001 standard, ISO 27001标准]
@@ -279,7 +279,7 @@ positions:
       - [a formal risk acceptance record, 风险接受审批单]
   - code: online-fraud-analyst
     title: [Online Fraud Analyst, 业务风控分析师]
-    aliases: [anti-fraud analyst, fraud strategy analyst, 反欺诈, 风控策略, 反作弊, 业务安全]
+    aliases: [anti-fraud analyst, fraud strategy analyst, fraud investigator, 反欺诈, 风控策略, 反作弊, 业务安全]
     task:
       - [writing rules against promotion abuse, 制定防薅羊毛的风控规则]
       - [identifying rings of fake accounts, 识别虚假账号团伙]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: security-guard
     title: [Security Guard, 保安]
-    aliases: [security officer, watchman, 保安员, 安保, 小区保安, 巡逻保安, 形象岗]
+    aliases: [security officer, watchman, night watchman, campus security, hospital security, bank guard, patrol officer, mall security, retail security, 保安员, 安保, 小区保安, 巡逻保安, 形象岗, 校园保安, 医院保安, 银行保安, 巡逻员]
     task:
       - [patrolling a site at night, 在夜间巡逻责任区]
       - [challenging an unknown person on site, 询问区域内的陌生人]
@@ -151,7 +151,7 @@ positions:
       - [a graphic alarm display, 消防图形显示装置]
   - code: security-screener
     title: [Security Screener, 安检员]
-    aliases: [security checkpoint officer, baggage screener, 地铁安检员, 高铁安检, 安检, 车站安检员]
+    aliases: [security checkpoint officer, baggage screener, TSA agent, airport security, 地铁安检员, 高铁安检, 安检, 车站安检员]
     task:
       - [reading baggage X-ray images, 判读行李X光图像]
       - [hand-searching a passenger, 对乘客进行手检]
@@ -186,7 +186,7 @@ positions:
     aliases: [armored car guard, cash escort, 武装押运, 运钞员, 金融押运, 守押员]
     task:
       - [handing over cash boxes at a branch, 在网点交接款箱]
-      - [standing guard during loading, 在装卸款箱时警戒]
+      - [standing guard during loading, 为装卸款箱担任警戒]
       - [drawing and returning a duty weapon, 领用和交还枪弹]
       - [checking an armoured vehicle before departure, 在出车前检查运钞车]
     problem:
@@ -196,14 +196,14 @@ positions:
     tool:
       - [a ballistic vest and helmet, 防弹衣和头盔]
       - [a cash box tracking scanner, 款箱交接扫描终端]
-      - [the two-person rule, 双人守押制度]
+      - [a cash escort handover log, 押运交接登记簿]
   - code: event-security-steward
     title: [Event Security Steward, 活动安保员]
-    aliases: [crowd steward, bouncer, 演唱会安保, 临时保安, 赛事安保, 酒吧内保]
+    aliases: [crowd steward, bouncer, door supervisor, steward, crowd marshal, 演唱会安保, 临时保安, 赛事安保, 酒吧内保]
     task:
       - [controlling entry to a concert, 把守演唱会入场口]
       - [watching crowd density at the stage, 观察舞台前的人群密度]
-      - [dispersing a crowd after a show, 在散场时分流人群]
+      - [dispersing a crowd after a show, 分流散场人群]
       - [removing a disruptive spectator, 带离闹事的观众]
     problem:
       - [a crowd surging against a barrier, 人群涌向护栏]
@@ -213,54 +213,6 @@ positions:
       - [crowd control barriers, 铁马护栏]
       - [an accreditation zone chart, 证件通行区域图]
       - [a loudhailer, 手持喊话器]
-  - code: campus-security-officer
-    title: [Campus Security Officer, 校园保安]
-    aliases: [school guard, campus safety officer, 学校保安, 幼儿园保安, 高校保卫, 校警]
-    task:
-      - [guarding the school gate at dismissal, 在放学时值守校门]
-      - [verifying a pupil's permission to leave, 核验学生离校手续]
-      - [patrolling dormitories and the perimeter, 巡查宿舍区和围墙]
-      - [taking part in a lockdown drill, 参加校园防暴演练]
-    problem:
-      - [an outsider trying to force the school gate, 校外人员强闯校门]
-      - [pupils climbing over the wall, 学生翻墙外出]
-      - [someone loitering outside the school, 有人在校门外长时间徘徊]
-    tool:
-      - [a school panic button, 校园一键报警装置]
-      - [anti-ram bollards, 防冲撞升降柱]
-      - [a pupil pickup card, 学生接送卡]
-  - code: hospital-security-officer
-    title: [Hospital Security Officer, 医院保安]
-    aliases: [healthcare security officer, hospital guard, 医院安保, 急诊保安, 医院保卫]
-    task:
-      - [keeping order in the emergency department, 维持急诊区秩序]
-      - [enforcing ward visiting hours, 执行病区探视规定]
-      - [keeping the ambulance bay clear, 保持急救通道畅通]
-      - [helping to find a wandering patient, 协助寻找走失患者]
-    problem:
-      - [a relative threatening a doctor, 家属威胁医生]
-      - [touts selling clinic appointments, 号贩子在门诊倒号]
-      - [thefts from wards at night, 病房夜间发生盗窃]
-    tool:
-      - [a clinic duress alarm, 诊室紧急报警按钮]
-      - [a hospital entrance scanner, 医院入口安检门]
-      - [a stab-resistant vest, 防刺服]
-  - code: bank-security-guard
-    title: [Bank Security Guard, 银行保安]
-    aliases: [bank guard, branch security officer, 银行安保, 网点保安, 银行大堂保安]
-    task:
-      - [checking a branch before it opens, 在网点开门前做安全检查]
-      - [inspecting cash machines for tampering, 检查取款机有无加装物]
-      - [watching over a large cash withdrawal, 留意大额取现客户的安全]
-      - [securing the entrance for a cash delivery, 在运钞车到达时清场警戒]
-    problem:
-      - [a customer being coached by phone scammers, 客户边接诈骗电话边转账]
-      - [a bag abandoned in the banking hall, 营业厅里有无主包裹]
-      - [a customer asking a guard to enter a PIN, 客户让保安代输密码]
-    tool:
-      - [a police-linked alarm, 110联网报警器]
-      - [a robbery response plan, 防抢劫应急预案]
-      - [a self-service area inspection log, 自助区巡查登记簿]
   - code: alarm-response-officer
     title: [Alarm Response Officer, 联网报警处置员]
     aliases: [mobile patrol officer, keyholder guard, 机动保安, 联网报警巡查员, 夜间巡防员]

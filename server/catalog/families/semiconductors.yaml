@@ -144,7 +144,7 @@ positions:
       - [an antenna rule violation, 版图出现天线效应违例]
       - [a latch-up risk between wells, 阱间存在闩锁风险]
     tool:
-      - [Virtuoso layout editor, Virtuoso版图编辑器]
+      - [the Virtuoso layout editor, Virtuoso版图编辑器]
       - [Calibre physical verification, Calibre物理验证工具]
       - [a foundry design rule manual, 晶圆厂设计规则手册]
   - code: lithography-process-engineer

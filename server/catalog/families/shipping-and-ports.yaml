@@ -86,7 +86,7 @@ positions:
       - [the collision regulations, 国际海上避碰规则]
   - code: deckhand
     title: [Deckhand, 水手]
-    aliases: [able seaman, seafarer, 船员, 海员, 水手长, 普通船员]
+    aliases: [able seaman, seafarer, sailor, seaman, merchant navy, yacht crew, 船员, 海员, 水手长, 普通船员]
     task:
       - [handling lines on the forecastle, 在船艏带缆]
       - [steering to helm orders, 按舵令操舵]
@@ -182,7 +182,7 @@ positions:
       - [a marine VHF radio, 船用甚高频电台]
   - code: stevedore
     title: [Stevedore, 码头装卸工]
-    aliases: [dockworker, longshoreman, 码头工人, 港口装卸工, 绑扎工]
+    aliases: [dockworker, longshoreman, docker, port worker, 码头工人, 港口装卸工, 绑扎工]
     task:
       - [lashing containers on deck, 绑扎甲板集装箱]
       - [hooking on steel coils in a hold, 在舱内给卷钢挂钩]

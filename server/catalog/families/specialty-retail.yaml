@@ -53,7 +53,7 @@ questions:
 positions:
   - code: car-sales-consultant
     title: [Car Sales Consultant, 汽车销售顾问]
-    aliases: [car salesperson, auto sales, 汽车销售, 4S店销售, 新能源汽车销售, 卖车]
+    aliases: [car salesperson, auto sales, car salesman, car dealer, 汽车销售, 4S店销售, 新能源汽车销售, 卖车]
     task:
       - [giving a walk-around vehicle presentation, 做六方位绕车介绍]
       - [accompanying a test drive, 陪同客户试乘试驾]
@@ -122,7 +122,7 @@ positions:
       - [helping a couple choose rings, 帮情侣挑选对戒]
       - [explaining diamond grades, 讲解钻石4C等级]
       - [calculating an old gold exchange, 核算黄金以旧换新]
-      - [counting showcase pieces at handover, 在交班时清点柜内首饰]
+      - [counting showcase pieces at handover, 交班清点柜内首饰]
     problem:
       - [a stone falling out of a sold ring, 售出的戒指掉钻]
       - [a dispute over fixed-price gold, 顾客对一口价黄金有异议]
@@ -149,7 +149,7 @@ positions:
       - [presentation gloves and trays, 展示手套和托盘]
   - code: mobile-phone-salesperson
     title: [Mobile Phone Salesperson, 手机销售员]
-    aliases: [phone shop assistant, electronics sales, 手机导购, 数码销售, 手机店店员]
+    aliases: [phone shop assistant, electronics sales, 手机导购, 数码销售, 手机店店员, 卖手机]
     task:
       - [demonstrating a phone's camera, 演示手机拍照功能]
       - [moving data to a new handset, 帮顾客把数据迁到新机]

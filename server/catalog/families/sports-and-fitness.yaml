@@ -53,7 +53,7 @@ questions:
 positions:
   - code: personal-trainer
     title: [Personal Trainer, 健身教练]
-    aliases: [fitness coach, gym instructor, 私教, 私人教练, 健身私教, 巡场教练]
+    aliases: [fitness coach, gym instructor, PT, fitness instructor, gym trainer, 私教, 私人教练, 健身私教, 巡场教练]
     task:
       - [assessing a new gym member, 给新会员做体测评估]
       - [teaching a barbell squat, 教会员做杠铃深蹲]
@@ -101,7 +101,7 @@ positions:
       - [a stability chair, 稳踏椅]
   - code: group-fitness-instructor
     title: [Group Fitness Instructor, 团课教练]
-    aliases: [aerobics instructor, spin instructor, 操课教练, 单车教练, 健身操教练, 尊巴教练]
+    aliases: [aerobics instructor, spin instructor, Zumba instructor, 操课教练, 单车教练, 健身操教练, 尊巴教练]
     task:
       - [matching a routine to music, 按音乐编排操课动作]
       - [cueing the next move in advance, 提前给出动作口令]
@@ -114,7 +114,7 @@ positions:
     tool:
       - [a headset microphone, 头戴式麦克风]
       - [a group heart rate display, 团课心率大屏]
-      - [thirty-two-count phrasing, 三十二拍乐句]
+      - [music phrasing counts, 音乐数拍法]
   - code: swimming-coach
     title: [Swimming Coach, 游泳教练]
     aliases: [swim teacher, swimming instructor, 游泳老师, 少儿游泳教练, 游泳私教]
@@ -133,11 +133,11 @@ positions:
       - [swimming grade standards, 游泳等级标准]
   - code: lifeguard
     title: [Lifeguard, 救生员]
-    aliases: [pool lifeguard, beach lifeguard, 游泳救生员, 泳池救生员, 水上救生]
+    aliases: [pool lifeguard, beach lifeguard, leisure attendant, 游泳救生员, 泳池救生员, 水上救生]
     task:
       - [scanning a crowded pool, 巡视拥挤的泳池]
       - [towing a casualty to the edge, 把溺水者拖带上岸]
-      - [clearing the pool at closing, 在闭场时清场]
+      - [clearing the pool at closing, 做闭场清场检查]
       - [rotating lifeguard positions, 轮换救生观察岗]
     problem:
       - [a swimmer motionless underwater, 泳客在水下一动不动]
@@ -154,7 +154,7 @@ positions:
       - [teaching children to dribble, 教孩子运球]
       - [rebuilding a player's shooting form, 纠正球员的投篮姿势]
       - [drilling the pick and roll, 演练挡拆配合]
-      - [using a timeout in a close game, 在比分胶着时布置暂停]
+      - [using a timeout in a close game, 利用关键暂停布置战术]
     problem:
       - [a player who never passes, 有球员从不传球]
       - [a team rattled by a full-court press, 球队被全场紧逼打乱]
@@ -165,7 +165,7 @@ positions:
       - [a shot chart, 投篮分布图]
   - code: football-coach
     title: [Football Coach, 足球教练]
-    aliases: [soccer coach, youth football coach, 足球青训教练, 少儿足球教练, 足球老师]
+    aliases: [soccer coach, youth football coach, sports coach, 足球青训教练, 少儿足球教练, 足球老师]
     task:
       - [coaching a first touch, 训练球员停球]
       - [designing a small-sided game, 设计小场地对抗]
@@ -197,7 +197,7 @@ positions:
       - [court target markers, 落点标志物]
   - code: martial-arts-instructor
     title: [Martial Arts Instructor, 武术搏击教练]
-    aliases: [taekwondo instructor, boxing coach, 跆拳道教练, 武术教练, 拳击教练, 散打教练]
+    aliases: [taekwondo instructor, boxing coach, karate instructor, 跆拳道教练, 武术教练, 拳击教练, 散打教练]
     task:
       - [teaching stance and guard, 教基本站架和防守]
       - [holding pads for combinations, 持靶带练组合动作]
@@ -245,7 +245,7 @@ positions:
       - [a GPS training vest, GPS运动背心]
   - code: professional-athlete
     title: [Professional Athlete, 职业运动员]
-    aliases: [athlete, sports player, 运动员, 职业球员, 陪练]
+    aliases: [athlete, sports player, footballer, football player, 运动员, 职业球员, 陪练]
     task:
       - [studying an opponent before a match, 在赛前研究对手]
       - [following a competition-day routine, 执行比赛日准备流程]
@@ -277,7 +277,7 @@ positions:
       - [the official rulebook, 竞赛规则]
   - code: fitness-club-manager
     title: [Fitness Club Manager, 健身房店长]
-    aliases: [gym manager, sports centre manager, 健身房经理, 场馆运营, 体育馆管理, 会籍经理]
+    aliases: [gym manager, sports centre manager, leisure centre manager, 健身房经理, 场馆运营, 体育馆管理, 会籍经理]
     competencies: [professional_knowledge, communication, planning, customer_focus, integrity, leadership]
     task:
       - [running a membership presale, 组织会籍预售]

@@ -53,9 +53,9 @@ questions:
 positions:
   - code: retail-cashier
     title: [Retail Cashier, 收银员]
-    aliases: [cashier, checkout operator, 超市收银员, 收银, 商场收银]
+    aliases: [cashier, checkout operator, till operator, till worker, self checkout attendant, bagger, 超市收银员, 收银, 商场收银, 收营员]
     task:
-      - [cashing up a till at closing, 在闭店时清点收银款]
+      - [cashing up a till at closing, 清点当日收银款]
       - [scanning and bagging a full trolley, 给整车商品扫码装袋]
       - [taking a payment split between vouchers and cash, 办理券加现金的组合支付]
       - [voiding an item rung up twice, 撤销重复扫码的商品]
@@ -69,7 +69,7 @@ positions:
       - [a security tag remover, 防盗扣解扣器]
   - code: retail-sales-associate
     title: [Retail Sales Associate, 导购员]
-    aliases: [shop assistant, store clerk, 营业员, 店员, 售货员, 导购]
+    aliases: [shop assistant, store clerk, sales assistant, shop worker, store associate, retail assistant, retail worker, sales associate, shop floor assistant, customer assistant, store assistant, shopkeeper, key holder, retail advisor, sales advisor, sales clerk, retail, Christmas temp, shop staff, greeter, 营业员, 店员, 售货员, 导购]
     task:
       - [approaching a shopper who is just browsing, 接待只想随便看看的顾客]
       - [suggesting an add-on purchase, 做连带推荐]
@@ -85,7 +85,7 @@ positions:
       - [a product selling-point card, 商品卖点卡]
   - code: store-manager
     title: [Store Manager, 门店店长]
-    aliases: [shop manager, retail manager, 店长, 副店长, 储备店长, 超市店长]
+    aliases: [shop manager, retail manager, assistant manager, retail supervisor, shift supervisor, department manager, floor manager, branch manager, duty manager, supermarket manager, 店长, 副店长, 储备店长, 超市店长]
     competencies: [professional_knowledge, customer_focus, attention_to_detail, teamwork, integrity, leadership]
     task:
       - [breaking a monthly store target down by person, 把门店月目标分解到人]
@@ -102,7 +102,7 @@ positions:
       - [an opening and closing checklist, 开闭店检查表]
   - code: shelf-stocker
     title: [Shelf Stocker, 理货员]
-    aliases: [shelf filler, stock clerk, 超市理货员, 补货员, 上货员]
+    aliases: [shelf filler, stock clerk, shelf stacker, stocker, supermarket assistant, grocery clerk, merchandiser, stockroom assistant, night fill, replenishment assistant, 超市理货员, 补货员, 上货员, 超市员工]
     task:
       - [filling shelves from a delivery cage, 把到货商品补上货架]
       - [rotating shelf stock by date, 按生产日期翻排商品]
@@ -118,7 +118,7 @@ positions:
       - [a near-expiry goods log, 临期商品登记表]
   - code: convenience-store-clerk
     title: [Convenience Store Clerk, 便利店店员]
-    aliases: [convenience store assistant, night clerk, 便利店营业员, 便利店夜班, 零食店店员]
+    aliases: [convenience store assistant, night clerk, newsagent, 便利店营业员, 便利店夜班, 零食店店员]
     task:
       - [preparing the hot food counter for breakfast, 准备早餐时段的鲜食]
       - [ordering tomorrow's rice balls and sandwiches, 订次日的饭团和三明治]
@@ -134,7 +134,7 @@ positions:
       - [a convenience store ordering tablet, 便利店订货平板]
   - code: fresh-produce-clerk
     title: [Fresh Produce Clerk, 生鲜员]
-    aliases: [produce assistant, greengrocer, 果蔬理货员, 水果店店员, 称重员, 生鲜营业员]
+    aliases: [produce assistant, greengrocer, deli assistant, deli counter, fishmonger, 果蔬理货员, 水果店店员, 称重员, 生鲜营业员]
     task:
       - [grading a morning fruit delivery, 分选早上到店的水果]
       - [trimming and reviving leafy greens, 给叶菜修整保鲜]
@@ -166,7 +166,7 @@ positions:
       - [a commercial meat mincer, 商用绞肉机]
   - code: in-store-promoter
     title: [In-Store Promoter, 促销员]
-    aliases: [product demonstrator, brand promoter, 超市促销, 临促, 试吃员]
+    aliases: [product demonstrator, brand promoter, brand ambassador, 超市促销, 临促, 试吃员]
     task:
       - [running a tasting stand, 组织现场试吃]
       - [demonstrating a new product to passers-by, 向过往顾客演示新品]
@@ -198,7 +198,7 @@ positions:
       - [a store traffic heat map, 卖场客流热力图]
   - code: retail-area-manager
     title: [Retail Area Manager, 零售区域督导]
-    aliases: [district manager, retail supervisor, 门店督导, 营运督导, 巡店督导]
+    aliases: [district manager, retail supervisor, area manager, regional manager, 门店督导, 营运督导, 巡店督导]
     competencies: [professional_knowledge, customer_focus, attention_to_detail, teamwork, integrity, leadership]
     task:
       - [auditing a branch on a store visit, 开展巡店检查]
@@ -251,7 +251,7 @@ positions:
     task:
       - [confirming the grade and fuelling a car, 确认油品并给车辆加油]
       - [supervising a tanker unloading, 监护油罐车卸油]
-      - [reading pump totals at shift change, 在交班时抄录油枪泵码]
+      - [reading pump totals at shift change, 抄录交班油枪泵码]
       - [offering shop goods on the forecourt, 在加油现场推荐非油商品]
     problem:
       - [the wrong fuel put into a car, 给车辆加错油]
@@ -263,7 +263,7 @@ positions:
       - [an underground tank gauge, 油罐液位仪]
   - code: store-service-desk-clerk
     title: [Store Service Desk Clerk, 商场客服台专员]
-    aliases: [returns desk clerk, mall concierge, 服务台, 超市客服, 商场总台]
+    aliases: [returns desk clerk, mall concierge, customer service desk, 服务台, 超市客服, 商场总台]
     task:
       - [processing an over-the-counter return, 办理到店退换货]
       - [issuing a prepaid gift card, 发售预付购物卡]

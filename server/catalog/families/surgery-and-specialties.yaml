@@ -53,7 +53,7 @@ questions:
 positions:
   - code: general-surgeon
     title: [General Surgeon, 普外科医生]
-    aliases: [surgeon, surgical doctor, 外科医生, 普通外科医师, 胃肠外科医生, 肝胆外科医生]
+    aliases: [surgeon, surgical doctor, 外科医生, 普通外科医师, 胃肠外科医生, 肝胆外科医生, 外科大夫]
     task:
       - [assessing an acute abdomen, 诊治急腹症]
       - [removing an inflamed gallbladder, 切除发炎的胆囊]
@@ -69,7 +69,7 @@ positions:
       - [an enhanced recovery protocol, 加速康复外科方案]
   - code: orthopedic-surgeon
     title: [Orthopedic Surgeon, 骨科医生]
-    aliases: [orthopaedic doctor, orthopedist, 骨科医师, 创伤骨科医生, 脊柱外科医生]
+    aliases: [orthopaedic doctor, orthopedist, orthopaedic surgeon, 骨科医师, 创伤骨科医生, 脊柱外科医生, 骨科大夫]
     task:
       - [reducing a displaced fracture, 复位移位的骨折]
       - [planning a knee replacement, 规划膝关节置换手术]
@@ -85,7 +85,7 @@ positions:
       - [the AO fracture classification, AO骨折分型]
   - code: obstetrician-and-gynecologist
     title: [Obstetrician and Gynecologist, 妇产科医生]
-    aliases: [OB-GYN, gynecologist, obstetrician, 妇科医生, 产科医生]
+    aliases: [OB-GYN, gynecologist, obstetrician, gynaecologist, 妇科医生, 产科医生, 妇科大夫]
     task:
       - [performing a cesarean section, 做剖宫产手术]
       - [managing pre-eclampsia, 诊治子痫前期]
@@ -101,7 +101,7 @@ positions:
       - [obstetric forceps, 产钳]
   - code: anesthesiologist
     title: [Anesthesiologist, 麻醉医生]
-    aliases: [anaesthetist, anesthesia doctor, 麻醉师, 麻醉科医师]
+    aliases: [anaesthetist, anesthesia doctor, anaesthetic technician, 麻醉师, 麻醉科医师]
     task:
       - [making a pre-anesthetic visit, 做麻醉前访视]
       - [inducing general anesthesia, 实施全麻诱导]
@@ -133,7 +133,7 @@ positions:
       - [an intracranial pressure monitor, 颅内压监测仪]
   - code: cardiothoracic-surgeon
     title: [Cardiothoracic Surgeon, 心胸外科医生]
-    aliases: [thoracic surgeon, cardiac surgeon, 胸外科医生, 心脏外科医生]
+    aliases: [thoracic surgeon, cardiac surgeon, heart surgeon, 胸外科医生, 心脏外科医生]
     task:
       - [performing a lung lobectomy, 做肺叶切除术]
       - [grafting a coronary artery, 做冠状动脉搭桥]

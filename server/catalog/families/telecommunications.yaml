@@ -69,7 +69,7 @@ positions:
       - [a bit error rate tester, 误码仪]
   - code: broadband-installer
     title: [Broadband Installer, 宽带装维员]
-    aliases: [broadband technician, cable installer, internet installer, 宽带安装, 装维工程师, 智家工程师]
+    aliases: [broadband technician, cable installer, internet installer, cable guy, cable technician, 宽带安装, 装维工程师, 智家工程师]
     task:
       - [running a fibre drop into a home, 布放入户皮线光缆]
       - [activating a customer's optical modem, 开通注册用户的光猫]
@@ -161,7 +161,7 @@ positions:
       - [working and backup paths sharing one cable, 主备路由走了同一条光缆]
     tool:
       - [an optical spectrum analyser, 光谱分析仪]
-      - [OTN overhead alarms, OTN开销告警]
+      - [OTN overhead alarms, OTN告警分析工具]
       - [erbium-doped fibre amplifiers, 掺铒光纤放大器]
   - code: telecom-design-engineer
     title: [Telecom Design Engineer, 通信设计工程师]
@@ -249,7 +249,7 @@ positions:
     aliases: [DAS engineer, indoor coverage engineer, 室分工程师, 室分设计, 室分施工]
     task:
       - [placing antennas across a shopping mall, 布置商场的室分天线]
-      - [covering lifts and underground car parks, 解决电梯与地库覆盖]
+      - [covering lifts and underground car parks, 解决电梯与地库的信号覆盖]
       - [combining several operators on one system, 实现多运营商信号合路]
       - [walk-testing a finished building, 对完工楼宇做步行测试]
     problem:

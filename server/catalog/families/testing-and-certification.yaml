@@ -53,7 +53,7 @@ questions:
 positions:
   - code: analytical-chemist
     title: [Analytical Chemist, 化学分析员]
-    aliases: [chemical analyst, lab analyst, 化验员, 理化检测员, 仪器分析员, 检测员]
+    aliases: [chemical analyst, lab analyst, chemist, chemistry lab technician, QC chemist, 化验员, 理化检测员, 仪器分析员, 检测员]
     task:
       - [developing a chromatography method, 开发色谱分析方法]
       - [standardising a titrant, 标定滴定液]
@@ -285,7 +285,7 @@ positions:
       - [comparing national and international standards, 比对国内外标准差异]
       - [proposing a new standard project, 申报标准立项]
     problem:
-      - [committee members deadlocked over a limit, 起草单位对指标争执不下]
+      - [a committee deadlock over a limit, 起草单位对指标争执不下]
       - [a patent embedded in a draft standard, 标准草案涉及专利]
       - [withdrawn standards still in use, 作废标准仍在使用]
     tool:

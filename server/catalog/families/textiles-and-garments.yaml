@@ -291,3 +291,35 @@ positions:
       - [a needle bar height gauge, 针杆高度规]
       - [a sewing motor control box, 缝纫机电控箱]
       - [a sewing machine parts book, 缝纫机零件图册]
+  - code: fashion-designer
+    title: [Fashion Designer, 服装设计师]
+    aliases: [clothing designer, apparel designer, garment designer, costume designer, textile designer, 女装设计师, 男装设计师, 童装设计师, 时装设计]
+    task:
+      - [planning a seasonal clothing collection, 规划一季服装系列]
+      - [choosing fabrics and trims for a style, 为新款挑选面辅料]
+      - [running a fitting on a first sample, 组织头版样衣试穿]
+      - [turning a trend into a wearable style, 把流行趋势转化为实穿款式]
+    problem:
+      - [a sample that looks nothing like the sketch, 样衣效果与设计稿相差很大]
+      - [a style coming in over its target cost, 新款服装成本超出目标]
+      - [a chosen fabric going out of stock, 选定的面料突然断货]
+    tool:
+      - [flat technical sketches, 服装款式图]
+      - [a seasonal mood board, 季度灵感板]
+      - [a dress form for draping, 立裁人台]
+  - code: tailor
+    title: [Tailor, 裁缝]
+    aliases: [dressmaker, alterations tailor, seamstress, 改衣师, 服装定制师, 量体师]
+    task:
+      - [measuring a customer for a suit, 为定制西装的顾客量体]
+      - [shortening lined jacket sleeves, 改短带里布的西装袖]
+      - [taking in a formal dress, 给礼服收腰改小]
+      - [mending a tear invisibly, 织补衣物破洞]
+    problem:
+      - [too little seam allowance to let a garment out, 缝份不够无法放大衣服]
+      - [a customer disliking the fit at collection, 顾客取衣时嫌不合身]
+      - [a jacket collar standing away from the neck, 西装后领不贴脖子]
+    tool:
+      - [a blind hemming machine, 暗缝撬边机]
+      - [tailor's shears, 裁缝剪]
+      - [a customer measurement card, 顾客量体单]

@@ -65,7 +65,7 @@ positions:
       - [diarrhea after starting a herbal formula, 患者服汤药后腹泻]
     tool:
       - [six-channel pattern differentiation, 六经辨证]
-      - [the Treatise on Cold Damage, 《伤寒论》]
+      - [classical Shanghan Lun formulas, 《伤寒论》的经方]
       - [a TCM case record, 中医医案]
   - code: acupuncturist
     title: [Acupuncturist, 针灸师]
@@ -138,7 +138,7 @@ positions:
       - [soaking herbs before boiling, 浸泡待煎的饮片]
       - [timing herbs that go in first or last, 把握先煎后下的时间]
       - [reducing a herbal paste, 给膏方浓缩收膏]
-      - [cleaning pots between prescriptions, 在换方时清洗煎药锅]
+      - [cleaning pots between prescriptions, 换方清洗煎药锅]
     problem:
       - [a scorched pot of herbs, 药材煎煳]
       - [swollen decoction pouches, 药液袋胀袋]
@@ -210,7 +210,7 @@ positions:
     tool:
       - [cycle-based herbal therapy, 中药周期疗法]
       - [a basal temperature chart, 基础体温表]
-      - [Fu Qingzhu's Gynecology, 《傅青主女科》]
+      - [classical gynaecology formulas, 《傅青主女科》的方剂]
   - code: moxibustion-therapist
     title: [Moxibustion Therapist, 艾灸师]
     aliases: [moxa therapist, cupping therapist, 灸疗师, 艾灸理疗师, 中医理疗师]

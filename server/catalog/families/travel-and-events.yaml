@@ -69,7 +69,7 @@ positions:
       - [a guide's flag and headcount list, 导游旗和点名表]
   - code: outbound-tour-leader
     title: [Outbound Tour Leader, 出境领队]
-    aliases: [tour manager, tour director, 领队, 国际领队, 海外领队]
+    aliases: [tour manager, tour director, holiday rep, 领队, 国际领队, 海外领队]
     task:
       - [holding a pre-departure briefing, 召开行前说明会]
       - [taking a group through border control, 带团办理出入境手续]
@@ -85,7 +85,7 @@ positions:
       - [a travel insurance assistance service, 旅行保险救援服务]
   - code: travel-consultant
     title: [Travel Consultant, 旅游顾问]
-    aliases: [travel agent, travel advisor, 旅游销售, 旅行社门市, 旅游定制师]
+    aliases: [travel agent, travel advisor, tour operator, 旅游销售, 旅行社门市, 旅游定制师]
     task:
       - [matching a traveller to a destination, 为客人推荐目的地]
       - [building a tailor-made itinerary, 定制私人行程]
@@ -214,7 +214,7 @@ positions:
       - [a school trip risk assessment, 研学安全评估表]
   - code: event-planner
     title: [Event Planner, 活动策划]
-    aliases: [event manager, event designer, 活动策划师, 年会策划, 活动经理]
+    aliases: [event manager, event designer, 活动策划师, 年会策划, 活动经理, 策划]
     task:
       - [turning a brief into an event concept, 把客户需求变成活动创意]
       - [choosing a venue for a gala, 为年会挑选场地]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: private-tutor
     title: [Private Tutor, 家教老师]
-    aliases: [tutor, academic tutor, 家教, 一对一老师, 辅导老师, 补习老师]
+    aliases: [tutor, academic tutor, maths tutor, English tutor, tuition teacher, 家教, 一对一老师, 辅导老师, 补习老师]
     task:
       - [tracing a student's knowledge gaps, 查找学生的知识漏洞]
       - [tailoring a one-to-one lesson, 设计一对一辅导课]
@@ -69,7 +69,7 @@ positions:
       - [a tutoring feedback sheet, 课后辅导反馈单]
   - code: after-school-care-teacher
     title: [After-School Care Teacher, 托管老师]
-    aliases: [homework supervisor, after-school teacher, 晚托老师, 作业辅导老师, 午托老师]
+    aliases: [homework supervisor, after-school teacher, camp counselor, playworker, after school club assistant, 晚托老师, 作业辅导老师, 午托老师]
     task:
       - [collecting children from school, 到校门口接学生]
       - [supervising homework across several grades, 同时辅导多个年级的作业]
@@ -101,7 +101,7 @@ positions:
       - [an academic word list, 学术词汇表]
   - code: foreign-language-instructor
     title: [Foreign Language Instructor, 外语培训老师]
-    aliases: [language teacher, ESL teacher, 日语老师, 小语种老师, 口语老师, 外教]
+    aliases: [language teacher, ESL teacher, Spanish teacher, French teacher, German teacher, TEFL teacher, 日语老师, 小语种老师, 口语老师, 外教]
     task:
       - [teaching a new sound system to adults, 教成人学外语发音]
       - [running a conversation class, 组织外语会话课]
@@ -133,7 +133,7 @@ positions:
       - [a learner error corpus, 汉语中介语语料库]
   - code: piano-teacher
     title: [Piano Teacher, 钢琴老师]
-    aliases: [instrument teacher, piano tutor, 钢琴教师, 钢琴陪练, 乐器老师]
+    aliases: [instrument teacher, piano tutor, guitar teacher, music tutor, violin teacher, 钢琴教师, 钢琴陪练, 乐器老师]
     task:
       - [shaping a beginner's hand position, 纠正初学者的弹琴手型]
       - [teaching sight-reading, 训练学生视奏]
@@ -229,7 +229,7 @@ positions:
       - [a pocket-sized coding board, 掌上编程开发板]
   - code: corporate-trainer
     title: [Corporate Trainer, 企业培训讲师]
-    aliases: [trainer, workshop facilitator, 培训讲师, 培训师, 内训师]
+    aliases: [trainer, workshop facilitator, instructor, 培训讲师, 培训师, 内训师]
     task:
       - [interviewing managers before a workshop, 在课前访谈业务主管]
       - [turning a company's stories into teaching cases, 把企业实例写成教学案例]

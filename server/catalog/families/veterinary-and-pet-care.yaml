@@ -214,7 +214,7 @@ positions:
       - [a live animal sales agreement, 活体销售协议]
   - code: pet-sitter
     title: [Pet Sitter, 宠物寄养师]
-    aliases: [dog walker, kennel attendant, 宠物寄养, 上门喂猫, 遛狗师, 宠物保姆]
+    aliases: [dog walker, kennel attendant, dog sitter, cat sitter, doggy daycare, 宠物寄养, 上门喂猫, 遛狗师, 宠物保姆]
     task:
       - [checking a pet in for boarding, 为寄养宠物办理入住]
       - [introducing dogs to a play group, 让新来的狗融入群体]
@@ -230,7 +230,7 @@ positions:
       - [a daily pet video update, 每日宠物视频反馈]
   - code: animal-shelter-worker
     title: [Animal Shelter Worker, 动物救助员]
-    aliases: [animal rescue worker, adoption coordinator, 流浪动物救助, 救助站工作人员, 领养专员]
+    aliases: [animal rescue worker, adoption coordinator, kennel assistant, kennel hand, animal care assistant, 流浪动物救助, 救助站工作人员, 领养专员]
     task:
       - [taking in a stray, 接收流浪动物]
       - [screening an adoption applicant, 审核领养申请人]
@@ -257,7 +257,7 @@ positions:
       - [visitors throwing food into an exhibit, 游客向展区投喂]
       - [a mother rejecting her young, 母兽弃养幼崽]
     tool:
-      - [a double-door lock procedure, 双门双锁制度]
+      - [enclosure safety locks, 兽舍安全门锁]
       - [a target stick, 目标棒]
       - [an ethogram, 动物行为谱]
   - code: aquarist

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: graphic-designer
     title: [Graphic Designer, 平面设计师]
-    aliases: [visual designer, graphic artist, 平面设计, 视觉设计师, 广告设计, 设计助理]
+    aliases: [visual designer, graphic artist, designer, artworker, logo designer, 平面设计, 视觉设计师, 广告设计, 设计助理]
     task:
       - [designing a campaign poster, 设计活动主视觉海报]
       - [laying out a company brochure, 排版企业画册]
@@ -101,7 +101,7 @@ positions:
       - [a competitor visual audit, 竞品视觉分析图]
   - code: illustrator
     title: [Illustrator, 插画师]
-    aliases: [commercial illustrator, picture book artist, 插画, 商业插画, 绘本画师, 画师]
+    aliases: [commercial illustrator, picture book artist, artist, 插画, 商业插画, 绘本画师, 画师, 画家]
     task:
       - [exploring thumbnails for an illustration, 用小稿推敲插画构图]
       - [illustrating a picture book spread, 绘制绘本跨页]
@@ -117,13 +117,13 @@ positions:
       - [a custom brush set, 自制笔刷]
   - code: art-director
     title: [Art Director, 美术总监]
-    aliases: [design director, design lead, 设计总监, 视觉总监, 设计主管]
+    aliases: [design director, design lead, creative director, 设计总监, 视觉总监, 设计主管]
     competencies: [professional_knowledge, communication, customer_focus, attention_to_detail, learning, leadership]
     task:
       - [setting the visual direction of a project, 确定项目的视觉方向]
       - [critiquing a designer's work, 评审设计师的稿件]
       - [directing a campaign photo shoot, 指导广告大片拍摄]
-      - [assessing portfolios when hiring, 在招聘时评估作品集]
+      - [assessing portfolios when hiring, 评估应聘者的作品集]
     problem:
       - [a design team repeating itself, 设计团队出品千篇一律]
       - [an executive overturning an approved look, 高层推翻已定的视觉方案]
@@ -292,3 +292,19 @@ positions:
       - [PowerPoint slide masters, PPT母版]
       - [Keynote Magic Move, Keynote神奇移动]
       - [a vector icon library, 矢量图标库]
+  - code: web-designer
+    title: [Web Designer, 网页设计师]
+    aliases: [website designer, WordPress designer, digital designer, 网站设计, 网页美工, 网站建设]
+    task:
+      - [designing a company home page, 设计企业官网首页]
+      - [adapting a page layout for phones, 把网页版式适配到手机]
+      - [organising a website's navigation, 梳理网站导航结构]
+      - [preparing web designs for a developer, 向开发交付网页设计稿]
+    problem:
+      - [heavy images slowing a page down, 图片太大拖慢网页]
+      - [real copy breaking a page layout, 真实文案撑乱了网页版式]
+      - [brand colours that are hard to read on screen, 品牌色在网页上看不清]
+    tool:
+      - [a responsive layout grid, 响应式栅格]
+      - [a website builder, 可视化建站工具]
+      - [a colour contrast checker, 色彩对比度检测工具]

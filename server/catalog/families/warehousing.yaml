@@ -53,7 +53,7 @@ questions:
 positions:
   - code: warehouse-keeper
     title: [Warehouse Keeper, 仓库管理员]
-    aliases: [warehouse associate, storekeeper, 仓管, 库管, 仓管员, 保管员]
+    aliases: [warehouse associate, storekeeper, warehouse, stock clerk, storeman, 仓管, 库管, 仓管员, 保管员, 仓库, 库房管理]
     task:
       - [issuing goods against a requisition, 凭领料单发货]
       - [putting stock away by location, 按库位上架货物]
@@ -69,7 +69,7 @@ positions:
       - [a warehouse location code, 库位编码]
   - code: forklift-operator
     title: [Forklift Operator, 叉车司机]
-    aliases: [forklift driver, reach truck driver, 叉车工, 叉车员, 高位叉车司机]
+    aliases: [forklift driver, reach truck driver, FLT driver, counterbalance driver, telehandler driver, fork truck driver, 叉车工, 叉车员, 高位叉车司机, 开叉车]
     task:
       - [placing a pallet in high racking, 把托盘放上高位货架]
       - [driving a forklift into a trailer, 开叉车进车厢装货]
@@ -85,7 +85,7 @@ positions:
       - [a forklift battery charger, 叉车充电机]
   - code: order-picker
     title: [Order Picker, 拣货员]
-    aliases: [warehouse picker, picker packer, 配货员, 拣货, 仓库配货]
+    aliases: [warehouse picker, picker packer, warehouse operative, warehouse worker, warehouse associate, warehouse assistant, order selector, fulfilment associate, warehouse staff, warehouse hand, distribution associate, 配货员, 拣货, 仓库配货]
     task:
       - [picking a batch of orders in one trip, 一趟完成多单拣货]
       - [choosing the shortest pick path, 选择最短拣货路径]
@@ -117,7 +117,7 @@ positions:
       - [a tape gun, 胶带封箱器]
   - code: parcel-sorter
     title: [Parcel Sorter, 快递分拣员]
-    aliases: [package handler, mail sorter, 分拣员, 快递分拣, 物流分拣, 中转场操作员]
+    aliases: [package handler, mail sorter, mailroom clerk, 分拣员, 快递分拣, 物流分拣, 中转场操作员]
     task:
       - [sorting parcels by route code, 按三段码分拣快件]
       - [feeding parcels onto a sorter, 给分拣机供包]
@@ -133,7 +133,7 @@ positions:
       - [a conveyor emergency pull cord, 输送线急停拉绳]
   - code: freight-handler
     title: [Freight Handler, 装卸搬运工]
-    aliases: [loader, material mover, 装卸工, 搬运工, 卸货工, 装车工]
+    aliases: [loader, material mover, dock worker, yard operative, 装卸工, 搬运工, 卸货工, 装车工, 搬货]
     task:
       - [unloading a floor-loaded container, 人工掏箱卸货]
       - [loading a truck with mixed freight, 给货车配装轻重货]
@@ -149,7 +149,7 @@ positions:
       - [a telescopic loading conveyor, 伸缩装车皮带机]
   - code: receiving-clerk
     title: [Receiving Clerk, 仓库收货员]
-    aliases: [goods-in clerk, inbound associate, 收货员, 入库员, 验收入库员]
+    aliases: [goods-in clerk, inbound associate, goods in operative, goods in, 收货员, 入库员, 验收入库员]
     task:
       - [checking a delivery against its order, 按采购单核对到货]
       - [booking supplier delivery slots, 安排供应商预约送货]
@@ -162,7 +162,7 @@ positions:
     tool:
       - [an advance shipping notice, 预到货通知单]
       - [a goods received note, 入库验收单]
-      - [an inbound quarantine area, 到货待检区]
+      - [inspection hold tags, 到货待检标识]
   - code: shipping-clerk
     title: [Shipping Clerk, 仓库发货员]
     aliases: [dispatch clerk, outbound clerk, 发货员, 出库员, 仓库文员, 仓库打单员]
@@ -181,7 +181,7 @@ positions:
       - [a warehouse gate pass, 货物出门证]
   - code: inventory-controller
     title: [Inventory Controller, 库存管理专员]
-    aliases: [stock controller, inventory clerk, 库存控制员, 盘点员, 仓库账务员]
+    aliases: [stock controller, inventory clerk, stock taker, cycle counter, 库存控制员, 盘点员, 仓库账务员]
     task:
       - [running cycle counts, 组织循环盘点]
       - [tracing a stock variance, 追查盘点差异]
@@ -197,7 +197,7 @@ positions:
       - [a blind count sheet, 盲盘表]
   - code: warehouse-manager
     title: [Warehouse Manager, 仓储经理]
-    aliases: [warehouse supervisor, distribution centre manager, 仓库主管, 仓储主管, 仓库经理, 仓库组长]
+    aliases: [warehouse supervisor, distribution centre manager, distribution manager, depot manager, warehouse team leader, warehouse shift manager, 仓库主管, 仓储主管, 仓库经理, 仓库组长]
     competencies: [professional_knowledge, attention_to_detail, results_orientation, teamwork, integrity, leadership]
     task:
       - [staffing a warehouse for a sales peak, 安排大促仓库人力]

@@ -101,7 +101,7 @@ positions:
       - [a nitrogen mass balance, 氮平衡计算]
   - code: water-main-repair-worker
     title: [Water Main Repair Worker, 供水管道抢修工]
-    aliases: [water distribution operator, water network technician, 供水管道工, 自来水维修工, 管网抢修]
+    aliases: [water distribution operator, water network technician, pipe layer, utilities technician, 供水管道工, 自来水维修工, 管网抢修]
     task:
       - [isolating a burst water main, 关阀隔离爆管管段]
       - [tapping a main under pressure, 给供水管带压开孔]
@@ -165,7 +165,7 @@ positions:
       - [a manhole rescue tripod, 下井救援三脚架]
   - code: water-meter-reader
     title: [Water Meter Reader, 水表抄收员]
-    aliases: [water meter technician, water billing field agent, 水表抄表员, 自来水抄表, 水费收费员]
+    aliases: [water meter technician, water billing field agent, meter reader, 水表抄表员, 自来水抄表, 水费收费员]
     task:
       - [planning a water meter round, 安排水表抄表路线]
       - [rechecking unusually high water use, 复核水量突增的用户]

@@ -53,7 +53,7 @@ questions:
 positions:
   - code: welder
     title: [Welder, 电焊工]
-    aliases: [stick welder, arc welder, 焊工, 手把焊, 烧焊师傅]
+    aliases: [stick welder, arc welder, welding, 焊工, 手把焊, 烧焊师傅]
     task:
       - [welding a vertical butt joint with stick electrodes, 用焊条焊接立焊对接缝]
       - [setting the current for a new electrode size, 按焊条直径调整焊接电流]
@@ -213,7 +213,7 @@ positions:
       - [a die safety block, 模具安全栓]
   - code: structural-steel-fabricator
     title: [Structural Steel Fabricator, 铆工]
-    aliases: [plater, boilermaker, fitter fabricator, 铆焊工, 钢结构拼装工]
+    aliases: [plater, boilermaker, fitter fabricator, blacksmith, metal worker, 铆焊工, 钢结构拼装工]
     task:
       - [marking out a steel assembly at full size, 按实际尺寸给钢构件放样]
       - [fitting up a built-up H-beam, 组立焊接H型钢]
@@ -245,7 +245,7 @@ positions:
       - [a cloth wheel with polishing compound, 布轮和抛光蜡]
   - code: industrial-spray-painter
     title: [Industrial Spray Painter, 喷涂工]
-    aliases: [powder coater, industrial painter, 喷漆工, 喷粉工, 喷塑工]
+    aliases: [powder coater, industrial painter, sandblaster, paint sprayer, 喷漆工, 喷粉工, 喷塑工]
     task:
       - [powder coating a recessed part, 给带凹槽的工件喷粉]
       - [mixing a two-pack primer, 调配双组分底漆]
