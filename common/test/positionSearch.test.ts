@@ -35,13 +35,17 @@ const search = (text: string) => searchPositions(positions, text).map(({ id }) =
 const searchFuzzily = (text: string) => searchPositionsFuzzily(positions, text).map(({ id }) => id);
 
 describe('searchPositions', () => {
-  test('ranks a title prefix, then an exact alias, then other title matches', () => {
+  test('ranks an exact alias, then a title prefix, then other title matches', () => {
     expect(search('nurse')).toEqual([
-      'Nurse Manager',
       'Registered Nurse',
+      'Nurse Manager',
       'ICU Nurse',
       'Nursery Teacher',
     ]);
+  });
+
+  test('ranks a plural as its singular', () => {
+    expect(search('nurses')).toEqual(search('nurse'));
   });
 
   test('ranks an exact title first', () => {
@@ -57,6 +61,7 @@ describe('searchPositions', () => {
     ['c++', 'C++ Developer'],
     ['truck drivers', 'Truck Driver'],
     ['critical care', 'ICU Nurse'],
+    ['project coordinator', 'Project Manager'],
   ])('finds only the fitting position for "%s"', (text, expected) => {
     expect(search(text)).toEqual([expected]);
   });
@@ -91,6 +96,10 @@ describe('searchPositionsFuzzily', () => {
     ['journalist shanghai', 'Journalist'],
   ])('corrects "%s"', (text, expected) => {
     expect(searchFuzzily(text)[0]).toBe(expected);
+  });
+
+  test('leads with the name that ends the query', () => {
+    expect(searchFuzzily('retail nurse')[0]).toBe('Registered Nurse');
   });
 
   test('finds nothing for unrelated text', () => {

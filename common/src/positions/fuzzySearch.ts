@@ -43,15 +43,26 @@ function correctWord(word: string, wordCounts: Map<string, number>): string {
   return anagram ?? new Fuse(candidates, FUSE_OPTIONS).search(word)[0]?.item ?? '';
 }
 
+function listNames(index: SearchEntry[]): { name: string; position: PositionSummary }[] {
+  return index.flatMap(({ position, titles, aliases }) =>
+    [...titles, ...aliases].map((name) => ({ name, position })),
+  );
+}
+
 /** Finds a typo that is itself a catalog word, as in "project manger". */
 function matchSimilarNames(index: SearchEntry[], query: string): PositionSummary[] {
-  const names = index.flatMap(({ position, titles, aliases }) =>
-    [...titles, ...aliases]
-      .filter((name) => hasSimilarLength(name, query))
-      .map((name) => ({ name, position })),
-  );
+  const names = listNames(index).filter(({ name }) => hasSimilarLength(name, query));
   const fuse = new Fuse(names, { ...FUSE_OPTIONS, keys: ['name'] });
   return fuse.search(query, { limit: MAX_SIMILAR_NAME_COUNT }).map(({ item }) => item.position);
+}
+
+/** Finds the longest name that ends `query`, as "sales manager" ends "area sales manager". */
+function matchTrailingName(index: SearchEntry[], query: string): PositionSummary[] {
+  return listNames(index)
+    .filter(({ name }) => query.endsWith(isChinese(name) ? name : ` ${name}`))
+    .sort((left, right) => right.name.length - left.name.length)
+    .slice(0, 1)
+    .map(({ position }) => position);
 }
 
 /**
@@ -70,6 +81,7 @@ export function searchPositionsFuzzily(
   const wordCounts = countWords(index);
   const results = new Set([
     ...searchPositions(positions, words.map((word) => correctWord(word, wordCounts)).join(' ')),
+    ...matchTrailingName(index, query),
     ...matchSimilarNames(index, query),
     ...matchTerms(index, query, MIN_PARTIAL_COVERAGE).map(({ position }) => position),
   ]);

@@ -1,6 +1,13 @@
 import type { PositionSummary } from '../api/generated';
 import { getSearchIndex, type SearchEntry } from './searchIndex';
-import { containsTerm, normalizeSearchText, removeQualifiers, splitIntoTerms } from './searchText';
+import {
+  containsTerm,
+  normalizeSearchText,
+  removePluralEndings,
+  removeQualifiers,
+  removeRoleNoun,
+  splitIntoTerms,
+} from './searchText';
 
 type NameRule = [field: 'titles' | 'aliases', isMatch: (name: string, query: string) => boolean];
 
@@ -9,11 +16,11 @@ const startsWithWords = (name: string, query: string) => name.startsWith(`${quer
 const startsWith = (name: string, query: string) => name.startsWith(query);
 const endsWithWords = (name: string, query: string) => name.endsWith(` ${query}`);
 
-/** Best first. An exact alias beats a partial word, so "nurse" lists nurses before "Nursery". */
+/** Best first. An exact alias beats any partial title, so "nurse" leads with Registered Nurse. */
 const NAME_RULES: NameRule[] = [
   ['titles', isEqual],
-  ['titles', startsWithWords],
   ['aliases', isEqual],
+  ['titles', startsWithWords],
   ['titles', endsWithWords],
   ['titles', startsWith],
   ['titles', containsTerm],
@@ -25,17 +32,26 @@ export const MAX_RESULT_COUNT = 100;
 /** The share of the query's term weight that a position must match. */
 const MIN_COVERAGE = 0.8;
 
-function matchWholeQuery(index: SearchEntry[], query: string): SearchEntry[] {
-  return index
-    .filter(({ allNames }) => allNames.includes(query))
-    .flatMap((entry) => {
-      for (const [rank, [field, isMatch]] of NAME_RULES.entries()) {
-        const name = entry[field].find((candidate) => isMatch(candidate, query));
-        if (name !== undefined) return { entry, rank, nameLength: name.length };
-      }
-      return [];
-    })
-    .sort((left, right) => left.rank - right.rank || left.nameLength - right.nameLength)
+/** `queries` are forms of one query. For the same rule, a match of an earlier form ranks higher. */
+function matchWholeQueries(index: SearchEntry[], queries: string[]): SearchEntry[] {
+  return queries
+    .flatMap((query, queryIndex) =>
+      index
+        .filter(({ allNames }) => allNames.includes(query))
+        .flatMap((entry) => {
+          for (const [rank, [field, isMatch]] of NAME_RULES.entries()) {
+            const name = entry[field].find((candidate) => isMatch(candidate, query));
+            if (name !== undefined) return { entry, rank, queryIndex, nameLength: name.length };
+          }
+          return [];
+        }),
+    )
+    .sort(
+      (left, right) =>
+        left.rank - right.rank ||
+        left.queryIndex - right.queryIndex ||
+        left.nameLength - right.nameLength,
+    )
     .map(({ entry }) => entry);
 }
 
@@ -74,6 +90,19 @@ export function matchTerms(
     .map(({ entry }) => entry);
 }
 
+function hasNameWithAllTerms({ titles, aliases }: SearchEntry, terms: string[]): boolean {
+  return [...titles, ...aliases].some((name) => terms.every((term) => containsTerm(name, term)));
+}
+
+/** Matches the field of work under any role noun, so "tax advisor" finds Tax Accountant. */
+function matchFieldOfWork(index: SearchEntry[], query: string): SearchEntry[] {
+  const field = removeRoleNoun(query);
+  if (field === query) return [];
+
+  const entries = index.filter(({ allNames }) => ` ${allNames} `.includes(` ${field} `));
+  return matchWholeQueries(entries, [field]);
+}
+
 /** Searches titles and aliases in both languages. It is fast enough for every keystroke. */
 export function searchPositions(positions: PositionSummary[], text: string): PositionSummary[] {
   const query = normalizeSearchText(text);
@@ -81,10 +110,14 @@ export function searchPositions(positions: PositionSummary[], text: string): Pos
 
   const index = getSearchIndex(positions);
   const coreQuery = removeQualifiers(query);
+  const wholeQueries = new Set([query, coreQuery, removePluralEndings(coreQuery)]);
+  const terms = splitIntoTerms(coreQuery);
+  const termMatches = coreQuery.length > 2 ? matchTerms(index, coreQuery, MIN_COVERAGE) : [];
   const entries = new Set([
-    ...matchWholeQuery(index, query),
-    ...(coreQuery === query ? [] : matchWholeQuery(index, coreQuery)),
-    ...(coreQuery.length > 2 ? matchTerms(index, coreQuery, MIN_COVERAGE) : []),
+    ...matchWholeQueries(index, [...wholeQueries]),
+    ...termMatches.filter((entry) => hasNameWithAllTerms(entry, terms)),
+    ...matchFieldOfWork(index, coreQuery),
+    ...termMatches,
   ]);
   return [...entries].slice(0, MAX_RESULT_COUNT).map(({ position }) => position);
 }
