@@ -27,7 +27,9 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  maxWorkers: '50%',
+  // Every route test loads the whole app, so a worker's heap grows by about 150 MB per file.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   // The first test of a file also loads and transforms the routes.
   testTimeout: 180_000,
 };

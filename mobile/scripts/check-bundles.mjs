@@ -1,5 +1,5 @@
 // Fails if a release bundle is missing, or holds a module from dev/ or test/.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const BUNDLE_DIRECTORY = path.join(import.meta.dirname, '../dist/_expo/static/js');
@@ -14,5 +14,6 @@ for (const platform of ['ios', 'android']) {
   const { sources } = JSON.parse(readFileSync(path.join(directory, sourceMapName), 'utf8'));
   const standIns = sources.filter(isStandIn);
   if (standIns.length > 0) throw new Error(`the ${platform} bundle holds ${standIns.join(', ')}`);
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
+  const { size } = statSync(path.join(directory, path.basename(sourceMapName, '.map')));
+  console.log(`${platform}: ${size} bytes, ${sources.length} modules, none from dev/ or test/`);
 }
