@@ -705,10 +705,12 @@ ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_users_id_fk" F
 ALTER TABLE "seats" ADD CONSTRAINT "seats_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "failed_jobs_created_at_id_index" ON "failed_jobs" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "companies_created_at_id_index" ON "companies" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "companies_suspended_index" ON "companies" USING btree ("created_at","id") WHERE suspended_at is not null;--> statement-breakpoint
 CREATE INDEX "companies_name_search_index" ON "companies" USING gin ((string_to_array(regexp_replace(substr(lower("name"), 1), '..', '\&' || chr(1), 'g'), chr(1)) || string_to_array(regexp_replace(substr(lower("name"), 2), '..', '\&' || chr(1), 'g'), chr(1)))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "companies_search_order_index" ON "companies" USING btree (("verified_at" is null),length("name"),"id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "users_account_type_created_at_id_index" ON "users" USING btree ("account_type","created_at","id");--> statement-breakpoint
 CREATE INDEX "application_notes_application_id_created_at_id_index" ON "application_notes" USING btree ("application_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "application_notes_author_id_index" ON "application_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "application_ratings_reviewer_id_index" ON "application_ratings" USING btree ("reviewer_id");--> statement-breakpoint
@@ -741,6 +743,7 @@ CREATE INDEX "threads_open_index" ON "threads" USING btree ("expert_id","type") 
 CREATE INDEX "threads_queue_index" ON "threads" USING btree ((not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "threads_type_queue_index" ON "threads" USING btree ("type",(not "is_priority"),"created_at","id") WHERE "threads"."expert_id" is null and "threads"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "courses_published_index" ON "courses" USING btree ("sequence") WHERE "courses"."is_published";--> statement-breakpoint
+CREATE INDEX "courses_draft_index" ON "courses" USING btree ("sequence") WHERE not "courses"."is_published";--> statement-breakpoint
 CREATE INDEX "courses_category_sequence_lesson_count_index" ON "courses" USING btree ("category","sequence","lesson_count") WHERE "courses"."is_published";--> statement-breakpoint
 CREATE INDEX "courses_competency_sequence_index" ON "courses" USING btree ("competency","sequence") WHERE "courses"."is_published";--> statement-breakpoint
 CREATE INDEX "courses_search_terms_index" ON "courses" USING gin ("search_terms") WITH (fastupdate=off);--> statement-breakpoint

@@ -122,6 +122,15 @@ describe('company search', () => {
     ]);
   });
 
+  test.each(['Q', 'qu', 'UAR', 'uartz 石', '石英', '英钟表'])(
+    'finds a name by its substring %s',
+    async (search) => {
+      const { companyId } = await createAdmin({ name: 'Quartz 石英钟表' });
+
+      expect((await searchCompanies(search)).map(({ id }) => id)).toContain(companyId);
+    },
+  );
+
   test('treats % as text', async () => {
     expect(await searchCompanies('%')).toEqual([]);
   });

@@ -23,6 +23,9 @@ export const companies = pgTable(
   (table) => [
     check('download_quota_not_negative', sql`${table.downloadQuota} >= 0`),
     index().on(table.createdAt, table.id),
+    index('companies_suspended_index')
+      .on(table.createdAt, table.id)
+      .where(sql`suspended_at is not null`),
     index('companies_name_search_index')
       .using('gin', buildCharacterPairs(table.name))
       .with({ fastupdate: 'off' }),
@@ -60,6 +63,7 @@ export const users = pgTable(
   (table) => [
     unique('users_phone_account_type_unique').on(table.phone, table.accountType),
     index().on(table.companyId),
+    index().on(table.accountType, table.createdAt, table.id),
   ],
 );
 

@@ -72,7 +72,7 @@ export async function findCandidateApplication(
     eq(applications.invitedPhone, candidate.phone ?? ''),
     isNull(applications.candidateId),
   );
-  const [application] = await db
+  const rows = await db
     .select()
     .from(applications)
     .where(
@@ -80,9 +80,8 @@ export async function findCandidateApplication(
         eq(applications.openingId, openingId),
         or(eq(applications.candidateId, candidate.id), isInvitation),
       ),
-    )
-    .orderBy(applications.candidateId);
-  return application;
+    );
+  return rows.find(({ candidateId }) => candidateId !== null) ?? rows[0];
 }
 
 /** Joining by code or link counts as an invitation. */

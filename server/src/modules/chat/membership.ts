@@ -18,13 +18,19 @@ export function getViewerParams(viewer: Viewer | null): Record<string, string | 
   return { viewerId: viewer?.id ?? null, viewerCompanyId: hasCompany ? viewer.companyId : null };
 }
 
+// PostgreSQL estimates that `is not distinct from null` matches no row, and then sorts them all.
+const hasViewerCompany = sql`(
+    ${threads.companyId} = ${viewerCompanyId}
+    or (${threads.companyId} is null and ${viewerCompanyId}::uuid is null)
+  )`;
+
 /**
  * A thread's members are its expert and its owner, and for an order the whole company.
  * Membership is derived on each request, so an owner who leaves the company loses it at once.
  */
 export const isViewerMember = sql`(
     ${threads.expertId} = ${viewerId}
-    or (${threads.ownerId} = ${viewerId} and ${threads.companyId} is not distinct from ${viewerCompanyId})
+    or (${threads.ownerId} = ${viewerId} and ${hasViewerCompany})
     or (${threads.type} = 'order' and ${threads.companyId} = ${viewerCompanyId})
   )`;
 

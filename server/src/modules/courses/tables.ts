@@ -43,6 +43,9 @@ export const courses = pgTable(
     index('courses_published_index')
       .on(table.sequence)
       .where(sql`${table.isPublished}`),
+    index('courses_draft_index')
+      .on(table.sequence)
+      .where(sql`not ${table.isPublished}`),
     index()
       .on(table.category, table.sequence, table.lessonCount)
       .where(sql`${table.isPublished}`),

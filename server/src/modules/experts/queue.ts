@@ -14,7 +14,11 @@ const QueueCursor = z.tuple([z.boolean(), CursorTime, z.uuid()]);
 // Negated so that every column of the sort key ascends, as in threads_queue_index.
 const isOrdinary = sql`(not ${threads.isPriority})`;
 
-export const isActiveExpert = and(eq(users.role, 'expert'), isNull(users.deletedAt));
+export const isActiveExpert = and(
+  eq(users.accountType, 'staff'),
+  eq(users.role, 'expert'),
+  isNull(users.deletedAt),
+);
 
 function buildCursorCondition(cursor: string): SQL {
   const [isOrdinaryValue, createdAt, id] = decodeCursor(QueueCursor, cursor);

@@ -34,7 +34,7 @@ function buildUnfinishedCondition({ db }: Dependencies, openingId: string): SQL 
     .where(and(eq(interviews.id, applications.interviewId), isNotNull(interviews.finishedAt)));
   return and(
     eq(applications.openingId, openingId),
-    inArray(applications.progress, ['invited', 'started']),
+    inArray(applications.status, ['invited', 'started']),
     or(isNull(applications.decision), ne(applications.decision, 'rejected')),
     notExists(finishedInterview),
   );
