@@ -14,6 +14,7 @@ import {
   sendAnswer,
   sendCheckOrder,
   sendConsentRequest,
+  sendQuotaOrder,
 } from '../support/orders.ts';
 import { createPoolCandidate, downloadProfile } from '../support/pool.ts';
 import { server, useTestServer } from '../support/server.ts';
@@ -168,4 +169,12 @@ test.each([
   expect(await getErrorCode(postOrderAction(check.admin, check.order, 'repeat'))).toBe(
     'consent_required',
   );
+});
+
+test('refuses a quota order under the id that a consent request reserves', async () => {
+  const { admin, consentRequest } = await createGrantedCheck();
+
+  const response = sendQuotaOrder(admin, { orderId: consentRequest.orderId });
+
+  expect(await getErrorCode(response)).toBe('order_id_taken');
 });

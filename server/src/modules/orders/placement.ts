@@ -4,6 +4,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError } from '../../http/errors.ts';
 import type { Role } from '../accounts/schemas.ts';
+import { consentRequests } from '../services/tables.ts';
 import { describeOrder, notifyAdmins } from './messages.ts';
 import { computeAmountFen, PACK_DOWNLOAD_COUNTS } from './prices.ts';
 import type { OrderDetails, OrderPlacement, QuotaPack } from './schemas.ts';
@@ -23,6 +24,15 @@ interface NewOrder extends OrderPlacement {
   previousOrderId?: string;
 }
 
+/** Revoking a consent cancels and refunds the order that has its id, whatever that order bought. */
+async function assertIdNotReserved({ db }: Dependencies, orderId: string): Promise<void> {
+  if ((await db.$count(consentRequests, eq(consentRequests.orderId, orderId))) === 0) return;
+  throw new ConflictError(
+    'order_id_taken',
+    `orderId ${orderId} is reserved for a background check`,
+  );
+}
+
 /** Does nothing if the company has placed this order already. */
 export function placeOrder(
   dependencies: Dependencies,
@@ -32,6 +42,7 @@ export function placeOrder(
   return runInTransaction(dependencies, async (transaction) => {
     const { db, clock } = transaction;
     const { companyId } = buyer;
+    if (details.type !== 'background_check') await assertIdNotReserved(transaction, orderId);
     const createdAt = clock.now();
     const [order] = await db
       .insert(orders)
