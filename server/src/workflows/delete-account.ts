@@ -22,7 +22,6 @@ import { erasePoolData } from '../modules/pool/personal-data.ts';
 import { eraseResumeData } from '../modules/resumes/personal-data.ts';
 import { eraseRewardsData } from '../modules/rewards/personal-data.ts';
 import { eraseServicesData } from '../modules/services/personal-data.ts';
-import { eraseSharesData } from '../modules/shares/personal-data.ts';
 import { lockCompany } from '../modules/team/company-lock.ts';
 import { removeMember } from '../modules/team/members.ts';
 import { eraseTeamData } from '../modules/team/personal-data.ts';
@@ -31,11 +30,14 @@ import { deleteInterview } from './delete-interview.ts';
 
 export const PURGE_ACCOUNT = defineJob<{ userId: string }>('purge_account', 10);
 
+/** Locks them all first, because completing an interview locks it before the pool profile. */
 async function eraseInterviews(transaction: Dependencies, userId: string): Promise<void> {
   const rows = await transaction.db
     .select({ id: interviews.id })
     .from(interviews)
-    .where(and(eq(interviews.candidateId, userId), isNull(interviews.deletedAt)));
+    .where(and(eq(interviews.candidateId, userId), isNull(interviews.deletedAt)))
+    .orderBy(interviews.id)
+    .for('no key update');
   for (const { id } of rows) await deleteInterview(transaction, userId, id);
 }
 
@@ -62,10 +64,9 @@ async function eraseNotifications({ db }: Dependencies, userId: string): Promise
 
 // Points and notifications come last, because cancelling a gift adds to both.
 const ERASERS = [
-  erasePoolData,
-  eraseSharesData,
-  eraseServicesData,
   eraseInterviews,
+  erasePoolData,
+  eraseServicesData,
   eraseApplicationsData,
   eraseResumeData,
   eraseAttachments,

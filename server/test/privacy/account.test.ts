@@ -3,7 +3,10 @@ import { readdirSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { takeInterview } from '../../dev/factories/interviews.ts';
 import { insertOpening } from '../../dev/factories/openings.ts';
-import { waitForJobs } from '../../dev/jobs.ts';
+import { waitForJobs, waitUntil } from '../../dev/jobs.ts';
+import { runInTransaction } from '../../src/db/transaction.ts';
+import { lockInterview } from '../../src/modules/interviews/state.ts';
+import { lockProfile } from '../../src/modules/pool/publishing.ts';
 import {
   createAdmin,
   createCandidate,
@@ -157,4 +160,26 @@ test("deleting a company's only member ends its invites", async () => {
   await getBody(request(admin).delete('/me'));
 
   expect((await request(await createCandidate()).get(`/invites/${inviteCode}`)).status).toBe(404);
+});
+
+async function hasLockWaiter() {
+  const { rowCount } = await server.dependencies.pool.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount > 0;
+}
+
+test('deletion does not deadlock with an interview that is being completed', async () => {
+  const candidate = await createCandidate();
+  const interview = await startPractice(candidate);
+  let deletion;
+
+  await runInTransaction(server.dependencies, async (transaction) => {
+    await lockInterview(transaction, candidate.id, interview.id);
+    deletion = Promise.resolve(request(candidate).delete('/me'));
+    await waitUntil('the deletion waits for the interview', hasLockWaiter);
+    await lockProfile(transaction, candidate.id);
+  });
+
+  expect((await deletion).status).toBe(204);
 });

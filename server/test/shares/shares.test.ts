@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { eraseSharesData, exportSharesData } from '../../src/modules/shares/personal-data.ts';
+import { exportSharesData } from '../../src/modules/shares/personal-data.ts';
 import { createAdmin, createCandidate } from '../support/accounts.ts';
 import { addApplicant, createHiring, withdraw } from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
@@ -102,7 +102,7 @@ test('the personal data export lists the shares', async () => {
 test('erasure revokes the shares', async () => {
   await share();
 
-  await eraseSharesData(server.dependencies, candidate.id);
+  await getBody(request(candidate).delete('/me'));
 
   expect(await listSharedReports(recipient)).toEqual([]);
 });
