@@ -7,6 +7,8 @@ import { HttpError, RateLimitError, TooLargeError } from './errors.ts';
 const LOST_CONNECTION_CODE = /^(08...|57P..|53300|ECONNREFUSED|ECONNRESET|EPIPE)$/;
 // pg gives these errors no code.
 const LOST_CONNECTION_MESSAGE = /Connection terminated|not queryable|when trying to connect/;
+// serialization_failure and deadlock_detected. The transaction rolled back, so it can be repeated.
+const TRANSACTION_CONFLICT_CODES = ['40001', '40P01'];
 
 function convertToHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
@@ -23,6 +25,9 @@ function convertToHttpError(error: unknown): HttpError {
   const { code = '', message } = serializeError(error);
   if (LOST_CONNECTION_CODE.test(code) || LOST_CONNECTION_MESSAGE.test(message)) {
     return new HttpError(503, 'service_unavailable', 'a backing service is unavailable');
+  }
+  if (TRANSACTION_CONFLICT_CODES.includes(code)) {
+    return new HttpError(503, 'service_unavailable', 'the transaction conflicted with another');
   }
   return new HttpError(500, 'internal_error', 'internal server error');
 }
