@@ -5,6 +5,7 @@ import { takeInterview } from '../../dev/factories/interviews.ts';
 import { insertOpening } from '../../dev/factories/openings.ts';
 import { waitForJobs, waitUntil } from '../../dev/jobs.ts';
 import { runInTransaction } from '../../src/db/transaction.ts';
+import { createSession } from '../../src/modules/accounts/sessions.ts';
 import { lockInterview } from '../../src/modules/interviews/state.ts';
 import { lockProfile } from '../../src/modules/pool/publishing.ts';
 import {
@@ -182,4 +183,13 @@ test('deletion does not deadlock with an interview that is being completed', asy
   });
 
   expect((await deletion).status).toBe(204);
+});
+
+test('a sign-in that overlaps the deletion gets no access', async () => {
+  const candidate = await createCandidate();
+  await getBody(request(candidate).delete('/me'));
+
+  const token = await createSession(server.dependencies, candidate.id);
+
+  expect((await request({ token }).get('/me')).status).toBe(401);
 });

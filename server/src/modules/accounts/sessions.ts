@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { eq, lt, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.ts';
 import { createToken, hashToken } from '../../crypto.ts';
 import { prepareOnce } from '../../db/prepare.ts';
@@ -29,7 +29,7 @@ const getSessionLoader = prepareOnce((db) => {
       lastUsedAt: sessions.lastUsedAt,
     })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
+    .innerJoin(users, and(eq(users.id, sessions.userId), isNull(users.deletedAt)))
     .leftJoin(companies, eq(companies.id, users.companyId))
     .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
     .prepare('find_sessions');
