@@ -204,3 +204,20 @@ describe('another company', () => {
       .expect(404);
   });
 });
+
+describe('the last admin of a suspended company', () => {
+  const createSuspendedAdmin = () => createAdmin({ suspendedAt: new Date() });
+
+  test('can leave', async () => {
+    expect((await request(await createSuspendedAdmin()).post('/team/leave')).status).toBe(204);
+  });
+
+  test('passes the role to a colleague by deleting their account', async () => {
+    const admin = await createSuspendedAdmin();
+    const recruiter = await createRecruiter(admin);
+
+    await getBody(request(admin).delete('/me'));
+
+    expect((await getBody(request(recruiter).get('/me'))).role).toBe('employer_admin');
+  });
+});

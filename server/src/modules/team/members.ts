@@ -5,6 +5,7 @@ import type { CompanyPrincipal } from '../../http/access.ts';
 import { ConflictError, getRowOrNotFound } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { subscribeToCompany } from '../../realtime/connections.ts';
+import { getCompany } from '../accounts/companies.ts';
 import { lockUser } from '../accounts/service.ts';
 import { revokeUserSessions } from '../accounts/sessions.ts';
 import { users } from '../accounts/tables.ts';
@@ -90,6 +91,26 @@ export async function addMember(
   publishChange(transaction, { companyId }, 'company');
 }
 
+/** Refuses, unless the company is suspended: its admin then has no way to hand over the role. */
+async function replaceLastAdmin(
+  transaction: Dependencies,
+  companyId: string,
+  userId: string,
+): Promise<void> {
+  const { db } = transaction;
+  const { suspendedAt } = await getCompany(transaction, companyId);
+  if (!suspendedAt) throw new ConflictError('last_admin', `user ${userId} is the last admin`);
+  const [successor] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.companyId, companyId), ne(users.id, userId)))
+    .orderBy(users.createdAt)
+    .limit(1);
+  if (!successor) return;
+  await db.update(users).set({ role: 'employer_admin' }).where(eq(users.id, successor.id));
+  publishChange(transaction, { userId: successor.id }, 'account');
+}
+
 /** Takes the company's lock, and refuses a change that would leave the company without an admin. */
 async function updateMember(
   transaction: Dependencies,
@@ -112,8 +133,7 @@ async function updateMember(
       users,
       and(isMember, eq(users.role, 'employer_admin'), ne(users.id, userId)),
     );
-    if (otherAdminCount === 0)
-      throw new ConflictError('last_admin', `user ${userId} is the last admin`);
+    if (otherAdminCount === 0) await replaceLastAdmin(transaction, companyId, userId);
   }
   await db.update(users).set(changes).where(eq(users.id, userId));
   publishChange(transaction, { companyId }, 'company');
