@@ -10,7 +10,7 @@ import {
   sendFile,
   sendText,
 } from '../support/chat.ts';
-import { getBody } from '../support/client.ts';
+import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
 useTestServer();
@@ -52,4 +52,13 @@ test('erasing an expert returns their open threads to the queue', async () => {
   await eraseChatData(server.dependencies, expert.id);
 
   expect((await getThread(owner, thread)).expert).toBeNull();
+});
+
+test('exports only their own messages from a company that the owner has left', async () => {
+  const admin = await createAdmin();
+  const { owner, expert, thread } = await createConversation(await createRecruiter(admin));
+  await getBody(request(admin).delete(`/team/members/${owner.id}`));
+  await getBody(sendText(expert, thread, 'Six months'));
+
+  expect(await exportChatData(server.dependencies, owner.id)).toMatchObject([{ isOwn: true }]);
 });

@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/changes.ts';
+import { users } from '../accounts/tables.ts';
 import { scheduleAssetRemoval } from '../files/service.ts';
 import { storedFiles } from '../files/tables.ts';
 import { publishThreadChange, threadAudienceColumns } from './membership.ts';
@@ -11,12 +12,18 @@ function buildPersonalThreadCondition(userId: string): SQL | undefined {
   return and(eq(threads.ownerId, userId), ne(threads.type, 'order'));
 }
 
-/** The user's own threads in full, and what they wrote in any other. */
+/** The threads that the user owns and can still open, in full, and what they wrote in any other. */
 export async function exportChatData({ db }: Dependencies, userId: string): Promise<object[]> {
   const personalThreadIds = db
     .select({ id: threads.id })
     .from(threads)
-    .where(buildPersonalThreadCondition(userId));
+    .innerJoin(users, eq(users.id, threads.ownerId))
+    .where(
+      and(
+        buildPersonalThreadCondition(userId),
+        sql`${threads.companyId} is not distinct from ${users.companyId}`,
+      ),
+    );
   return db
     .select({
       threadId: messages.threadId,
