@@ -73,6 +73,14 @@ describe('a request to join', () => {
     expect((await getBody(request(admin).get('/notifications'))).items).toHaveLength(1);
   });
 
+  test('keeps the typed name out of the notification, which can go by SMS', async () => {
+    const { admin } = await createJoinRequest();
+
+    const [{ body }] = (await getBody(request(admin).get('/notifications'))).items;
+
+    expect(JSON.stringify(body)).not.toContain('Sun Li');
+  });
+
   test('makes a recruiter with the given name when it is approved', async () => {
     const { admin, newcomer, path } = await createJoinRequest();
 

@@ -52,11 +52,8 @@ async function getClaimedCompany(dependencies: Dependencies, user: User, creditC
   return getRowOrNotFound(rows, 'company');
 }
 
-async function notifyAdmins(
-  transaction: Dependencies,
-  companyId: string,
-  name: string,
-): Promise<void> {
+/** The text names nobody, because any stranger can send a request and it can go by SMS. */
+async function notifyJoinRequested(transaction: Dependencies, companyId: string): Promise<void> {
   const admins = await transaction.db
     .select({ id: users.id })
     .from(users)
@@ -71,7 +68,7 @@ async function notifyAdmins(
     await notifyUser(transaction, admin.id, {
       category: 'hiring',
       title: { en: 'Request to join your team', zh: '有人申请加入团队' },
-      body: { en: `${name} asks to join as a recruiter.`, zh: `${name} 申请以招聘专员身份加入。` },
+      body: { en: 'Open Team to approve or decline it.', zh: '请在“团队”页面同意或拒绝。' },
       target: { type: 'team' },
       isForwarded: true,
     });
@@ -108,7 +105,7 @@ export async function requestToJoin(
       })
       .returning({ id: joinRequests.id });
     if (changedRows.length === 0) return;
-    await notifyAdmins(transaction, companyId, name);
+    await notifyJoinRequested(transaction, companyId);
     publishChange(transaction, { companyId }, 'company');
   });
 }
