@@ -45,6 +45,18 @@ describe('invitations', () => {
     ]);
   });
 
+  test('the SMS holds no link or phone number that an unverified company typed', async () => {
+    const admin = await createAdmin({ name: 'Visit prize.example' });
+    const opening = await createOpening(admin, { title: 'Call\n138-0013-8000' });
+    const phone = generatePhone();
+
+    await getBody(postInvitations(admin, opening, [phone]));
+
+    expect((await listSmsTexts(phone))[0]).toContain(
+      'Visit prize example (unverified company) invites you to a video interview for Call ….',
+    );
+  });
+
   test('a repeated request sends no second SMS', async () => {
     const { invite } = await createHiring();
     const phone = generatePhone();

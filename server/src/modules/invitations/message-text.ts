@@ -1,8 +1,13 @@
 import type { LocalizedText } from '../../domain/language.ts';
+import {
+  formatCompanyName,
+  formatCompanyText,
+  type NamedCompany,
+} from '../accounts/company-text.ts';
 import type { MessageKind } from './tables.ts';
 
 interface MessageSubject {
-  company: { name: string; isVerified: boolean };
+  company: NamedCompany;
   title: string;
 }
 
@@ -11,17 +16,9 @@ export const MESSAGE_TITLES: Record<MessageKind, LocalizedText> = {
   reminder: { en: 'Your interview is waiting', zh: '你有一场面试待完成' },
 };
 
-export function formatCompanyName({ name, isVerified }: MessageSubject['company']): LocalizedText {
-  return isVerified
-    ? { en: name, zh: name }
-    : { en: `${name} (unverified company)`, zh: `${name}（未认证企业）` };
-}
-
-export function buildMessageBody(
-  kind: MessageKind,
-  { company, title }: MessageSubject,
-): LocalizedText {
-  const companyName = formatCompanyName(company);
+export function buildMessageBody(kind: MessageKind, subject: MessageSubject): LocalizedText {
+  const companyName = formatCompanyName(subject.company);
+  const title = formatCompanyText(subject.company, subject.title);
   return kind === 'invitation'
     ? {
         en: `${companyName.en} invites you to a video interview for ${title}.`,

@@ -12,6 +12,7 @@ import {
 import { consumeRateLimit } from '../../http/rate-limit.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { getCompany } from '../accounts/companies.ts';
+import { formatCompanyName } from '../accounts/company-text.ts';
 import type { Principal } from '../accounts/principal.ts';
 import { companies, companySummaryColumns } from '../accounts/tables.ts';
 import { getPosition } from '../catalog/service.ts';
@@ -114,7 +115,7 @@ export async function requestConsent(
     'candidate',
   );
   const position = await getPosition(dependencies, scope.positionId);
-  const company = await getCompany(dependencies, companyId);
+  const { name, verifiedAt } = await getCompany(dependencies, companyId);
   await consumeRateLimit(dependencies, REQUEST_RATE_LIMIT, `${companyId}:${candidateId}`);
 
   await runInTransaction(dependencies, async (transaction) => {
@@ -135,15 +136,13 @@ export async function requestConsent(
     if (!request) return;
 
     publishConsentChange(transaction, request);
-    const suffix = company.verifiedAt
-      ? { en: '', zh: '' }
-      : { en: ' (unverified company)', zh: '（未认证企业）' };
+    const companyName = formatCompanyName({ name, isVerified: verifiedAt !== null });
     await notifyUser(transaction, candidateId, {
       category: 'hiring',
       title: { en: 'A background check needs your consent', zh: '有一项背景调查需要你授权' },
       body: {
-        en: `${company.name}${suffix.en} is asking about the ${position.title.en} position. Answer within 7 days.`,
-        zh: `${company.name}${suffix.zh}希望就「${position.title.zh}」职位进行背景调查，请在 7 天内答复。`,
+        en: `${companyName.en} is asking about the ${position.title.en} position. Answer within 7 days.`,
+        zh: `${companyName.zh}希望就「${position.title.zh}」职位进行背景调查，请在 7 天内答复。`,
       },
       target: { type: 'consent_request', id: requestId },
       isForwarded: true,
