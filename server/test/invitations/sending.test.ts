@@ -57,6 +57,18 @@ describe('invitations', () => {
     );
   });
 
+  test('one company sends one number at most three texts a day', async () => {
+    const admin = await createAdmin();
+    const phone = generatePhone();
+
+    for (let count = 0; count < 4; count += 1) {
+      await getBody(postInvitations(admin, await createOpening(admin), [phone]));
+      await waitForJobs(server.dependencies);
+    }
+
+    expect(await listSmsTexts(phone)).toHaveLength(3);
+  });
+
   test('a repeated request sends no second SMS', async () => {
     const { invite } = await createHiring();
     const phone = generatePhone();

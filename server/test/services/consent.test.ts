@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { takeInterview } from '../../dev/factories/interviews.ts';
+import { waitForJobs } from '../../dev/jobs.ts';
 import { DAY_MS, MINUTE_MS } from '../../src/clock.ts';
 import { createAdmin, createCandidate } from '../support/accounts.ts';
 import { addApplicant, createHiring } from '../support/applications.ts';
@@ -177,4 +178,26 @@ test('refuses a quota order under the id that a consent request reserves', async
   const response = sendQuotaOrder(admin, { orderId: consentRequest.orderId });
 
   expect(await getErrorCode(response)).toBe('order_id_taken');
+});
+
+test('counts requests for a candidate together, whatever the case of the id', async () => {
+  const { admin, candidate } = await createRequestedCheck();
+  for (let count = 0; count < 4; count += 1) await getBody(sendConsentRequest(admin, candidate));
+
+  const response = sendConsentRequest(admin, { id: candidate.id.toUpperCase() });
+
+  expect(await getErrorCode(response)).toBe('rate_limited');
+});
+
+test('sends no SMS for a company that the candidate has blocked', async () => {
+  const hiring = await createHiring();
+  const { candidate } = await addApplicant(hiring);
+  await getBody(request(candidate).put(`/pool/blocks/${hiring.admin.companyId}`));
+  await waitForJobs(server.dependencies);
+  const notify = vi.spyOn(server.notifier, 'notify');
+
+  await getBody(sendConsentRequest(hiring.admin, candidate));
+  await waitForJobs(server.dependencies);
+
+  expect(notify).not.toHaveBeenCalled();
 });

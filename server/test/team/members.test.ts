@@ -26,6 +26,18 @@ async function offerSeat(role = 'recruiter') {
 }
 
 describe('a seat', () => {
+  test('cannot be offered to one number more than five times a day', async () => {
+    const admin = await createAdmin();
+    const phone = generatePhone();
+    for (let count = 0; count < 5; count += 1) {
+      await getBody(addSeat(admin, phone));
+      const [seat] = (await getTeam(admin)).seats;
+      await getBody(request(admin).delete(`/team/seats/${seat.id}`));
+    }
+
+    expect((await addSeat(admin, phone)).status).toBe(429);
+  });
+
   test('gives its number the company and the role on acceptance', async () => {
     const { admin, newcomer, seat } = await offerSeat('employer_admin');
 

@@ -1,4 +1,6 @@
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, between, count, eq, inArray, isNull, or } from 'drizzle-orm';
+import { getStartOfShanghaiDay } from '../../clock.ts';
+import { getOnlyRow } from '../../db/rows.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineJob, enqueueJob } from '../../jobs/job.ts';
@@ -14,6 +16,8 @@ import { invitationMessages, type MessageKind } from './tables.ts';
 const BATCH_SIZE = 500;
 // Behind scoring and notifications, which someone is waiting for.
 const PRIORITY = 10;
+// A company can create any number of openings, and invite the same number to each.
+const MAX_DAILY_SMS_PER_PHONE = 3;
 
 export const SEND_INVITATION_BATCH = defineJob<{ messageIds: string[] }>(
   'send_invitation_batch',
@@ -58,6 +62,7 @@ async function findUnsentMessage({ db }: Dependencies, messageId: string) {
   const [message] = await db
     .select({
       kind: invitationMessages.kind,
+      createdAt: invitationMessages.createdAt,
       application: applications,
       opening: openings,
       company: companySummaryColumns,
@@ -79,6 +84,27 @@ async function findUnsentMessage({ db }: Dependencies, messageId: string) {
   return message;
 }
 
+/** Counts the company's messages to `phone` on the day of `createdAt`, up to that time. */
+async function countDailyMessages(
+  { db }: Dependencies,
+  companyId: string,
+  phone: string,
+  createdAt: Date,
+): Promise<number> {
+  const rows = await db
+    .select({ messageCount: count() })
+    .from(applications)
+    .innerJoin(invitationMessages, eq(invitationMessages.applicationId, applications.id))
+    .where(
+      and(
+        eq(applications.invitedPhone, phone),
+        eq(applications.companyId, companyId),
+        between(invitationMessages.createdAt, getStartOfShanghaiDay(createdAt), createdAt),
+      ),
+    );
+  return getOnlyRow(rows).messageCount;
+}
+
 /** Only this job looks up the number's account, so the employer's request reveals nothing of it. */
 export async function sendInvitation(
   dependencies: Dependencies,
@@ -86,14 +112,17 @@ export async function sendInvitation(
 ): Promise<void> {
   const message = await findUnsentMessage(dependencies, messageId);
   if (!message || !isAcceptingCandidates(message.opening, dependencies.clock.now())) return;
-  const { kind, application, opening, company, recipient } = message;
+  const { kind, createdAt, application, opening, company, recipient } = message;
   const { inviteCode } = opening;
   const body = buildMessageBody(kind, { company, title: opening.title });
 
   const phone = recipient?.phone ?? application.invitedPhone;
   if (phone && !recipient?.mutedSmsCategories.includes('hiring')) {
     const text = buildSmsText(body, inviteCode, buildInviteUrl(dependencies, inviteCode));
-    await dependencies.smsSender.send(phone, text[recipient?.language ?? opening.language]);
+    const messageCount = await countDailyMessages(dependencies, company.id, phone, createdAt);
+    if (messageCount <= MAX_DAILY_SMS_PER_PHONE) {
+      await dependencies.smsSender.send(phone, text[recipient?.language ?? opening.language]);
+    }
   }
 
   await runInTransaction(dependencies, async (transaction) => {

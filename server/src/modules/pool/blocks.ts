@@ -32,6 +32,15 @@ export function buildNotBlockedCondition(candidateId: Id, companyId: Id): SQL {
   return not(buildBlockedCondition(candidateId, companyId));
 }
 
+export async function isCompanyBlocked(
+  { db }: Dependencies,
+  candidateId: string,
+  companyId: string,
+): Promise<boolean> {
+  const isBlock = and(eq(poolBlocks.candidateId, candidateId), eq(poolBlocks.companyId, companyId));
+  return (await db.$count(poolBlocks, isBlock)) > 0;
+}
+
 export function listBlockedCompanies(
   { db }: Dependencies,
   candidateId: string,

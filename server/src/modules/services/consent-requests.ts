@@ -20,6 +20,7 @@ import { positions } from '../catalog/tables.ts';
 import { notifyUser } from '../notifications/service.ts';
 import type { Buyer } from '../orders/placement.ts';
 import { orders } from '../orders/tables.ts';
+import { isCompanyBlocked } from '../pool/blocks.ts';
 import { listCheckCandidates } from './candidates.ts';
 import type { ConsentRequest, NewConsentRequest } from './schemas.ts';
 import { consentRequests, type ConsentRequestRow } from './tables.ts';
@@ -116,7 +117,7 @@ export async function requestConsent(
   );
   const position = await getPosition(dependencies, scope.positionId);
   const { name, verifiedAt } = await getCompany(dependencies, companyId);
-  await consumeRateLimit(dependencies, REQUEST_RATE_LIMIT, `${companyId}:${candidateId}`);
+  await consumeRateLimit(dependencies, REQUEST_RATE_LIMIT, `${companyId}:${candidate.id}`);
 
   await runInTransaction(dependencies, async (transaction) => {
     const createdAt = transaction.clock.now();
@@ -145,7 +146,7 @@ export async function requestConsent(
         zh: `${companyName.zh}希望就「${position.title.zh}」职位进行背景调查，请在 7 天内答复。`,
       },
       target: { type: 'consent_request', id: requestId },
-      isForwarded: true,
+      isForwarded: !(await isCompanyBlocked(transaction, candidateId, companyId)),
     });
   });
   return getConsentRequest(dependencies, buyer, requestId);

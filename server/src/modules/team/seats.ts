@@ -18,6 +18,7 @@ import { seats } from './tables.ts';
 
 // Each new seat sends an SMS to a number that the admin chooses.
 const SEAT_ADDITIONS: RateLimit = { name: 'seat_additions', maxCount: 100, windowSec: 86_400 };
+const SEATS_PER_PHONE: RateLimit = { name: 'seats_per_phone', maxCount: 5, windowSec: 86_400 };
 
 interface SeatOfferPayload {
   seatId: string;
@@ -34,6 +35,7 @@ export async function addSeat(
 ): Promise<void> {
   const phone = parsePhone(request.phone);
   await consumeRateLimit(dependencies, SEAT_ADDITIONS, companyId);
+  await consumeRateLimit(dependencies, SEATS_PER_PHONE, `${companyId}:${phone}`);
   await runInTransaction(dependencies, async (transaction) => {
     const { db, clock } = transaction;
     await lockCompany(transaction, companyId);
