@@ -212,3 +212,15 @@ describe('redemption', () => {
     );
   });
 });
+
+test('a member of a suspended company cannot redeem a service', async () => {
+  const admin = await createAdmin({ suspendedAt: new Date() });
+  await award(admin, 20);
+  const reward = await createReward({ audience: 'employer' });
+
+  const { body } = await request(admin)
+    .post(`/rewards/${reward.id}/redemptions`)
+    .send({ id: randomUUID(), expectedCost: 20 });
+
+  expect([body.code, await getBalance(admin)]).toEqual(['company_suspended', 20]);
+});

@@ -4,9 +4,9 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { LocalizedText } from '../../domain/language.ts';
-import { getRowOrNotFound } from '../../http/errors.ts';
+import { ForbiddenError, getRowOrNotFound } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/changes.ts';
-import { users } from '../accounts/tables.ts';
+import { companies, users } from '../accounts/tables.ts';
 import { appendMessage } from './append-message.ts';
 import { publishThreadChange, threadAudienceColumns } from './membership.ts';
 import { threads } from './tables.ts';
@@ -60,11 +60,22 @@ export async function postSystemMessage(
   threadId: string,
   systemText: LocalizedText,
 ): Promise<void> {
-  await appendMessage(dependencies, null, { id: randomUUID(), threadId, kind: 'system', systemText });
+  await appendMessage(dependencies, null, {
+    id: randomUUID(),
+    threadId,
+    kind: 'system',
+    systemText,
+  });
 }
 
-async function findOrderThreadId({ db }: Dependencies, orderId: string): Promise<string | undefined> {
-  const [thread] = await db.select({ id: threads.id }).from(threads).where(eq(threads.orderId, orderId));
+async function findOrderThreadId(
+  { db }: Dependencies,
+  orderId: string,
+): Promise<string | undefined> {
+  const [thread] = await db
+    .select({ id: threads.id })
+    .from(threads)
+    .where(eq(threads.orderId, orderId));
   return thread?.id;
 }
 
@@ -76,7 +87,10 @@ interface OrderThread {
 }
 
 /** Queues a paid order ahead of ordinary requests. Does nothing if it has a thread already. */
-export async function openOrderThread(transaction: Dependencies, order: OrderThread): Promise<void> {
+export async function openOrderThread(
+  transaction: Dependencies,
+  order: OrderThread,
+): Promise<void> {
   const threadId = await insertThread(transaction, { ...order, type: 'order', isPriority: true });
   if (threadId === undefined) return;
   await postSystemMessage(transaction, threadId, {
@@ -126,11 +140,24 @@ export async function openCoachingThread(
   userId: string,
   { isPriority, subject = COACHING_SUBJECT }: CoachingOptions,
 ): Promise<string> {
-  const { companyId } = getOnlyRow(
-    await transaction.db.select({ companyId: users.companyId }).from(users).where(eq(users.id, userId)),
+  const { companyId, suspendedAt } = getOnlyRow(
+    await transaction.db
+      .select({ companyId: users.companyId, suspendedAt: companies.suspendedAt })
+      .from(users)
+      .leftJoin(companies, eq(companies.id, users.companyId))
+      .where(eq(users.id, userId)),
   );
+  if (suspendedAt)
+    throw new ForbiddenError('company_suspended', `company ${companyId} is suspended`);
   const id = randomUUID();
-  await insertThread(transaction, { id, type: 'coaching', ownerId: userId, companyId, subject, isPriority });
+  await insertThread(transaction, {
+    id,
+    type: 'coaching',
+    ownerId: userId,
+    companyId,
+    subject,
+    isPriority,
+  });
   await postSystemMessage(transaction, id, {
     en: 'Your request is in the queue. Tell the expert what you would like help with.',
     zh: '你的请求已进入队列，可以先告诉专家你需要哪方面的帮助。',
@@ -139,7 +166,10 @@ export async function openCoachingThread(
 }
 
 /** Returns the open threads of an expert who is leaving to the queue. */
-export async function releaseExpertThreads(transaction: Dependencies, expertId: string): Promise<void> {
+export async function releaseExpertThreads(
+  transaction: Dependencies,
+  expertId: string,
+): Promise<void> {
   await updateThreads(transaction, and(eq(threads.expertId, expertId), isNull(threads.closedAt)), {
     expertId: null,
   });
