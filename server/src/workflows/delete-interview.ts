@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { withdrawApplication } from '../modules/applications/progress.ts';
+import { publishAttachedReportChange } from '../modules/chat/report-grant.ts';
 import { scheduleAssetRemoval } from '../modules/files/service.ts';
 import { listAnswers, lockInterview, updateInterview } from '../modules/interviews/state.ts';
 import { answers, EMPTY_TAKE, type InterviewRow } from '../modules/interviews/tables.ts';
@@ -17,12 +18,18 @@ async function deleteReport(transaction: Dependencies, interview: InterviewRow):
   const [report] = await db.select().from(reports).where(eq(reports.interviewId, interview.id));
   if (!report) return;
 
-  const shares = await db.delete(reportShares).where(eq(reportShares.reportId, report.id)).returning();
+  const shares = await db
+    .delete(reportShares)
+    .where(eq(reportShares.reportId, report.id))
+    .returning();
   for (const { companyId } of shares) publishChange(transaction, { companyId }, 'shares');
+  await publishAttachedReportChange(transaction, report.id);
   await unpinReport(transaction, report.id);
   await db
     .delete(notifications)
-    .where(and(eq(notifications.userId, userId), sql`${notifications.target}->>'id' = ${report.id}`));
+    .where(
+      and(eq(notifications.userId, userId), sql`${notifications.target}->>'id' = ${report.id}`),
+    );
   await db.delete(reports).where(eq(reports.id, report.id));
   publishChange(transaction, { userId }, 'notifications');
   publishChange(transaction, { userId }, 'reports', report.id);
@@ -43,7 +50,10 @@ export function deleteInterview(
       transaction,
       answerRows.flatMap(({ videoAssetId, thumbnailAssetId }) => [videoAssetId, thumbnailAssetId]),
     );
-    await transaction.db.update(answers).set(EMPTY_TAKE).where(eq(answers.interviewId, interviewId));
+    await transaction.db
+      .update(answers)
+      .set(EMPTY_TAKE)
+      .where(eq(answers.interviewId, interviewId));
     if (interview.openingId !== null) await withdrawApplication(transaction, interviewId);
     await deleteReport(transaction, interview);
     await updateInterview(transaction, interview, { deletedAt: transaction.clock.now() });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { waitForJobs } from '../../dev/jobs.ts';
+import { waitForJobs, waitUntil } from '../../dev/jobs.ts';
 import { storedFiles } from '../../src/modules/files/tables.ts';
 import { createCandidate } from '../support/accounts.ts';
 import {
@@ -11,7 +11,7 @@ import {
   sendContent,
   sendFile,
 } from '../support/chat.ts';
-import { getBody, request } from '../support/client.ts';
+import { connectSocket, getBody, request } from '../support/client.ts';
 import { createPracticeReport } from '../support/interviews.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -101,6 +101,27 @@ describe('a report', () => {
     await getBody(request(expert).post(`/threads/${thread.id}/handover`).send({ expertId: null }));
 
     expect((await request(expert).get(`/reports/${report.id}`)).status).toBe(404);
+  });
+
+  const waitForReportChange = (changes) =>
+    waitUntil('a reports change', () => changes.some(({ topic }) => topic === 'reports'), 10_000);
+
+  test('makes the expert refetch it after a handover', async () => {
+    const { expert, thread } = await attachReport();
+    const { changes } = await connectSocket(expert);
+
+    await getBody(request(expert).post(`/threads/${thread.id}/handover`).send({ expertId: null }));
+
+    await waitForReportChange(changes);
+  });
+
+  test('makes the expert refetch it once deleted', async () => {
+    const { owner, expert, report } = await attachReport();
+    const { changes } = await connectSocket(expert);
+
+    await getBody(request(owner).delete(`/interviews/${report.interviewId}`));
+
+    await waitForReportChange(changes);
   });
 
   test('leaves its message empty once deleted', async () => {

@@ -72,6 +72,7 @@ export function handOverThread(
     assertOpen(thread);
     if (successorId === expertId) return;
     publishChange(transaction, { userId: expertId }, 'threads', threadId);
+    publishChange(transaction, { userId: expertId }, 'reports');
 
     if (successorId === null) {
       await updateThreads(transaction, eq(threads.id, threadId), { expertId: null });
