@@ -51,7 +51,7 @@ export function buildPage<Row>(
 }
 
 export const CursorTime = z.iso.datetime().refine((time) => new Date(time).getTime() >= 0);
-const TimeCursor = z.tuple([CursorTime, z.uuid()]);
+export const TimeCursor = z.tuple([CursorTime, z.uuid()]);
 
 /** The WHERE and ORDER BY parts of a newest-first page. Its sort key is `[time, id]`. */
 export function buildNewestFirstClauses(

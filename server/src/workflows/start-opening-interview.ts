@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Language } from '../domain/language.ts';
@@ -11,8 +10,8 @@ import {
   updateApplication,
 } from '../modules/applications/progress.ts';
 import { createInterview } from '../modules/interviews/creation.ts';
-import { getOpeningByInviteCode, isAcceptingCandidates } from '../modules/openings/invite-code.ts';
-import { customQuestions } from '../modules/openings/tables.ts';
+import { listCustomQuestions } from '../modules/openings/custom-questions.ts';
+import { assertAccepting, getOpeningByInviteCode } from '../modules/openings/invite-code.ts';
 
 /** Returns the id of the candidate's one interview for the opening. */
 export async function startOpeningInterview(
@@ -23,16 +22,13 @@ export async function startOpeningInterview(
 ): Promise<string> {
   const opening = await getOpeningByInviteCode(dependencies, inviteCode, candidate.id);
   return runInTransaction(dependencies, async (transaction) => {
-    const { db, clock } = transaction;
     await lockUser(transaction, candidate.id);
     const existing = await findCandidateApplication(transaction, opening.id, candidate);
     if (existing?.progress === 'withdrawn') {
       throw new ConflictError('application_withdrawn', `application ${existing.id} is withdrawn`);
     }
     if (existing?.interviewId) return existing.interviewId;
-    if (!isAcceptingCandidates(opening, clock.now())) {
-      throw new ConflictError('opening_closed', `opening ${opening.id} is closed or past its deadline`);
-    }
+    assertAccepting(transaction, opening);
 
     const interviewId = await createInterview(transaction, {
       candidateId: candidate.id,
@@ -40,18 +36,14 @@ export async function startOpeningInterview(
       positionId: opening.positionId,
       language: language ?? opening.language,
       questionCount: opening.questionCount,
-      customQuestions: await db
-        .select()
-        .from(customQuestions)
-        .where(eq(customQuestions.openingId, opening.id))
-        .orderBy(customQuestions.index),
+      customQuestions: await listCustomQuestions(transaction, opening.id),
     });
     const application = existing ?? (await createApplication(transaction, opening, candidate.id));
     await updateApplication(transaction, application.id, {
       candidateId: candidate.id,
       interviewId,
       progress: 'started',
-      startedAt: clock.now(),
+      startedAt: transaction.clock.now(),
     });
     return interviewId;
   });

@@ -1,12 +1,11 @@
 import { and, asc, between, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { CursorTime, decodeCursor } from '../../http/pagination.ts';
+import { decodeCursor, TimeCursor } from '../../http/pagination.ts';
 import type { ApplicationFilter, ApplicationSort } from './schemas.ts';
 import { buildSearchCondition } from './search.ts';
 import { applications, type ApplicationRow } from './tables.ts';
 
 const RankCursor = z.tuple([z.int32(), z.uuid()]);
-const TimeCursor = z.tuple([CursorTime, z.uuid()]);
 
 const SORT_ORDERS = {
   highest_score: { key: 'highestScoreRank', isDescending: false, cursorSchema: RankCursor },

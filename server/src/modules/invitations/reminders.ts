@@ -17,10 +17,10 @@ import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { applications } from '../applications/tables.ts';
 import { interviews } from '../interviews/tables.ts';
+import { assertAccepting } from '../openings/invite-code.ts';
 import { getCompanyOpening } from '../openings/service.ts';
 import { lockCompany } from '../team/company-lock.ts';
 import { queueMessages } from './messages.ts';
-import { assertAccepting } from './service.ts';
 import { invitationMessages } from './tables.ts';
 
 const MIN_REMINDER_INTERVAL_MS = DAY_MS;

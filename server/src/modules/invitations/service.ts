@@ -8,7 +8,7 @@ import { getCompany } from '../accounts/companies.ts';
 import { normalizePhone } from '../accounts/phone.ts';
 import { users } from '../accounts/tables.ts';
 import { applications } from '../applications/tables.ts';
-import { isAcceptingCandidates } from '../openings/invite-code.ts';
+import { assertAccepting } from '../openings/invite-code.ts';
 import { getCompanyOpening } from '../openings/service.ts';
 import type { OpeningRow } from '../openings/tables.ts';
 import { lockCompany } from '../team/company-lock.ts';
@@ -35,11 +35,6 @@ export async function getDailyAllowance(
     ),
   );
   return { dailyLimit, remainingCount: Math.max(0, dailyLimit - sentCount) };
-}
-
-export function assertAccepting({ clock }: Dependencies, opening: OpeningRow): void {
-  if (isAcceptingCandidates(opening, clock.now())) return;
-  throw new ConflictError('opening_closed', `opening ${opening.id} is closed or past its deadline`);
 }
 
 /** Maps each of `phones` that was invited to the opening, or joined it by code, to its application. */

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
-import { NotFoundError } from '../../http/errors.ts';
+import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { companies } from '../accounts/tables.ts';
 import { openings, type OpeningRow } from './tables.ts';
@@ -59,4 +59,9 @@ export function isAcceptingCandidates(
   now: Date,
 ): boolean {
   return status === 'open' && (deadline === null || deadline > now);
+}
+
+export function assertAccepting({ clock }: Dependencies, opening: OpeningRow): void {
+  if (isAcceptingCandidates(opening, clock.now())) return;
+  throw new ConflictError('opening_closed', `opening ${opening.id} is closed or past its deadline`);
 }
