@@ -63,7 +63,7 @@ test('an approved request lets the waiting employer in', async ({ page }) => {
 
   await approve();
 
-  await expect(page.getByRole('heading', { name: 'Hi, Sun Li' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sun Li' })).toBeVisible();
 });
 
 test('a removed recruiter’s open app returns to Welcome', async ({ page }) => {

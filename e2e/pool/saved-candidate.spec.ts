@@ -13,7 +13,7 @@ test('an employer invites a saved candidate to an opening', async ({ page }) => 
   await openApp(page, employer, '/talent/saved');
 
   await page.getByRole('button', { name: /Ada Chen/ }).click();
-  await page.getByRole('button', { name: 'Invite to an opening' }).click();
+  await page.getByRole('button', { name: 'Invite to interview' }).click();
   await page.getByRole('button', { name: 'Send invitation' }).click();
 
   await expect(page.getByText('Invitation sent by SMS')).toBeVisible();

@@ -59,7 +59,7 @@ test('Company and Team', async ({ page, language, t, capture }) => {
   await openApp(page, admin, '/employer/company');
   await expect(page.getByText(t('company.groups.hiring'), { exact: true })).toBeVisible();
   await capture('company', { height: 1300 });
-  await page.getByRole('button', { name: t('company.links.team') }).click();
+  await page.getByRole('button', { name: t('company.team.title') }).click();
   await expect(page.getByText(t('company.team.requests'))).toBeVisible();
   await capture('team');
   await page.getByRole('button', { name: names[0] }).click();

@@ -4,7 +4,7 @@ import { test } from '../support/screenshots';
 
 test('me and settings', async ({ page, t, language, capture }) => {
   await openApp(page, await createCandidate({ language }), '/me');
-  await page.getByText(t('settings.me.career')).waitFor();
+  await page.getByText(t('pool.title')).waitFor();
   await capture('me');
 
   await page.getByRole('button', { name: t('settings.title') }).click();

@@ -67,6 +67,14 @@ describe("the candidate's report", () => {
     );
   });
 
+  test('the header opens the share picker', async () => {
+    await renderRoute('/reports/report-1');
+
+    await pressButton('Send this report to an employer');
+
+    expect(await screen.findByLabelText('Company name or credit code')).toBeOnTheScreen();
+  });
+
   test('sends a request for human review with its reason', async () => {
     await renderRoute('/reports/report-1');
     await pressButton(/Request human review/);

@@ -5,18 +5,19 @@ import { advanceTime, pressButton, renderRoute } from './support/renderRoute';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
+const name = { en: 'Coaching', zh: '辅导' };
+const reward = {
+  id: 'r1',
+  kind: 'service',
+  icon: 'gift',
+  name,
+  description: name,
+  cost: 20,
+  stock: 5,
+  availableAt: null,
+};
+
 async function openReward(balance, changes = {}) {
-  const name = { en: 'Coaching', zh: '辅导' };
-  const reward = {
-    id: 'r1',
-    kind: 'service',
-    icon: 'gift',
-    name,
-    description: name,
-    cost: 20,
-    stock: 5,
-    availableAt: null,
-  };
   stubApi('getPoints', { balance, hasCheckedInToday: false });
   stubApi('getReward', { ...reward, ...changes });
   stubApi('listRedemptions', EMPTY_PAGE);
@@ -101,4 +102,13 @@ test('with no redemption, the list leads to the rewards', async () => {
   await renderRoute('/redemptions');
 
   expect(await screen.findByRole('button', { name: 'See rewards' })).toBeOnTheScreen();
+});
+
+test('the balance shows how far the next reward is', async () => {
+  stubApi('getPoints', { balance: 15, hasCheckedInToday: true });
+  stubApi('listRewards', { items: [{ ...reward, id: 'r0', cost: 10 }, reward], nextCursor: null });
+
+  await renderRoute('/points');
+
+  expect(await screen.findByText('5 points to go for “Coaching”')).toBeOnTheScreen();
 });

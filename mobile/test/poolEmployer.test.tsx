@@ -164,7 +164,7 @@ test('invites the candidate to an opening that still accepts candidates', async 
   stubApi('inviteCandidates', { sentCount: 1, invitations: [] });
   await renderProfile();
 
-  await pressButton('Invite to an opening');
+  await pressButton('Invite to interview');
   await pressButton('Send invitation');
 
   expect(await screen.findByText('Invitation sent by SMS')).toBeOnTheScreen();

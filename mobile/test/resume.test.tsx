@@ -112,3 +112,9 @@ test('offers Retry when the resume cannot be loaded', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
+
+test('the editor names the next empty section', async () => {
+  await openResume();
+
+  expect(screen.getByText('Next: Education')).toBeOnTheScreen();
+});

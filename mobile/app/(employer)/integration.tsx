@@ -5,6 +5,7 @@ import { IntegrationView } from '@/components/integration/IntegrationView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/navigation/goBack';
 import { useCurrentUser } from '@/stores/session';
 
 export default function IntegrationScreen(): ReactElement {
@@ -23,6 +24,7 @@ export default function IntegrationScreen(): ReactElement {
           icon="lock-closed-outline"
           title={t('integration.adminOnlyTitle')}
           message={t('integration.adminOnlyMessage')}
+          action={{ label: t('common.goBack'), onPress: goBack }}
         />
       )}
     </Screen>

@@ -59,7 +59,7 @@ export default function NotificationsScreen(): ReactElement {
             icon="notifications-outline"
             title={t('notifications.emptyTitle')}
             message={t('notifications.emptyMessage')}
-            action={{ label: t('notifications.emptyAction'), onPress: goBack }}
+            action={{ label: t('common.goBack'), onPress: goBack }}
           />
         }
       />

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BalanceCard } from '@/components/points/BalanceCard';
-import { CheckInCard } from '@/components/points/CheckInCard';
 import { PointsEntryRow } from '@/components/points/PointsEntryRow';
+import { WaysToEarn } from '@/components/points/WaysToEarn';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
-import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -18,7 +18,22 @@ import { Section } from '@/components/ui/Section';
 export default function PointsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen scroll={false} header={<Header title={t('points.title')} />}>
+    <Screen
+      scroll={false}
+      header={
+        <Header
+          title={t('points.title')}
+          actions={
+            <Button
+              variant="ghost"
+              size="small"
+              title={t('points.redemptions.title')}
+              onPress={() => router.push('/redemptions')}
+            />
+          }
+        />
+      }
+    >
       <PagedList
         query={usePointsEntries()}
         gap={spacing.lg}
@@ -26,20 +41,8 @@ export default function PointsScreen(): ReactElement {
         renderItem={(entry) => <PointsEntryRow entry={entry} />}
         header={
           <Column gap="xl">
-            <Column>
-              <BalanceCard />
-              <CheckInCard />
-              <ListRow
-                icon="gift-outline"
-                title={t('points.rewards.title')}
-                onPress={() => router.push('/rewards')}
-              />
-              <ListRow
-                icon="receipt-outline"
-                title={t('points.redemptions.title')}
-                onPress={() => router.push('/redemptions')}
-              />
-            </Column>
+            <BalanceCard />
+            <WaysToEarn />
             <Section title={t('points.history.title')} />
           </Column>
         }

@@ -4,9 +4,9 @@ export const analytics = defineTranslations({
   en: {
     title: 'Analytics',
     scope: 'Scope',
-    thisOpening: 'This opening',
+    thisOpening: 'This position',
     allOpenings_one: 'All {{count}} opening',
-    allOpenings_other: 'All {{count}} openings',
+    allOpenings_other: 'All {{count}} like it',
     averageScore: 'Average',
     completionRate: 'Completion',
     reports: 'Fully scored',

@@ -42,6 +42,8 @@ export const common = defineTranslations({
     notFoundTitle: 'This page doesn’t exist',
     notFoundMessage: 'The link may be incomplete or out of date.',
     goHome: 'Go to Home',
+    goBack: 'Go back',
+    showMore: 'Show more',
     notificationChannel: 'Updates',
     tabs: {
       home: 'Home',
@@ -97,6 +99,8 @@ export const common = defineTranslations({
     notFoundTitle: '页面不存在',
     notFoundMessage: '链接可能不完整或已失效。',
     goHome: '回到首页',
+    goBack: '返回上一页',
+    showMore: '显示更多',
     notificationChannel: '动态提醒',
     tabs: {
       home: '首页',

@@ -60,7 +60,6 @@ export const invitations = defineTranslations({
     },
     upcoming: {
       title: 'Upcoming invites',
-      more: 'Show more',
     },
     code: {
       title: 'Enter invite code',
@@ -102,7 +101,7 @@ export const invitations = defineTranslations({
       hint: '每行一人，姓名可不填。',
       empty: '请至少粘贴一个手机号，或选择文件。',
       file: '选择名单文件',
-      fileHint: 'CSV 或 xlsx，最多 5,000 行',
+      fileHint: 'CSV/xlsx，限 5,000 行',
       submit: '预览邀请',
     },
     preview: {
@@ -143,7 +142,6 @@ export const invitations = defineTranslations({
     },
     upcoming: {
       title: '待参加的面试',
-      more: '显示更多',
     },
     code: {
       title: '输入邀请码',
@@ -165,10 +163,10 @@ export const invitations = defineTranslations({
       practise: '先练习一下',
       resume: '继续面试',
       report: '查看报告',
-      practiseInstead: '练习该职位',
+      practiseInstead: '练习该岗位',
       started: '你已开始这场面试，可以从上次的位置继续。',
       completed: '你已完成这场面试，企业已收到报告。',
-      withdrawn: '你已撤回该职位的申请，无法再次参加。',
+      withdrawn: '你已撤回对该职位的应聘，无法再次参加。',
       notFoundTitle: '找不到这份邀请',
       notFoundMessage: '链接可能不完整，请尝试输入 8 位邀请码。',
     },

@@ -7,19 +7,12 @@ export const openings = defineTranslations({
     questionCount_other: '{{count}} questions',
     until: 'Until {{date}}',
     home: {
-      greeting: 'Hi, {{name}}',
       openPositions: 'Open positions',
       emptyTitle: 'Interview every applicant, at any hour',
       steps: {
         create: 'Pick a position and add your own questions',
         invite: 'Invite by link, QR code or SMS',
         review: 'Compare scored video interviews',
-      },
-      actions: {
-        talent: 'Find talent',
-        positions: 'Positions',
-        services: 'Services',
-        expert: 'HR experts',
       },
     },
     list: {
@@ -119,23 +112,16 @@ export const openings = defineTranslations({
     },
   },
   zh: {
-    create: '创建职位',
+    create: '发布职位',
     questionCount_other: '{{count}} 道题',
     until: '{{date}}截止',
     home: {
-      greeting: '你好，{{name}}',
       openPositions: '招聘中的职位',
-      emptyTitle: '随时面试每一位应聘者',
+      emptyTitle: '全天候面试应聘者',
       steps: {
-        create: '选择职位，添加自己的题目',
+        create: '选择岗位，添加自己的题目',
         invite: '通过链接、二维码或短信邀请',
         review: '对比已评分的视频面试',
-      },
-      actions: {
-        talent: '找人才',
-        positions: '全部职位',
-        services: '增值服务',
-        expert: '咨询专家',
       },
     },
     list: {
@@ -143,7 +129,7 @@ export const openings = defineTranslations({
       status: '状态',
       open: {
         emptyTitle: '没有招聘中的职位',
-        emptyMessage: '创建职位即可获得邀请链接和二维码。',
+        emptyMessage: '发布职位即可获得邀请链接和二维码。',
       },
       closed: {
         emptyTitle: '没有已关闭的职位',
@@ -175,9 +161,9 @@ export const openings = defineTranslations({
       restored: '已恢复上次未保存的内容。',
       discard: '放弃',
       discardTitle: '放弃未保存的内容？',
-      position: '平台职位',
+      position: '岗位',
       positionHint: '决定题库和考察的能力。',
-      positionFixed: '如需更换平台职位，请复制该职位。',
+      positionFixed: '如需更换岗位，请复制该职位。',
       title: '职位名称',
       titlePlaceholder: '候选人看到的名称',
       city: '工作城市',
@@ -212,7 +198,7 @@ export const openings = defineTranslations({
       duplicate: '该职位已有这道题。',
       bankTitle: '题库',
       bankSearch: '搜索题目',
-      bankNeedsPosition: '请先选择平台职位。',
+      bankNeedsPosition: '请先选择岗位。',
     },
     share: {
       title: '分享职位',

@@ -3,7 +3,6 @@ import { defineTranslations } from '../defineTranslations';
 export const pool = defineTranslations({
   en: {
     title: 'Talent pool',
-    unverified: 'Unverified company',
     card: {
       years_one: '{{count}} yr',
       years_other: '{{count}} yrs',
@@ -171,25 +170,23 @@ export const pool = defineTranslations({
       backgroundCheck: 'Order a background check',
     },
     invite: {
-      title: 'Invite to an opening',
+      title: 'Invite to interview',
       sent: 'Invitation sent by SMS',
-      alreadyInvited: 'Already invited to this opening',
+      alreadyInvited: 'Already invited to this position',
       emptyTitle: 'No open positions',
       emptyMessage: 'Create one, then invite this candidate to its interview.',
       send: 'Send invitation',
     },
-    showMore: 'Show more',
     recommendations: {
       title: 'Recommended for you',
       emptyTitle: 'No matches yet',
       emptyMessage: 'Search by position or city, and similar candidates will appear here.',
       search: 'Matches your search: {{details}}',
-      opening: 'Fits your opening: {{details}}',
+      opening: 'Fits your position: {{details}}',
     },
   },
   zh: {
     title: '人才库',
-    unverified: '企业未认证',
     card: {
       years_other: '{{count}} 年经验',
       noYears: '经验不足 1 年',
@@ -320,7 +317,7 @@ export const pool = defineTranslations({
       open: '查看资料',
       confirmTitle: '下载这份资料？',
       confirmMessage:
-        '将使用 1 次下载额度，解锁姓名、手机号、简历、报告和视频。候选人会知道贵公司下载了资料。',
+        '将使用 1 次下载额度，解锁姓名、手机号、简历、报告和视频。候选人会知道你的公司下载了资料。',
       confirm: '使用 1 次额度',
       noQuotaTitle: '下载额度已用完',
       noQuotaMessage: '购买额度后即可解锁这位候选人。已下载的资料仍可免费查看。',
@@ -334,7 +331,7 @@ export const pool = defineTranslations({
       emptyTitle: '还没有下载过候选人',
       emptyMessage: '团队下载的候选人资料都会保存在这里。',
       search: '搜索人才库',
-      savedAt: '{{date}}保存',
+      savedAt: '{{date}}下载',
     },
     profile: {
       title: '候选人',
@@ -350,14 +347,13 @@ export const pool = defineTranslations({
       backgroundCheck: '发起背景调查',
     },
     invite: {
-      title: '邀请面试职位',
+      title: '邀请面试',
       sent: '邀请短信已发送',
       alreadyInvited: '此前已邀请过该职位',
       emptyTitle: '没有招聘中的职位',
       emptyMessage: '先发布职位，再邀请这位候选人参加面试。',
       send: '发送邀请',
     },
-    showMore: '显示更多',
     recommendations: {
       title: '为你推荐',
       emptyTitle: '暂无推荐',

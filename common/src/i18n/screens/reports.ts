@@ -3,6 +3,7 @@ import { defineTranslations } from '../defineTranslations';
 export const reports = defineTranslations({
   en: {
     title: 'Report',
+    share: 'Send this report to an employer',
     practice: 'Practice',
     totalInterruptions_one: '{{count}} interruption while recording',
     totalInterruptions_other: '{{count}} interruptions while recording',
@@ -83,7 +84,8 @@ export const reports = defineTranslations({
   },
   zh: {
     title: '面试报告',
-    practice: '模拟练习',
+    share: '把这份报告发给企业',
+    practice: '模拟面试',
     totalInterruptions_other: '录制共中断 {{count}} 次',
     noOverallTitle: '没有总分',
     noOverallMessage: '所有回答都没有文字稿。我们只根据文字评分，不会凭空给分。',

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/navigation/goBack';
 
 export default function PoolDownloadersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export default function PoolDownloadersScreen(): ReactElement {
             icon="download-outline"
             title={t('pool.downloaders.emptyTitle')}
             message={t('pool.downloaders.emptyMessage')}
+            action={{ label: t('common.goBack'), onPress: goBack }}
           />
         }
       />

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DestinationRow } from '@/components/navigation/DestinationRow';
 import { ServiceCard } from '@/components/services/ServiceCard';
 import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { Intro } from '@/components/ui/Intro';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 
 export default function ServicesScreen(): ReactElement {
@@ -34,23 +35,10 @@ export default function ServicesScreen(): ReactElement {
           </Column>
         )}
       </QueryState>
-      <Column gap="sm">
-        <ListRow
-          icon="hand-left"
-          title={t('services.consents.sentTitle')}
-          onPress={() => router.push('/consents')}
-        />
-        <ListRow
-          icon="receipt"
-          title={t('orders.title')}
-          onPress={() => router.navigate('/orders')}
-        />
-        <ListRow
-          icon="download"
-          title={t('orders.quota.title')}
-          onPress={() => router.push('/quota')}
-        />
-      </Column>
+      <RowGroup>
+        <DestinationRow name="sentConsents" />
+        <DestinationRow name="orders" />
+      </RowGroup>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CandidateReport } from '@/components/reports/CandidateReport';
 import { ReportSkeleton } from '@/components/reports/ReportSkeleton';
 import { ReportView } from '@/components/reports/ReportView';
+import { ShareReportButton } from '@/components/shares/ShareReportButton';
 import { Header } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +21,14 @@ export default function ReportScreen(): ReactElement {
   return (
     <Screen
       glow
-      header={<Header title={candidateName ?? t('reports.title')} />}
+      header={
+        <Header
+          title={candidateName ?? t('reports.title')}
+          actions={
+            query.data?.audience === 'candidate' && <ShareReportButton report={query.data} />
+          }
+        />
+      }
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={<ReportSkeleton />}>

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/navigation/goBack';
 
 export default function RewardsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export default function RewardsScreen(): ReactElement {
       header={<Header title={t('points.rewards.title')} subtitle={subtitle} />}
     >
       <PagedList
+        grid
         query={useRewards()}
         extraData={balance}
         keyExtractor={({ id }) => id}
@@ -28,6 +30,7 @@ export default function RewardsScreen(): ReactElement {
             icon="gift-outline"
             title={t('points.rewards.emptyTitle')}
             message={t('points.rewards.emptyMessage')}
+            action={{ label: t('common.goBack'), onPress: goBack }}
           />
         }
       />

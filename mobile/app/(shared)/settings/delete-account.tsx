@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Column, Row } from '@/components/ui/Flex';
+import { ExplainerRow } from '@/components/ui/ExplainerRow';
+import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
-import { IconCircle } from '@/components/ui/Icon';
 import { Intro } from '@/components/ui/Intro';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import { deleteUserStores } from '@/stores/createUserStore';
@@ -68,12 +67,12 @@ export default function DeleteAccountScreen(): ReactElement {
       />
       <Column gap="lg">
         {listConsequences().map((name) => (
-          <Row key={name}>
-            <IconCircle name={CONSEQUENCE_ICONS[name]} tone="danger" />
-            <Column fill>
-              <Text color="secondary">{t(`settings.deletion.${name}`)}</Text>
-            </Column>
-          </Row>
+          <ExplainerRow
+            key={name}
+            icon={CONSEQUENCE_ICONS[name]}
+            tone="danger"
+            message={t(`settings.deletion.${name}`)}
+          />
         ))}
       </Column>
     </Screen>

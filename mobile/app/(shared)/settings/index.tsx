@@ -9,6 +9,7 @@ import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SmsSwitches } from '@/components/settings/SmsSwitches';
 import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 
@@ -18,7 +19,9 @@ export default function SettingsScreen(): ReactElement {
     <Screen header={<Header title={t('settings.title')} />}>
       <Column>
         <ProfileCard />
-        <LanguageRow />
+        <RowGroup>
+          <LanguageRow />
+        </RowGroup>
       </Column>
       <SmsSwitches />
       <PrivacyLinks />

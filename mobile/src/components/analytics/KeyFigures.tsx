@@ -43,4 +43,5 @@ export function KeyFigures({ analytics }: { analytics: Analytics }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ value: { flexGrow: 1 } });
+// The height of a small ScoreRing, so that the three numbers share a line.
+const styles = StyleSheet.create({ value: { minHeight: 48 } });

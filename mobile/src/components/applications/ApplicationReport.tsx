@@ -32,7 +32,7 @@ function NextSteps({ phone, candidateId }: Pick<ApplicationDetail, 'phone' | 'ca
       )}
       <ListRow
         icon="shield-checkmark"
-        tone="info"
+        tone="success"
         title={t('applications.detail.backgroundCheck')}
         subtitle={t('applications.detail.backgroundCheckHint')}
         onPress={() => router.push(`/services/background-check?candidateId=${candidateId}`)}

@@ -14,7 +14,9 @@ export function LanguageRow(): ReactElement {
   return (
     <>
       <ListRow
+        variant="plain"
         icon="language"
+        tone="neutral"
         title={t('auth.language')}
         value={t(`labels.language.${language}`)}
         onPress={() => setIsOpen(true)}

@@ -9,6 +9,7 @@ export function ProgressLink(): ReactElement {
   return (
     <ListRow
       icon="trending-up"
+      tone="success"
       title={t('coaching.progress.title')}
       subtitle={t('coaching.progress.hint')}
       onPress={() => router.push('/progress')}

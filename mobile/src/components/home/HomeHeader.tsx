@@ -1,28 +1,31 @@
 import { spacing } from '@spotlit/common/tokens';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { InboxButton } from '@/components/notifications/InboxButton';
-import { PointsChip } from '@/components/points/PointsChip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/stores/session';
 
-export function HomeHeader(): ReactElement {
-  const { t } = useTranslation();
+interface HomeHeaderProps {
+  /** The line above the user's name. */
+  eyebrow: string;
+  actions?: ReactNode;
+}
+
+export function HomeHeader({ eyebrow, actions }: HomeHeaderProps): ReactElement {
   const { displayName } = useCurrentUser();
   return (
     <Row gap="sm" style={styles.header}>
       <Column gap="none" fill>
         <Text variant="small" color="muted" numberOfLines={1}>
-          {t('home.greeting')}
+          {eyebrow}
         </Text>
         <Text variant="title" role="heading" numberOfLines={1}>
           {displayName}
         </Text>
       </Column>
-      <PointsChip />
+      {actions}
       <InboxButton />
     </Row>
   );

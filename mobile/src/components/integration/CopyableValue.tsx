@@ -13,7 +13,7 @@ export function CopyableValue({ label, value }: { label: string; value: string }
 
   async function copyValue(): Promise<void> {
     await sharing.copyText(value);
-    showToast(t('integration.copied'), { tone: 'success' });
+    showToast(t('common.copied'));
   }
 
   return (

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Card, Divider } from '@/components/ui/Card';
-import { Section } from '@/components/ui/Section';
+import { Divider } from '@/components/ui/Card';
 
 import { CopyableValue } from './CopyableValue';
 import { SecretSheet, useConfirmRotation } from './SecretSheet';
+import { SetupCard } from './SetupCard';
 
 export function CredentialSection({ integration }: { integration: Integration }): ReactElement {
   const { t } = useTranslation();
@@ -21,16 +21,19 @@ export function CredentialSection({ integration }: { integration: Integration })
   }
 
   return (
-    <Section
+    <SetupCard
+      icon="key"
+      isActive={clientId !== null}
       title={t('integration.credential.title')}
       description={t('integration.credential.description')}
     >
       {clientId !== null && (
-        <Card variant="secondary">
+        <>
+          <Divider />
           <CopyableValue label={t('integration.credential.apiUrl')} value={apiUrl} />
           <Divider />
           <CopyableValue label={t('integration.credential.clientId')} value={clientId} />
-        </Card>
+        </>
       )}
       <Button
         variant={clientId === null ? 'primary' : 'secondary'}
@@ -46,6 +49,6 @@ export function CredentialSection({ integration }: { integration: Integration })
         secret={issueSecret.data?.secret}
         onClose={issueSecret.reset}
       />
-    </Section>
+    </SetupCard>
   );
 }

@@ -26,10 +26,10 @@ export function IntegrationView(): ReactElement {
         <Column gap="xl">
           <QueryState compact query={integrationQuery}>
             {(integration) => (
-              <>
+              <Column>
                 <CredentialSection integration={integration} />
                 <WebhookSection webhookUrl={integration.webhookUrl} />
-              </>
+              </Column>
             )}
           </QueryState>
           <Section

@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { useDraft } from '@/hooks/useDraft';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
 import { SecretSheet, useConfirmRotation } from './SecretSheet';
+import { SetupCard } from './SetupCard';
 
 export function WebhookSection({ webhookUrl }: { webhookUrl: string | null }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,9 @@ export function WebhookSection({ webhookUrl }: { webhookUrl: string | null }): R
   }
 
   return (
-    <Section
+    <SetupCard
+      icon="flash"
+      isActive={webhookUrl !== null}
       title={t('integration.webhook.title')}
       description={t('integration.webhook.description')}
     >
@@ -82,6 +84,6 @@ export function WebhookSection({ webhookUrl }: { webhookUrl: string | null }): R
         secret={issueSecret.data?.secret ?? setUrl.data?.secret}
         onClose={closeSecret}
       />
-    </Section>
+    </SetupCard>
   );
 }

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VerificationChip } from '@/components/company/VerificationChip';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, IconCircle } from '@/components/ui/Icon';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -22,7 +22,7 @@ function InviteCard({ invite }: { invite: UpcomingInvite }) {
   const { formatDate } = useFormatter();
   const { company, deadline } = invite;
   return (
-    <Card onPress={() => router.push(`/invite/${invite.inviteCode}`)}>
+    <Card variant="secondary" onPress={() => router.push(`/invite/${invite.inviteCode}`)}>
       <Row>
         <IconCircle name="videocam" tone="brand" size={44} />
         <Column gap="none" fill>
@@ -60,14 +60,7 @@ export function UpcomingInvites(): ReactElement | null {
       <QueryState query={query} compact>
         {() => invites.map((invite) => <InviteCard key={invite.inviteCode} invite={invite} />)}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          title={t('invitations.upcoming.more')}
-          variant="ghost"
-          size="small"
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

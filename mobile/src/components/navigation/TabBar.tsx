@@ -65,6 +65,7 @@ export function TabBar({
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <LinearGradient colors={[colors.transparent, colors.background]} style={styles.fade} />
       <View role="tablist" style={styles.items}>
         <BlurView tint="dark" intensity={40} style={styles.glass}>
           <View style={styles.glassTint} />
@@ -132,6 +133,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  // Keeps scrolled text from showing in the gap below the bar.
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   // The row includes the raised part of the action, because Android drops touches outside a parent.
   items: {
     height: BAR_HEIGHT + ACTION_RISE,

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
-import { IconCircle } from '@/components/ui/Icon';
+import { ExplainerRow } from '@/components/ui/ExplainerRow';
+import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 
 const STEPS = [
@@ -23,14 +23,7 @@ export function CreatePositionCard(): ReactElement {
       <Text variant="title">{t('openings.home.emptyTitle')}</Text>
       <Column>
         {STEPS.map(({ step, icon }) => (
-          <Row key={step}>
-            <IconCircle name={icon} tone="brand" size={36} />
-            <Column fill>
-              <Text variant="small" color="secondary">
-                {t(`openings.home.steps.${step}`)}
-              </Text>
-            </Column>
-          </Row>
+          <ExplainerRow key={step} icon={icon} message={t(`openings.home.steps.${step}`)} />
         ))}
       </Column>
       <Button

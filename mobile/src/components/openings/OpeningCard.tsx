@@ -32,7 +32,7 @@ export function OpeningCard({ opening }: { opening: OpeningListItem }): ReactEle
   ];
 
   return (
-    <Card style={styles.card}>
+    <Card variant="secondary" style={styles.card}>
       <Touchable onPress={() => router.push(`/openings/${id}`)} style={styles.summary}>
         <Row>
           <Column gap="none" fill>

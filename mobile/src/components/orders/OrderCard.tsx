@@ -39,7 +39,7 @@ export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
   const { type } = order.details;
 
   return (
-    <Card variant={onPress ? 'default' : 'hero'} onPress={onPress}>
+    <Card variant={onPress ? 'secondary' : 'hero'} onPress={onPress}>
       <Row>
         <IconCircle {...ORDER_ICONS[type]} size={44} />
         <Column gap="none" fill>

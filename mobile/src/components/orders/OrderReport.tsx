@@ -29,7 +29,7 @@ export function OrderReport({ order }: { order: Order }): ReactNode {
   }
   if (!report) return null;
   return (
-    <Card>
+    <Card variant="secondary">
       <ListRow
         variant="plain"
         icon="document-text"

@@ -29,7 +29,7 @@ export function CompanyBlockRow({
   const action = isBlocked ? 'unblock' : 'block';
   const notes = [
     downloadedAt && formatRelativeTime(downloadedAt),
-    !isVerified && t('pool.unverified'),
+    !isVerified && t('labels.verification.unverified'),
   ];
 
   async function confirmBlock(): Promise<void> {

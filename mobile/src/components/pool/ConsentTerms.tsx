@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row } from '@/components/ui/Flex';
-import { IconCircle } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { ExplainerRow } from '@/components/ui/ExplainerRow';
+import { Column } from '@/components/ui/Flex';
 
 const TERMS = [
-  { key: 'card', icon: 'eye-outline' },
-  { key: 'download', icon: 'lock-open-outline' },
-  { key: 'leave', icon: 'exit-outline' },
+  { key: 'card', icon: 'eye' },
+  { key: 'download', icon: 'lock-open' },
+  { key: 'leave', icon: 'exit' },
 ] as const;
 
 export function ConsentTerms(): ReactElement {
@@ -16,15 +15,12 @@ export function ConsentTerms(): ReactElement {
   return (
     <Column gap="lg">
       {TERMS.map(({ key, icon }) => (
-        <Row key={key} align="flex-start">
-          <IconCircle name={icon} />
-          <Column gap="none" fill>
-            <Text variant="bodyStrong">{t(`pool.consent.${key}Title`)}</Text>
-            <Text variant="small" color="muted">
-              {t(`pool.consent.${key}`)}
-            </Text>
-          </Column>
-        </Row>
+        <ExplainerRow
+          key={key}
+          icon={icon}
+          title={t(`pool.consent.${key}Title`)}
+          message={t(`pool.consent.${key}`)}
+        />
       ))}
     </Column>
   );

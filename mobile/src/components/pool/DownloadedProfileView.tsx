@@ -47,7 +47,7 @@ export function DownloadedProfileView({ profile }: { profile: DownloadedProfile 
         )}
         <ListRow
           icon="shield-checkmark"
-          tone="info"
+          tone="success"
           title={t('pool.profile.backgroundCheck')}
           onPress={() => router.push(`/services/background-check?candidateId=${candidateId}`)}
         />

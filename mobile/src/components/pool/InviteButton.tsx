@@ -13,7 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import { useLanguage } from '@/i18n/language';
 
-import { ShowMoreButton } from './ShowMoreButton';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 
 export function InviteButton({ invitee }: { invitee: Invitee }): ReactElement {
   const { t } = useTranslation();

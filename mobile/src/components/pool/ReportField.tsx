@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/i18n/language';
 
-import { ShowMoreButton } from './ShowMoreButton';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 
 interface ReportFieldProps {
   reports: PoolReportOption[];

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { useLanguage } from '@/i18n/language';
 
-import { ChipRow } from './ChipRow';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { FilterSheet, type Filters } from './FilterSheet';
 
 export interface Search extends Filters {

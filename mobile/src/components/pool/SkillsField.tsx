@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { FormTextField } from '@/components/ui/TextField';
 
-import { ChipRow } from './ChipRow';
+import { ChipRow } from '@/components/ui/ChipRow';
 
 export interface SkillsValues {
   skills: string[];

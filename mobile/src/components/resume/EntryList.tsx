@@ -7,10 +7,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 
@@ -37,49 +38,56 @@ export function EntryList({ section, entries, onChange }: EntryListProps): React
 
   return (
     <Section title={t(`labels.resumeSection.${section}`)}>
-      {entries.map((entry, index) => {
-        const title = entry.title.trim() || t('resume.untitled');
-        return (
-          <Card key={entry.id} variant="secondary" style={styles.card}>
-            <Touchable style={styles.heading} onPress={() => openResumeEntry(section, entry.id)}>
-              <EntryHeading entry={entry} />
-            </Touchable>
-            {entries.length === 1 && <Icon name="chevron-forward" size={18} color="muted" />}
-            {index > 0 && (
-              <IconButton
-                icon="arrow-up"
-                color="muted"
-                label={t('resume.moveUp', { title })}
-                onPress={() => moveEntry(entry, index - 1)}
-              />
-            )}
-            {index < entries.length - 1 && (
-              <IconButton
-                icon="arrow-down"
-                color="muted"
-                label={t('resume.moveDown', { title })}
-                onPress={() => moveEntry(entry, index + 1)}
-              />
-            )}
-          </Card>
-        );
-      })}
-      {entries.length < RESUME_LIMITS.entryCount && (
-        <Button
-          variant="secondary"
-          size="small"
-          icon="add"
-          title={t(`resume.add.${section}`)}
-          style={styles.addButton}
-          onPress={() => openResumeEntry(section, randomUUID())}
-        />
-      )}
+      <RowGroup>
+        {entries.map((entry, index) => {
+          const title = entry.title.trim() || t('resume.untitled');
+          return (
+            <Row key={entry.id} gap="none">
+              <Touchable style={styles.heading} onPress={() => openResumeEntry(section, entry.id)}>
+                <EntryHeading entry={entry} />
+              </Touchable>
+              {entries.length === 1 && <Icon name="chevron-forward" size={18} color="muted" />}
+              {index > 0 && (
+                <IconButton
+                  icon="arrow-up"
+                  color="muted"
+                  label={t('resume.moveUp', { title })}
+                  onPress={() => moveEntry(entry, index - 1)}
+                />
+              )}
+              {index < entries.length - 1 && (
+                <IconButton
+                  icon="arrow-down"
+                  color="muted"
+                  label={t('resume.moveDown', { title })}
+                  onPress={() => moveEntry(entry, index + 1)}
+                />
+              )}
+            </Row>
+          );
+        })}
+        {entries.length < RESUME_LIMITS.entryCount && (
+          <ListRow
+            variant="plain"
+            icon="add"
+            title={t(`resume.add.${section}`)}
+            subtitle={entries.length === 0 ? t(`resume.hints.${section}`) : undefined}
+            accessibilityLabel={t(`resume.add.${section}`)}
+            trailing={null}
+            onPress={() => openResumeEntry(section, randomUUID())}
+          />
+        )}
+      </RowGroup>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: spacing.md },
-  heading: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  addButton: { alignSelf: 'flex-start' },
+  heading: {
+    flex: 1,
+    minHeight: sizes.input,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xs,
+  },
 });

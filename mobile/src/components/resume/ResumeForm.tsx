@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/TextField';
 
 import { EntryList } from './EntryList';
+import { ResumeProgress } from './ResumeProgress';
 import { SkillsEditor } from './SkillsEditor';
 import type { ChangeSections } from './useResumeEditor';
 
@@ -18,6 +19,7 @@ export function ResumeForm({ sections, onChange }: ResumeFormProps): ReactElemen
   const { t } = useTranslation();
   return (
     <>
+      <ResumeProgress sections={sections} />
       <TextField
         multiline
         label={t('resume.summaryLabel')}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Flex';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
@@ -36,7 +36,7 @@ export function SkillsEditor({ skills, onChange }: SkillsEditorProps): ReactElem
   return (
     <Section title={t('labels.resumeSection.skills')}>
       {skills.length > 0 && (
-        <Row gap="sm" wrap>
+        <ChipRow>
           {skills.map((skill) => (
             <Chip
               key={skill}
@@ -46,7 +46,7 @@ export function SkillsEditor({ skills, onChange }: SkillsEditorProps): ReactElem
               onPress={() => onChange(skills.filter((other) => other !== skill))}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
       <TextField
         label={t('resume.skills.label')}

@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/i18n/language';
+import { goBack } from '@/navigation/goBack';
 
 import { ConsentStatusChip } from './ConsentStatusChip';
 
@@ -37,7 +38,7 @@ function ConsentList({ title, query, getName, empty }: ConsentListProps) {
         keyExtractor={({ id }) => id}
         empty={empty}
         renderItem={(request) => (
-          <Card onPress={() => router.push(`/consents/${request.id}`)}>
+          <Card variant="secondary" onPress={() => router.push(`/consents/${request.id}`)}>
             <Row>
               <Avatar name={getName(request)} size={44} />
               <Column gap="none" fill>
@@ -75,6 +76,7 @@ export function ReceivedConsentList(): ReactElement {
           icon="shield-checkmark"
           title={t('services.consents.emptyTitle')}
           message={t('services.consents.receivedEmpty')}
+          action={{ label: t('common.goBack'), onPress: goBack }}
         />
       }
     />

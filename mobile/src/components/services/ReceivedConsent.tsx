@@ -3,23 +3,21 @@ import { useConsentRequest } from '@spotlit/common/queries/services';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row } from '@/components/ui/Flex';
+import { ExplainerRow } from '@/components/ui/ExplainerRow';
 import { Header } from '@/components/ui/Header';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ConsentAnswerButtons } from './ConsentAnswerButtons';
 import { ConsentSummary } from './ConsentSummary';
 
 const TERMS = [
-  { name: 'sharing', icon: 'eye-outline' },
-  { name: 'scope', icon: 'receipt-outline' },
-  { name: 'revoking', icon: 'arrow-undo-outline' },
+  { name: 'sharing', icon: 'eye' },
+  { name: 'scope', icon: 'receipt' },
+  { name: 'revoking', icon: 'arrow-undo' },
 ] as const;
 
 /** The candidate's view of a consent request. */
@@ -51,7 +49,7 @@ export function ReceivedConsent({ requestId }: { requestId: string }): ReactElem
               name={request.company.name}
               statusText={getStatusText(request)}
               notice={
-                canAnswer &&
+                request.status === 'pending' &&
                 !request.company.isVerified && (
                   <Notice tone="warning" message={t('services.consent.unverified')} />
                 )
@@ -60,16 +58,13 @@ export function ReceivedConsent({ requestId }: { requestId: string }): ReactElem
             {canAnswer && (
               <Section title={t('services.consent.termsTitle')}>
                 {TERMS.map(({ name, icon }) => (
-                  <Row key={name} align="flex-start">
-                    <Icon name={icon} color="brand" />
-                    <Column fill>
-                      <Text variant="small" color="secondary">
-                        {t(`services.consent.terms.${name}`, {
-                          date: formatDateTime(request.expiresAt),
-                        })}
-                      </Text>
-                    </Column>
-                  </Row>
+                  <ExplainerRow
+                    key={name}
+                    icon={icon}
+                    message={t(`services.consent.terms.${name}`, {
+                      date: formatDateTime(request.expiresAt),
+                    })}
+                  />
                 ))}
               </Section>
             )}

@@ -19,7 +19,7 @@ export function ServiceCard({ type, startingAmountFen, onPress }: ServiceCardPro
   const { formatMoney } = useFormatter();
 
   return (
-    <Card onPress={onPress}>
+    <Card variant="secondary" onPress={onPress}>
       <Row>
         <IconCircle {...ORDER_ICONS[type]} size={52} />
         <Column gap="none" fill>

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { showErrorToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
@@ -28,34 +28,38 @@ export function PrivacyLinks(): ReactElement {
 
   return (
     <Section title={t('settings.privacy.title')}>
-      <Column gap="sm">
+      <RowGroup>
         <ListRow
+          variant="plain"
           icon="reader"
           tone="neutral"
           title={documents.terms.title}
           onPress={() => router.push('/legal/terms')}
         />
         <ListRow
+          variant="plain"
           icon="lock-closed"
           tone="neutral"
           title={documents.privacy.title}
           onPress={() => router.push('/legal/privacy')}
         />
         <ListRow
+          variant="plain"
           icon="download"
-          tone="info"
+          tone="neutral"
           title={t('settings.privacy.download')}
           disabled={exportData.isPending}
           trailing={exportData.isPending ? <ActivityIndicator color={colors.text} /> : undefined}
           onPress={() => exportData.mutate(undefined, { onSuccess: shareExport })}
         />
         <ListRow
+          variant="plain"
           icon="trash"
           tone="danger"
           title={t('settings.privacy.delete')}
           onPress={() => router.push('/settings/delete-account')}
         />
-      </Column>
+      </RowGroup>
     </Section>
   );
 }

@@ -1,8 +1,10 @@
 import { formatPhone } from '@spotlit/common/phone';
 import { useUpdateMe } from '@spotlit/common/queries/accounts';
+import { spacing } from '@spotlit/common/tokens';
 import { Formik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -29,9 +31,9 @@ export function ProfileCard(): ReactElement {
   }
 
   return (
-    <Card variant="hero">
-      <Row gap="lg">
-        <Avatar name={displayName} size={56} />
+    <Card variant="hero" style={styles.card}>
+      <Row>
+        <Avatar name={displayName} size={52} />
         <Column gap="none" fill>
           <Text variant="heading">{displayName}</Text>
           <Text variant="small" color="secondary">
@@ -40,7 +42,6 @@ export function ProfileCard(): ReactElement {
         </Column>
         <IconButton
           icon="create-outline"
-          variant="glass"
           label={t('settings.profile.edit')}
           onPress={() => setIsEditing(true)}
         />
@@ -74,3 +75,7 @@ export function ProfileCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+});

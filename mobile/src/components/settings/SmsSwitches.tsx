@@ -3,8 +3,8 @@ import { useUpdateMe } from '@spotlit/common/queries/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
@@ -34,7 +34,7 @@ export function SmsSwitches(): ReactElement {
 
   return (
     <Section title={t('settings.sms.title')} description={t('settings.sms.description')}>
-      <Card variant="secondary">
+      <RowGroup>
         {CATEGORIES_BY_ROLE[user.role].map((category) => (
           <SwitchRow
             key={category}
@@ -43,14 +43,14 @@ export function SmsSwitches(): ReactElement {
             onChange={(isEnabled) => setCategoryEnabled(category, isEnabled)}
           />
         ))}
-      </Card>
-      {user.role === 'candidate' && (
-        <ListRow
-          icon="notifications"
-          title={t('settings.sms.system')}
-          onPress={sharing.openSystemSettings}
-        />
-      )}
+        {user.role === 'candidate' && (
+          <ListRow
+            variant="plain"
+            title={t('settings.sms.system')}
+            onPress={sharing.openSystemSettings}
+          />
+        )}
+      </RowGroup>
     </Section>
   );
 }

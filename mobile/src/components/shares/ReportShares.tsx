@@ -1,9 +1,5 @@
-import type { CompanySummary, Report, ReportShare } from '@spotlit/common/api';
-import {
-  useReportShares,
-  useRevokeReportShare,
-  useShareReport,
-} from '@spotlit/common/queries/shares';
+import type { Report, ReportShare } from '@spotlit/common/api';
+import { useReportShares, useRevokeReportShare } from '@spotlit/common/queries/shares';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +8,9 @@ import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
-import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/toast';
 import { useFormatter } from '@/hooks/useFormatter';
 
-import { RecipientPicker } from './RecipientPicker';
+import { ShareSheet } from './ShareSheet';
 
 function ShareRow({
   reportId,
@@ -66,31 +60,8 @@ function ShareRow({
 /** Share to employer, and the companies that have the report. */
 export function ReportShares({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const shares = useReportShares(report.id);
-  const shareReport = useShareReport();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const excludedIds = [...(shares.data ?? []), report.opening].flatMap(
-    (grant) => grant?.company.id ?? [],
-  );
-
-  async function confirmShare({
-    id: companyId,
-    name: company,
-    isVerified,
-  }: CompanySummary): Promise<void> {
-    setIsPickerVisible(false);
-    const isConfirmed = await confirm({
-      title: t('applications.share.confirmTitle', { company }),
-      message: t(`applications.share.${isVerified ? 'confirmMessage' : 'confirmUnverified'}`),
-      confirmLabel: t('common.share'),
-    });
-    if (!isConfirmed) return;
-    shareReport.mutate(
-      { path: { reportId: report.id, companyId } },
-      { onSuccess: () => showToast(t('applications.share.shared', { company })) },
-    );
-  }
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
@@ -98,7 +69,7 @@ export function ReportShares({ report }: { report: Report }): ReactElement {
         icon="share-social"
         title={t('applications.share.title')}
         subtitle={t('applications.share.hint')}
-        onPress={() => setIsPickerVisible(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <QueryState query={shares} skeleton={null} compact>
         {(items) =>
@@ -107,17 +78,11 @@ export function ReportShares({ report }: { report: Report }): ReactElement {
           ))
         }
       </QueryState>
-      <Sheet
-        visible={isPickerVisible}
-        size="full"
-        title={t('applications.share.title')}
-        onClose={() => setIsPickerVisible(false)}
-      >
-        <RecipientPicker
-          excludedIds={excludedIds}
-          onSelect={(company) => void confirmShare(company)}
-        />
-      </Sheet>
+      <ShareSheet
+        report={report}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { colors, radii, sizes, spacing, tones } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ChipRow } from './ChipRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -71,7 +72,7 @@ export function ChipGroup<Value extends string | number | null | undefined>({
       onPress={() => onSelect(value)}
     />
   ));
-  if (!scrollable) return <View style={styles.wrappingGroup}>{chips}</View>;
+  if (!scrollable) return <ChipRow>{chips}</ChipRow>;
   return (
     <ScrollView
       horizontal
@@ -100,7 +101,6 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.brand, backgroundColor: tones.brand.tint },
   label: { flexShrink: 1 },
-  wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });

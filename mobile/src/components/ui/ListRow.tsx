@@ -2,6 +2,7 @@ import { colors, radii, spacing, type Tone } from '@spotlit/common/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from './Badge';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +15,8 @@ interface ListRowProps {
   /** Replaces the icon. */
   leading?: ReactNode;
   value?: string;
+  /** The number of items that need the user's attention. */
+  badgeCount?: number;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   /** `plain` has no background, for rows inside a Card or a Sheet. */
@@ -30,6 +33,7 @@ export function ListRow({
   tone,
   leading = icon && <IconCircle name={icon} tone={tone} />,
   value,
+  badgeCount = 0,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="muted" />,
   variant = 'pill',
@@ -60,6 +64,7 @@ export function ListRow({
           {value}
         </Text>
       )}
+      <Badge count={badgeCount} />
       {trailing}
     </>
   );

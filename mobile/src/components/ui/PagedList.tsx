@@ -3,7 +3,7 @@ import type { Page, PagedQuery } from '@spotlit/common/api/queryClient';
 import { colors, spacing } from '@spotlit/common/tokens';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
@@ -11,10 +11,7 @@ import { ErrorState } from './ErrorState';
 import { QueryState } from './QueryState';
 import { useBottomInset } from './Screen';
 
-interface PagedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'extraData' | 'getItemType' | 'numColumns'
-> {
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemType'> {
   query: PagedQuery<Page<Item>>;
   keyExtractor: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactNode;
@@ -23,6 +20,12 @@ interface PagedListProps<Item> extends Pick<
   header?: ReactNode;
   skeleton?: ReactNode;
   gap?: number;
+  /** Lays the items out in two columns. */
+  grid?: boolean;
+}
+
+function getCellStyle(index: number, gap: number): ViewStyle {
+  return { flexGrow: 1, [index % 2 === 0 ? 'paddingRight' : 'paddingLeft']: gap / 2 };
 }
 
 /** An endless list with all of its states. Place it in <Screen scroll={false}>. */
@@ -33,6 +36,7 @@ export function PagedList<Item>({
   header,
   skeleton,
   gap = spacing.md,
+  grid = false,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -50,8 +54,11 @@ export function PagedList<Item>({
     <FlashList
       {...listProps}
       data={items}
+      numColumns={grid ? 2 : 1}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+        <View style={[{ paddingBottom: gap }, grid && getCellStyle(index, gap)]}>
+          {renderItem(item, index)}
+        </View>
       )}
       // The default holds the first item in place, which would hide an item that arrives above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -96,7 +96,7 @@ export function ScoreRing({ score, size = 'small' }: ScoreRingProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: { minWidth: 68, alignItems: 'center', gap: 2 },
+  container: { minWidth: 72, alignItems: 'center', gap: 2 },
   startAtTop: { transform: [{ rotate: '-90deg' }] },
   center: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
 });

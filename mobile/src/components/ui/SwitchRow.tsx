@@ -43,5 +43,5 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget },
+  row: { minHeight: sizes.input },
 });

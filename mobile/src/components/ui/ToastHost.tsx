@@ -50,14 +50,15 @@ const TOAST_CONFIG: ToastConfig = { app: (params) => <ToastContent {...params} /
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  // Below the header, so that the back button stays in reach.
-  return <Toast type="app" config={TOAST_CONFIG} topOffset={top + 64} />;
+  // Over the header's title, so that it hides neither the content nor the back button.
+  return <Toast type="app" config={TOAST_CONFIG} topOffset={Math.max(top, spacing.sm)} />;
 }
 
 const styles = StyleSheet.create({
   toast: {
     minHeight: sizes.input,
-    marginHorizontal: spacing.screen,
+    marginLeft: sizes.touchTarget,
+    marginRight: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.sheet,
     borderWidth: 1,

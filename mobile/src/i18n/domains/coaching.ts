@@ -16,7 +16,7 @@ export const coaching = defineTranslations({
       action: 'Practise this skill',
     },
     progress: {
-      title: 'Your progress',
+      title: 'My progress',
       hint: 'Trends for each competency',
       overall: 'Overall score',
       latest: 'Latest interview',
@@ -71,7 +71,7 @@ export const coaching = defineTranslations({
       action: '开始专项练习',
     },
     progress: {
-      title: '我的进步',
+      title: '成长记录',
       hint: '查看各项能力的变化',
       overall: '总分',
       latest: '最近一场',

@@ -7,7 +7,6 @@ export const company = defineTranslations({
       'Spotlit hasn’t verified your company yet. Candidates see that on invitations, and you can send 500 a day instead of 5,000.',
     groups: {
       hiring: 'Hiring',
-      services: 'Services and billing',
       personal: 'For you',
     },
     links: {
@@ -121,7 +120,6 @@ export const company = defineTranslations({
       '公司尚未通过认证。候选人会在邀请中看到这一提示，每天可发送 500 份邀请（认证后为 5,000 份）。',
     groups: {
       hiring: '招聘',
-      services: '服务与订单',
       personal: '个人',
     },
     links: {

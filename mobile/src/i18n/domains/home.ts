@@ -7,14 +7,8 @@ export const home = defineTranslations({
     points_other: '{{count}} points',
     recentReports: 'Recent reports',
     noReports: 'Your scores will appear here',
-    tiles: {
-      positions: 'Positions',
-      reports: 'Reports',
-      courses: 'Courses',
-      resume: 'Resume',
-      chat: 'Chat',
-      invite: 'Invite code',
-    },
+    positions: 'Positions',
+    consentRequest: 'A company asks to check your background',
     hero: {
       first: {
         eyebrow: 'About 10 minutes',
@@ -55,14 +49,8 @@ export const home = defineTranslations({
     points_other: '{{count}} 积分',
     recentReports: '最近的报告',
     noReports: '你的得分会显示在这里',
-    tiles: {
-      positions: '岗位',
-      reports: '报告',
-      courses: '课程',
-      resume: '简历',
-      chat: '消息',
-      invite: '邀请码',
-    },
+    positions: '岗位',
+    consentRequest: '有企业请求背景调查授权',
     hero: {
       first: {
         eyebrow: '大约 10 分钟',

@@ -13,7 +13,6 @@ export const interview = defineTranslations({
       questionCount: '{{total}} questions',
       limits: 'Up to {{seconds}} s per answer, with one retake',
       focus: 'Focus: {{competency}}',
-      unverified: 'Unverified company',
       countLabel: 'Questions',
       language: 'Interview language',
       languages: { en: 'In English', zh: 'In Chinese' },
@@ -172,7 +171,6 @@ export const interview = defineTranslations({
       questionCount: '共 {{total}} 题',
       limits: '每题限时 {{seconds}} 秒，可重录一次',
       focus: '专项练习：{{competency}}',
-      unverified: '企业未认证',
       countLabel: '本次题数',
       language: '面试语言',
       languages: { en: '英文面试', zh: '中文面试' },
@@ -257,9 +255,9 @@ export const interview = defineTranslations({
     deletion: {
       action: '删除面试',
       title: '删除这场面试？',
-      message: '视频、文字记录和评分都将永久删除。',
+      message: '视频、文字稿和评分都将永久删除。',
       openingMessage:
-        '视频、文字记录和评分都将永久删除。你在{{company}}的应聘也会撤回，且不能再次参加这场面试。',
+        '视频、文字稿和评分都将永久删除。你在{{company}}的应聘也会撤回，且不能再次参加这场面试。',
       done: '面试已删除',
     },
     processing: {

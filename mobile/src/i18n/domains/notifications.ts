@@ -9,7 +9,6 @@ export const notifications = defineTranslations({
     markAllRead: 'Mark all read',
     emptyTitle: 'You’re all caught up',
     emptyMessage: 'New reports, invites and replies will appear here.',
-    emptyAction: 'Go back',
   },
   zh: {
     title: '通知',
@@ -18,6 +17,5 @@ export const notifications = defineTranslations({
     markAllRead: '全部已读',
     emptyTitle: '暂无通知',
     emptyMessage: '新的报告、邀请和回复会显示在这里。',
-    emptyAction: '返回上一页',
   },
 });

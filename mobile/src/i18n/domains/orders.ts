@@ -153,7 +153,7 @@ export const orders = defineTranslations({
     total: '合计',
     downloads: '{{total}} 次下载',
     hires_other: '{{count}} 人',
-    deletedCandidate: '已注销的账号',
+    deletedCandidate: '已注销用户',
     emptyTitle: '还没有订单',
     emptyMessage: '背景调查、招聘外包和额度购买都会显示在这里。',
     browse: '查看服务',
@@ -166,7 +166,7 @@ export const orders = defineTranslations({
     facts: {
       company: '企业',
       candidate: '候选人',
-      position: '职位',
+      position: '岗位',
       checks: '调查项目',
       headcount: '招聘人数',
       channels: '招聘渠道',
@@ -207,7 +207,7 @@ export const orders = defineTranslations({
     report: {
       open: '打开报告',
       withheldTitle: '报告已停止提供',
-      withheld: '候选人已撤回授权，报告无法再打开。',
+      withheld: '候选人已撤回授权，无法查看。',
     },
     tracking: {
       channels: '渠道发布',
@@ -243,7 +243,7 @@ export const orders = defineTranslations({
       },
       started: {
         title: '等待支付结果',
-        message: '支付确认后本页会自动更新，请勿重复付款。',
+        message: '结果会自动更新，请勿重复付款。',
       },
       refused: {
         title: '支付未成功',

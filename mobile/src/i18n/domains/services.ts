@@ -91,9 +91,9 @@ export const services = defineTranslations({
     },
   },
   zh: {
-    title: '企业服务',
+    title: '增值服务',
     intro: '把难题交给 HR 专家',
-    introDescription: '在线下单，进度随时可查，报告直接送达。',
+    introDescription: '在线下单，随时查看进度和报告。',
     background_check: {
       summary: '经候选人授权，为关键或敏感岗位核实背景。',
       price: '{{amount}} 起',
@@ -123,7 +123,7 @@ export const services = defineTranslations({
       consentMessage: '候选人可在 7 天内在应用中答复，同意后你再下单付款。',
       request: '请求授权',
     },
-    choosePosition: '请选择职位',
+    choosePosition: '请选择岗位',
     recruiting: {
       channels: '目标渠道',
       chooseChannels: '请至少选择一个渠道',
@@ -134,14 +134,14 @@ export const services = defineTranslations({
       receivedTitle: '背景调查授权',
       sentTitle: '授权请求',
       emptyTitle: '暂无请求',
-      receivedEmpty: '企业只有在你于此同意后，才能对你进行背景调查。',
+      receivedEmpty: '未经你同意，任何企业都不能对你进行背景调查。',
       sentEmpty: '背景调查从向候选人请求授权开始。',
       start: '发起背景调查',
     },
     consent: {
       title: '授权请求',
       forPosition: '背景调查 · {{position}}',
-      unverified: '该企业尚未认证，请确认身份后再同意。',
+      unverified: '该企业未认证，请核实后再同意。',
       scope: '调查范围',
       termsTitle: '授权说明',
       terms: {

@@ -3,26 +3,17 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const settings = defineTranslations({
   en: {
     title: 'Settings',
-    me: {
-      career: 'My career',
-      account: 'Account',
-      resume: 'Resume',
-      applications: 'Applications',
-      progress: 'Progress',
-      pool: 'Talent pool',
-      consents: 'Background checks',
-    },
     profile: { edit: 'Edit profile', saved: 'Profile saved' },
     sms: {
-      title: 'Text messages',
-      description: 'Sent only while you are away from the app.',
+      title: 'Notifications',
+      description: 'We text you only while you’re away from the app.',
       categories: {
         reports: 'Report ready',
         hiring: 'Hiring updates',
         messages: 'Chat replies',
         orders: 'Orders and payments',
       },
-      system: 'Phone notifications',
+      system: 'Phone notification settings',
     },
     privacy: {
       title: 'Privacy',
@@ -31,7 +22,7 @@ export const settings = defineTranslations({
     },
     deletion: {
       title: 'Delete your account?',
-      description: 'This cannot be undone. You can register again with the same number.',
+      description: 'This can’t be undone. You can register again with the same number.',
       signOut: 'You are signed out on every device.',
       content: 'Your videos, transcripts, reports, resume, chats and points are deleted.',
       hiring: 'Your applications are withdrawn, and your shares and consents end.',
@@ -43,23 +34,14 @@ export const settings = defineTranslations({
       done: 'Your account has been deleted.',
     },
     version: 'Spotlit {{version}}',
-    agreement: 'By continuing you accept the terms and the privacy notice.',
+    agreement: 'By continuing, you agree to our',
   },
   zh: {
     title: '设置',
-    me: {
-      career: '我的求职',
-      account: '账号',
-      resume: '简历',
-      applications: '我的应聘',
-      progress: '成长记录',
-      pool: '人才库',
-      consents: '背景调查授权',
-    },
     profile: { edit: '编辑资料', saved: '资料已保存' },
     sms: {
-      title: '短信提醒',
-      description: '仅在你没有打开应用时发送。',
+      title: '通知',
+      description: '仅在你未使用应用时发送短信提醒。',
       categories: {
         reports: '报告已生成',
         hiring: '招聘动态',
@@ -77,7 +59,7 @@ export const settings = defineTranslations({
       title: '确定注销账号？',
       description: '注销后无法恢复，同一手机号可以重新注册。',
       signOut: '所有设备都会退出登录。',
-      content: '你的视频、文字记录、报告、简历、对话和积分将被删除。',
+      content: '你的视频、文字稿、报告、简历、对话和积分将被删除。',
       hiring: '你的应聘会被撤回，分享和授权随之终止。',
       snapshots: '已下载你资料的企业会保留当时的副本，但不含视频。',
       personal: '你的姓名、手机号、对话、学习进度和积分将被删除。',
@@ -86,6 +68,6 @@ export const settings = defineTranslations({
       done: '账号已注销。',
     },
     version: '聚光面试 {{version}}',
-    agreement: '继续即表示你同意用户协议和隐私政策。',
+    agreement: '继续即表示你已阅读并同意',
   },
 });

@@ -1,4 +1,5 @@
 import { useUnreadMessageCount } from '@spotlit/common/queries/chat';
+import { useExpertQueue } from '@spotlit/common/queries/experts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +8,16 @@ import { RoleTabs } from '@/components/navigation/RoleTabs';
 export default function ExpertTabsLayout(): ReactElement {
   const { t } = useTranslation();
   const unreadCount = useUnreadMessageCount();
+  const queuedCount = useExpertQueue(undefined).data?.pages[0]?.items.length;
   return (
     <RoleTabs
       tabs={[
-        { name: 'queue', label: t('common.tabs.queue'), icon: 'file-tray-full' },
+        {
+          name: 'queue',
+          label: t('common.tabs.queue'),
+          icon: 'file-tray-full',
+          badgeCount: queuedCount,
+        },
         {
           name: 'chat',
           label: t('common.tabs.chat'),

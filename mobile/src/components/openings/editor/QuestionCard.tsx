@@ -72,14 +72,14 @@ export function QuestionCard({
       </Touchable>
       <Column gap="none">
         <IconButton
-          icon="chevron-up"
+          icon="arrow-up"
           color="secondary"
           label={t('openings.questions.moveUp', { number })}
           disabled={index === 0}
           onPress={() => onMove(index - 1)}
         />
         <IconButton
-          icon="chevron-down"
+          icon="arrow-down"
           color="secondary"
           label={t('openings.questions.moveDown', { number })}
           disabled={number === questions.length}
