@@ -21,7 +21,7 @@ test('points and rewards', async ({ page, t, language, capture }) => {
   await callDevRoute('/fixtures/points', { userId: candidate.user.id, delta: 130 });
   await pressButton(t('points.checkIn.action'));
   await page.getByText(t('points.checkIn.done')).waitFor();
-  await capture('history');
+  await capture('history', { height: 900 });
 
   await pressButton(t('points.rewards.title'));
   await page.getByText(TEXTS[language].gift).waitFor();

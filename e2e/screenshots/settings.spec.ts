@@ -1,11 +1,11 @@
-import { createCandidate } from '../support/accounts';
+import { callDevRoute, createCandidate, loadAccount } from '../support/accounts';
 import { openApp } from '../support/app';
 import { test } from '../support/screenshots';
 
 test('me and settings', async ({ page, t, language, capture }) => {
   await openApp(page, await createCandidate({ language }), '/me');
   await page.getByText(t('pool.title')).waitFor();
-  await capture('me');
+  await capture('me', { height: 900 });
 
   await page.getByRole('button', { name: t('settings.title') }).click();
   await capture('settings', { height: 1100 });
@@ -15,4 +15,14 @@ test('me and settings', async ({ page, t, language, capture }) => {
   await page.goto('/legal/privacy');
   await page.getByRole('heading').first().waitFor();
   await capture('privacy');
+});
+
+test('an expert’s Me', async ({ page, t, language, capture }) => {
+  const { token } = await callDevRoute<{ token: string }>('/fixtures/account', {
+    role: 'expert',
+    language,
+  });
+  await openApp(page, await loadAccount(token), '/expert/me');
+  await page.getByRole('button', { name: t('settings.title') }).waitFor();
+  await capture('me-expert');
 });

@@ -189,8 +189,8 @@ export const pool = defineTranslations({
     title: '人才库',
     card: {
       years_other: '{{count}} 年经验',
-      noYears: '经验不足 1 年',
-      noReport: '岗位和得分将显示在这里',
+      noYears: '不足 1 年',
+      noReport: '暂无岗位和得分',
       interviewed: '{{date}}面试',
     },
     intro: {
@@ -299,7 +299,7 @@ export const pool = defineTranslations({
       anyPosition: '不限岗位',
       anyCity: '不限城市',
       experience: '工作经验',
-      minScore: '最低得分',
+      minScore: '最低分数',
       minScoreHint: '含未评分回答的报告不会出现在结果中。',
       scoreChip: '{{score}} 分以上',
       any: '不限',

@@ -34,7 +34,7 @@ export function ContactCard({ profile }: { profile: DownloadedProfile }): ReactE
         <>
           <Divider />
           <Row gap="sm">
-            <Text variant="bodyStrong" tabular selectable style={styles.phone}>
+            <Text variant="label" selectable style={styles.phone}>
               {formatPhone(phone)}
             </Text>
             <IconButton

@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useLanguage } from '@/i18n/language';
+
 import { Text } from './Text';
 
 interface ScoreRingProps {
@@ -19,6 +21,8 @@ const GEOMETRY = {
   small: { diameter: 48, strokeWidth: 4, fontSize: 17 },
   large: { diameter: 168, strokeWidth: 12, fontSize: 54 },
 };
+/** Fits the longest word under a small ring, so that the rings of a list line up. */
+const MIN_WIDTHS = { en: 72, zh: 48 };
 const COUNT_UP_MS = 800;
 
 /** Returns a fraction that eases from 0 to 1 after mounting, or 1 at once when not enabled. */
@@ -42,6 +46,7 @@ function useCountUpProgress(isEnabled: boolean): number {
 
 export function ScoreRing({ score, size = 'small' }: ScoreRingProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const isLarge = size === 'large';
   const isMotionReduced = useReducedMotion();
   const displayedScore = (score ?? 0) * useCountUpProgress(isLarge && !isMotionReduced);
@@ -65,7 +70,7 @@ export function ScoreRing({ score, size = 'small' }: ScoreRingProps): ReactEleme
       accessible
       role="img"
       aria-label={score === null ? band : t('common.score', { score, band })}
-      style={styles.container}
+      style={[styles.container, { minWidth: MIN_WIDTHS[language] }]}
     >
       <View>
         <Svg width={diameter} height={diameter} style={styles.startAtTop}>
@@ -96,7 +101,7 @@ export function ScoreRing({ score, size = 'small' }: ScoreRingProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: { minWidth: 72, alignItems: 'center', gap: 2 },
+  container: { alignItems: 'center', gap: 2 },
   startAtTop: { transform: [{ rotate: '-90deg' }] },
   center: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
 });

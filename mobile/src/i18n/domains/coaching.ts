@@ -78,7 +78,7 @@ export const coaching = defineTranslations({
       range: '从 {{first}} 到 {{last}}',
       singleResult: '目前只有一次成绩',
       noTrend: '再完成一场面试，就能看到趋势。',
-      overallHint: '最近 {{total}} 场完整评分的面试',
+      overallHint: '最近 {{total}} 场（完整评分）',
       competencies: '各项能力',
       competenciesHint: '从弱到强排列，圆环是最近三次的平均分。',
       chartLabel: '{{name}}，从早到晚依次为：{{scores}}',
