@@ -25,7 +25,7 @@ const getSavedBodies = () => getRequests('saveResume').map(({ body }) => body);
 
 async function openResume() {
   const result = await renderRoute('/resume');
-  await screen.findByLabelText('About you');
+  await screen.findByLabelText('Summary');
   return result;
 }
 
@@ -37,7 +37,7 @@ beforeEach(() => {
 test('saves an edit by itself', async () => {
   await openResume();
 
-  await fillField('About you', 'Nurse.');
+  await fillField('Summary', 'Nurse.');
   await advanceTime(1000);
 
   expect(getSavedBodies()).toEqual([
@@ -48,7 +48,7 @@ test('saves an edit by itself', async () => {
 test('a resume edited offline is saved after a restart', async () => {
   const { devices } = await openResume();
   await devices.network.setOnline(false);
-  await fillField('About you', 'Written on the train.');
+  await fillField('Summary', 'Written on the train.');
   await advanceTime(1000);
   screen.unmount();
 
@@ -64,7 +64,7 @@ test("after a conflict, keeping this version saves it over the other device's", 
     throw new StubError(409, 'resume_version_conflict', { version: 7 });
   });
   await openResume();
-  await fillField('About you', 'Mine.');
+  await fillField('Summary', 'Mine.');
   await advanceTime(1000);
 
   await pressButton('Keep this version');

@@ -19,9 +19,9 @@ const EMPTY_SECTIONS = { summary: '', experience: [], education: [], projects: [
 async function writeResumeOffline() {
   stubApi('getResume', { sections: EMPTY_SECTIONS, version: 0, updatedAt: null });
   const { devices } = await renderRoute('/resume');
-  await screen.findByLabelText('About you');
+  await screen.findByLabelText('Summary');
   await devices.network.setOnline(false);
-  await fillField('About you', 'Private draft');
+  await fillField('Summary', 'Private draft');
   screen.unmount();
 }
 
@@ -89,7 +89,7 @@ test("another user on this phone gets nothing of the first one's drafts", async 
     devices: createFakeDevices(),
   });
 
-  expect((await screen.findByLabelText('About you')).props.value).toBe('');
+  expect((await screen.findByLabelText('Summary')).props.value).toBe('');
   expect(useResumeDraft.getState().draft).toBeNull();
 });
 

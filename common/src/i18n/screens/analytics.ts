@@ -6,7 +6,7 @@ export const analytics = defineTranslations({
     scope: 'Scope',
     thisOpening: 'This position',
     allOpenings_one: 'All {{count}} opening',
-    allOpenings_other: 'All {{count}} like it',
+    allOpenings_other: 'Same role ({{count}})',
     averageScore: 'Average',
     completionRate: 'Completion',
     reports: 'Fully scored',

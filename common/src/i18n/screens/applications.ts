@@ -98,7 +98,7 @@ export const applications = defineTranslations({
       title: 'New reports',
       subtitle: 'Waiting for your decision',
       emptyTitle: 'Nothing to review',
-      emptyMessage: 'Reports appear here as candidates finish.',
+      emptyMessage: 'Reports arrive as candidates finish',
     },
     sharedReports: {
       title: 'Shared reports',
@@ -244,7 +244,7 @@ export const applications = defineTranslations({
       title: '新报告',
       subtitle: '等待你处理',
       emptyTitle: '暂无待处理的报告',
-      emptyMessage: '候选人完成面试后，报告会出现在这里。',
+      emptyMessage: '候选人完成面试后即可查看',
     },
     sharedReports: {
       title: '收到的报告',

@@ -180,7 +180,7 @@ export const pool = defineTranslations({
     recommendations: {
       title: 'Recommended for you',
       emptyTitle: 'No matches yet',
-      emptyMessage: 'Search by position or city, and similar candidates will appear here.',
+      emptyMessage: 'Search to get suggestions',
       search: 'Matches your search: {{details}}',
       opening: 'Fits your position: {{details}}',
     },
@@ -357,7 +357,7 @@ export const pool = defineTranslations({
     recommendations: {
       title: '为你推荐',
       emptyTitle: '暂无推荐',
-      emptyMessage: '按岗位或城市搜索后，这里会推荐相似的候选人。',
+      emptyMessage: '搜索后会为你推荐相似人选',
       search: '符合你的搜索：{{details}}',
       opening: '匹配在招职位：{{details}}',
     },

@@ -2,12 +2,14 @@ import { useDeleteMe } from '@spotlit/common/queries/privacy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DownloadDataRow } from '@/components/settings/DownloadDataRow';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ExplainerRow } from '@/components/ui/ExplainerRow';
 import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { Intro } from '@/components/ui/Intro';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
@@ -15,12 +17,12 @@ import { deleteUserStores } from '@/stores/createUserStore';
 import { endSession, useCurrentUser } from '@/stores/session';
 
 const CONSEQUENCE_ICONS = {
-  signOut: 'log-out-outline',
-  content: 'trash-outline',
-  personal: 'trash-outline',
-  hiring: 'briefcase-outline',
-  snapshots: 'copy-outline',
-  company: 'business-outline',
+  signOut: 'log-out',
+  content: 'trash',
+  personal: 'trash',
+  hiring: 'briefcase',
+  snapshots: 'copy',
+  company: 'business',
 } as const;
 
 export default function DeleteAccountScreen(): ReactElement {
@@ -75,6 +77,9 @@ export default function DeleteAccountScreen(): ReactElement {
           />
         ))}
       </Column>
+      <RowGroup>
+        <DownloadDataRow subtitle={t('settings.deletion.keepCopy')} />
+      </RowGroup>
     </Screen>
   );
 }

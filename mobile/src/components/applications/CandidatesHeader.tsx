@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OpeningMenu } from '@/components/openings/OpeningMenu';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 
@@ -49,7 +50,7 @@ export function CandidatesHeader({
         count: totalCount,
       })}
       actions={
-        <>
+        <Row gap="none">
           {loadedRows.length > 0 && (
             <IconButton
               icon="checkmark-circle-outline"
@@ -58,7 +59,7 @@ export function CandidatesHeader({
             />
           )}
           <OpeningMenu opening={opening} />
-        </>
+        </Row>
       }
     />
   );

@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 
 import { ApplicantCard } from './ApplicantCard';
 import { getApplicationHref } from './applicationHref';
@@ -45,9 +45,12 @@ export function NewReports(): ReactElement {
           reports.length > 0 ? (
             reports.map((report) => <NewReportCard key={report.id} report={report} />)
           ) : (
-            <Text variant="small" color="muted">
-              {t('applications.newReports.emptyMessage')}
-            </Text>
+            <ListRow
+              icon="document-text-outline"
+              tone="neutral"
+              title={t('applications.newReports.emptyTitle')}
+              subtitle={t('applications.newReports.emptyMessage')}
+            />
           )
         }
       </QueryState>

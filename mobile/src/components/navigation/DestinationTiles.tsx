@@ -32,12 +32,7 @@ export function DestinationTiles({ names, badgeCounts }: DestinationTilesProps):
             style={styles.tile}
           >
             <IconCircle name={icon} tone={tone} />
-            <Text
-              variant="captionStrong"
-              align="center"
-              maxFontSizeMultiplier={1.15}
-              style={styles.label}
-            >
+            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.15}>
               {t(titleKey)}
             </Text>
             <View style={styles.badge}>
@@ -56,9 +51,8 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: 0,
+    paddingHorizontal: 2,
     paddingVertical: spacing.md,
   },
-  label: { fontSize: 13, lineHeight: 18 },
   badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

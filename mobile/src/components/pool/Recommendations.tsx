@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -35,11 +35,11 @@ export function Recommendations(): ReactElement {
       <QueryState query={query} compact skeleton={<Skeleton height={220} radius={radii.card} />}>
         {(recommendations) =>
           recommendations.length === 0 ? (
-            <EmptyState
-              compact
+            <ListRow
               icon="sparkles-outline"
+              tone="neutral"
               title={t('pool.recommendations.emptyTitle')}
-              message={t('pool.recommendations.emptyMessage')}
+              subtitle={t('pool.recommendations.emptyMessage')}
             />
           ) : (
             <ScrollView

@@ -22,7 +22,7 @@ export function ResumeForm({ sections, onChange }: ResumeFormProps): ReactElemen
       <ResumeProgress sections={sections} />
       <TextField
         multiline
-        label={t('resume.summaryLabel')}
+        label={t('labels.resumeSection.summary')}
         placeholder={t('resume.summaryPlaceholder')}
         maxLength={RESUME_LIMITS.summaryLength}
         value={sections.summary}

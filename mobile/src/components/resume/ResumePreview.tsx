@@ -42,13 +42,18 @@ function SectionCard({
 export function EntryHeading({ entry }: { entry: ResumeEntry }): ReactElement {
   const { t } = useTranslation();
   const period = formatEntryPeriod(entry, useFormatter(), t('labels.resumePeriod.present'));
-  const subtitle = [entry.organization.trim(), period].filter(Boolean).join(' · ');
+  const organization = entry.organization.trim();
   return (
     <Column gap="none">
       <Text variant="bodyStrong">{entry.title.trim() || t('resume.untitled')}</Text>
-      {!!subtitle && (
-        <Text variant="small" color="muted">
-          {subtitle}
+      {!!organization && (
+        <Text variant="small" color="secondary">
+          {organization}
+        </Text>
+      )}
+      {!!period && (
+        <Text variant="caption" color="muted">
+          {period}
         </Text>
       )}
     </Column>

@@ -22,9 +22,9 @@ interface HeaderProps extends Partial<TabHeaderProps> {
 export function Header({ title, subtitle, actions, onBack = goBack }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="none" style={styles.header}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
-      <Column gap="none" fill>
+      <Column gap="none" fill style={styles.titles}>
         {!!title && (
           <Text variant="heading" role="heading" numberOfLines={1}>
             {title}
@@ -62,6 +62,7 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactEl
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingLeft: spacing.xs, paddingRight: spacing.md },
+  titles: { paddingLeft: spacing.xs },
   tabHeader: {
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,

@@ -56,6 +56,7 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   toast: {
+    alignSelf: 'stretch',
     minHeight: sizes.input,
     marginLeft: sizes.touchTarget,
     marginRight: spacing.md,
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
   },
   withAction: { paddingRight: spacing.xs },
   passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md },
 });

@@ -17,7 +17,6 @@ export const resume = defineTranslations({
       keepRemote: 'Use the other version',
       confirmTitle: 'Discard this phone’s changes?',
     },
-    summaryLabel: 'About you',
     summaryPlaceholder: 'What you do, for how long, and your best result.',
     add: { experience: 'Add a job', education: 'Add education', projects: 'Add a project' },
     hints: {
@@ -99,7 +98,6 @@ export const resume = defineTranslations({
       keepRemote: '使用另一份',
       confirmTitle: '放弃本机的修改？',
     },
-    summaryLabel: '个人简介',
     summaryPlaceholder: '做什么、做了多久、最拿得出手的成绩。',
     add: { experience: '添加工作经历', education: '添加教育经历', projects: '添加项目经历' },
     hints: {

@@ -30,6 +30,7 @@ export const settings = defineTranslations({
       personal: 'Your name, number, chats, course progress and points are deleted.',
       company:
         'Your company keeps its positions and notes. If you are its only member, the company closes and its unused downloads are lost.',
+      keepCopy: 'Keep a copy before you go',
       acknowledge: 'I understand that this is permanent',
       done: 'Your account has been deleted.',
     },
@@ -64,6 +65,7 @@ export const settings = defineTranslations({
       snapshots: '已下载你资料的企业会保留当时的副本，但不含视频。',
       personal: '你的姓名、手机号、对话、学习进度和积分将被删除。',
       company: '企业的职位和备注会保留。如果你是唯一成员，企业将被关闭，未用完的下载次数作废。',
+      keepCopy: '注销前可先保存一份副本',
       acknowledge: '我已了解，注销后无法恢复',
       done: '账号已注销。',
     },
