@@ -48,7 +48,7 @@ test('says that partial scores are left out', async () => {
 test("switches to all of the position's openings", async () => {
   await renderAnalytics();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'All 2 openings' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Same role (2)' }));
   await advanceTime(0);
 
   expect(getRequests('getAnalytics').at(-1)?.query).toEqual({ scope: 'position' });

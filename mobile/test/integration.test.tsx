@@ -62,7 +62,7 @@ test('shows why a webhook address was refused', async () => {
 test('explains a failed delivery', async () => {
   await openIntegration({ deliveries: [timedOutDelivery] });
 
-  expect(await screen.findByText('Your system did not answer in time.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your system didn’t answer in time.')).toBeOnTheScreen();
 });
 
 test('redelivers an event', async () => {

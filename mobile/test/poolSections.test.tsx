@@ -34,7 +34,7 @@ test('says how to get recommendations', async () => {
   stubApi('listRecommendations', []);
   await renderRoute('/employer/home', { user: admin });
 
-  expect(await screen.findByText(/Search by position or city/)).toBeOnTheScreen();
+  expect(await screen.findByText('Search to get suggestions')).toBeOnTheScreen();
 });
 
 test('puts a later report on the card when the candidate asks', async () => {
