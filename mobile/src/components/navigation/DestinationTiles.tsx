@@ -32,7 +32,7 @@ export function DestinationTiles({ names, badgeCounts }: DestinationTilesProps):
             style={styles.tile}
           >
             <IconCircle name={icon} tone={tone} />
-            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.15}>
+            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.1}>
               {t(titleKey)}
             </Text>
             <View style={styles.badge}>

@@ -46,7 +46,7 @@ export function CandidateSummary({
   return (
     <>
       <Row gap="sm">
-        <Row fill gap="lg">
+        <Row fill>
           {picture}
           <Column gap="none" fill>
             <Text variant="bodyStrong" color={position ? 'primary' : 'muted'} numberOfLines={3}>

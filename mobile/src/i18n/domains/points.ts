@@ -13,11 +13,11 @@ export const points = defineTranslations({
       interview: 'Finish an interview',
       interviewHint: '10 points each time',
       course: 'Finish a course',
-      courseHint: 'Each one shows its points',
+      courseHint: 'Points vary by course',
     },
     checkIn: {
       title: 'Daily check-in',
-      prompt: '2 points, once a day',
+      prompt: '2 points a day',
       done: 'Done for today. See you tomorrow.',
       action: 'Check in',
     },
