@@ -5,7 +5,7 @@ export const analytics = defineTranslations({
     title: 'Analytics',
     scope: 'Scope',
     thisOpening: 'This position',
-    allOpenings_one: 'All {{count}} opening',
+    allOpenings_one: 'Same role ({{count}})',
     allOpenings_other: 'Same role ({{count}})',
     averageScore: 'Average',
     completionRate: 'Completion',
