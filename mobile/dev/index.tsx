@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 import { App } from '@/App';
 
@@ -16,6 +16,8 @@ const apiUrl =
 
 // BottomSheetTextInput calls this, and react-native-web does not define it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+// react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 const styleSheet = document.createElement('style');
 styleSheet.textContent = `

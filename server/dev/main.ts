@@ -10,6 +10,7 @@ import { DEMO_PHONES } from './demo/accounts.ts';
 import { seedDemoData } from './demo/seed.ts';
 import { startDevServer } from './dev-server.ts';
 import { readDevEnvironment } from './environment.ts';
+import { waitForJobs } from './jobs.ts';
 import { createPaymentRouter } from './payment-router.ts';
 import { createSmsRouter } from './sms-router.ts';
 import { createTranscriptRouter } from './transcript-router.ts';
@@ -22,6 +23,7 @@ await runUntilSignal(async () => {
   console.log('Preparing the database. The first start also loads the catalog.');
   await prepareDatabase(environment.DATABASE_URL);
 
+  let isSeeded = false;
   const server = await startDevServer({
     databaseUrl: environment.DATABASE_URL,
     storageDirectory: environment.STORAGE_DIRECTORY,
@@ -29,7 +31,7 @@ await runUntilSignal(async () => {
     port: environment.PORT,
     isCronEnabled: true,
     logger: createLogger('warn'),
-    printSms: console.log,
+    printSms: (line) => isSeeded && console.log(line),
     settings: {
       publicUrl: environment.PUBLIC_URL ?? '',
       languageModel: getModelSettings(environment, 'SCORER'),
@@ -41,9 +43,15 @@ await runUntilSignal(async () => {
       createPaymentRouter(fakes.paymentGateway),
     ],
   });
-  if ((await server.dependencies.db.$count(users)) === 0) await seedDemoData(server.dependencies);
+  if ((await server.dependencies.db.$count(users)) === 0) {
+    await seedDemoData(server.dependencies);
+    await waitForJobs(server.dependencies);
+  }
+  isSeeded = true;
 
   console.log(`API: ${server.url}`);
+  console.log('Phone preview: http://localhost:8082');
+  console.log('Console: http://localhost:5173/console/');
   console.log('Demo accounts (the sign-in code is printed here):');
   for (const [role, phone] of Object.entries(DEMO_PHONES)) {
     console.log(`  ${role.padEnd(10)} ${phone.replace('+86', '')}`);

@@ -4,11 +4,11 @@ import { colors, radii, spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Card, Divider } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
+import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
@@ -32,12 +32,7 @@ export function InviteCodeCard({ opening }: { opening: Opening }): ReactElement 
           {title}
         </Text>
         <View accessible role="img" aria-label={t('openings.share.qrCode')} style={styles.qrCode}>
-          <QRCode
-            value={inviteUrl}
-            size={QR_CODE_SIZE}
-            color={colors.background}
-            backgroundColor={colors.text}
-          />
+          <QrCode value={inviteUrl} size={QR_CODE_SIZE} />
         </View>
         <Text variant="small" color="secondary">
           {t('openings.share.scan')}
