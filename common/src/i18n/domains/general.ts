@@ -16,6 +16,7 @@ export const general = defineTranslations({
       empty_file: 'This file is empty.',
       invalid_text: 'The text holds characters that we can’t save.',
       link_expired: 'This link has expired. Reload and try again.',
+      service_unavailable: 'The service is busy. Please try again in a moment.',
     },
     labels: {
       language: { en: 'English', zh: '简体中文' },
@@ -74,6 +75,7 @@ export const general = defineTranslations({
       empty_file: '这个文件是空的。',
       invalid_text: '文字中含有无法保存的字符。',
       link_expired: '链接已过期，请刷新后重试。',
+      service_unavailable: '服务繁忙，请稍后再试。',
     },
     labels: {
       language: { en: 'English', zh: '简体中文' },
