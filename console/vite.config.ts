@@ -7,7 +7,19 @@ export default defineConfig({
   base: '/console/',
   plugins: [react(), tailwindcss()],
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
-  // The Content-Security-Policy refuses data: URLs.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The Content-Security-Policy refuses data: URLs.
+    assetsInlineLimit: 0,
+    // These libraries change rarely, so browsers keep them cached across releases.
+    rollupOptions: {
+      output: {
+        manualChunks: {
+          react: ['react', 'react-dom/client', 'react-router'],
+          phone: ['libphonenumber-js/min'],
+          network: ['@tanstack/react-query', 'axios', 'socket.io-client'],
+        },
+      },
+    },
+  },
   test: { environment: 'jsdom', setupFiles: 'test/setup.ts' },
 });

@@ -11,7 +11,7 @@ export const CONSOLE_URL = `${API_URL}/console`;
 
 /** Fails a test whose page throws an error or violates the Content-Security-Policy. */
 export const test = screenshotTest.extend({
-  translations: [resources, { option: true }],
+  translations: resources,
   page: async ({ page }, use) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));

@@ -10,7 +10,7 @@ const CENTER = { x: WIDTH / 2, y: HEIGHT / 2 };
 const RADIUS = 72;
 const LINE_HEIGHT = 15;
 const TEXT_ANCHORS = { top: 'middle', right: 'start', bottom: 'middle', left: 'end' } as const;
-const BASELINE_OFFSETS = { top: 0, right: -3, bottom: 8, left: -3 };
+const BASELINE_SHIFT = 9;
 
 export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElement {
   const { t } = useTranslation();
@@ -38,13 +38,15 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
       />
       {axes.map(({ label, score, end, scorePoint, labelAnchor, labelSide }) => {
         const isStacked = TEXT_ANCHORS[labelSide] !== 'middle';
+        // Text is drawn above its baseline, so a label below the centre moves down to clear the chart.
+        const baselineY = labelAnchor.y + BASELINE_SHIFT * Math.max(0, (end.y - CENTER.y) / RADIUS);
         return (
           <g key={label} data-tone={getScoreTone(score)}>
             <line x1={CENTER.x} y1={CENTER.y} x2={end.x} y2={end.y} className="stroke-line" />
             <circle cx={scorePoint.x} cy={scorePoint.y} r={3.5} className="fill-tone" />
             <text
               x={labelAnchor.x}
-              y={labelAnchor.y + BASELINE_OFFSETS[labelSide]}
+              y={baselineY}
               textAnchor={TEXT_ANCHORS[labelSide]}
               className="fill-secondary"
             >
