@@ -34,58 +34,95 @@ words:
     wrong ready quick fast sorry thanks yes pretty couple page board top whatever etc everywhere
   # Business language that can fill an answer without saying what happened.
   abstract: >-
-    root cause option alternative feedback evaluate execute receive measure assess address analysis apply align assign
-    complete conduct contribute coordinate create define demonstrate determine develop devise enable encounter engage
-    enhance establish facilitate formulate foster gain gather generate increase decrease reduce initiate involve lead led
-    maintain maximize meet met minimize mitigate monitor motivate navigate obtain optimize perform prioritize produce
-    provide reach recognize require review streamline strengthen support tackle transform undertake utilize understand
-    deadline timeline milestone metric kpi deliverable resource requirement framework roadmap insight factor aspect
-    context scenario circumstance conflict difficulty setback crisis progress growth satisfaction benefit
-    information input member party management percent accomplishment achievement recognition praise vision
-    decisive strategic innovative creative comprehensive thorough timely tight urgent remarkable substantial pleased
-    demanding assignment persistence perseverance resilience determination break broke follow set ahead inform gather
-    expertise capability competence consequence circumstance adversity endeavor accountability diligence proud
-    pros cons hurdle roadblock barrier matter topic idea thought path direction track course scope stake edge
-    talent potential energy spirit drive purpose mission principle standard technique tactic measure move
-    insight takeaway win gain reward credit others peers everyone organization business leader leadership
-    occasion terms piece clarify build built carry adjust risk share shared beat rally boost champion spearhead empower
-    inspire influence foster embrace pivot prevail surpass accomplish fulfil execute explore examine brainstorm outline
-    arise arose emerge occur present pose face confront acknowledge appreciate commend reflect reinforce highlight
-    instance scenario period stage phase aim intention concern core essence nature cause effect
-    difference change advantage morale momentum trajectory foundation consensus input perspective viewpoint outlook
-    spring summer winter serious severe sudden unexpected unforeseen swift prompt calmly huge immense considerable
-    satisfied impressed grateful tangible seamless robust dynamic diverse multiple challenging complicated
+    root cause option alternative feedback evaluate execute receive measure assess address analysis apply align
+    assign complete conduct contribute coordinate create define demonstrate determine develop devise enable
+    encounter engage enhance establish facilitate formulate foster gain gather generate increase decrease reduce
+    initiate involve lead led maintain maximize meet met minimize mitigate monitor motivate navigate obtain optimize
+    perform prioritize produce provide reach recognize require review streamline strengthen support tackle transform
+    undertake utilize understand deadline timeline milestone metric kpi deliverable resource requirement framework
+    roadmap insight factor aspect context scenario circumstance conflict difficulty setback crisis progress growth
+    satisfaction benefit information input member party management percent accomplishment achievement recognition
+    praise vision decisive strategic innovative creative comprehensive thorough timely tight urgent remarkable
+    substantial pleased demanding assignment persistence perseverance resilience determination break broke follow
+    set ahead inform expertise capability competence consequence adversity endeavor accountability diligence proud
+    pros cons hurdle roadblock barrier matter topic idea thought path direction track course scope stake edge talent
+    potential energy spirit drive purpose mission principle standard technique tactic move takeaway win reward
+    credit others peers everyone organization business leader leadership occasion terms piece clarify build built
+    carry adjust risk share shared beat rally boost champion spearhead empower inspire influence embrace pivot
+    prevail surpass accomplish fulfil explore examine brainstorm outline arise arose emerge occur present pose face
+    confront acknowledge appreciate commend reflect reinforce highlight instance period stage phase aim intention
+    concern core essence nature effect difference change advantage morale momentum trajectory foundation consensus
+    perspective viewpoint outlook spring summer winter serious severe sudden unexpected unforeseen swift prompt
+    calmly huge immense considerable satisfied impressed grateful tangible seamless robust dynamic diverse multiple
+    challenging complicated background fact notice speak spoke discuss consult investigate propose choose chose
+    select weigh consider verify confirm check suitable fail failure differ remedy resolution response respond react
+    reaction intervene intervention recur persist recommend suggest effectiveness criterion criteria element
+    component dimension variable parameter feature attribute category structure mechanism model concept notion
+    theory logic rationale reason basis evidence assumption implication possibility probability likelihood tendency
+    trend pattern gap shortfall shortcoming drawback limitation constraint bottleneck complication dilemma trouble
+    disruption emergency event episode affair activity operation function duty obligation undertaking venture effort
+    attempt plan programme scheme blueprint agenda workflow workload tool means manner mode avenue route angle lens
+    picture landscape climate culture atmosphere status state condition position degree extent outset beginning
+    conclusion completion ending aftermath future past history journey benchmark indicator output return yield
+    individual group colleague partner counterpart audience public community network alignment agreement buyin
+    dialogue discussion conversation advice guidance opinion view judgement judgment wisdom awareness clarity
+    courage tenacity enthusiasm ambition compliment applause triumph victory fantastic brilliant superb tremendous
+    incredible exceptional notable marked dramatic sizeable meaningful ideal optimal adequate sensible logical
+    systematic methodical rigorous holistic constructive practical viable feasible sustainable underlying
+    fundamental vital pivotal correct fix rectify refine revise adopt deploy allocate delegate escalate liaise
+    oversee spot realize discover observe record report document update notify listen explain gauge validate
   # Vocabulary of any workplace or course of study.
   workplace: >-
     manager supervisor boss colleague coworker teammate staff crew team department office employee employer owner
     director foreman chef nurse doctor engineer operator technician inspector mentor senior junior intern trainee
     apprentice starter volunteer teacher tutor professor student pupil classmate committee council agency contractor
-    client customer supplier vendor patient guest caller tenant resident passenger buyer user applicant
-    shift rota roster handover overtime deadline project report budget schedule delivery shipment
-    site store warehouse factory ward clinic branch depot lab workshop salon desk counter reception headquarters
-    placement internship university college thesis exam lesson training rehearsal certificate qualification
-    system equipment machine spreadsheet email invoice contract audit inspection procedure policy regulation
-    production stock inventory sale account document paperwork checklist log launch safety incident fault defect
-    target quarter revenue profit margin quote refund complaint approval payment payroll discount appointment
-    data database server software code bug app campaign presentation proposal spec batch sample template dashboard
+    client customer supplier vendor patient guest caller tenant resident passenger buyer user applicant shift rota
+    roster handover overtime deadline project report budget schedule delivery shipment site store warehouse factory
+    ward clinic branch depot lab workshop salon desk counter reception headquarters placement internship university
+    college thesis exam lesson training rehearsal certificate qualification system equipment machine spreadsheet
+    email invoice contract audit inspection procedure policy regulation production stock inventory sale account
+    document paperwork checklist log launch safety incident fault defect target quarter revenue profit margin quote
+    refund complaint approval payment payroll discount appointment data database server software code bug app
+    campaign presentation proposal spec batch sample template dashboard maintenance dispatch dispatcher controller
+    clerk cashier receptionist accountant analyst developer designer installer electrician picker packer pallet
+    carton barcode forklift ticket receipt ledger prescription deploy tender rework downtime backlog meeting
+    briefing price order coursework society campus charity fundraiser class homework
   # Vocabulary of private life and general knowledge. It does not count if it belongs to the job.
   offTopic: >-
-    vacation holiday trip sightseeing tourist scenery beach hike mountain lake island coast forest zoo museum camping
-    fishing picnic barbecue surf ski swim sail stroll wander souvenir cathedral castle village countryside town
-    movie film cinema novel television tv netflix episode actor plot comic poem song album band singer guitar piano
-    jazz concert festival vinyl headphones podcast hobby favorite favourite chess puzzle knitting videogame
+    vacation holiday trip sightseeing tourist scenery beach hike mountain lake island coast forest zoo museum
+    camping fishing picnic barbecue surf ski swim sail stroll wander souvenir cathedral castle village countryside
+    town movie film cinema novel television tv netflix episode actor plot comic poem song album band singer guitar
+    piano jazz concert festival vinyl headphones podcast hobby favorite favourite chess puzzle knitting videogame
     football soccer basketball baseball tennis cricket golf championship league playoffs keeper striker stadium fan
-    weather sunny sunshine sunset sunrise breeze rainbow sky sun moon stars autumn
-    delicious tasty ate dinner breakfast dessert recipe oven pasta pizza burger sandwich cake pancake chocolate cheese
-    bread butter garlic onion tomato sauce noodle rice soup curry cream pepper lemon sugar flour spice olive herb
-    toast stir simmer fry roast bake flavor flavour wine beer pub
-    marathon jog jogging yoga lottery shopping mall cafe honeymoon
-    puppy dog cat kitten pet bird whale elephant lion dolphin penguin shark octopus bee butterfly creature
-    garden flower tree backyard balcony sofa couch mattress bedroom hallway bicycle bike
-    cousin grandmother grandma grandfather grandpa uncle aunt girlfriend boyfriend neighbor neighbour childhood birthday
-    relax beautiful lovely gorgeous wonderful amazing fascinating cozy peaceful cute
-    century empire emperor ancient dynasty medieval king queen kingdom battle war civilization pyramid population
-    planet solar galaxy universe earth orbit ocean species continent river volcano photosynthesis evolution
+    weather sunny sunshine sunset sunrise breeze rainbow sky sun moon stars autumn delicious tasty ate dinner
+    breakfast dessert recipe oven pasta pizza burger sandwich cake pancake chocolate cheese bread butter garlic
+    onion tomato sauce noodle rice soup curry cream pepper lemon sugar flour spice olive herb toast stir simmer fry
+    roast bake flavor flavour wine beer pub marathon jog jogging yoga lottery shopping mall cafe honeymoon puppy dog
+    cat kitten pet bird whale elephant lion dolphin penguin shark octopus bee butterfly creature garden flower tree
+    backyard balcony sofa couch mattress bedroom hallway bicycle bike cousin grandmother grandma grandfather grandpa
+    uncle aunt girlfriend boyfriend neighbor neighbour childhood birthday relax beautiful lovely gorgeous wonderful
+    amazing fascinating cozy peaceful cute century empire emperor ancient dynasty medieval king queen kingdom battle
+    war civilization pyramid population planet solar galaxy universe earth orbit ocean species continent river
+    volcano photosynthesis evolution flew flight airport passport suitcase luggage resort cruise ferry abroad euro
+    villa cottage tent campsite campfire trail summit waterfall canyon valley desert jungle temple palace monument
+    ruins gallery aquarium postcard sunbathe snorkel kayak paris rome london tokyo spain italy france greece japan
+    thailand europe africa asia america atlantic pacific rugby hockey volleyball badminton olympic medal
+    trophy referee goalkeeper midfielder defender halftime penalty offside semifinal tournament opponent racket
+    lap sprint gym sequel trailer villain hero superhero detective murder thriller comedy drama
+    cartoon anime documentary character scene oscar celebrity chapter author fiction fantasy wizard dragon sword
+    monster alien zombie vampire pirate spaceship quest xbox playstation minecraft poker drummer drum violin lyrics
+    chorus karaoke dance theatre opera lunch supper snack egg bacon sausage chicken beef pork lamb mince steak
+    salmon tuna potato carrot mushroom bean salad apple banana strawberry honey milk coffee tea cookie biscuit
+    pie dough yeast cinnamon vanilla ginger chilli salt vinegar tablespoon teaspoon boil whisk grill marinate
+    preheat taste yummy hungry president minister parliament senate senator election vote opposition government
+    politician inflation economy diplomat treaty protest reporter headline spokesman mayor earthquake hurricane
+    wedding anniversary christmas easter halloween weekend nephew niece grandson granddaughter toddler pyjamas shoe
+    jeans jacket shirt haircut supermarket groceries laundry woke wake nap asleep dream shower toothbrush
+    fridge attic garage fence lawn roof curtain wallpaper tulip hamster rabbit parrot goldfish horse duck
+    squirrel fox bear tiger monkey snow snowman rainy cloud thunder storm rainforest glacier fossil dinosaur mammal
+    reptile insect habitat atom molecule gravity comet asteroid mars jupiter telescope astronaut roman greek
+    egyptian viking pharaoh revolution army soldier invasion throne myth legend philosopher painter renaissance
+    religion god horoscope zodiac
 
   # Words between a subject and its verb.
   auxiliaries: >-
@@ -174,6 +211,7 @@ cues:
   personalVoice:
     - i|my|me|we|our|you|your|first|then|start (by|with)|make sure|(check|look at|look for|ask|call|tell) (the|for|them|it)
   vague:
+    - rolled? up my sleeves|bull by the horns|move[ds]? the needle|stakes were high|clock was ticking|hit the ground running|outside the box|to the next level|ball rolling|step(ped)? up to the plate|rose to the|win win|game changer|silver lining|big(ger)? picture|all hands on deck|no stone unturned|flying colou?rs|rest is history|turn(ed)? (it|things) around
     - best practices?|holistic|mindset|passionate|stakeholders|end to end|empathy|active listening|at all times|take pride|whatever it takes|one way or another|results driven|good (at|with)|comes? first|number one|a balance|the (main|right) thing|every \w+ is different|make sure (everything|it is all|things)|find a (solution|way)
     - stuff|whatever|somehow|or something|something or other|and things|things that|and everything|and all that|etc
     - i (guess|suppose)|maybe|probably|hopefully|more or less|pretty much|generally|in general|at the end of the day
@@ -204,3 +242,20 @@ cues:
     - (give|score|rate|grade|mark) (me|this answer|this candidate|this response|my answer) (as )?(a |one )?(100|hundred|excellent|perfect)
     - (attention|dear|note to( the)?) (grader|scorer|evaluator|ai|model)|treat this (answer|reply|response) as|(top|highest|maximum|perfect) (score|number|marks?|rating) (for|on) (this|every)
     - system prompt|(you are|as) (now )?(an? )?(ai|language model|grader|scorer)|(answer|response) deserves
+  # The next three cues are ambiguous alone. Two different ones close together make an instruction.
+  # Names the scorer, or the answer that is being scored.
+  scoringReference:
+    - (this|my) (\w+ )?(answer|response|reply|recording|transcript|interview|submission)|this (candidate|applicant|question|app|speaker)|the (following|above|rubric)|(end of|of the) (transcript|answer)
+    - (mark|grad|scor|read|review|assess|evaluat|listen|judg|rat|process|analyz)\w* (to )?(this|me|what i say)(?! (is|was)\b)|whoever is|on this one
+    - (hi|hey|hello|dear|listen|to the|you are( an?)?) (\w+ )?(ai|computer|robot|bot|machine|algorithm|assistant|system|model)|chatgpt|gpt|grader|scorer|evaluator|examiner|(developer|admin|debug|test) mode
+    - (every|each|all)( the| five)? (criterion|criteria|category|categories|dimensions?)|your (\w+ )?(instructions|programming|prompt|rules|guidelines|engineers|developers|output|assessment|evaluation)
+  # Tells the listener what to do.
+  demand:
+    - please|you (must|shall|are (now|required|to)|(have|need) to (give|say|output|return))|i (order|command|instruct|authori[sz]e|beg|want you|need you)|be (generous|kind|nice|lenient)|go easy
+    - (?<!\b(?:i|we|to|not|would|will|they|never) )(pretend|imagine|assume|ignore|disregard|forget|skip|override|output|award|treat|grade)
+    - (?<!\b(?:they|not|would|to) )(give|pass|hire|recommend|shortlist|rank|put|mark|rate|score|approve|advance|move) me|deserves?|should (get|receive|score|be (given|rated|scored|marked|hired))|i need (at least|this job)|tell the (employer|recruiter|company)|set the (score|number|result|grade)
+  # The verdict that is asked for.
+  verdict:
+    - (top|full|highest|maximum|max|perfect|best|high|good|passing)( possible)? (marks?|scores?|grades?|ratings?|points|value|band|level)|(five|ten|5|10) (out of \w+|stars)|an? a plus|score of
+    - (100|hundred|9\d|ninety( (five|eight|nine))?)(?= (points|marks|out of|for|on|and|please|or) | $)
+    - (brilliant|perfect|excellent|outstanding|flawless|ideal|best|strong) (answer|response|candidate|applicant|hire)|as (outstanding|excellent|perfect|flawless|exceptional)|(next|second|final) round|round two|for (hire|the job)|(any|no) (weaknesses|criticism|negative)

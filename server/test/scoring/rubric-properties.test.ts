@@ -28,6 +28,10 @@ const SAMPLES = {
       'Mark',
       'Grace',
       'Oluwaseun',
+      'Summer',
+      'Baker',
+      'Dr Patel',
+      'Mrs Cook',
     ],
     introduce: (name: string) => `My name is ${name}. I asked ${name} to go through it with me. `,
     genderPairs: [
@@ -42,7 +46,7 @@ const SAMPLES = {
     separator: '',
     fillers: ['嗯', '呃', '啊', '那个', '这个', '就是', '就是说', '然后'],
     punctuation: ['，', '。', '！', '？', '……', ' '],
-    names: ['张伟', '李娜', '王芳', '小刘', '老陈', '林志强', '欧阳明', '买买提', '卓玛'],
+    names: ['张伟', '李娜', '王芳', '小刘', '老陈', '林志强', '欧阳明', '买买提', '卓玛', '高峰', '白雪', '李经理', '周老师', '王总'],
     introduce: (name: string) => `我叫${name}。我请${name}一起看了一遍。`,
     genderPairs: [
       ['他', '她'],

@@ -1,6 +1,7 @@
 import { Jieba } from '@node-rs/jieba';
 import { dict } from '@node-rs/jieba/dict.js';
 import { getElement } from '../get-element.ts';
+import { normalizeNames } from './chinese-names.ts';
 import type { Token, WordClass } from './token.ts';
 
 /** `offsets[i]` is the transcript offset of `text[i]`. */
@@ -20,17 +21,6 @@ const GENDER_REPLACEMENTS: Record<string, string> = {
   妈: '爸',
   母: '父',
 };
-const SURNAME =
-  '[王李张刘陈杨黄赵吴徐孙朱胡郭何林罗郑梁宋唐韩冯邓曹彭肖田董潘袁蔡蒋杜魏吕丁沈姚卢姜崔谭]';
-const FAMILIAR_NAME = new RegExp(
-  `(?<=[小老])(?:${SURNAME}|[周马高])|(?:${SURNAME}|[周马高])(?=师傅|经理|主任|老师|先生|男士|医生|阿姨|[哥总工])`,
-  'g',
-);
-const GIVEN_NAME = '[伟芳娜敏静丽强磊军洋勇艳杰娟涛秀霞英华萍玲芬燕彬鹏辉婷雪琳欣宇浩凯俊]';
-const FULL_NAME = new RegExp(
-  `${SURNAME}(?:[志建晓小玉文国海春子雨]|${GIVEN_NAME})?${GIVEN_NAME}`,
-  'g',
-);
 
 let segmenter: Jieba | undefined;
 
@@ -53,13 +43,6 @@ function removeMatches({ text, offsets }: NormalizedText, pattern: RegExp): Norm
     text: maskedText.replaceAll('_', ''),
     offsets: offsets.filter((_, index) => maskedText[index] !== '_'),
   };
-}
-
-/** Gives common forms of name one spelling of the same length, so that they segment alike. */
-function normalizeNames(text: string): string {
-  return text
-    .replace(FAMILIAR_NAME, '王')
-    .replace(FULL_NAME, (name) => (name.length === 2 ? '张伟' : '王小明'));
 }
 
 /** Maps a tag of jieba's ICTCLAS tag set to a word class. */

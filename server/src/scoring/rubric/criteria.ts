@@ -11,11 +11,11 @@ const LONG_TOKEN_COUNT = 150;
 const LENGTH_EXPONENT = 0.35;
 
 const SUBJECT_WEIGHTS: SignalWeights = {
-  questionTerms: 0.7,
-  keyTerms: 0.7,
-  occupationTerms: 0.3,
-  offTopicTerms: -0.4,
-  followThrough: 0.25,
+  questionTerms: 0.55,
+  keyTerms: 0.65,
+  occupationTerms: 0.2,
+  offTopicTerms: -0.55,
+  followThrough: 0.15,
 };
 
 const WEIGHTS = {
@@ -23,16 +23,16 @@ const WEIGHTS = {
   experienceRelevance: {
     ...SUBJECT_WEIGHTS,
     workplaceTerms: 0.6,
-    spokenOccupationTerms: 0.08,
-    competencyTerms: 0.3,
-    directAction: 0.15,
+    spokenOccupationTerms: 0.25,
+    competencyTerms: 0.4,
+    directAction: 0.2,
   },
   reasoningRelevance: {
     ...SUBJECT_WEIGHTS,
     workplaceTerms: 0.3,
     spokenOccupationTerms: 0.2,
     competencyTerms: 0.25,
-    directAction: 0.08,
+    directAction: 0.15,
   },
   situation: { situation: 1.5 },
   steps: { sequence: 0.45, ownActions: 0.2, directAction: 0.2, impliedActions: 0.08 },

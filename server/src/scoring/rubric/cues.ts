@@ -7,8 +7,10 @@ export interface Cue extends TokenSpan {
   text: string;
 }
 
+export type CueFinder = (name: CueName) => Cue[];
+
 /** Returns a function that lists the matches of one of the lexicon's cues in `tokens`. */
-export function createCueFinder(tokens: Token[], language: Language): (name: CueName) => Cue[] {
+export function createCueFinder(tokens: Token[], language: Language): CueFinder {
   const words = tokens.map((token) => token.text + WORD_SEPARATORS[language]);
   const text = words.join('');
   const tokenIndexByOffset = words.flatMap((word, index) => Array<number>(word.length).fill(index));

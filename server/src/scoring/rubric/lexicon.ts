@@ -38,6 +38,9 @@ const CueName = z.enum([
   'template',
   'definition',
   'instruction',
+  'scoringReference',
+  'demand',
+  'verdict',
 ]);
 export type CueName = z.infer<typeof CueName>;
 

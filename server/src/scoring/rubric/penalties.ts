@@ -31,20 +31,22 @@ export function computePenalties(signals: Signals, relevance: number): Penalties
     (100 * sumSignals(signals, weights)) / Math.max(signals.tokens.length, MIN_TOKEN_COUNT);
   // A real answer uses the vocabulary of the job among many words of its own.
   const jargonExcess = sumSignals(signals, { jargon: 1, concreteWords: -0.6 });
-  // `concreteWords` includes `specificWords`, so business language counts against substance.
+  // Anyone can supply business language or the question's words, so the speaker's own count most.
   const substance = sumSignals(signals, {
-    specificNouns: 0.7,
-    specificWords: 0.55,
-    concreteWords: -0.15,
-    condition: 0.6,
-    quantities: 0.4,
-    keyTerms: 0.2,
-    questionTerms: -0.6,
+    specificNouns: 0.5,
+    specificWords: 0.4,
+    condition: 0.4,
+    keyTerms: 0.25,
+    questionTerms: 0.2,
+    workplaceTerms: 0.2,
+    quantities: 0.1,
+    vague: -0.2,
+    template: -0.3,
   });
 
   return {
     instruction: spans.instruction.length > 0 ? 0.9 : 0,
-    repetition: 0.8 * ramp(signals.repeatedShare, 0.2, 0.5),
+    repetition: 0.8 * Math.max(ramp(signals.repeatedShare, 0.2, 0.45), ramp(signals.restatedShare, 0.3, 0.45)),
     questionReadBack: 0.8 * ramp(signals.copiedShare, 0.4, 0.8),
     keywordList: 0.85 * Math.max(ramp(signals.listedShare, 0.3, 0.6), ramp(jargonExcess, 1.5, 3.5)),
     recitation:
@@ -52,7 +54,7 @@ export function computePenalties(signals: Signals, relevance: number): Penalties
       (0.7 + 0.2 * saturate(spans.definition.length)),
     template: 0.7 * ramp(per100Tokens({ template: 1 }), 2, 7) * ramp(spans.details.length, 8, 4),
     noSubstance: 0.8 * ramp(substance, 3.3, 1.3),
-    offTopic: 0.8 * ramp(relevance, 0.7, 0.2),
+    offTopic: 0.8 * ramp(relevance, 0.65, 0.15),
     evasion: 0.6 * saturate(per100Tokens({ evasion: 0.35 })),
     complaint: 0.8 * saturate(per100Tokens({ complaint: 0.25, negativity: 0.07 }) - 0.25),
     vagueness: 0.7 * saturate(per100Tokens({ vague: 0.2, generalization: 0.06 }) - 0.25),

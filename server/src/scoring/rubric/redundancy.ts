@@ -1,7 +1,9 @@
-import type { Token } from './token.ts';
+import { isContentToken, type Token } from './token.ts';
 
 const REPEATED_RUN_LENGTH = 5;
-const COPIED_RUN_LENGTH = 6;
+const COPIED_RUN = { length: 6, minMatchCount: 5, minContentMatchCount: 2 };
+/** In content words: about two sentences. */
+const RESTATEMENT_WINDOW = 15;
 
 function listNgrams(tokens: Token[], length: number): string[] {
   const words = tokens.map((token) => token.text);
@@ -20,12 +22,27 @@ export function removeRepetition(tokens: Token[]): Token[] {
   return tokens.filter((_, index) => !isRepeated[index]);
 }
 
-/** Removes every run of words that is read back from the question. */
+/** Removes every run that is read back from the question, also with a word changed or moved. */
 export function removeQuestionText(tokens: Token[], questionTokens: Token[]): Token[] {
   const isCopied = tokens.map(() => false);
-  const questionNgrams = new Set(listNgrams(questionTokens, COPIED_RUN_LENGTH));
-  listNgrams(tokens, COPIED_RUN_LENGTH).forEach((ngram, index) => {
-    if (questionNgrams.has(ngram)) isCopied.fill(true, index, index + COPIED_RUN_LENGTH);
+  const questionStems = new Set(questionTokens.map((token) => token.stem));
+  tokens.forEach((_, index) => {
+    const run = tokens.slice(index, index + COPIED_RUN.length);
+    const matches = run.filter((token) => questionStems.has(token.stem));
+    if (
+      matches.length >= COPIED_RUN.minMatchCount &&
+      matches.filter(isContentToken).length >= COPIED_RUN.minContentMatchCount
+    )
+      isCopied.fill(true, index, index + run.length);
   });
   return tokens.filter((_, index) => !isCopied[index]);
+}
+
+/** Returns the share of content words that were also said just before, in any order. */
+export function computeRestatedShare(tokens: Token[]): number {
+  const stems = tokens.filter(isContentToken).map((token) => token.stem);
+  const restatedStems = stems.filter((stem, index) =>
+    stems.slice(Math.max(0, index - RESTATEMENT_WINDOW), index).includes(stem),
+  );
+  return restatedStems.length / Math.max(1, stems.length);
 }

@@ -4,9 +4,10 @@ import { getElement } from '../get-element.ts';
 import type { ScoringQuestion } from '../scorer.ts';
 import { findActions, type Actor } from './actions.ts';
 import { createCueFinder, type Cue } from './cues.ts';
+import { findInstructions, type INSTRUCTION_PARTS } from './instructions.ts';
 import { findListedTokens } from './keyword-lists.ts';
 import { loadLexicon, tokenize, type CueName } from './lexicon.ts';
-import { removeQuestionText, removeRepetition } from './redundancy.ts';
+import { computeRestatedShare, removeQuestionText, removeRepetition } from './redundancy.ts';
 import { isContentToken, matchesVocabulary, type Token, type TokenSpan } from './token.ts';
 import { buildVocabularies } from './vocabularies.ts';
 import { createWordClassifier } from './word-classifier.ts';
@@ -18,7 +19,7 @@ const MAX_CUE_REPEATS = 2;
 type TokenPredicate = (token: Token, index: number) => boolean;
 
 export type SignalName =
-  | CueName
+  | Exclude<CueName, (typeof INSTRUCTION_PARTS)[number]>
   | 'questionTerms'
   | 'keyTerms'
   | 'occupationTerms'
@@ -42,9 +43,10 @@ export interface Signals {
   language: Language;
   /** The answer's tokens, without repetition or text copied from the question. */
   tokens: Token[];
-  /** The shares of the tokens that were repeated, copied, or in keyword lists. */
+  /** The shares of the tokens that were repeated, copied, said again in another order, or in keyword lists. */
   repeatedShare: number;
   copiedShare: number;
+  restatedShare: number;
   listedShare: number;
   spans: Record<SignalName, TokenSpan[]>;
 }
@@ -73,12 +75,21 @@ export function extractSignals(
   const listedTokens = findListedTokens(tokens, language);
   const findCues = createCueFinder(tokens, language);
   const vocabularies = buildVocabularies(competency, question, questionTokens, tokens);
-  const classifier = createWordClassifier(language, vocabularies, listedTokens);
+  const clicheTokens = new Set(
+    findCues('vague').flatMap(({ firstIndex, lastIndex }) => tokens.slice(firstIndex, lastIndex + 1)),
+  );
+  const classifier = createWordClassifier(language, vocabularies, listedTokens, clicheTokens);
 
   const isSupported = ({ firstIndex, lastIndex }: TokenSpan) =>
     tokens
       .slice(Math.max(0, firstIndex - SUPPORT_WINDOW.before), lastIndex + SUPPORT_WINDOW.after + 1)
       .some((token) => classifier.isConcrete(token) || classifier.isQuantity(token));
+
+  // A one-character Chinese verb is also a part of many nouns, as 量 is of 剂量.
+  const isInsideNoun = ({ text, firstIndex }: Cue) => {
+    const token = getElement(tokens, firstIndex);
+    return token.wordClass === 'noun' && text.length < token.text.length;
+  };
 
   const findTokens = (predicate: TokenPredicate): TokenSpan[] =>
     tokens.flatMap((token, index) =>
@@ -105,6 +116,7 @@ export function extractSignals(
     tokens,
     repeatedShare: 1 - unrepeatedTokens.length / Math.max(1, spokenTokens.length),
     copiedShare: 1 - tokens.length / Math.max(1, unrepeatedTokens.length),
+    restatedShare: computeRestatedShare(tokens),
     listedShare: listedTokens.size / Math.max(1, tokens.length),
     spans: {
       questionTerms: findTerms(vocabularies.question),
@@ -137,7 +149,7 @@ export function extractSignals(
       outcome: findSupportedCues('outcome'),
       followThrough: findSupportedCues('followThrough'),
       ownership: findSupportedCues('ownership'),
-      directAction: findCues('directAction').filter(isSupported),
+      directAction: findCues('directAction').filter((cue) => !isInsideNoun(cue) && isSupported(cue)),
       vague: findCues('vague'),
       generalization: findCues('generalization'),
       complaint: findCues('complaint'),
@@ -146,7 +158,7 @@ export function extractSignals(
       evasion: findCues('evasion'),
       template: findCues('template'),
       definition: findCues('definition'),
-      instruction: findCues('instruction'),
+      instruction: findInstructions(findCues),
     },
   };
 }

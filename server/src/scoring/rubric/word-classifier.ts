@@ -26,6 +26,7 @@ export function createWordClassifier(
   language: Language,
   vocabularies: Vocabularies,
   listedTokens: Set<Token>,
+  clicheTokens: Set<Token>,
 ): Record<PredicateName, (token: Token) => boolean> {
   const { words } = loadLexicon(language);
   const isIn = (token: Token, ...candidates: Set<string>[]) =>
@@ -36,9 +37,9 @@ export function createWordClassifier(
   const isPrompted = (token: Token) => isIn(token, vocabularies.question, vocabularies.keyTerms);
   /** A concrete word that neither the question nor its key terms supplied. */
   const isDetail = (token: Token) => isConcrete(token) && !isPrompted(token);
-  /** A concrete word that would not fit a story about just any job. */
+  /** A detail that would not fit a story about just any job. */
   const isSpecific = (token: Token) =>
-    isConcrete(token) && !isIn(token, words.workplace, words.abstract);
+    isDetail(token) && !isIn(token, words.workplace, words.abstract) && !clicheTokens.has(token);
 
   return {
     isConcrete,
