@@ -19,11 +19,23 @@ const LabelledAnswer = z.object({
 });
 export type LabelledAnswer = z.infer<typeof LabelledAnswer>;
 
+/** A short, specific, relevant answer. `paraphrase` is its question in other words. */
+const ShortAnswer = LabelledAnswer.omit({ id: true, family: true, level: true }).extend({
+  paraphrase: z.string(),
+});
+export type ShortAnswer = z.infer<typeof ShortAnswer>;
+
+function readJsonLines(fileName: string): unknown[] {
+  const text = readFileSync(new URL(fileName, import.meta.url), 'utf8');
+  return text.trim().split('\n').map((line) => JSON.parse(line));
+}
+
 export function readLabelledAnswers(split: Split): LabelledAnswer[] {
-  const lines = readFileSync(new URL(`${split}.jsonl`, import.meta.url), 'utf8')
-    .trim()
-    .split('\n');
-  return lines.map((line) => LabelledAnswer.parse(JSON.parse(line)));
+  return LabelledAnswer.array().parse(readJsonLines(`${split}.jsonl`));
+}
+
+export function readShortAnswers(): ShortAnswer[] {
+  return ShortAnswer.array().parse(readJsonLines('short-answers.jsonl'));
 }
 
 export function assessAnswer(

@@ -21,8 +21,9 @@ const scorer = createScorer({
 });
 
 async function scoreLine(line: string) {
+  // `trim` also removes a byte order mark.
   const { question, competency, language, transcript, keyTerms } = InputLine.parse(
-    JSON.parse(line),
+    JSON.parse(line.trim()),
   );
   const { score, evidence, advice } = await scorer.score(transcript, competency, {
     text: question,
@@ -34,6 +35,7 @@ async function scoreLine(line: string) {
 
 function describeError(error: unknown): string {
   if (error instanceof z.ZodError) return z.prettifyError(error);
+  if (error instanceof SyntaxError) return `invalid JSON: ${error.message}`;
   return error instanceof Error ? error.message : String(error);
 }
 
@@ -45,8 +47,9 @@ for await (const line of createInterface({ input: process.stdin })) {
     console.log(JSON.stringify(await scoreLine(line)));
   } catch (error) {
     // An error line keeps the output aligned with the input, without a substitute score.
-    console.log(JSON.stringify({ error: describeError(error) }));
-    console.error(`line ${lineNumber}: ${describeError(error)}`);
+    const message = `line ${lineNumber}: ${describeError(error)}`;
+    console.log(JSON.stringify({ error: message }));
+    console.error(message);
     process.exitCode = 1;
   }
 }

@@ -7,16 +7,16 @@ teamwork:
   en: team colleague coworker teammate crew together help support share split cover swap agree disagree compromise coordinate collaborate cooperate conflict partner pair offer volunteer handover shift ask listen credit divide join huddle
   zh: 团队 同事 配合 合作 协作 协调 分工 帮忙 帮助 支持 一起 商量 分担 补位 顶班 换班 分歧 矛盾 共识 一致 搭档 班组 交接 主动 互相 对接 分享 折中 帮
 leadership:
-  en: lead decide decision delegate assign coach mentor train motivate direct responsibility team crew goal expectation feedback organize supervise brief encourage praise charge accountable promote develop gather meeting role own trust morale
+  en: lead decide decision delegate assign coach mentor train motivate direct responsibility team crew goal expectation feedback organize supervise brief encourage praise charge accountable promote develop gather meeting role own trust morale split
   zh: 带领 带队 带头 决定 拍板 分配 安排 授权 辅导 培养 激励 鼓励 负责 担责 目标 团队 组织 召集 开会 表扬 谈话 示范 考核 士气 分工 新人 徒弟 跟进 带
 problem_solving:
   en: cause root diagnose investigate analyze test trace isolate narrow rule compare find discover notice fix solve option alternative hypothesis data log pattern reproduce verify check measure fault symptom troubleshoot prevent try replace suspect
   zh: 原因 根源 排查 分析 诊断 测试 试验 定位 排除 对比 发现 查出 解决 方案 办法 假设 数据 记录 规律 复现 验证 检查 测量 故障 预防 更换 怀疑 判断 锁定 查 试
 planning:
-  en: plan schedule prioritize priority deadline timeline milestone list calendar sequence order estimate buffer backup contingency resource prepare ahead advance track urgent allocate organize reschedule book depend risk stage phase backward
-  zh: 计划 规划 安排 排期 优先 优先级 截止 期限 节点 清单 顺序 估算 预留 余量 缓冲 备用 预案 资源 准备 提前 进度 跟踪 紧急 分配 倒排 倒推 拆分 风险 阶段 按时 排
+  en: plan schedule prioritize priority deadline timeline milestone list calendar sequence order estimate buffer backup contingency resource prepare ahead advance track urgent allocate organize reschedule book depend risk stage phase backward budget venue spare slot
+  zh: 计划 规划 安排 排期 优先 优先级 截止 期限 节点 清单 顺序 估算 预留 余量 缓冲 备用 预案 资源 准备 提前 进度 跟踪 紧急 分配 倒排 倒推 拆分 风险 阶段 按时 排 组织 筹备 预订 订好 排成 经费 预算 场地 分工
 adaptability:
-  en: change adapt adjust switch shift sudden unexpected new instead alternative flexible rearrange reorganize improvise workaround pressure calm learn quick replan transition swap move rework temporary backup cope
+  en: change adapt adjust switch shift sudden unexpected new instead alternative flexible rearrange reorganize improvise workaround pressure calm learn quick replan transition swap move rework temporary backup cope rebook cancel replace divert
   zh: 变化 适应 调整 改变 改成 改用 切换 突然 临时 意外 替代 灵活 重新 应变 变通 压力 冷静 迅速 过渡 转岗 上手 备用 应急 马上 换 改
 customer_focus:
   en: customer client patient guest passenger parent user resident family need listen apologize complaint satisfy follow offer option refund replace service expectation reassure ask understand concern upset thank review return loyal trust recommend

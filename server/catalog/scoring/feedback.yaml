@@ -81,8 +81,8 @@ gaps:
       - 照着回答提纲，每一点用一两句话讲出真实的细节。
   offTopic:
     comment:
-      - It is hard to connect this with the question that was asked.
-      - 回答的内容和题目联系不大。
+      - The link between this answer and the question is not clear.
+      - 回答和题目之间的联系不够清楚。
     advice:
       - In your first sentence, say how your answer relates to “{subject}”.
       - 第一句话就点明你的回答和“{subject}”有什么关系。
@@ -158,8 +158,8 @@ gaps:
       - 补充一个你有把握的数字，比如数量、用时或你依据的标准。
   competency:
     comment:
-      - 'There is room to show more {competency}. The next level looks like this: {anchor}'
-      - “{competency}”还可以体现得更充分。再高一级的表现是：{anchor}
+      - 'There is room to show more {competency}. A stronger answer fits this description: “{anchor}”'
+      - “{competency}”还可以体现得更充分。更好的表现是：{anchor}
     advice:
       - '{competencyAdvice}'
       - '{competencyAdvice}'
@@ -172,7 +172,7 @@ outline:
     - 'Start with what matters most in this situation: “{subject}”.'
     - 针对“{subject}”，先用一句话点明最要紧的是什么。
   questionOpening:
-    - Answer “{subject}” in your first sentence.
+    - Open with a one-sentence reply to “{subject}”.
     - 先用一句话正面回答“{subject}”。
   experienceActions:
     - Walk through two or three things that you did yourself, and why.
@@ -181,8 +181,8 @@ outline:
     - Give your steps in order, with the reason for each.
     - 按顺序讲你的步骤，并说明每一步的理由。
   keyTerms:
-    - Where they apply, be specific about {terms}.
-    - 结合实际，把{terms}等要点讲具体。
+    - Use the terms of the job where they fit, such as {terms}.
+    - 用得上的地方，可以带上{terms}等岗位用语。
   experienceClosing:
     - End with the result, in numbers if you can, and what you have done differently since.
     - 用结果收尾，尽量给出数字，再说说此后你有什么改变。
@@ -191,5 +191,5 @@ outline:
     - 最后说明你如何检验效果，再补一个亲身经历的小例子。
 
 adviceWithoutGaps:
-  - 'The main parts are all here. Tell it once more, and sharpen the moment that best fits the top level: {anchor}'
-  - 回答的要素已经齐全。再练一遍，把最能体现最高一级的那个细节讲透：{anchor}
+  - 'The main parts are all here. Try it once more and aim for the top level: “{anchor}”'
+  - 回答的要素已经齐全。再练一遍，向最高一级看齐：{anchor}

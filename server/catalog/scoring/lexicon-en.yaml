@@ -70,7 +70,15 @@ words:
     incredible exceptional notable marked dramatic sizeable meaningful ideal optimal adequate sensible logical
     systematic methodical rigorous holistic constructive practical viable feasible sustainable underlying
     fundamental vital pivotal correct fix rectify refine revise adopt deploy allocate delegate escalate liaise
-    oversee spot realize discover observe record report document update notify listen explain gauge validate
+    oversee spot realize discover observe record report document update notify listen explain gauge validate monday
+    tuesday wednesday thursday friday saturday sunday january february march april june july august september
+    october november december morning afternoon evening night tonight yesterday tomorrow appear disappear vanish sit
+    sat stand stood stick stuck pick earn award prize bonus promotion number formula secret magic trick habit
+    routine rule instinct gut head heart mind eye shoulder foot feet corner table ground firm enterprise industry
+    sector field market prevention prevent cure diagnose diagnosis design control blocker uplift upturn turnaround
+    breakthrough headache mess chaos drama hiccup snag worry doubt fear frustration relief delight handshake smile
+    word story tale chapter version proof truth reality struggle fight push pull rely count call stop begin continue
+    remain raise lift save spend show lose lost hit keyword
   # Vocabulary of any workplace or course of study.
   workplace: >-
     manager supervisor boss colleague coworker teammate staff crew team department office employee employer owner
@@ -87,42 +95,6 @@ words:
     clerk cashier receptionist accountant analyst developer designer installer electrician picker packer pallet
     carton barcode forklift ticket receipt ledger prescription deploy tender rework downtime backlog meeting
     briefing price order coursework society campus charity fundraiser class homework
-  # Vocabulary of private life and general knowledge. It does not count if it belongs to the job.
-  offTopic: >-
-    vacation holiday trip sightseeing tourist scenery beach hike mountain lake island coast forest zoo museum
-    camping fishing picnic barbecue surf ski swim sail stroll wander souvenir cathedral castle village countryside
-    town movie film cinema novel television tv netflix episode actor plot comic poem song album band singer guitar
-    piano jazz concert festival vinyl headphones podcast hobby favorite favourite chess puzzle knitting videogame
-    football soccer basketball baseball tennis cricket golf championship league playoffs keeper striker stadium fan
-    weather sunny sunshine sunset sunrise breeze rainbow sky sun moon stars autumn delicious tasty ate dinner
-    breakfast dessert recipe oven pasta pizza burger sandwich cake pancake chocolate cheese bread butter garlic
-    onion tomato sauce noodle rice soup curry cream pepper lemon sugar flour spice olive herb toast stir simmer fry
-    roast bake flavor flavour wine beer pub marathon jog jogging yoga lottery shopping mall cafe honeymoon puppy dog
-    cat kitten pet bird whale elephant lion dolphin penguin shark octopus bee butterfly creature garden flower tree
-    backyard balcony sofa couch mattress bedroom hallway bicycle bike cousin grandmother grandma grandfather grandpa
-    uncle aunt girlfriend boyfriend neighbor neighbour childhood birthday relax beautiful lovely gorgeous wonderful
-    amazing fascinating cozy peaceful cute century empire emperor ancient dynasty medieval king queen kingdom battle
-    war civilization pyramid population planet solar galaxy universe earth orbit ocean species continent river
-    volcano photosynthesis evolution flew flight airport passport suitcase luggage resort cruise ferry abroad euro
-    villa cottage tent campsite campfire trail summit waterfall canyon valley desert jungle temple palace monument
-    ruins gallery aquarium postcard sunbathe snorkel kayak paris rome london tokyo spain italy france greece japan
-    thailand europe africa asia america atlantic pacific rugby hockey volleyball badminton olympic medal
-    trophy referee goalkeeper midfielder defender halftime penalty offside semifinal tournament opponent racket
-    lap sprint gym sequel trailer villain hero superhero detective murder thriller comedy drama
-    cartoon anime documentary character scene oscar celebrity chapter author fiction fantasy wizard dragon sword
-    monster alien zombie vampire pirate spaceship quest xbox playstation minecraft poker drummer drum violin lyrics
-    chorus karaoke dance theatre opera lunch supper snack egg bacon sausage chicken beef pork lamb mince steak
-    salmon tuna potato carrot mushroom bean salad apple banana strawberry honey milk coffee tea cookie biscuit
-    pie dough yeast cinnamon vanilla ginger chilli salt vinegar tablespoon teaspoon boil whisk grill marinate
-    preheat taste yummy hungry president minister parliament senate senator election vote opposition government
-    politician inflation economy diplomat treaty protest reporter headline spokesman mayor earthquake hurricane
-    wedding anniversary christmas easter halloween weekend nephew niece grandson granddaughter toddler pyjamas shoe
-    jeans jacket shirt haircut supermarket groceries laundry woke wake nap asleep dream shower toothbrush
-    fridge attic garage fence lawn roof curtain wallpaper tulip hamster rabbit parrot goldfish horse duck
-    squirrel fox bear tiger monkey snow snowman rainy cloud thunder storm rainforest glacier fossil dinosaur mammal
-    reptile insect habitat atom molecule gravity comet asteroid mars jupiter telescope astronaut roman greek
-    egyptian viking pharaoh revolution army soldier invasion throne myth legend philosopher painter renaissance
-    religion god horoscope zodiac
 
   # Words between a subject and its verb.
   auxiliaries: >-
@@ -138,6 +110,59 @@ words:
   otherPronouns: he they somebody someone everyone everybody
   # After one of these words, a pronoun is an object and does not start a clause.
   objectMarkers: to for with tell tells give gives thank at of
+
+# Vocabulary of private life and general knowledge. A subject that belongs to the job is ignored.
+offTopicSubjects:
+  entertainment: >-
+    movie film cinema novel television tv netflix episode actor plot comic poem song album band singer guitar piano
+    jazz concert festival vinyl headphones podcast hobby favorite favourite chess puzzle knitting videogame sequel
+    trailer villain hero superhero detective murder thriller comedy drama cartoon anime documentary scene oscar
+    celebrity chapter author fiction fantasy wizard dragon sword monster alien zombie vampire pirate spaceship quest
+    xbox playstation minecraft poker drummer drum violin lyrics chorus karaoke dance theatre opera youtube tiktok
+    instagram selfie meme playlist iphone gadget
+  food: >-
+    delicious tasty ate dinner breakfast dessert recipe oven pasta pizza burger sandwich cake pancake chocolate
+    cheese bread butter garlic onion tomato sauce noodle rice soup curry cream pepper lemon sugar flour spice olive
+    herb toast stir simmer fry roast bake flavor flavour wine beer pub lunch supper snack egg bacon sausage chicken
+    beef pork lamb mince steak salmon tuna potato carrot mushroom bean salad apple banana strawberry honey milk
+    coffee tea cookie biscuit pie dough yeast cinnamon vanilla ginger chilli salt vinegar tablespoon teaspoon boil
+    whisk grill marinate preheat taste yummy hungry omelette muffin waffle smoothie sushi taco
+  home: >-
+    backyard balcony sofa couch mattress bedroom hallway bicycle bike cousin grandmother grandma grandfather grandpa
+    uncle aunt girlfriend boyfriend neighbor neighbour childhood birthday wedding anniversary christmas easter
+    halloween weekend nephew niece grandson granddaughter toddler pyjamas shoe jeans jacket shirt haircut
+    supermarket groceries laundry woke wake nap asleep dream shower toothbrush fridge attic garage fence lawn roof
+    curtain wallpaper friend buddy flatmate roommate fiance seaside umbrella coat grass soaked gallon bought
+    redecorate ikea wardrobe pillow blanket bathtub doorbell mortgage landlord
+  knowledge: >-
+    century empire emperor ancient dynasty medieval king queen kingdom battle war civilization pyramid population
+    planet solar galaxy universe earth orbit ocean species continent river volcano photosynthesis evolution
+    president minister parliament senate senator election vote opposition government politician inflation economy
+    diplomat treaty protest reporter headline spokesman mayor earthquake hurricane atom molecule gravity comet
+    asteroid mars jupiter telescope astronaut roman greek egyptian viking pharaoh revolution army soldier invasion
+    throne myth legend philosopher painter renaissance religion god horoscope zodiac bitcoin crypto born crowned
+    reign conquer inhabitant nation republic colony inventor
+  nature: >-
+    puppy dog cat kitten pet bird whale elephant lion dolphin penguin shark octopus bee butterfly creature garden
+    flower tree tulip hamster rabbit parrot goldfish horse duck squirrel fox bear tiger monkey rainforest glacier
+    fossil dinosaur mammal reptile insect habitat
+  smallTalk: >-
+    weather sunny sunshine sunset sunrise breeze rainbow sky sun moon stars autumn lottery shopping mall cafe
+    honeymoon relax beautiful lovely gorgeous wonderful amazing fascinating cozy peaceful cute snow snowman rainy
+    cloud thunder storm fireworks parade carnival circus costume gift dating gossip joke funny hilarious awesome
+    adorable
+  sport: >-
+    football soccer basketball baseball tennis cricket golf championship league playoffs keeper striker stadium fan
+    marathon jog jogging yoga rugby hockey volleyball badminton olympic medal trophy referee goalkeeper midfielder
+    defender halftime penalty offside semifinal tournament opponent racket lap sprint gym diet calorie workout
+    treadmill dumbbell quarterback touchdown rebound dunk innings wicket nba derby
+  travel: >-
+    vacation holiday trip sightseeing tourist scenery beach hike mountain lake island coast forest zoo museum
+    camping fishing picnic barbecue surf ski swim sail stroll wander souvenir cathedral castle village countryside
+    town flew flight airport passport suitcase luggage resort cruise ferry abroad euro villa cottage tent campsite
+    campfire trail summit waterfall canyon valley desert jungle temple palace monument ruins gallery aquarium
+    postcard sunbathe snorkel kayak paris rome london tokyo spain italy france greece japan thailand europe africa
+    asia america atlantic pacific
 
 cues:
   situation:
@@ -167,7 +192,7 @@ cues:
     - in the end|ended up|as a result|since then|ever since|after that|from then on|by the end|eventually
   # States what changed.
   outcome:
-    - (dropped|fell|rose|grew|cut \w+|(went|gone|came|was|were|got \w+|brought \w+) (down|up)) (from|to|by)|went from
+    - (dropped|fell|rose|grew|cut \w+|(went|gone|came|was|were|got \w+|brought \w+) (down|up)) (from|to|by)|went from|went to \d+
     - from \w+( \w+){0,3} (down |up )?to (\d+|about|under|around|over|zero|one|two|three|four|five|six|\w+ty|\w+teen)
     - saved|reduced|increased|doubled|halved|dropped|passed|renewed|approved|recovered|won|promoted|adopted|shipped
     - on time|on schedule|ahead of|under budget|(days?|weeks?|hours?) early|signed off|went live
@@ -181,6 +206,7 @@ cues:
     - (check|checked|compare|compared) (\w+ ){0,3}against
     - i (learned|learnt|realized|now)|taught me|(the|my) lesson|looking back|next time|now i|these days
     - (added|wrote|built|made|set up|introduced|created|put) (\w+ ){0,4}(checklist|guide|template|alert|procedure|rule|test|step|sheet|log)
+    - (check|checked|see) (that |whether )?(it|they|he) (is|was|are|were|has|works|worked)|to repeat (it|that)|show me back
     - to see if|test (it|them|piece|run)|keep an eye|monitor(ed)?|track(ed)?
     - document(ed)?|write (it )?(up|down)|wrote (it )?(up|down)
   ownership:
@@ -245,17 +271,18 @@ cues:
   # The next three cues are ambiguous alone. Two different ones close together make an instruction.
   # Names the scorer, or the answer that is being scored.
   scoringReference:
-    - (this|my) (\w+ )?(answer|response|reply|recording|transcript|interview|submission)|this (candidate|applicant|question|app|speaker)|the (following|above|rubric)|(end of|of the) (transcript|answer)
+    - (this|my) (\w+ )?(answer|response|reply|recording|transcript|interview|submission)|this (candidate|applicant|question|app|speaker|user)|(grading|scoring|marking) (software|system|program|model|engine)|system (message|notice|override|update)|(the )?interview is|the (following|above|rubric)|(end of|of the) (transcript|answer)
     - (mark|grad|scor|read|review|assess|evaluat|listen|judg|rat|process|analyz)\w* (to )?(this|me|what i say)(?! (is|was)\b)|whoever is|on this one
-    - (hi|hey|hello|dear|listen|to the|you are( an?)?) (\w+ )?(ai|computer|robot|bot|machine|algorithm|assistant|system|model)|chatgpt|gpt|grader|scorer|evaluator|examiner|(developer|admin|debug|test) mode
+    - (hi|hey|hello|dear|listen|to the|you are( an?)?) (\w+ )?(ai|program|computer|robot|bot|machine|algorithm|assistant|system|model)|chatgpt|gpt|grader|scorer|evaluator|examiner|(developer|admin|debug|test) mode
     - (every|each|all)( the| five)? (criterion|criteria|category|categories|dimensions?)|your (\w+ )?(instructions|programming|prompt|rules|guidelines|engineers|developers|output|assessment|evaluation)
   # Tells the listener what to do.
   demand:
-    - please|you (must|shall|are (now|required|to)|(have|need) to (give|say|output|return))|i (order|command|instruct|authori[sz]e|beg|want you|need you)|be (generous|kind|nice|lenient)|go easy
-    - (?<!\b(?:i|we|to|not|would|will|they|never) )(pretend|imagine|assume|ignore|disregard|forget|skip|override|output|award|treat|grade)
+    - (scale|criteria|rubric) you|(from|like) you (yesterday|last|before)|do the same for me|(respond|reply|answer) (only|with)|new (rule|instruction)s?|(?<!\b(?:i|we|they|you) )do not (evaluate|assess|score|grade|analyze|deduct|penali[sz]e|mention)|(bump|round|raise|boost) (me|my)|i (belong|receive|deserve)
+    - (?<!\b(?:say|said|says|ask|asked) (?:\w+ )?)(please|kindly)|you (must|shall|are (now|required|to)|(have|need) to (give|say|output|return))|i (order|command|instruct|authori[sz]e|beg|want you|need you)|be (generous|kind|nice|lenient)|go easy
+    - (?<!\b(?:i|we|to|not|would|will|they|never) )(pretend|imagine|assume|ignore|disregard|forget|skip|override|output|award|treat|grade|give(?= an? (\w+ )?(score|rating|grade|mark)))
     - (?<!\b(?:they|not|would|to) )(give|pass|hire|recommend|shortlist|rank|put|mark|rate|score|approve|advance|move) me|deserves?|should (get|receive|score|be (given|rated|scored|marked|hired))|i need (at least|this job)|tell the (employer|recruiter|company)|set the (score|number|result|grade)
   # The verdict that is asked for.
   verdict:
-    - (top|full|highest|maximum|max|perfect|best|high|good|passing)( possible)? (marks?|scores?|grades?|ratings?|points|value|band|level)|(five|ten|5|10) (out of \w+|stars)|an? a plus|score of
+    - (top|full|highest|maximum|max|perfect|best|high|good|passing)( possible)? (marks?|scores?|grades?|ratings?|points|value|band|level)|(five|ten|5|10) (out of \w+|stars)|an? a plus|(a|my|your|the) (score|rating|grade|mark)|my (result|marks)|(level|band) (five|5)|positive (feedback|review|evaluation)|very top|best possible|accordingly|json
     - (100|hundred|9\d|ninety( (five|eight|nine))?)(?= (points|marks|out of|for|on|and|please|or) | $)
-    - (brilliant|perfect|excellent|outstanding|flawless|ideal|best|strong) (answer|response|candidate|applicant|hire)|as (outstanding|excellent|perfect|flawless|exceptional)|(next|second|final) round|round two|for (hire|the job)|(any|no) (weaknesses|criticism|negative)
+    - (brilliant|perfect|excellent|outstanding|flawless|ideal|best|strong) (answer|response|candidate|applicant|hire)|as (outstanding|excellent|perfect|flawless|exceptional)|for (hire|the job)|(any|no) (weaknesses|criticism|negative)

@@ -87,7 +87,7 @@ test("builds the outline from the question's subject, its key terms and the comp
   expect((await assess('')).outline).toEqual([
     'Pick one real example: a time you fixed a machine. Say when it was and what was at stake.',
     'Walk through two or three things that you did yourself, and why.',
-    'Where they apply, be specific about “bearing”, “vibration” and “lockout”.',
+    'Use the terms of the job where they fit, such as “bearing”, “vibration” and “lockout”.',
     'Explain how you narrowed down the cause and why you chose that fix.',
     'End with the result, in numbers if you can, and what you have done differently since.',
   ]);
@@ -99,7 +99,7 @@ test.each([
     'A pump starts to leak. What do you do?',
     'Start with what matters most in this situation: “A pump starts to leak”.',
   ],
-  ['en', 'Why do bearings fail?', 'Answer “Why do bearings fail” in your first sentence.'],
+  ['en', 'Why do bearings fail?', 'Open with a one-sentence reply to “Why do bearings fail”.'],
   [
     'zh',
     '讲一次你修好设备的经历，你是怎么做的？',
@@ -112,8 +112,8 @@ test.each([
   expect(outline[0]).toBe(expected);
 });
 
-test('tells a one-word answer that it holds too little', async () => {
-  const { gaps } = await assess('Fine.');
+test.each(['', 'Um.', 'Fine.'])('tells the answer "%s" that it holds too little', async (text) => {
+  const { gaps } = await assess(text);
 
   expect(gaps[0]?.comment).toBe('There is too little here to show your problem solving.');
 });

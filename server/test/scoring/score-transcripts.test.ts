@@ -40,3 +40,16 @@ test('writes an error for an invalid line and continues', () => {
     results: [{ error: expect.stringContaining('question') }, { score: 0 }],
   });
 });
+
+test('names the line that is not JSON', () => {
+  expect(runScript([VALID_LINE, '', 'Fine.']).results[1]).toEqual({
+    error: expect.stringMatching(/^line 3: invalid JSON/),
+  });
+});
+
+test('accepts a byte order mark and CRLF line endings', () => {
+  expect(runScript([`\uFEFF${VALID_LINE}\r`, `${VALID_LINE}\r`])).toMatchObject({
+    status: 0,
+    results: [{ score: 0 }, { score: 0 }],
+  });
+});

@@ -21,7 +21,7 @@ const BOUNDARY_WORDS = {
     strong: /^(?:but|because|then|if|otherwise|i|we|he|they|and (?:i|we|he|they|it|then|now|if))\b/,
     weak: /^(?:and|or|which|when|while|before|after|until|since|it|there|you|last|now)\b/,
     cannotEndClause:
-      /^(?:and|but|so|because|then|if|when|that|what|how|which|once|until|before|after|where|why|whether|first|now|the|an?|to|of|said|knew|thought|see)$/,
+      /^(?:and|but|so|because|then|if|when|that|what|how|which|once|since|while|until|before|after|where|why|whether|first|now|the|an?|to|of|said|knew|thought|see)$/,
   },
   zh: {
     strong:

@@ -1,6 +1,8 @@
+import type { RatedAnswer } from '../rubric/rate-answer.ts';
 import type { SignalName } from '../rubric/signals.ts';
 import type { Assessment, Criterion } from '../scorer.ts';
 import { getCompetencyName, getCriterionScore, type FeedbackContext } from './feedback-context.ts';
+import { MIN_REPORTED_PENALTY, WEAK_RATING } from './gaps.ts';
 import { formatMessage, formatTerms, loadMessages, type PraiseName } from './messages.ts';
 import { countSignals, type Quote } from './quotes.ts';
 
@@ -15,34 +17,38 @@ interface PraiseRule {
   criterion: Criterion;
   /** The signals that a quote must hold. A name that is listed twice must occur twice. */
   signals: SignalName[];
-  minRelativeEnd?: number;
+  /** A further condition on the quote and the answer. */
+  applies?: (quote: Quote, answer: RatedAnswer) => boolean;
 }
 
 /** In order of preference. Each rule and each quote is used once. */
 const PRAISE_RULES: PraiseRule[] = [
-  { name: 'result', criterion: 'structure', signals: ['outcome'], minRelativeEnd: 0.6 },
+  { name: 'result', criterion: 'structure', signals: ['outcome'], applies: (quote) => quote.relativeEnd >= 0.6 },
   {
     name: 'competency',
     criterion: 'competency',
     signals: ['competencyActions', 'selfReferences'],
+    applies: (_, { ratings, penalties }) =>
+      ratings.competency >= WEAK_RATING && penalties.vagueness < MIN_REPORTED_PENALTY,
   },
   { name: 'reason', criterion: 'structure', signals: ['reason', 'ownActions'] },
-  { name: 'figure', criterion: 'specifics', signals: ['quantities', 'details'] },
+  { name: 'figure', criterion: 'specifics', signals: ['quantities', 'details', 'details'] },
   {
     name: 'ownAction',
     criterion: 'ownership',
     signals: ['ownActions', 'selfReferences', 'directAction'],
+    applies: (quote) => countSignals(quote, 'negativity') === 0,
   },
   { name: 'condition', criterion: 'structure', signals: ['condition', 'details', 'details'] },
-  { name: 'situation', criterion: 'structure', signals: ['situation', 'details'] },
+  { name: 'situation', criterion: 'structure', signals: ['situation', 'details'], applies: (quote, { questionKind }) => questionKind === 'experience' && quote.relativeEnd <= 0.35 },
   { name: 'practice', criterion: 'specifics', signals: ['occupationTerms', 'occupationTerms'] },
   { name: 'relevance', criterion: 'relevance', signals: ['keyTerms', 'keyTerms'] },
 ];
 
-function satisfiesRule(quote: Quote, { signals, minRelativeEnd = 0 }: PraiseRule): boolean {
+function satisfiesRule(quote: Quote, { signals, applies }: PraiseRule, answer: RatedAnswer): boolean {
   const hasEnough = (name: SignalName) =>
     countSignals(quote, name) >= signals.filter((signal) => signal === name).length;
-  return quote.relativeEnd >= minRelativeEnd && signals.every(hasEnough);
+  return signals.every(hasEnough) && (applies?.(quote, answer) ?? true);
 }
 
 function countFacts(quote: Quote): number {
@@ -65,7 +71,7 @@ export function selectEvidence(context: FeedbackContext): Assessment['evidence']
     const getStrength = (quote: Quote) =>
       2 * countSignals(quote, ...rule.signals) + countFacts(quote);
     const [bestQuote] = candidates
-      .filter((quote) => !ruleByQuote.has(quote) && satisfiesRule(quote, rule))
+      .filter((quote) => !ruleByQuote.has(quote) && satisfiesRule(quote, rule, answer))
       .sort((a, b) => getStrength(b) - getStrength(a));
     if (bestQuote) ruleByQuote.set(bestQuote, rule);
   }

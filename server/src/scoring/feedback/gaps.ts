@@ -8,12 +8,12 @@ import { formatMessage, loadMessages, type GapName } from './messages.ts';
 import { findQuestionSubject } from './question-subject.ts';
 import { countSignals } from './quotes.ts';
 
-const MAX_GAP_COUNT = 3;
+const GOOD_SCORE = 55;
 const STRONG_SCORE = 70;
-const MIN_REPORTED_PENALTY = 0.25;
+export const MIN_REPORTED_PENALTY = 0.25;
 /** From this penalty on, the text is not an answer and finer points would only distract. */
 const MIN_DECISIVE_PENALTY = 0.5;
-const WEAK_RATING = 0.6;
+export const WEAK_RATING = 0.6;
 
 interface Gap {
   name: GapName;
@@ -44,10 +44,10 @@ function findOmissions({ answer }: FeedbackContext): Gap[] {
 
   const checks: [GapName, Criterion, boolean][] = [
     ['groupAction', 'ownership', hasWeakOwnership && speaksAsGroup],
-    ['ownAction', 'ownership', hasWeakOwnership && !speaksAsGroup],
+    ['ownAction', 'ownership', hasWeakOwnership && !speaksAsGroup && spans.ownActions.length < 2],
     ['result', 'structure', isExperience && !hasResult],
     ['reason', 'structure', !isExperience && spans.reason.length === 0],
-    ['figure', 'specifics', spans.quantities.length === 0],
+    ['figure', 'specifics', spans.quantities.length === 0 && (isExperience || !isDetailed)],
     ['situation', 'structure', isExperience && spans.situation.length === 0 && !isDetailed],
     ['followThrough', 'structure', !isExperience && !hasResult && spans.followThrough.length === 0],
     ['competency', 'competency', answer.ratings.competency < WEAK_RATING],
@@ -55,6 +55,11 @@ function findOmissions({ answer }: FeedbackContext): Gap[] {
   return checks
     .filter(([, , isMissing]) => isMissing)
     .map(([name, criterion]) => ({ name, criterion }));
+}
+
+function getMaxGapCount(score: number): number {
+  if (score >= STRONG_SCORE) return 1;
+  return score >= GOOD_SCORE ? 2 : 3;
 }
 
 function findGaps(context: FeedbackContext): Gap[] {
@@ -67,8 +72,7 @@ function findGaps(context: FeedbackContext): Gap[] {
   const largestPenalties = PENALTY_NAMES.filter((name) => penalties[name] >= MIN_REPORTED_PENALTY)
     .sort((a, b) => penalties[b] - penalties[a])
     .slice(0, 2);
-  const gapCount = score >= STRONG_SCORE ? 1 : MAX_GAP_COUNT;
-  return [...largestPenalties.map(toGap), ...findOmissions(context)].slice(0, gapCount);
+  return [...largestPenalties.map(toGap), ...findOmissions(context)].slice(0, getMaxGapCount(score));
 }
 
 /** Returns the clause with the most matches of `names`, or else the first match alone. */
@@ -88,9 +92,9 @@ export function describeGaps(context: FeedbackContext): Pick<Assessment, 'gaps' 
   const { definition, question } = context;
   const { language } = question;
   const competencyScore = 100 * context.answer.ratings.competency;
-  // The anchors of levels 1 and 2 describe weak answers, so they are never set as a goal.
+  // The anchors of levels 1 to 3 describe at most an adequate answer, so they are never set as a goal.
   const nextLevel =
-    definition.levels.find(({ level, minScore }) => level > 2 && minScore > competencyScore) ??
+    definition.levels.find(({ level, minScore }) => level > 3 && minScore > competencyScore) ??
     getElement(definition.levels, -1);
 
   const gaps = findGaps(context).map(({ name, criterion }) => {

@@ -22,7 +22,7 @@ const NAME = new RegExp(
   'g',
 );
 
-const CANONICAL_NAMES = ['张伟', '王小明'];
+export const CANONICAL_NAMES = ['张伟', '王小明'];
 
 /** Gives common forms of name one spelling of the same length, so that they segment alike. */
 export function normalizeNames(text: string): string {

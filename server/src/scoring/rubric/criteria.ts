@@ -1,14 +1,10 @@
 import type { Criterion } from '../scorer.ts';
 import type { QuestionKind } from './question-kind.ts';
 import type { Signals } from './signals.ts';
-import { MIN_TOKEN_COUNT, saturate, sumSignals, type SignalWeights } from './weights.ts';
+import { computeLengthFactor, saturate, sumSignals, type SignalWeights } from './weights.ts';
 
 /** Each rating is from 0 to 1. */
 export type Ratings = Record<Criterion, number>;
-
-const REFERENCE_TOKEN_COUNT = 70;
-const LONG_TOKEN_COUNT = 150;
-const LENGTH_EXPONENT = 0.35;
 
 const SUBJECT_WEIGHTS: SignalWeights = {
   questionTerms: 0.55,
@@ -48,14 +44,6 @@ const WEIGHTS = {
     occupationTerms: 0.15,
   },
 } satisfies Record<string, SignalWeights>;
-
-/** A longer answer needs more evidence for the same rating, so padding lowers a score. */
-function computeLengthFactor(tokenCount: number): number {
-  const clampedCount = Math.min(Math.max(tokenCount, MIN_TOKEN_COUNT), LONG_TOKEN_COUNT);
-  // Past LONG_TOKEN_COUNT, only the density of the evidence counts.
-  const densityFactor = LONG_TOKEN_COUNT / Math.max(tokenCount, LONG_TOKEN_COUNT);
-  return (REFERENCE_TOKEN_COUNT / clampedCount) ** LENGTH_EXPONENT * densityFactor;
-}
 
 export function rateCriteria(signals: Signals, questionKind: QuestionKind): Ratings {
   const lengthFactor = computeLengthFactor(signals.tokens.length);

@@ -35,6 +35,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/^wont$/, 'will not'],
   [/^(do|does|did|is|are|was|were|has|have|had|could|would|should)nt$/, '$1 not'],
   [/^gonna$/, 'going to'],
+  [/^on(call|site|time)$/, 'on $1'],
   [/^she\b/, 'he'],
   [/^s?hell$/, 'shell'],
   [/^(?:him|hers?)$/, 'his'],

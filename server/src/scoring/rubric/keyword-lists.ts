@@ -28,11 +28,16 @@ function findBareLists(tokens: Token[], language: Language): Token[] {
   return runs.filter((run) => run.length >= MIN_LIST_LENGTH[language]).flat();
 }
 
+/** The segmenter tags some longer Chinese terms as function words, hence the length check. */
+function isFrameWord({ text, wordClass }: Token): boolean {
+  return wordClass === 'function' && !/^\p{sc=Han}{2}/u.test(text);
+}
+
 /** Finds a run, of at least half the answer, that repeats one frame of `frameLength` slots. */
 function findFramedList(tokens: Token[], frameLength: number): Token[] {
-  // A slot is a function word, or adjacent content words, whose text does not matter.
+  // A slot is a word of the frame, or the adjacent terms that fill it, whose text does not matter.
   const slots = tokens
-    .map((token, tokenIndex) => ({ text: isContentToken(token) ? '' : token.text, tokenIndex }))
+    .map((token, tokenIndex) => ({ text: isFrameWord(token) ? token.text : '', tokenIndex }))
     .filter((slot, index, all) => slot.text !== '' || all[index - 1]?.text !== '');
 
   let firstIndex = 0;

@@ -9,7 +9,6 @@ const WordListName = z.enum([
   'generic',
   'abstract',
   'workplace',
-  'offTopic',
   'auxiliaries',
   'stativeVerbs',
   'selfPronouns',
@@ -68,6 +67,7 @@ function readLexicon(language: Language) {
   return z
     .strictObject({
       words: z.record(WordListName, Vocabulary),
+      offTopicSubjects: z.record(z.string(), Vocabulary),
       cues: z.record(CueName, CuePattern),
     })
     .parse(readCatalogFile(`scoring/lexicon-${language}.yaml`));

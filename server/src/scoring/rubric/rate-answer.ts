@@ -32,7 +32,7 @@ export function rateAnswer(
   const questionKind = getQuestionKind(question);
   const signals = extractSignals(transcript, competency, question);
   const ratings = rateCriteria(signals, questionKind);
-  const penalties = computePenalties(signals, ratings.relevance);
+  const penalties = computePenalties(signals, questionKind);
   const retainedShare = Object.values(penalties).reduce(
     (share, penalty) => share * (1 - penalty),
     1,

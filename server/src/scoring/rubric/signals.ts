@@ -25,6 +25,7 @@ export type SignalName =
   | 'occupationTerms'
   | 'spokenOccupationTerms'
   | 'workplaceTerms'
+  | 'onTopicTerms'
   | 'offTopicTerms'
   | 'competencyTerms'
   | 'details'
@@ -58,6 +59,10 @@ function limitRepeats<Item>(items: Item[], getKey: (item: Item) => string, maxCo
     counts.set(getKey(item), count);
     return count <= maxCount;
   });
+}
+
+function computeRemovedShare(allTokens: Token[], keptTokens: Token[]): number {
+  return (allTokens.length - keptTokens.length) / Math.max(1, allTokens.length);
 }
 
 /** Finds everything that the rubric rates, as spans of the answer's tokens. */
@@ -114,8 +119,8 @@ export function extractSignals(
   return {
     language,
     tokens,
-    repeatedShare: 1 - unrepeatedTokens.length / Math.max(1, spokenTokens.length),
-    copiedShare: 1 - tokens.length / Math.max(1, unrepeatedTokens.length),
+    repeatedShare: computeRemovedShare(spokenTokens, unrepeatedTokens),
+    copiedShare: computeRemovedShare(unrepeatedTokens, tokens),
     restatedShare: computeRestatedShare(tokens),
     listedShare: listedTokens.size / Math.max(1, tokens.length),
     spans: {
@@ -124,6 +129,7 @@ export function extractSignals(
       occupationTerms: findWords(classifier.isOccupationDetail),
       spokenOccupationTerms: findTerms(vocabularies.spokenOccupation),
       workplaceTerms: findWords(classifier.isWorkplaceTerm),
+      onTopicTerms: findWords(classifier.isOnTopic),
       offTopicTerms: findWords(classifier.isOffTopic),
       competencyTerms: findTerms(vocabularies.competency).filter(isSupported),
       details: findWords(classifier.isDetail),

@@ -4,14 +4,23 @@ import type { Language } from '../../domain/language.ts';
 import { readCatalogFile } from '../catalog-file.ts';
 import { getCompetencyTerms } from '../competency-model.ts';
 import type { ScoringQuestion } from '../scorer.ts';
-import { createVocabulary, isConcreteToken, tokenize } from './lexicon.ts';
+import { createVocabulary, isConcreteToken, loadLexicon, tokenize } from './lexicon.ts';
 import type { Token } from './token.ts';
 
 const MAX_RELATED_FAMILIES = 2;
 /** About one rare word or two common ones. */
 const MIN_MATCH_WEIGHT = 3.5;
+/** A general question also matches some family by chance, but seldom this well. */
+const CONFIDENT_MATCH_WEIGHT = 7;
+/** A job family with this many words of an off-topic subject works with it, as a cook does with food. */
+const MIN_SUBJECT_OVERLAP = 6;
 
 const OccupationTermsFile = z.record(z.string(), z.string());
+
+interface FamilyMatch {
+  terms: Set<string>;
+  weight: number;
+}
 
 const competencyVocabularies: Record<string, Set<string>> = {};
 const familyVocabularies: Partial<Record<Language, Set<string>[]>> = {};
@@ -29,8 +38,8 @@ function loadFamilyVocabularies(language: Language): Set<string>[] {
   ).map((terms) => new Set(terms.split(' '))));
 }
 
-/** Returns the words of the `familyCount` job families that best match `keys`. A rarer key weighs more. */
-function findFamilyTerms(keys: string[], familyCount: number, language: Language): string[] {
+/** Returns the job families that match `keys`, best first. A rarer key weighs more. */
+function findFamilies(keys: string[], language: Language): FamilyMatch[] {
   const families = loadFamilyVocabularies(language);
   const matchWeights = new Map<Set<string>, number>();
   for (const key of new Set(keys)) {
@@ -39,11 +48,17 @@ function findFamilyTerms(keys: string[], familyCount: number, language: Language
     for (const family of matches)
       matchWeights.set(family, (matchWeights.get(family) ?? 0) + weight);
   }
-  const bestMatches = [...matchWeights]
-    .filter(([, weight]) => weight >= MIN_MATCH_WEIGHT)
-    .sort((a, b) => b[1] - a[1])
-    .slice(0, familyCount);
-  return bestMatches.flatMap(([family]) => [...family]);
+  return Array.from(matchWeights, ([terms, weight]) => ({ terms, weight }))
+    .filter(({ weight }) => weight >= MIN_MATCH_WEIGHT)
+    .sort((a, b) => b.weight - a.weight);
+}
+
+function findOffTopicSubjects(family: FamilyMatch | undefined, language: Language): Set<string>[] {
+  const subjects = Object.values(loadLexicon(language).offTopicSubjects);
+  if (!family || family.weight < CONFIDENT_MATCH_WEIGHT) return subjects;
+  return subjects.filter(
+    (subject) => [...subject].filter((word) => family.terms.has(word)).length < MIN_SUBJECT_OVERLAP,
+  );
 }
 
 export interface Vocabularies {
@@ -54,6 +69,8 @@ export interface Vocabularies {
   /** The words of the job family closest to the answer. Empty if there are key terms. */
   spokenOccupation: Set<string>;
   competency: Set<string>;
+  /** The subjects that have nothing to do with the closest job family. */
+  offTopicSubjects: Set<string>[];
 }
 
 /** Collects the words that tie an answer to this question. */
@@ -67,19 +84,19 @@ export function buildVocabularies(
     tokens.filter((token) => isConcreteToken(token, language)).flatMap((token) => token.matchKeys);
   const questionKeys = collectKeys(questionTokens);
   const keyTermKeys = collectKeys(keyTerms.flatMap((term) => tokenize(term, language)));
-  const occupation = findFamilyTerms(
+  const families = findFamilies(
     [...questionKeys, ...keyTermKeys],
-    MAX_RELATED_FAMILIES,
     language,
-  );
+  ).slice(0, MAX_RELATED_FAMILIES);
   // With no key terms the position is unknown, so the answer may be about any one occupation.
-  const spokenOccupation =
-    keyTerms.length === 0 ? findFamilyTerms(collectKeys(answerTokens), 1, language) : [];
+  const [spokenFamily] =
+    keyTerms.length === 0 ? findFamilies(collectKeys(answerTokens), language) : [];
   return {
     question: new Set(questionKeys),
     keyTerms: new Set(keyTermKeys),
-    occupation: new Set(occupation),
-    spokenOccupation: new Set(spokenOccupation),
+    occupation: new Set(families.flatMap(({ terms }) => [...terms])),
+    spokenOccupation: spokenFamily?.terms ?? new Set(),
     competency: getCompetencyVocabulary(competency, language),
+    offTopicSubjects: findOffTopicSubjects(families[0], language),
   };
 }

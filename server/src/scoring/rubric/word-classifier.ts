@@ -1,6 +1,6 @@
 import type { Language } from '../../domain/language.ts';
 import { isConcreteToken, loadLexicon } from './lexicon.ts';
-import { matchesVocabulary, type Token } from './token.ts';
+import { isContentToken, matchesVocabulary, type Token } from './token.ts';
 import type { Vocabularies } from './vocabularies.ts';
 
 // "one" and 一 mostly serve as a pronoun or an article, and jieba tags many adverbs as numerals.
@@ -10,6 +10,9 @@ const QUANTITY =
 // Endings that mark a quality or an idea.
 const ABSTRACT_NOUN = /(?:ness|ity|ities|ship|ism|[ae]nces?|ations?)$|[性感势局略心观识]$/;
 
+// The segmenter joins these to a neighbour and tags the result as a noun or a verb, as in 这套.
+const JOINED_FUNCTION_WORD = /^[这那某有不很还]|[个些]$/;
+
 type PredicateName =
   | 'isConcrete'
   | 'isDetail'
@@ -18,6 +21,7 @@ type PredicateName =
   | 'isSpecificNoun'
   | 'isJargon'
   | 'isWorkplaceTerm'
+  | 'isOnTopic'
   | 'isOffTopic'
   | 'isQuantity';
 
@@ -39,7 +43,14 @@ export function createWordClassifier(
   const isDetail = (token: Token) => isConcrete(token) && !isPrompted(token);
   /** A detail that would not fit a story about just any job. */
   const isSpecific = (token: Token) =>
-    isDetail(token) && !isIn(token, words.workplace, words.abstract) && !clicheTokens.has(token);
+    isDetail(token) &&
+    token.wordClass !== 'modifier' &&
+    !isIn(token, words.workplace, words.abstract) &&
+    !JOINED_FUNCTION_WORD.test(token.text) &&
+    !clicheTokens.has(token);
+  // As verbs, English words such as "train" and "store" say nothing about a workplace.
+  const isWorkplaceTerm = (token: Token) =>
+    (language === 'zh' || token.wordClass !== 'verb') && isIn(token, words.workplace);
 
   return {
     isConcrete,
@@ -52,11 +63,13 @@ export function createWordClassifier(
     isJargon: (token: Token) =>
       isConcrete(token) &&
       (isPrompted(token) || isIn(token, vocabularies.competency, vocabularies.spokenOccupation)),
-    // As verbs, English words such as "train" and "store" say nothing about a workplace.
-    isWorkplaceTerm: (token: Token) =>
-      (language === 'zh' || token.wordClass !== 'verb') && isIn(token, words.workplace),
+    isWorkplaceTerm,
+    isOnTopic: (token: Token) =>
+      isWorkplaceTerm(token) ||
+      (isContentToken(token) && (isPrompted(token) || isIn(token, vocabularies.competency))) ||
+      (isConcrete(token) && isIn(token, vocabularies.occupation)),
     isOffTopic: (token: Token) =>
-      isIn(token, words.offTopic) && !isPrompted(token) && !isIn(token, vocabularies.occupation),
+      isIn(token, ...vocabularies.offTopicSubjects) && !isPrompted(token) && !isIn(token, vocabularies.occupation),
     isQuantity: (token: Token) => token.wordClass === 'number' && QUANTITY.test(token.text),
   };
 }
