@@ -45,7 +45,7 @@ words:
     praise vision decisive strategic innovative creative comprehensive thorough timely tight urgent remarkable
     substantial pleased demanding assignment persistence perseverance resilience determination break broke follow
     set ahead inform expertise capability competence consequence adversity endeavor accountability diligence proud
-    pros cons hurdle roadblock barrier matter topic idea thought path direction track course scope stake edge talent
+    pros cons hurdle roadblock barrier matter topic idea thought path direction course scope stake edge talent
     potential energy spirit drive purpose mission principle standard technique tactic move takeaway win reward
     credit others peers everyone organization business leader leadership occasion terms piece clarify build built
     carry adjust risk share shared beat rally boost champion spearhead empower inspire influence embrace pivot
@@ -70,15 +70,15 @@ words:
     incredible exceptional notable marked dramatic sizeable meaningful ideal optimal adequate sensible logical
     systematic methodical rigorous holistic constructive practical viable feasible sustainable underlying
     fundamental vital pivotal correct fix rectify refine revise adopt deploy allocate delegate escalate liaise
-    oversee spot realize discover observe record report document update notify listen explain gauge validate monday
+    oversee realize discover observe record report document update notify listen explain gauge validate monday
     tuesday wednesday thursday friday saturday sunday january february march april june july august september
-    october november december morning afternoon evening night tonight yesterday tomorrow appear disappear vanish sit
-    sat stand stood stick stuck pick earn award prize bonus promotion number formula secret magic trick habit
-    routine rule instinct gut head heart mind eye shoulder foot feet corner table ground firm enterprise industry
-    sector field market prevention prevent cure diagnose diagnosis design control blocker uplift upturn turnaround
-    breakthrough headache mess chaos drama hiccup snag worry doubt fear frustration relief delight handshake smile
-    word story tale chapter version proof truth reality struggle fight push pull rely count call stop begin continue
-    remain raise lift save spend show lose lost hit keyword
+    october november december morning afternoon evening tonight yesterday tomorrow appear disappear vanish sit sat
+    stand stood stick stuck pick earn award prize bonus promotion number formula secret magic trick habit routine
+    rule instinct gut mind firm enterprise industry sector field market prevention prevent cure diagnose diagnosis
+    design control blocker uplift upturn turnaround breakthrough headache mess chaos drama hiccup snag worry doubt
+    fear frustration relief delight handshake smile word story tale chapter version proof truth reality struggle
+    fight push pull rely call stop begin continue remain raise lift save spend show lose lost hit keyword while
+    patch land dig dug loop smart rough
   # Vocabulary of any workplace or course of study.
   workplace: >-
     manager supervisor boss colleague coworker teammate staff crew team department office employee employer owner
@@ -114,53 +114,53 @@ words:
 # Vocabulary of private life and general knowledge. A subject that belongs to the job is ignored.
 offTopicSubjects:
   entertainment: >-
-    movie film cinema novel television tv netflix episode actor plot comic poem song album band singer guitar piano
+    movie film cinema novel television tv netflix actor comic poem song album band singer guitar piano
     jazz concert festival vinyl headphones podcast hobby favorite favourite chess puzzle knitting videogame sequel
-    trailer villain hero superhero detective murder thriller comedy drama cartoon anime documentary scene oscar
-    celebrity chapter author fiction fantasy wizard dragon sword monster alien zombie vampire pirate spaceship quest
+    villain hero superhero detective murder thriller comedy drama cartoon anime documentary oscar
+    celebrity chapter fiction fantasy wizard dragon sword monster alien zombie vampire pirate spaceship quest
     xbox playstation minecraft poker drummer drum violin lyrics chorus karaoke dance theatre opera youtube tiktok
     instagram selfie meme playlist iphone gadget
   food: >-
     delicious tasty ate dinner breakfast dessert recipe oven pasta pizza burger sandwich cake pancake chocolate
     cheese bread butter garlic onion tomato sauce noodle rice soup curry cream pepper lemon sugar flour spice olive
-    herb toast stir simmer fry roast bake flavor flavour wine beer pub lunch supper snack egg bacon sausage chicken
+    herb toast stir simmer fry roast bake flavor flavour wine beer pub supper snack egg bacon sausage chicken
     beef pork lamb mince steak salmon tuna potato carrot mushroom bean salad apple banana strawberry honey milk
     coffee tea cookie biscuit pie dough yeast cinnamon vanilla ginger chilli salt vinegar tablespoon teaspoon boil
     whisk grill marinate preheat taste yummy hungry omelette muffin waffle smoothie sushi taco
   home: >-
     backyard balcony sofa couch mattress bedroom hallway bicycle bike cousin grandmother grandma grandfather grandpa
     uncle aunt girlfriend boyfriend neighbor neighbour childhood birthday wedding anniversary christmas easter
-    halloween weekend nephew niece grandson granddaughter toddler pyjamas shoe jeans jacket shirt haircut
-    supermarket groceries laundry woke wake nap asleep dream shower toothbrush fridge attic garage fence lawn roof
-    curtain wallpaper friend buddy flatmate roommate fiance seaside umbrella coat grass soaked gallon bought
-    redecorate ikea wardrobe pillow blanket bathtub doorbell mortgage landlord
+    halloween nephew niece grandson granddaughter toddler pyjamas shoe jeans jacket shirt haircut
+    supermarket groceries laundry woke nap asleep dream toothbrush fridge attic garage lawn
+    curtain wallpaper friend buddy flatmate roommate fiance seaside umbrella grass soaked gallon bought
+    redecorate ikea wardrobe pillow blanket bathtub doorbell mortgage
   knowledge: >-
-    century empire emperor ancient dynasty medieval king queen kingdom battle war civilization pyramid population
-    planet solar galaxy universe earth orbit ocean species continent river volcano photosynthesis evolution
-    president minister parliament senate senator election vote opposition government politician inflation economy
-    diplomat treaty protest reporter headline spokesman mayor earthquake hurricane atom molecule gravity comet
+    century empire emperor ancient dynasty medieval king queen kingdom battle war pyramid
+    planet galaxy orbit ocean species continent river volcano photosynthesis evolution
+    president minister parliament senate senator election vote politician inflation economy
+    diplomat treaty protest headline spokesman mayor earthquake hurricane atom molecule gravity comet
     asteroid mars jupiter telescope astronaut roman greek egyptian viking pharaoh revolution army soldier invasion
-    throne myth legend philosopher painter renaissance religion god horoscope zodiac bitcoin crypto born crowned
+    throne myth legend philosopher renaissance religion god horoscope zodiac bitcoin crypto born crowned
     reign conquer inhabitant nation republic colony inventor
   nature: >-
     puppy dog cat kitten pet bird whale elephant lion dolphin penguin shark octopus bee butterfly creature garden
     flower tree tulip hamster rabbit parrot goldfish horse duck squirrel fox bear tiger monkey rainforest glacier
     fossil dinosaur mammal reptile insect habitat
   smallTalk: >-
-    weather sunny sunshine sunset sunrise breeze rainbow sky sun moon stars autumn lottery shopping mall cafe
-    honeymoon relax beautiful lovely gorgeous wonderful amazing fascinating cozy peaceful cute snow snowman rainy
-    cloud thunder storm fireworks parade carnival circus costume gift dating gossip joke funny hilarious awesome
+    weather sunny sunshine sunset sunrise breeze rainbow sky sun moon stars autumn lottery mall cafe
+    honeymoon relax beautiful gorgeous wonderful amazing fascinating cozy peaceful cute snow snowman rainy
+    thunder storm fireworks parade carnival circus costume gossip joke funny hilarious awesome
     adorable
   sport: >-
-    football soccer basketball baseball tennis cricket golf championship league playoffs keeper striker stadium fan
+    football soccer basketball baseball tennis cricket golf championship league playoffs striker stadium
     marathon jog jogging yoga rugby hockey volleyball badminton olympic medal trophy referee goalkeeper midfielder
-    defender halftime penalty offside semifinal tournament opponent racket lap sprint gym diet calorie workout
+    halftime offside semifinal tournament opponent racket lap sprint gym diet calorie workout
     treadmill dumbbell quarterback touchdown rebound dunk innings wicket nba derby
   travel: >-
     vacation holiday trip sightseeing tourist scenery beach hike mountain lake island coast forest zoo museum
     camping fishing picnic barbecue surf ski swim sail stroll wander souvenir cathedral castle village countryside
     town flew flight airport passport suitcase luggage resort cruise ferry abroad euro villa cottage tent campsite
-    campfire trail summit waterfall canyon valley desert jungle temple palace monument ruins gallery aquarium
+    campfire summit waterfall canyon valley desert jungle temple palace monument ruins gallery aquarium
     postcard sunbathe snorkel kayak paris rome london tokyo spain italy france greece japan thailand europe africa
     asia america atlantic pacific
 
@@ -238,8 +238,8 @@ cues:
     - i|my|me|we|our|you|your|first|then|start (by|with)|make sure|(check|look at|look for|ask|call|tell) (the|for|them|it)
   vague:
     - rolled? up my sleeves|bull by the horns|move[ds]? the needle|stakes were high|clock was ticking|hit the ground running|outside the box|to the next level|ball rolling|step(ped)? up to the plate|rose to the|win win|game changer|silver lining|big(ger)? picture|all hands on deck|no stone unturned|flying colou?rs|rest is history|turn(ed)? (it|things) around
-    - best practices?|holistic|mindset|passionate|stakeholders|end to end|empathy|active listening|at all times|take pride|whatever it takes|one way or another|results driven|good (at|with)|comes? first|number one|a balance|the (main|right) thing|every \w+ is different|make sure (everything|it is all|things)|find a (solution|way)
-    - stuff|whatever|somehow|or something|something or other|and things|things that|and everything|and all that|etc
+    - best practices?|holistic|mindset|passionate|stakeholders|end to end|empathy|active listening|at all times|take pride|whatever it takes|one way or another|results driven|good (at|with)|(safety|quality|customers?|patients?) (always )?comes? first|number one|a balance|the (main|right) thing|every \w+ is different|make sure (everything|it is all|things)|find a (solution|way)
+    - stuff|(or|and) whatever|somehow|or something|something or other|and things|things that|and everything|and all that|etc
     - i (guess|suppose)|maybe|probably|hopefully|more or less|pretty much|generally|in general|at the end of the day
     - (try|tried|do|did) (to do )?(my|our|your) best|work(ed|ing)? hard|hard work(er|ing)?|team player|people person|fast learner|quick learner
     - (is|are) (very |super |always )?(important|key|essential|crucial|everything)|i (always )?(believe|try to)
