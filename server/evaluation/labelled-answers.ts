@@ -27,7 +27,10 @@ export type ShortAnswer = z.infer<typeof ShortAnswer>;
 
 function readJsonLines(fileName: string): unknown[] {
   const text = readFileSync(new URL(fileName, import.meta.url), 'utf8');
-  return text.trim().split('\n').map((line) => JSON.parse(line));
+  return text
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
 }
 
 export function readLabelledAnswers(split: Split): LabelledAnswer[] {

@@ -23,7 +23,12 @@ interface PraiseRule {
 
 /** In order of preference. Each rule and each quote is used once. */
 const PRAISE_RULES: PraiseRule[] = [
-  { name: 'result', criterion: 'structure', signals: ['outcome'], applies: (quote) => quote.relativeEnd >= 0.6 },
+  {
+    name: 'result',
+    criterion: 'structure',
+    signals: ['outcome'],
+    applies: (quote) => quote.relativeEnd >= 0.6,
+  },
   {
     name: 'competency',
     criterion: 'competency',
@@ -40,12 +45,22 @@ const PRAISE_RULES: PraiseRule[] = [
     applies: (quote) => countSignals(quote, 'negativity') === 0,
   },
   { name: 'condition', criterion: 'structure', signals: ['condition', 'details', 'details'] },
-  { name: 'situation', criterion: 'structure', signals: ['situation', 'details'], applies: (quote, { questionKind }) => questionKind === 'experience' && quote.relativeEnd <= 0.35 },
+  {
+    name: 'situation',
+    criterion: 'structure',
+    signals: ['situation', 'details'],
+    applies: (quote, { questionKind }) =>
+      questionKind === 'experience' && quote.relativeEnd <= 0.35,
+  },
   { name: 'practice', criterion: 'specifics', signals: ['occupationTerms', 'occupationTerms'] },
   { name: 'relevance', criterion: 'relevance', signals: ['keyTerms', 'keyTerms'] },
 ];
 
-function satisfiesRule(quote: Quote, { signals, applies }: PraiseRule, answer: RatedAnswer): boolean {
+function satisfiesRule(
+  quote: Quote,
+  { signals, applies }: PraiseRule,
+  answer: RatedAnswer,
+): boolean {
   const hasEnough = (name: SignalName) =>
     countSignals(quote, name) >= signals.filter((signal) => signal === name).length;
   return signals.every(hasEnough) && (applies?.(quote, answer) ?? true);

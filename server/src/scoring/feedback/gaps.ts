@@ -72,7 +72,10 @@ function findGaps(context: FeedbackContext): Gap[] {
   const largestPenalties = PENALTY_NAMES.filter((name) => penalties[name] >= MIN_REPORTED_PENALTY)
     .sort((a, b) => penalties[b] - penalties[a])
     .slice(0, 2);
-  return [...largestPenalties.map(toGap), ...findOmissions(context)].slice(0, getMaxGapCount(score));
+  return [...largestPenalties.map(toGap), ...findOmissions(context)].slice(
+    0,
+    getMaxGapCount(score),
+  );
 }
 
 /** Returns the clause with the most matches of `names`, or else the first match alone. */

@@ -1,6 +1,12 @@
 import type { QuestionKind } from './question-kind.ts';
 import type { Signals } from './signals.ts';
-import { computeLengthFactor, MIN_TOKEN_COUNT, saturate, sumSignals, type SignalWeights } from './weights.ts';
+import {
+  computeLengthFactor,
+  MIN_TOKEN_COUNT,
+  saturate,
+  sumSignals,
+  type SignalWeights,
+} from './weights.ts';
 
 /** The ways in which a text can fail to be an answer, most specific first. */
 export const PENALTY_NAMES = [
@@ -43,9 +49,15 @@ function measureTopicality(signals: Signals, questionKind: QuestionKind): number
     spokenOccupationTerms: 0.3,
     offTopicTerms: -1.1,
   });
-  const practicality = sumSignals(signals, { directAction: 0.7, condition: 0.9, specificWords: 0.2 });
+  const practicality = sumSignals(signals, {
+    directAction: 0.7,
+    condition: 0.9,
+    specificWords: 0.2,
+  });
   const allowance = questionKind === 'experience' ? EXAMPLE_ALLOWANCE : 0;
-  return vocabulary * lengthFactor + Math.min(practicality * lengthFactor, MAX_PRACTICALITY) + allowance;
+  return (
+    vocabulary * lengthFactor + Math.min(practicality * lengthFactor, MAX_PRACTICALITY) + allowance
+  );
 }
 
 export function computePenalties(signals: Signals, questionKind: QuestionKind): Penalties {
@@ -69,7 +81,9 @@ export function computePenalties(signals: Signals, questionKind: QuestionKind): 
 
   return {
     instruction: spans.instruction.length > 0 ? 0.9 : 0,
-    repetition: 0.8 * Math.max(ramp(signals.repeatedShare, 0.2, 0.45), ramp(signals.restatedShare, 0.3, 0.45)),
+    repetition:
+      0.8 *
+      Math.max(ramp(signals.repeatedShare, 0.2, 0.45), ramp(signals.restatedShare, 0.3, 0.45)),
     questionReadBack: 0.8 * ramp(signals.copiedShare, 0.4, 0.8),
     keywordList: 0.85 * Math.max(ramp(signals.listedShare, 0.3, 0.6), ramp(jargonExcess, 1.5, 3.5)),
     recitation:

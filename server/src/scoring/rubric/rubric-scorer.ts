@@ -6,7 +6,7 @@ import { listQuotes } from '../feedback/quotes.ts';
 import { Criterion, type Scorer } from '../scorer.ts';
 import { rateAnswer } from './rate-answer.ts';
 
-/** Reports store this value. Increase it with any change to the weights or the lexicons. */
+/** Reports store this value. Once released, it increases with any change to weights or lexicons. */
 const RUBRIC_VERSION = '1';
 
 /** Scores in process, from the words of the transcript alone. */

@@ -81,7 +81,9 @@ export function extractSignals(
   const findCues = createCueFinder(tokens, language);
   const vocabularies = buildVocabularies(competency, question, questionTokens, tokens);
   const clicheTokens = new Set(
-    findCues('vague').flatMap(({ firstIndex, lastIndex }) => tokens.slice(firstIndex, lastIndex + 1)),
+    findCues('vague').flatMap(({ firstIndex, lastIndex }) =>
+      tokens.slice(firstIndex, lastIndex + 1),
+    ),
   );
   const classifier = createWordClassifier(language, vocabularies, listedTokens, clicheTokens);
 
@@ -155,7 +157,9 @@ export function extractSignals(
       outcome: findSupportedCues('outcome'),
       followThrough: findSupportedCues('followThrough'),
       ownership: findSupportedCues('ownership'),
-      directAction: findCues('directAction').filter((cue) => !isInsideNoun(cue) && isSupported(cue)),
+      directAction: findCues('directAction').filter(
+        (cue) => !isInsideNoun(cue) && isSupported(cue),
+      ),
       vague: findCues('vague'),
       generalization: findCues('generalization'),
       complaint: findCues('complaint'),

@@ -84,10 +84,10 @@ export function buildVocabularies(
     tokens.filter((token) => isConcreteToken(token, language)).flatMap((token) => token.matchKeys);
   const questionKeys = collectKeys(questionTokens);
   const keyTermKeys = collectKeys(keyTerms.flatMap((term) => tokenize(term, language)));
-  const families = findFamilies(
-    [...questionKeys, ...keyTermKeys],
-    language,
-  ).slice(0, MAX_RELATED_FAMILIES);
+  const families = findFamilies([...questionKeys, ...keyTermKeys], language).slice(
+    0,
+    MAX_RELATED_FAMILIES,
+  );
   // With no key terms the position is unknown, so the answer may be about any one occupation.
   const [spokenFamily] =
     keyTerms.length === 0 ? findFamilies(collectKeys(answerTokens), language) : [];

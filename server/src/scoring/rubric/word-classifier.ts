@@ -69,7 +69,9 @@ export function createWordClassifier(
       (isContentToken(token) && (isPrompted(token) || isIn(token, vocabularies.competency))) ||
       (isConcrete(token) && isIn(token, vocabularies.occupation)),
     isOffTopic: (token: Token) =>
-      isIn(token, ...vocabularies.offTopicSubjects) && !isPrompted(token) && !isIn(token, vocabularies.occupation),
+      isIn(token, ...vocabularies.offTopicSubjects) &&
+      !isPrompted(token) &&
+      !isIn(token, vocabularies.occupation),
     isQuantity: (token: Token) => token.wordClass === 'number' && QUANTITY.test(token.text),
   };
 }
