@@ -9,11 +9,10 @@ import { requestConfirmation } from '@/components/ui/confirm';
 import { Page } from '@/components/ui/Page';
 import { EmptyState } from '@/components/ui/states';
 import { PagedTable, type Column } from '@/components/ui/Table';
-import { Tabs } from '@/components/ui/Tabs';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { createActionsColumn, FLEXIBLE_COLUMN, TimeCell, TwoLineCell } from '../components/cells';
-import { listOptions } from '../components/options';
+import { StatusTabs } from '../components/StatusTabs';
 
 export function RefundsPage(): ReactElement {
   const { t } = useTranslation();
@@ -73,9 +72,8 @@ export function RefundsPage(): ReactElement {
       title={t('operator.nav.refunds')}
       subtitle={t('operator.refunds.subtitle')}
       actions={
-        <Tabs
-          label={t('operator.status')}
-          options={listOptions(t('operator.refunds.statuses', { returnObjects: true }))}
+        <StatusTabs
+          labels={t('operator.refunds.statuses', { returnObjects: true })}
           value={status}
           onChange={setStatus}
         />

@@ -9,14 +9,13 @@ import { Button, LinkButton } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/fields';
 import { Page } from '@/components/ui/Page';
 import { PagedTable, type Column } from '@/components/ui/Table';
-import { Tabs } from '@/components/ui/Tabs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/i18n/language';
 
 import { FLEXIBLE_COLUMN, TwoLineCell } from '../components/cells';
 import { FilterSelect } from '../components/FilterSelect';
 import { NoMatches } from '../components/NoMatches';
-import { listOptions } from '../components/options';
+import { StatusTabs } from '../components/StatusTabs';
 import { Toolbar } from '../components/Toolbar';
 import { useSearch } from '../components/useSearch';
 import { PositionDialog } from './PositionDialog';
@@ -84,9 +83,8 @@ export function PositionsPage(): ReactElement {
           value={industry}
           onChange={setIndustry}
         />
-        <Tabs
-          label={t('operator.status')}
-          options={listOptions(t('operator.catalog.statuses', { returnObjects: true }))}
+        <StatusTabs
+          labels={t('operator.catalog.statuses', { returnObjects: true })}
           value={status}
           onChange={setStatus}
         />

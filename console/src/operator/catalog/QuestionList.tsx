@@ -11,14 +11,13 @@ import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/fields';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { PagedTable, type Column } from '@/components/ui/Table';
-import { Tabs } from '@/components/ui/Tabs';
 import { showToast } from '@/components/ui/toast';
 import { useLanguage } from '@/i18n/language';
 
 import { createActionsColumn, FLEXIBLE_COLUMN, LocalizedCell } from '../components/cells';
 import { FilterSelect } from '../components/FilterSelect';
 import { NoMatches } from '../components/NoMatches';
-import { listOptions } from '../components/options';
+import { StatusTabs } from '../components/StatusTabs';
 import { Toolbar } from '../components/Toolbar';
 import { useSearch } from '../components/useSearch';
 import { QuestionDialog } from './QuestionDialog';
@@ -95,9 +94,8 @@ export function QuestionList({ positionId }: { positionId?: string }): ReactElem
           value={competency}
           onChange={setCompetency}
         />
-        <Tabs
-          label={t('operator.status')}
-          options={listOptions(t('operator.catalog.statuses', { returnObjects: true }))}
+        <StatusTabs
+          labels={t('operator.catalog.statuses', { returnObjects: true })}
           value={status}
           onChange={setStatus}
         />

@@ -8,11 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { EmptyState } from '@/components/ui/states';
 import { PagedTable, type Column } from '@/components/ui/Table';
-import { Tabs } from '@/components/ui/Tabs';
 
 import { createActionsColumn, FLEXIBLE_COLUMN, TimeCell, TwoLineCell } from '../components/cells';
 import { NoteDialog } from '../components/NoteDialog';
-import { listOptions } from '../components/options';
+import { StatusTabs } from '../components/StatusTabs';
 import { ContactCell } from './ContactCell';
 
 export function DisputesPage(): ReactElement {
@@ -71,9 +70,8 @@ export function DisputesPage(): ReactElement {
       title={t('operator.nav.disputes')}
       subtitle={t('operator.disputes.subtitle')}
       actions={
-        <Tabs
-          label={t('operator.status')}
-          options={listOptions(t('operator.disputes.statuses', { returnObjects: true }))}
+        <StatusTabs
+          labels={t('operator.disputes.statuses', { returnObjects: true })}
           value={status}
           onChange={setStatus}
         />

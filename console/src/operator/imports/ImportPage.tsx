@@ -19,6 +19,7 @@ import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { useLanguage } from '@/i18n/language';
 import { saveFile } from '@/saveFile';
 
+import { AcceptedValues } from './AcceptedValues';
 import { ImportPreview } from './ImportPreview';
 
 function ImportPage({ kind }: { kind: ImportKind }): ReactElement {
@@ -99,6 +100,7 @@ function ImportPage({ kind }: { kind: ImportKind }): ReactElement {
           </ul>
         </Card>
       )}
+      {preview.data?.errorCount !== 0 && <AcceptedValues kind={kind} />}
     </Page>
   );
 }

@@ -39,12 +39,14 @@ function RowErrors({ summary: { errors, errorCount } }: { summary: ImportSummary
         {t('operator.imports.fixErrors')}{' '}
         {errorCount > errors.length && t('operator.imports.firstErrors', { count: errors.length })}
       </Notice>
-      <Table
-        label={t('operator.imports.problem')}
-        columns={columns}
-        rows={errors}
-        getRowKey={({ rowNumber, column, code }) => `${rowNumber} ${column?.en} ${code}`}
-      />
+      <div>
+        <Table
+          label={t('operator.imports.problem')}
+          columns={columns}
+          rows={errors}
+          getRowKey={({ rowNumber, column, code }) => `${rowNumber} ${column?.en} ${code}`}
+        />
+      </div>
     </>
   );
 }

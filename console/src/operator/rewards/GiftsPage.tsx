@@ -9,12 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { EmptyState } from '@/components/ui/states';
 import { PagedTable, type Column } from '@/components/ui/Table';
-import { Tabs } from '@/components/ui/Tabs';
 import { useLanguage } from '@/i18n/language';
 
 import { createActionsColumn, FLEXIBLE_COLUMN, TimeCell } from '../components/cells';
 import { NoteDialog } from '../components/NoteDialog';
-import { listOptions } from '../components/options';
+import { StatusTabs } from '../components/StatusTabs';
 import { RewardCell } from './RewardCell';
 
 type Outcome = 'shipped' | 'cancelled';
@@ -90,9 +89,8 @@ export function GiftsPage(): ReactElement {
       title={t('operator.nav.gifts')}
       subtitle={t('operator.gifts.subtitle')}
       actions={
-        <Tabs
-          label={t('operator.status')}
-          options={listOptions(t('operator.gifts.statuses', { returnObjects: true }))}
+        <StatusTabs
+          labels={t('operator.gifts.statuses', { returnObjects: true })}
           value={status}
           onChange={setStatus}
         />
@@ -125,7 +123,11 @@ export function GiftsPage(): ReactElement {
             })
           }
           onClose={() => setDialog(undefined)}
-        />
+        >
+          <div className="rounded-input bg-surface-secondary p-3.5">
+            <AddressCell gift={dialog.gift} />
+          </div>
+        </NoteDialog>
       )}
     </Page>
   );

@@ -11,6 +11,7 @@ export const imports = defineTranslations({
     importing: 'Importing. A large file can take a few minutes.',
     done: '{{name}} was imported',
     formatTitle: 'How to fill in the file',
+    acceptedValues: 'Accepted values',
     sample: 'First rows',
     row: 'Row',
     column: 'Column',
@@ -35,7 +36,7 @@ export const imports = defineTranslations({
       too_long: 'Shorten it to {{limit}} characters.',
       invalid_code: 'Use only letters, digits and hyphens, like pipe-welder.',
       invalid_number: 'Enter a whole number from 0 to {{limit}}.',
-      unknown_value: 'Use one of the names that this console shows for it.',
+      unknown_value: 'Use one of the accepted values listed below.',
       unknown_position:
         'No position has this code. Correct it, or add the new position’s titles and industry.',
       wrong_language:
@@ -52,8 +53,7 @@ export const imports = defineTranslations({
         rows: 'One row per question: its position code, its competency, and the question in English and in Chinese.',
         positions:
           'A new code adds a position. Give its two titles and its industry in its first row.',
-        names:
-          'Headers, competencies and industries can be in English or Chinese, as this console names them.',
+        names: 'Headers, competencies and industries can be in English or Chinese.',
         duplicates:
           'A question that the position already has is skipped, so a file is safe to import twice.',
       },
@@ -83,6 +83,7 @@ export const imports = defineTranslations({
     importing: '正在导入，大文件可能需要几分钟。',
     done: '已导入 {{name}}',
     formatTitle: '填写说明',
+    acceptedValues: '可填写的值',
     sample: '前几行预览',
     row: '行号',
     column: '列',
@@ -106,7 +107,7 @@ export const imports = defineTranslations({
       too_long: '请缩短到 {{limit}} 个字符以内。',
       invalid_code: '只能使用英文字母、数字和连字符，如 pipe-welder。',
       invalid_number: '请填写 0 到 {{limit}} 之间的整数。',
-      unknown_value: '请使用控制台中显示的名称。',
+      unknown_value: '请使用下方“可填写的值”中的名称。',
       unknown_position: '没有这个编码的职位。请更正编码，或补充新职位的名称和行业。',
       wrong_language: '内容与此列的语言不符。如果显示为 ???，请另存为 UTF-8 或 .xlsx。',
       differs_from_first_row: '与编码相同的第 {{limit}} 行不一致。请留空，或换一个编码。',
@@ -119,7 +120,7 @@ export const imports = defineTranslations({
       format: {
         rows: '每行一道题：职位编码、胜任力，以及英文和中文题目。',
         positions: '新的编码会创建职位，请在它的第一行填写中英文名称和行业。',
-        names: '表头、胜任力和行业可用中文或英文，与控制台中的名称一致即可。',
+        names: '表头、胜任力和行业可用中文或英文。',
         duplicates: '职位已有的题目会被跳过，重复导入不会产生重复题。',
       },
     },
