@@ -29,9 +29,11 @@ async function createDatabaseFrom(databaseUrl: string, templateName: string): Pr
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  const { rowCount } = await runOnServer(databaseUrl, 'select from pg_database where datname = $1', [
-    getDatabaseName(databaseUrl),
-  ]);
+  const { rowCount } = await runOnServer(
+    databaseUrl,
+    'select from pg_database where datname = $1',
+    [getDatabaseName(databaseUrl)],
+  );
   if (rowCount === 0) await createDatabaseFrom(databaseUrl, 'template0');
 }
 

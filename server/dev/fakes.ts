@@ -60,7 +60,9 @@ export function createLengthScorer(): Scorer {
       Promise.resolve({
         score: Math.min(100, transcript.length),
         criteria: [],
-        evidence: [{ criterion: 'specifics', quote: transcript.slice(0, 20), comment: 'Specific.' }],
+        evidence: [
+          { criterion: 'specifics', quote: transcript.slice(0, 20), comment: 'Specific.' },
+        ],
         gaps: [],
         advice: 'Add the result.',
         outline: [],

@@ -10,8 +10,10 @@ export const SAMPLE_FAMILY_PATHS = ['backend-development', 'nursing', 'sales'].m
   (family) => `families/${family}.yaml`,
 );
 
-export interface TemporaryServerOptions
-  extends Omit<DevServerOptions, 'databaseUrl' | 'storageDirectory'> {
+export interface TemporaryServerOptions extends Omit<
+  DevServerOptions,
+  'databaseUrl' | 'storageDirectory'
+> {
   /** A prepared database to copy. */
   templateUrl?: string;
   /** The catalog files to load if there is no template. Defaults to all. */

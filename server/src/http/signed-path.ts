@@ -11,7 +11,12 @@ export const SignedQuery = z.object({
 });
 type SignedQuery = z.infer<typeof SignedQuery>;
 
-function computeSignature(secretKey: string, path: string, viewer: string, expires: string): string {
+function computeSignature(
+  secretKey: string,
+  path: string,
+  viewer: string,
+  expires: string,
+): string {
   return computeMac(secretKey, 'signed-path', `${path}\n${viewer}\n${expires}`);
 }
 
@@ -20,7 +25,11 @@ function computeSignature(secretKey: string, path: string, viewer: string, expir
  * image views, which send no bearer token. The route still checks the viewer's access on every
  * request. The expiry is a whole hour, so a refetch gives the same URL and restarts no playback.
  */
-export function signPath({ settings, clock }: Dependencies, path: string, viewerId: string): string {
+export function signPath(
+  { settings, clock }: Dependencies,
+  path: string,
+  viewerId: string,
+): string {
   const expires = String((Math.floor(clock.now().getTime() / HOUR_MS) + 3) * HOUR_MS);
   const signature = computeSignature(settings.secretKey, path, viewerId, expires);
   return `${path}?viewer=${viewerId}&expires=${expires}&signature=${signature}`;

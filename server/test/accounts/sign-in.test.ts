@@ -57,7 +57,9 @@ test.each([
 ])('after %i failed attempts the right code gets status %i', async (attemptCount, status) => {
   const phone = generatePhone();
   const code = await requestCode(phone);
-  await Promise.all(Array.from({ length: attemptCount }, () => verifyCode(phone, getWrongCode(code))));
+  await Promise.all(
+    Array.from({ length: attemptCount }, () => verifyCode(phone, getWrongCode(code))),
+  );
 
   expect((await verifyCode(phone, code)).status).toBe(status);
 });

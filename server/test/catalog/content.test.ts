@@ -9,7 +9,8 @@ const questions = positions.flatMap((position) => position.questions);
 
 const countDistinct = (values) => new Set(values).size;
 const listFailingCodes = (isFailing) => positions.filter(isFailing).map(({ code }) => code);
-const countBySource = (position, name) => position.questions.filter(({ source }) => source === name).length;
+const countBySource = (position, name) =>
+  position.questions.filter(({ source }) => source === name).length;
 
 test('has more than 1,500 positions', () => {
   expect(positions.length).toBeGreaterThan(1500);
@@ -69,7 +70,8 @@ test("every question has one of its position's competencies", () => {
 });
 
 test.each(['en', 'zh'])('every question has 10 to 12 key terms in %s', (language) => {
-  const hasWrongCount = ({ keyTerms }) => keyTerms[language].length < 10 || keyTerms[language].length > 12;
+  const hasWrongCount = ({ keyTerms }) =>
+    keyTerms[language].length < 10 || keyTerms[language].length > 12;
 
   expect(questions.filter(hasWrongCount)).toEqual([]);
 });
@@ -79,5 +81,7 @@ test("no question asks about the candidate's age, family, health, religion or or
     /\byour (own )?(age|marriage|spouse|husband|wife|pregnancy|religion|faith|ethnicity|nationality|hometown|medical history)\b|how old are you|are you married/i;
   const chinese = /你(的)?(年龄|婚姻|配偶|宗教|信仰|籍贯|民族|病史|生育)|你多大|你结婚/;
 
-  expect(questions.filter(({ text }) => english.test(text.en) || chinese.test(text.zh))).toEqual([]);
+  expect(questions.filter(({ text }) => english.test(text.en) || chinese.test(text.zh))).toEqual(
+    [],
+  );
 });

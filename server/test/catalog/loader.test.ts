@@ -11,7 +11,8 @@ useTestServer();
 
 const composed = [...composePositions(readCatalogSource(SAMPLE_FAMILY_PATHS))];
 const store = (list) => storePositions(server.dependencies.db, list);
-const replacePosition = (index, changes) => composed.with(index, { ...composed[index], ...changes });
+const replacePosition = (index, changes) =>
+  composed.with(index, { ...composed[index], ...changes });
 
 async function getRow(table, id) {
   const [row] = await server.dependencies.db.select().from(table).where(eq(table.id, id));
@@ -19,13 +20,19 @@ async function getRow(table, id) {
 }
 
 function editRow(table, id, changes) {
-  return server.dependencies.db.update(table).set({ ...changes, isEdited: true }).where(eq(table.id, id));
+  return server.dependencies.db
+    .update(table)
+    .set({ ...changes, isEdited: true })
+    .where(eq(table.id, id));
 }
 
 beforeEach(() => store(composed));
 
 test('a position has the same id in every installation', () => {
-  expect(composed[0]).toMatchObject({ code: 'backend-developer', id: '84adbee8-f70d-87d4-89b3-d89a4b5afca0' });
+  expect(composed[0]).toMatchObject({
+    code: 'backend-developer',
+    id: '84adbee8-f70d-87d4-89b3-d89a4b5afca0',
+  });
 });
 
 test('reloading a changed position adds no question', async () => {
@@ -55,7 +62,10 @@ test('a position that returns to the files is restored', async () => {
 
   await store(composed);
 
-  expect(await getRow(positions, composed[0].id)).toMatchObject({ isRetired: false, questionCount: 100 });
+  expect(await getRow(positions, composed[0].id)).toMatchObject({
+    isRetired: false,
+    questionCount: 100,
+  });
 });
 
 test("keeps an operator's edit of a position", async () => {

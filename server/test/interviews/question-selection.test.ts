@@ -21,7 +21,17 @@ function assertDraws(options, check) {
   fc.assert(
     fc.property(fc.integer({ min: minCount, max: maxCount }), randomValues, (count, values) => {
       const random = () => values.next().value / 1000;
-      check(drawQuestions({ bank, count, recentInterviews: [], askedCompetencies: [], random, ...draw }), count);
+      check(
+        drawQuestions({
+          bank,
+          count,
+          recentInterviews: [],
+          askedCompetencies: [],
+          random,
+          ...draw,
+        }),
+        count,
+      );
     }),
     { numRuns: 40 },
   );
@@ -47,7 +57,9 @@ describe('the draw', () => {
 
   test("mixes the position's own questions with its family's", () => {
     assertDraws({}, (drawn) =>
-      expect(drawn.map(({ source }) => source)).toEqual(expect.arrayContaining(['topic', 'family'])),
+      expect(drawn.map(({ source }) => source)).toEqual(
+        expect.arrayContaining(['topic', 'family']),
+      ),
     );
   });
 
@@ -73,7 +85,9 @@ describe('over HTTP', () => {
   async function startOpening(options, candidate?) {
     const { companyId } = await createAdmin();
     const { inviteCode } = await insertOpening(server.dependencies, companyId, options);
-    return request(candidate ?? (await createCandidate())).post(`/invites/${inviteCode}/interview`).send({});
+    return request(candidate ?? (await createCandidate()))
+      .post(`/invites/${inviteCode}/interview`)
+      .send({});
   }
 
   test('no question of the last 3 interviews is repeated', async () => {
@@ -89,7 +103,10 @@ describe('over HTTP', () => {
   });
 
   test('with more custom questions than questionCount, the first ones are asked', async () => {
-    const customQuestions = ['A?', 'B?', 'C?', 'D?'].map((text) => ({ text, competency: 'teamwork' }));
+    const customQuestions = ['A?', 'B?', 'C?', 'D?'].map((text) => ({
+      text,
+      competency: 'teamwork',
+    }));
 
     const { answers } = await getBody(startOpening({ questionCount: 3, customQuestions }));
 

@@ -141,16 +141,24 @@ describe('access', () => {
   test('another candidate cannot read the interview', async () => {
     const { interviewId } = await createReport();
 
-    expect((await request(await createCandidate()).get(`/interviews/${interviewId}`)).status).toBe(404);
+    expect((await request(await createCandidate()).get(`/interviews/${interviewId}`)).status).toBe(
+      404,
+    );
   });
 
   test("a second company sees neither the first one's name nor its custom question", async () => {
-    const [owner, other, candidate] = [await createAdmin(), await createAdmin(), await createCandidate()];
+    const [owner, other, candidate] = [
+      await createAdmin(),
+      await createAdmin(),
+      await createCandidate(),
+    ];
     const { inviteCode } = await insertOpening(server.dependencies, owner.companyId, {
       customQuestions: [{ text: 'Why Harbor Light?', competency: 'communication' }],
     });
     const { reportId } = await takeInterview(server.dependencies, candidate, { inviteCode });
-    await server.dependencies.db.insert(reportShares).values({ reportId, companyId: other.companyId });
+    await server.dependencies.db
+      .insert(reportShares)
+      .values({ reportId, companyId: other.companyId });
 
     const report = await getBody(request(other).get(`/reports/${reportId}`));
 

@@ -35,7 +35,11 @@ const saveResume = (candidate, sections, baseVersion) =>
 
 async function reviewResume(sections, options = {}) {
   const body = { sections, language: 'en', ...options };
-  return getBody(request(await createCandidate()).post('/resume/review').send(body));
+  return getBody(
+    request(await createCandidate())
+      .post('/resume/review')
+      .send(body),
+  );
 }
 
 describe('saving', () => {
@@ -51,7 +55,11 @@ describe('saving', () => {
     const candidate = await createCandidate();
     await saveResume(candidate, createSections({ summary: 'From the first phone' }), 0);
 
-    const { status } = await saveResume(candidate, createSections({ summary: 'From the second' }), 0);
+    const { status } = await saveResume(
+      candidate,
+      createSections({ summary: 'From the second' }),
+      0,
+    );
 
     const { sections } = await getBody(request(candidate).get('/resume'));
     expect([status, sections.summary]).toEqual([409, 'From the first phone']);
@@ -71,17 +79,24 @@ describe('rules', () => {
     ['把差错率降低了三成', []],
     ['Halved the build time', []],
   ])('the line "%s" gets %j', async (line, types) => {
-    const { suggestions } = await reviewResume(createSections({ experience: [createEntry({ details: line })] }));
+    const { suggestions } = await reviewResume(
+      createSections({ experience: [createEntry({ details: line })] }),
+    );
 
     expect(suggestions).toMatchObject(types.map((type) => ({ type, line })));
   });
 
   test.each([
-    [{ startMonth: '2022-01', endMonth: '2021-01' }, 'This ends before it starts. Check both dates.'],
+    [
+      { startMonth: '2022-01', endMonth: '2021-01' },
+      'This ends before it starts. Check both dates.',
+    ],
     [{ startMonth: '2999-01', endMonth: null }, 'This starts in the future. Check the start date.'],
     [{ startMonth: '0202-01' }, 'One of these years looks mistyped. Check both dates.'],
   ])('the dates %j are reported', async (dates, message) => {
-    const { suggestions } = await reviewResume(createSections({ experience: [createEntry(dates)] }));
+    const { suggestions } = await reviewResume(
+      createSections({ experience: [createEntry(dates)] }),
+    );
 
     expect(suggestions).toMatchObject([{ type: 'impossible_dates', line: 'Developer', message }]);
   });
@@ -102,7 +117,9 @@ describe('rules', () => {
 
   test("a target position's term is not suggested once the resume has it", async () => {
     const listMissingTerms = async (skills) => {
-      const { suggestions } = await reviewResume(createSections({ skills }), { positionId: getPositionId() });
+      const { suggestions } = await reviewResume(createSections({ skills }), {
+        positionId: getPositionId(),
+      });
       return suggestions[0].message.split(': ')[1].split(', ');
     };
     const [firstTerm] = await listMissingTerms(['SQL']);
@@ -111,7 +128,10 @@ describe('rules', () => {
   });
 
   test('every suggestion quotes a line of the resume', () => {
-    const line = fc.oneof(fc.string({ unit: 'grapheme', minLength: 1 }), fc.constant('  负责销售 '));
+    const line = fc.oneof(
+      fc.string({ unit: 'grapheme', minLength: 1 }),
+      fc.constant('  负责销售 '),
+    );
     fc.assert(
       fc.property(fc.array(line), (lines) => {
         const details = ['Helped', ...lines].join('\r\n');
@@ -130,7 +150,9 @@ describe('with a language model', () => {
       response.end(JSON.stringify({ choices: [{ message: { content: JSON.stringify(reply) } }] }));
     }).listen(0, '127.0.0.1');
     await once(model, 'listening');
-    server.dependencies.settings.languageModel = { url: `http://127.0.0.1:${model.address().port}/v1` };
+    server.dependencies.settings.languageModel = {
+      url: `http://127.0.0.1:${model.address().port}/v1`,
+    };
     onTestFinished(() => {
       server.dependencies.settings.languageModel = undefined;
       model.close();

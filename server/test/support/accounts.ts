@@ -1,7 +1,8 @@
 import { createAccount, createCompanyAdmin } from '../../dev/factories/accounts.ts';
 import { server } from './server.ts';
 
-export const createCandidate = (options?) => createAccount(server.dependencies, 'candidate', options);
+export const createCandidate = (options?) =>
+  createAccount(server.dependencies, 'candidate', options);
 
 export const createAdmin = (companyOptions?, accountOptions?) =>
   createCompanyAdmin(server.dependencies, companyOptions, accountOptions);

@@ -16,7 +16,9 @@ export const TEST_SETTINGS = {
 };
 
 /** The server of the current test file, once `useTestServer` has started it. */
-export const server = {} as TemporaryServer & { notifier: ReturnType<typeof createLoggingNotifier> };
+export const server = {} as TemporaryServer & {
+  notifier: ReturnType<typeof createLoggingNotifier>;
+};
 
 /** Gives the test file its own server, database and storage directory. */
 export function useTestServer(options: TemporaryServerOptions = {}) {

@@ -35,7 +35,12 @@ async function findOrRegisterUser(
 export async function signIn(dependencies: Dependencies, request: VerifyRequest): Promise<Session> {
   const phone = parsePhone(request.phone);
   await consumeCode(dependencies, phone, request.code);
-  const user = await findOrRegisterUser(dependencies, phone, request.role, request.language ?? 'zh');
+  const user = await findOrRegisterUser(
+    dependencies,
+    phone,
+    request.role,
+    request.language ?? 'zh',
+  );
   return { token: await createSession(dependencies, user.id), user };
 }
 

@@ -22,7 +22,10 @@ export async function getPosition({ db }: Dependencies, positionId: string): Pro
   return getRowOrNotFound(rows, 'position');
 }
 
-export function listBankQuestions({ db }: Dependencies, positionId: string): Promise<QuestionRow[]> {
+export function listBankQuestions(
+  { db }: Dependencies,
+  positionId: string,
+): Promise<QuestionRow[]> {
   return db
     .select()
     .from(questions)

@@ -44,7 +44,11 @@ export function sendStoredFile(
   const path = videoStore.getPath(file.id);
   return INLINE_CONTENT_TYPE.test(file.contentType)
     ? sendFile(response, { path, contentType: file.contentType })
-    : sendFile(response, { path, contentType: 'application/octet-stream', downloadName: file.name });
+    : sendFile(response, {
+        path,
+        contentType: 'application/octet-stream',
+        downloadName: file.name,
+      });
 }
 
 /** Removes the assets from the store once the enclosing transaction commits. */
@@ -53,5 +57,6 @@ export async function scheduleAssetRemoval(
   assetIds: (string | null)[],
 ): Promise<void> {
   const presentIds = assetIds.filter((assetId) => assetId !== null);
-  if (presentIds.length > 0) await enqueueJob(dependencies, REMOVE_ASSETS, { assetIds: presentIds });
+  if (presentIds.length > 0)
+    await enqueueJob(dependencies, REMOVE_ASSETS, { assetIds: presentIds });
 }

@@ -7,7 +7,8 @@ import type { AnswerRow } from './tables.ts';
 const MIN_ANSWER_SECONDS = 5;
 
 type TranscriptColumns = Pick<AnswerRow, 'transcript' | 'transcriptSource'>;
-type AssessmentColumns = Partial<TranscriptColumns> & Pick<AnswerRow, 'score' | 'assessment' | 'flag'>;
+type AssessmentColumns = Partial<TranscriptColumns> &
+  Pick<AnswerRow, 'score' | 'assessment' | 'flag'>;
 
 async function getTranscript(
   { transcriber, videoStore }: Dependencies,
@@ -18,7 +19,11 @@ async function getTranscript(
     return { transcript, transcriptSource };
   }
   const text = await transcriber.transcribe(videoStore.getPath(videoAssetId), language);
-  const storableText = text.replaceAll('\0', '').trim().slice(0, MAX_TRANSCRIPT_LENGTH).toWellFormed();
+  const storableText = text
+    .replaceAll('\0', '')
+    .trim()
+    .slice(0, MAX_TRANSCRIPT_LENGTH)
+    .toWellFormed();
   return { transcript: storableText, transcriptSource: storableText === '' ? 'none' : 'server' };
 }
 

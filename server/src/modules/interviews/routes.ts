@@ -28,7 +28,11 @@ export const interviewRoutes: Route[] = [
       response: Interview,
     },
     async ({ dependencies, user, body }) =>
-      getInterview(dependencies, user.id, await startPracticeInterview(dependencies, user.id, body)),
+      getInterview(
+        dependencies,
+        user.id,
+        await startPracticeInterview(dependencies, user.id, body),
+      ),
   ),
   api.post(
     '/invites/:inviteCode/interview',

@@ -60,15 +60,13 @@ export async function spendPoints(
   if (debitedRows.length === 0) {
     throw new ConflictError('insufficient_points', `balance is below cost ${cost}`);
   }
-  await db
-    .insert(pointsEntries)
-    .values({
-      userId,
-      delta: -cost,
-      reason: 'redemption',
-      sourceKey: redemptionId,
-      createdAt: clock.now(),
-    });
+  await db.insert(pointsEntries).values({
+    userId,
+    delta: -cost,
+    reason: 'redemption',
+    sourceKey: redemptionId,
+    createdAt: clock.now(),
+  });
   publishChange(transaction, { userId }, 'points');
 }
 

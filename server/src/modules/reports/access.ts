@@ -17,7 +17,10 @@ export type ReportRecord = Pick<Report, 'language' | 'candidate' | 'position' | 
 };
 
 /** Checks no access. */
-export async function getReportRecord({ db }: Dependencies, reportId: string): Promise<ReportRecord> {
+export async function getReportRecord(
+  { db }: Dependencies,
+  reportId: string,
+): Promise<ReportRecord> {
   const rows = await db
     .select({
       report: reports,

@@ -16,7 +16,9 @@ export function aggregateScores(
 ): ScoreSummary & { competencyScores: CompetencyScore[] } {
   const competencyScores = COMPETENCIES.flatMap((competency) => {
     const score = computeRoundedMean(
-      answers.filter((answer) => answer.competency === competency).flatMap(({ score }) => score ?? []),
+      answers
+        .filter((answer) => answer.competency === competency)
+        .flatMap(({ score }) => score ?? []),
     );
     return score === null ? [] : [{ competency, score }];
   });

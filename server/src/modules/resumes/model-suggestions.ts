@@ -20,7 +20,11 @@ type ResumeLine = Pick<ResumeSuggestion, 'section' | 'entryId' | 'line'>;
 
 function listResumeLines(sections: ResumeSections): ResumeLine[] {
   return [
-    ...splitLines(sections.summary).map((line) => ({ section: 'summary' as const, entryId: null, line })),
+    ...splitLines(sections.summary).map((line) => ({
+      section: 'summary' as const,
+      entryId: null,
+      line,
+    })),
     ...ENTRY_SECTIONS.flatMap((section) =>
       sections[section].flatMap(({ id, details }) =>
         splitLines(details).map((line) => ({ section, entryId: id, line })),

@@ -31,7 +31,9 @@ export async function reviewResume(
     sections[section].map((entry) => ({ section, entry })),
   );
   const factSuggestions = [
-    ...entries.flatMap(({ section, entry }) => findImpossibleDates(section, entry, currentMonth, language)),
+    ...entries.flatMap(({ section, entry }) =>
+      findImpossibleDates(section, entry, currentMonth, language),
+    ),
     ...findMissingSections(sections, language),
     ...(position ? findMissingTerms(sections, position, language) : []),
   ];
@@ -49,6 +51,8 @@ export async function reviewResume(
       logger.warn({ err }, 'language model failed; the rules review the resume');
     }
   }
-  const lineSuggestions = entries.flatMap(({ section, entry }) => findWeakLines(section, entry, language));
+  const lineSuggestions = entries.flatMap(({ section, entry }) =>
+    findWeakLines(section, entry, language),
+  );
   return { source: 'rules', suggestions: [...factSuggestions, ...lineSuggestions] };
 }

@@ -43,7 +43,8 @@ export const SUGGESTION_MESSAGES: Record<Language, SuggestionMessages> = {
     startsInFuture: '开始时间晚于今天，请核对日期。',
     endsInFuture: '结束时间晚于今天。如果仍在进行，请选择“至今”。',
     implausibleYear: '年份可能填错了，请核对日期。',
-    weakVerb: (phrase) => `“${phrase}”看不出你具体做了什么。换成你的动作，比如搭建、主导、降低、解决。`,
+    weakVerb: (phrase) =>
+      `“${phrase}”看不出你具体做了什么。换成你的动作，比如搭建、主导、降低、解决。`,
     noMeasurableResult: '加一个能说明结果的数字：做了多少、提升多少、快了多久。',
     missingTerms: (positionTitle, terms) =>
       `招聘${positionTitle}的企业会留意这些词，请补上符合你实际情况的：${terms.join('、')}。`,

@@ -29,7 +29,10 @@ function describeEntry({ title, organization }: ResumeEntry): string | null {
   return title.trim() || organization.trim() || null;
 }
 
-export function findMissingSections(sections: ResumeSections, language: Language): ResumeSuggestion[] {
+export function findMissingSections(
+  sections: ResumeSections,
+  language: Language,
+): ResumeSuggestion[] {
   const isPresent = {
     summary: sections.summary.trim() !== '',
     experience: sections.experience.length + sections.projects.length > 0,
@@ -64,13 +67,16 @@ export function findImpossibleDates(
     if (startMonth && endMonth && endMonth < startMonth) return messages.endsBeforeStart;
     if (startMonth && startMonth > currentMonth) return messages.startsInFuture;
     // A student names the month in which they will graduate.
-    if (endMonth && endMonth > currentMonth && section !== 'education') return messages.endsInFuture;
+    if (endMonth && endMonth > currentMonth && section !== 'education')
+      return messages.endsInFuture;
     return undefined;
   }
 
   const message = getMessage();
   if (message === undefined) return [];
-  return [{ type: 'impossible_dates', section, entryId: entry.id, line: describeEntry(entry), message }];
+  return [
+    { type: 'impossible_dates', section, entryId: entry.id, line: describeEntry(entry), message },
+  ];
 }
 
 /** Reads both languages whatever `language` is, which selects only the message. */
@@ -94,7 +100,12 @@ export function findWeakLines(
     const weakPhrase = englishPhrase ?? chinesePhrase;
     const suggestions: ResumeSuggestion[] = [];
     if (weakPhrase) {
-      suggestions.push({ ...location, type: 'weak_verb', line, message: messages.weakVerb(weakPhrase) });
+      suggestions.push({
+        ...location,
+        type: 'weak_verb',
+        line,
+        message: messages.weakVerb(weakPhrase),
+      });
     }
     if (!QUANTITY.test(text.replace(YEAR, ''))) {
       const message = messages.noMeasurableResult;
