@@ -16,7 +16,7 @@ interface ActionCardProps {
   href: Href;
 }
 
-/** The one thing to do next. */
+/** The recommended next action. */
 export function ActionCard(props: ActionCardProps): ReactElement {
   return (
     <Card variant="hero">

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;
-  /** `hero` is for the one card on a screen that holds the next thing to do. */
+  /** `hero` is for the one card on a screen that holds the next action. */
   variant?: 'default' | 'secondary' | 'hero';
   /** Colours the border. */
   tone?: Tone;
