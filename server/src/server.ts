@@ -3,6 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { createApp } from './app.ts';
+import { MINUTE_MS } from './clock.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import type { Adapters, Dependencies } from './dependencies.ts';
 import { startWorker } from './jobs/worker.ts';
@@ -30,6 +31,8 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+// Long enough for 500 MB of lesson media at about 2.5 Mbit/s.
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 const REQUEST_DRAIN_TIMEOUT_MS = 10_000;
 
 /** Serves HTTP and sockets and runs jobs, on a database that is already migrated. */
@@ -47,7 +50,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     afterCommit: (callback) => callback(),
   };
 
-  const httpServer = createServer(createRequestListener(dependencies));
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    createRequestListener(dependencies),
+  );
   authenticateSockets(dependencies);
   realtime.attach(httpServer);
   const worker = await startWorker(dependencies, tasks, options.isCronEnabled);

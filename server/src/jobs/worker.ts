@@ -3,6 +3,7 @@ import { failedJobs } from '../db/tables.ts';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { serializeError } from '../logger.ts';
+import { publishChange } from '../realtime/changes.ts';
 import { enqueueJob, type JobEnvelope, type Task } from './job.ts';
 
 async function rejectAfterTimeout(operation: Promise<void>, timeoutMs: number): Promise<void> {
@@ -31,6 +32,7 @@ async function handleFailure(
       payload,
       error: serializeError(error).message.replaceAll('\0', ''),
     });
+    publishChange(transaction, { role: 'operator' }, 'operations');
   });
 }
 
