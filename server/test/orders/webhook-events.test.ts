@@ -1,21 +1,29 @@
-import { expect, test, vi } from 'vitest';
-import { enqueueWebhookEvent } from '../../src/modules/integration/webhook-events.ts';
-import { createDeliveredCheck } from '../support/orders.ts';
-import { useTestServer } from '../support/server.ts';
-
-vi.mock('../../src/modules/integration/webhook-events.ts', { spy: true });
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { integrations, webhookDeliveries } from '../../src/modules/integration/tables.ts';
+import { getBody } from '../support/client.ts';
+import { createGrantedCheck, payAndClaim, sendCheckOrder, sendReport } from '../support/orders.ts';
+import { server, useTestServer } from '../support/server.ts';
 
 useTestServer();
 
 test('enqueues one order.updated event for each status', async () => {
-  const { order } = await createDeliveredCheck();
+  const { db } = server.dependencies;
+  const check = await createGrantedCheck();
+  // Without a signing secret, the events are stored and none is sent.
+  await db
+    .insert(integrations)
+    .values({ companyId: check.admin.companyId, webhookUrl: server.url });
 
-  const events = vi
-    .mocked(enqueueWebhookEvent)
-    .mock.calls.filter(([, , type]) => type === 'order.updated')
-    .map(([, , , data]) => data);
+  const order = await getBody(sendCheckOrder(check));
+  await getBody(sendReport({ order, expert: await payAndClaim(check.admin, order) }));
 
-  expect(events).toEqual(
+  const deliveries = await db
+    .select()
+    .from(webhookDeliveries)
+    .where(eq(webhookDeliveries.type, 'order.updated'))
+    .orderBy(webhookDeliveries.createdAt);
+  expect(deliveries.map(({ data }) => data)).toEqual(
     ['pending_payment', 'paid', 'delivered'].map((status) => ({
       orderId: order.id,
       type: 'background_check',
