@@ -6,7 +6,7 @@ import { endSession, useSessionStore } from '@/stores/session';
 
 import { getRequests, stubApi, stubApiError, stubApiPending } from './support/api';
 import { createFakeDevices } from './support/devices';
-import { company } from './support/openings';
+import { company, opening } from './support/openings';
 import {
   advanceTime,
   emitChange,
@@ -88,6 +88,19 @@ describe('after a restart with no connection', () => {
 
     expect(screen.queryByText(company.name)).toBeNull();
   });
+});
+
+test('a paged list restored after a restart is fetched again', async () => {
+  const funnel = { invited: 0, started: 0, completed: 0, shortlisted: 0 };
+  stubApi('listOpenings', { items: [], nextCursor: null });
+  await renderRoute('/openings', { user: admin });
+  await advanceTime(2_000);
+  screen.unmount();
+  stubApi('listOpenings', { items: [{ ...opening, funnel }], nextCursor: null });
+
+  await renderRoute('/openings', { user: admin });
+
+  expect(await screen.findByText(opening.title)).toBeOnTheScreen();
 });
 
 describe('a slow request', () => {

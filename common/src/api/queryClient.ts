@@ -37,8 +37,8 @@ export type PagedQuery<PageData> = UseInfiniteQueryResult<InfiniteData<PageData>
 
 /** Spread into useInfiniteQuery after a generated `<operationId>InfiniteOptions()`. */
 export const cursorPagination = {
-  // The first page has no cursor, which the generated page parameter type cannot express.
-  initialPageParam: undefined as never,
+  // Not undefined: a persisted cache restores that as null, on which the generated queryFn throws.
+  initialPageParam: {} as never,
   // The generated options declare a `select` whose unresolved type would become the data's.
   select: undefined,
   getNextPageParam: (lastPage: { nextCursor: string | null }): string | null => lastPage.nextCursor,

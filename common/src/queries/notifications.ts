@@ -1,18 +1,16 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
-import { listNotifications, type ListNotificationsResponse } from '../api/generated';
+import type { ListNotificationsResponse } from '../api/generated';
 import {
   countUnreadNotificationsOptions,
-  listNotificationsInfiniteQueryKey,
+  listNotificationsInfiniteOptions,
   markNotificationsReadMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function useNotifications(): PagedQuery<ListNotificationsResponse> {
   return useInfiniteQuery({
-    queryKey: listNotificationsInfiniteQueryKey(),
-    queryFn: async ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
-      (await listNotifications({ query: { cursor: pageParam }, signal })).data,
+    ...listNotificationsInfiniteOptions(),
     ...cursorPagination,
   });
 }

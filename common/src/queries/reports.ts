@@ -1,17 +1,16 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import {
-  listInterviews,
-  type CoachingProgress,
-  type ListInterviewsResponse,
-  type Report,
-  type ReportCoaching,
+import type {
+  CoachingProgress,
+  ListInterviewsResponse,
+  Report,
+  ReportCoaching,
 } from '../api/generated';
 import {
   getCoachingProgressOptions,
   getReportCoachingOptions,
   getReportOptions,
-  listInterviewsInfiniteQueryKey,
+  listInterviewsInfiniteOptions,
   listInterviewsOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 import { cursorPagination, type PagedQuery } from '../api/queryClient';
@@ -32,9 +31,7 @@ export function useCoachingProgress(): UseQueryResult<CoachingProgress> {
 /** The candidate's interviews in every state, newest first. */
 export function useInterviewHistory(): PagedQuery<ListInterviewsResponse> {
   return useInfiniteQuery({
-    queryKey: listInterviewsInfiniteQueryKey(),
-    queryFn: async ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
-      (await listInterviews({ query: { cursor: pageParam }, signal })).data,
+    ...listInterviewsInfiniteOptions(),
     ...cursorPagination,
   });
 }
