@@ -170,6 +170,7 @@ CREATE TABLE "messages" (
 	"report_id" uuid,
 	"resume" jsonb,
 	"sent_at" timestamp (3) with time zone NOT NULL,
+	"is_withheld" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "messages_thread_sequence_unique" UNIQUE("thread_id","sequence")
 );
 --> statement-breakpoint

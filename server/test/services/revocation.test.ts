@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { waitForJobs } from '../../dev/jobs.ts';
 import { runInTransaction } from '../../src/db/transaction.ts';
+import { messages } from '../../src/modules/chat/tables.ts';
 import { orders } from '../../src/modules/orders/tables.ts';
 import { eraseServicesData, exportServicesData } from '../../src/modules/services/personal-data.ts';
+import { getLastMessage, getMessagePage, listTexts, sendFile, sendText } from '../support/chat.ts';
 import { getBody, request } from '../support/client.ts';
 import {
   createClaimedCheck,
@@ -118,5 +120,60 @@ test("exports the candidate's answers", async () => {
 
   expect(await exportServicesData(server.dependencies, candidate.id)).toMatchObject({
     backgroundCheckRequests: [{ companyName: 'Harbor Light Technology', answer: 'granted' }],
+  });
+});
+
+describe("the order's thread", () => {
+  async function createDiscussedCheck() {
+    const check = await createClaimedCheck();
+    const thread = { id: (await getOrder(check.admin, check.order)).threadId };
+    await getBody(sendText(check.admin, thread, 'Any news?'));
+    const textMessage = await getBody(sendText(check.expert, thread, 'The degree is not on record.'));
+    await getBody(sendFile(check.expert, thread));
+    return { ...check, thread, textMessage, fileMessage: await getLastMessage(check.admin, thread) };
+  }
+
+  async function getStoredMessage({ id }) {
+    const [row] = await server.dependencies.db.select().from(messages).where(eq(messages.id, id));
+    return row;
+  }
+
+  test("revoking withholds the expert's text and keeps the company's", async () => {
+    const check = await createDiscussedCheck();
+
+    await getBody(sendAnswer(check, 'revoked'));
+
+    expect(await listTexts(check.admin, check.thread)).toEqual(['Any news?', null]);
+  });
+
+  test("revoking after delivery withholds the expert's attachment", async () => {
+    const check = await createDiscussedCheck();
+    await getBody(sendReport(check));
+
+    await getBody(sendAnswer(check, 'revoked'));
+
+    const { items } = await getMessagePage(check.admin, check.thread);
+    expect(items.find(({ kind }) => kind === 'file').file).toBeNull();
+    expect((await request().get(check.fileMessage.file.url)).status).toBe(404);
+  });
+
+  test('a system line says why the messages are withheld', async () => {
+    const check = await createDiscussedCheck();
+
+    await getBody(sendAnswer(check, 'revoked'));
+
+    const { systemText } = await getLastMessage(check.admin, check.thread);
+    expect(systemText.en).toContain('no longer shown, because the candidate withdrew');
+  });
+
+  test("erasing a candidate erases the expert's text and attachment", async () => {
+    const check = await createDiscussedCheck();
+    const { fileId } = await getStoredMessage(check.fileMessage);
+
+    await eraseCandidate(check);
+    await waitForJobs(server.dependencies);
+
+    expect((await getStoredMessage(check.textMessage)).text).toBeNull();
+    expect(existsSync(server.dependencies.videoStore.getPath(fileId))).toBe(false);
   });
 });

@@ -63,6 +63,7 @@ const getAppendQuery = prepareOnce((db) => {
             reportId: sql`${sql.placeholder('reportId')}::uuid`.as('report_id'),
             resume: sql`${sql.placeholder('resume')}::jsonb`.as('resume'),
             sentAt: sentAt.as('sent_at'),
+            isWithheld: sql`false`.as('is_withheld'),
           })
           .from(thread),
       )

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, exists, gt, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, exists, gt, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -47,7 +47,7 @@ function prepareMessagesQuery(db: Database, direction: 'older' | 'newer') {
       threadId: page.threadId,
       sequence: page.sequence,
       kind: page.kind,
-      text: page.text,
+      text: sql<string | null>`case when not ${page.isWithheld} then ${page.text} end`,
       systemText: page.systemText,
       sentAt: page.sentAt,
       sender: { id: users.id, displayName: users.displayName },
@@ -61,7 +61,7 @@ function prepareMessagesQuery(db: Database, direction: 'older' | 'newer') {
     })
     .from(page)
     .leftJoin(users, eq(users.id, page.senderId))
-    .leftJoin(storedFiles, eq(storedFiles.id, page.fileId))
+    .leftJoin(storedFiles, and(eq(storedFiles.id, page.fileId), not(page.isWithheld)))
     .leftJoin(reports, eq(reports.id, page.reportId))
     .leftJoin(positions, eq(positions.id, reports.positionId))
     .orderBy(page.sequence)
@@ -115,7 +115,7 @@ export async function getAttachedFile(
   const rows = await dependencies.db
     .select({ file: storedFiles })
     .from(messages)
-    .innerJoin(storedFiles, eq(storedFiles.id, messages.fileId))
+    .innerJoin(storedFiles, and(eq(storedFiles.id, messages.fileId), not(messages.isWithheld)))
     .where(and(eq(messages.id, messageId), eq(messages.threadId, threadId)));
   return getRowOrNotFound(rows, 'file').file;
 }

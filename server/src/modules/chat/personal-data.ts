@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { users } from '../accounts/tables.ts';
@@ -39,7 +39,7 @@ export async function exportChatData({ db }: Dependencies, userId: string): Prom
     .from(messages)
     .innerJoin(threads, eq(threads.id, messages.threadId))
     .leftJoin(storedFiles, eq(storedFiles.id, messages.fileId))
-    .where(or(eq(messages.senderId, userId), inArray(messages.threadId, personalThreadIds)))
+    .where(and(not(messages.isWithheld), or(eq(messages.senderId, userId), inArray(messages.threadId, personalThreadIds))))
     .orderBy(threads.createdAt, threads.id, messages.sequence);
 }
 

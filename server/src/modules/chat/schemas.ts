@@ -33,7 +33,7 @@ export const Message = z
     sequence: z.int(),
     kind: MessageKind,
     sender: z.object(ThreadMember.shape).nullable(),
-    /** The content field of the message's kind is null once that content has been deleted. */
+    /** The content field of the message's kind is null once that content has been deleted or withheld. */
     text: z.string().nullable(),
     systemText: z.object(LocalizedText.shape).nullable(),
     file: z.object(FileLink.shape).nullable(),

@@ -82,6 +82,8 @@ export const messages = pgTable(
     /** A copy of the sender's resume at the time of sending. */
     resume: jsonb().$type<ResumeSections>(),
     sentAt: timestampColumn().notNull(),
+    /** No member can read the text or the file, because the candidate revoked their consent. */
+    isWithheld: boolean().notNull().default(false),
   },
   (table) => [
     unique('messages_thread_sequence_unique').on(table.threadId, table.sequence),

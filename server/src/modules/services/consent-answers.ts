@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { LocalizedText } from '../../domain/language.ts';
 import { ConflictError, getRowOrNotFound } from '../../http/errors.ts';
 import { getPosition } from '../catalog/service.ts';
+import { withholdExpertMessages } from '../chat/withholding.ts';
 import { notifyAdmins } from '../orders/messages.ts';
 import { applyConsentRevocation } from '../orders/state.ts';
 import { publishConsentChange } from './consent-requests.ts';
@@ -38,7 +39,10 @@ export async function storeAnswer(
       .set({ revokedAt: answeredAt })
       .where(eq(consents.requestId, request.id))
       .returning();
-    for (const { orderId } of revokedConsents) await applyConsentRevocation(transaction, orderId);
+    for (const { orderId } of revokedConsents) {
+ await applyConsentRevocation(transaction, orderId);
+ await withholdExpertMessages(transaction, orderId);
+}
   }
 
   publishConsentChange(transaction, request);

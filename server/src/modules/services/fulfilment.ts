@@ -81,7 +81,7 @@ export function postOrderUpdate(
       );
     }
     await updateOrder(transaction, order, { status: 'in_progress' });
-    // The text stays out of the thread, which a revocation does not withhold.
+    // The text stays out of the thread, whose system messages a revocation does not withhold.
     await postOrderSystemMessage(transaction, orderId, {
       en: 'New progress on the order',
       zh: '订单有新进展',

@@ -1,6 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { companies } from '../accounts/tables.ts';
+import { eraseWithheldMessages } from '../chat/withholding.ts';
 import { orders, orderUpdates } from '../orders/tables.ts';
 import { storeAnswer } from './consent-answers.ts';
 import { deleteReportFile } from './fulfilment.ts';
@@ -41,6 +42,7 @@ export async function eraseServicesData(transaction: Dependencies, userId: strin
     .from(consents)
     .innerJoin(consentRequests, eq(consentRequests.id, consents.requestId))
     .where(isOwnRequest);
+  await eraseWithheldMessages(transaction, orderIds);
   await db.delete(orderUpdates).where(inArray(orderUpdates.orderId, orderIds));
   const reports = await db
     .select({ fileId: orders.reportFileId })
