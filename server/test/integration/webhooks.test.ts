@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
+import { eq } from 'drizzle-orm';
 import { Webhook } from 'standardwebhooks';
 import { expect, onTestFinished, test } from 'vitest';
 import { takeInterview } from '../../dev/factories/interviews.ts';
 import { insertOpening } from '../../dev/factories/openings.ts';
 import { waitForJobs } from '../../dev/jobs.ts';
 import { runInTransaction } from '../../src/db/transaction.ts';
+import { companies } from '../../src/modules/accounts/tables.ts';
 import { integrations } from '../../src/modules/integration/tables.ts';
 import { enqueueWebhookEvent } from '../../src/modules/integration/webhook-events.ts';
 import { createAdmin, createCandidate, createRecruiter } from '../support/accounts.ts';
@@ -167,4 +169,20 @@ test('a recruiter cannot open Integration', async () => {
   const recruiter = await createRecruiter(await createAdmin());
 
   expect((await request(recruiter).get('/integration')).status).toBe(403);
+});
+
+test('a suspended company receives no webhook', async () => {
+  const receiver = await startReceiver();
+  const { admin } = await subscribe(receiver);
+
+  await runInTransaction(server.dependencies, async (transaction) => {
+    await enqueueWebhookEvent(transaction, admin.companyId, 'test', {});
+    await transaction.db
+      .update(companies)
+      .set({ suspendedAt: server.clock.now() })
+      .where(eq(companies.id, admin.companyId));
+  });
+  await waitForJobs(server.dependencies);
+
+  expect(receiver.connectionCount).toBe(0);
 });

@@ -13,6 +13,7 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { createSignedHeaders } from '../../http/signed-request.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { publishChange } from '../../realtime/changes.ts';
+import { companies } from '../accounts/tables.ts';
 import type { WebhookDelivery } from './schemas.ts';
 import { decryptSecret } from './secret-encryption.ts';
 import { integrations, webhookDeliveries } from './tables.ts';
@@ -52,13 +53,16 @@ export async function deliverWebhook(
 ): Promise<void> {
   const { db, clock, settings } = dependencies;
   const [row] = await db
-    .select({ delivery: webhookDeliveries, integration: integrations })
+    .select({ delivery: webhookDeliveries, integration: integrations, suspendedAt: companies.suspendedAt })
     .from(webhookDeliveries)
     .innerJoin(integrations, eq(integrations.companyId, webhookDeliveries.companyId))
+    .innerJoin(companies, eq(companies.id, webhookDeliveries.companyId))
     .where(and(eq(webhookDeliveries.id, deliveryId), ne(webhookDeliveries.status, 'delivered')));
   if (!row) return;
   const { webhookUrl, encryptedWebhookSecret } = row.integration;
-  if (!webhookUrl || !encryptedWebhookSecret) return failDelivery(dependencies, { deliveryId });
+  if (row.suspendedAt || !webhookUrl || !encryptedWebhookSecret) {
+return failDelivery(dependencies, { deliveryId });
+}
 
   const { type, createdAt, data } = row.delivery;
   const body = JSON.stringify({ type, timestamp: createdAt, data });
