@@ -104,3 +104,12 @@ test('records a decision', async () => {
 
   expect((await getBody(decision.send({ decision: 'shortlisted' }))).status).toBe('shortlisted');
 });
+
+test('accepts an application id in upper case', async () => {
+  const partner = await createPartner();
+  const { id } = await createCompletedApplication(partner);
+
+  const decision = partner.client.put(`/partner/v1/applications/${id.toUpperCase()}/decision`);
+
+  expect((await getBody(decision.send({ decision: 'shortlisted' }))).status).toBe('shortlisted');
+});
