@@ -16,7 +16,11 @@ function hasUnstorableText(value: unknown): boolean {
  */
 function normalizeIds(schema: z.core.$ZodType | undefined, input: unknown): unknown {
   if (schema instanceof z.ZodUUID) return typeof input === 'string' ? input.toLowerCase() : input;
-  if (schema instanceof z.ZodOptional || schema instanceof z.ZodNullable || schema instanceof z.ZodDefault) {
+  if (
+    schema instanceof z.ZodOptional ||
+    schema instanceof z.ZodNullable ||
+    schema instanceof z.ZodDefault
+  ) {
     return normalizeIds(schema.unwrap(), input);
   }
   if (schema instanceof z.ZodPipe) return normalizeIds(schema.in, input);

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { runCronTask } from '../../dev/jobs.ts';
+import { runCronTask, waitForJobs } from '../../dev/jobs.ts';
 import { MINUTE_MS } from '../../src/clock.ts';
 import { orders, prices } from '../../src/modules/orders/tables.ts';
 import { createAdmin, createOperator, createRecruiter } from '../support/accounts.ts';
@@ -68,6 +68,19 @@ test("notifies the admins of a recruiter's order", async () => {
 
   const { items } = await getBody(request(admin).get('/notifications'));
   expect(items).toMatchObject([{ target: { type: 'order', id: order.id } }]);
+});
+
+test("a recruiter's sixth order in a day reaches the admin's inbox without an SMS", async () => {
+  const admin = await createAdmin();
+  const recruiter = await createRecruiter(admin);
+
+  for (let index = 0; index < 6; index += 1) await placeQuotaOrder(recruiter);
+  await waitForJobs(server.dependencies);
+
+  expect((await getBody(request(admin).get('/notifications'))).items).toHaveLength(6);
+  expect(server.notifier.notifications.filter(({ phone }) => phone === admin.phone)).toHaveLength(
+    5,
+  );
 });
 
 test('a recruiter cannot pay', async () => {

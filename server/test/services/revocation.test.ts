@@ -128,9 +128,16 @@ describe("the order's thread", () => {
     const check = await createClaimedCheck();
     const thread = { id: (await getOrder(check.admin, check.order)).threadId };
     await getBody(sendText(check.admin, thread, 'Any news?'));
-    const textMessage = await getBody(sendText(check.expert, thread, 'The degree is not on record.'));
+    const textMessage = await getBody(
+      sendText(check.expert, thread, 'The degree is not on record.'),
+    );
     await getBody(sendFile(check.expert, thread));
-    return { ...check, thread, textMessage, fileMessage: await getLastMessage(check.admin, thread) };
+    return {
+      ...check,
+      thread,
+      textMessage,
+      fileMessage: await getLastMessage(check.admin, thread),
+    };
   }
 
   async function getStoredMessage({ id }) {

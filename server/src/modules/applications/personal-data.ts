@@ -20,7 +20,11 @@ function listWaitingInvitations({ db }: Dependencies, userId: string): Promise<o
     .innerJoin(openings, eq(openings.id, applications.openingId))
     .innerJoin(companies, eq(companies.id, applications.companyId))
     .where(
-      and(eq(users.id, userId), eq(users.accountType, 'candidate'), isNull(applications.candidateId)),
+      and(
+        eq(users.id, userId),
+        eq(users.accountType, 'candidate'),
+        isNull(applications.candidateId),
+      ),
     )
     .orderBy(applications.createdAt);
 }
@@ -44,7 +48,10 @@ export async function exportApplicationsData(
       .where(eq(applicationNotes.authorId, userId))
       .orderBy(applicationNotes.createdAt),
     ratings: await db
-      .select({ applicationId: applicationRatings.applicationId, rating: applicationRatings.rating })
+      .select({
+        applicationId: applicationRatings.applicationId,
+        rating: applicationRatings.rating,
+      })
       .from(applicationRatings)
       .where(eq(applicationRatings.reviewerId, userId)),
   };

@@ -39,7 +39,12 @@ export async function exportChatData({ db }: Dependencies, userId: string): Prom
     .from(messages)
     .innerJoin(threads, eq(threads.id, messages.threadId))
     .leftJoin(storedFiles, eq(storedFiles.id, messages.fileId))
-    .where(and(not(messages.isWithheld), or(eq(messages.senderId, userId), inArray(messages.threadId, personalThreadIds))))
+    .where(
+      and(
+        not(messages.isWithheld),
+        or(eq(messages.senderId, userId), inArray(messages.threadId, personalThreadIds)),
+      ),
+    )
     .orderBy(threads.createdAt, threads.id, messages.sequence);
 }
 

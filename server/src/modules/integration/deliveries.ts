@@ -53,7 +53,11 @@ export async function deliverWebhook(
 ): Promise<void> {
   const { db, clock, settings } = dependencies;
   const [row] = await db
-    .select({ delivery: webhookDeliveries, integration: integrations, suspendedAt: companies.suspendedAt })
+    .select({
+      delivery: webhookDeliveries,
+      integration: integrations,
+      suspendedAt: companies.suspendedAt,
+    })
     .from(webhookDeliveries)
     .innerJoin(integrations, eq(integrations.companyId, webhookDeliveries.companyId))
     .innerJoin(companies, eq(companies.id, webhookDeliveries.companyId))
@@ -61,8 +65,8 @@ export async function deliverWebhook(
   if (!row) return;
   const { webhookUrl, encryptedWebhookSecret } = row.integration;
   if (row.suspendedAt || !webhookUrl || !encryptedWebhookSecret) {
-return failDelivery(dependencies, { deliveryId });
-}
+    return failDelivery(dependencies, { deliveryId });
+  }
 
   const { type, createdAt, data } = row.delivery;
   const body = JSON.stringify({ type, timestamp: createdAt, data });

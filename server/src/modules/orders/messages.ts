@@ -22,6 +22,8 @@ interface CompanyNotification {
   title: LocalizedText;
   body: LocalizedText;
   target: NotificationTarget;
+  /** Defaults to true. If false, it goes only to the inbox. */
+  isForwarded?: boolean;
 }
 
 /** Notifies the company's admins, and `memberId` if they still belong to it. */
@@ -29,7 +31,7 @@ export async function notifyAdmins(
   transaction: Dependencies,
   companyId: string,
   memberId: string | null,
-  notification: CompanyNotification,
+  { isForwarded = true, ...notification }: CompanyNotification,
 ): Promise<void> {
   const isMember = memberId === null ? undefined : eq(users.id, memberId);
   const recipients = await transaction.db
@@ -43,7 +45,7 @@ export async function notifyAdmins(
       ),
     );
   for (const { id } of recipients) {
-    await notifyUser(transaction, id, { ...notification, category: 'orders', isForwarded: true });
+    await notifyUser(transaction, id, { ...notification, category: 'orders', isForwarded });
   }
 }
 

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { addMilliseconds, MINUTE_MS } from '../../clock.ts';
+import { and, eq, gt } from 'drizzle-orm';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError } from '../../http/errors.ts';
@@ -12,6 +12,7 @@ import { publishOrderStatus } from './state.ts';
 import { orders } from './tables.ts';
 
 const PAYMENT_TIMEOUT_MS = 30 * MINUTE_MS;
+const MAX_DAILY_SMS_ORDER_COUNT = 5;
 
 export interface Buyer {
   id: string;
@@ -31,6 +32,11 @@ async function assertIdNotReserved({ db }: Dependencies, orderId: string): Promi
     'order_id_taken',
     `orderId ${orderId} is reserved for a background check`,
   );
+}
+
+function countOrdersOfLastDay({ db, clock }: Dependencies, buyerId: string): Promise<number> {
+  const cutoff = addMilliseconds(clock.now(), -DAY_MS);
+  return db.$count(orders, and(eq(orders.placedBy, buyerId), gt(orders.createdAt, cutoff)));
 }
 
 /** Does nothing if the company has placed this order already. */
@@ -75,6 +81,7 @@ export function placeOrder(
     }
     await publishOrderStatus(transaction, order);
     if (buyer.role === 'employer_admin') return;
+    const orderCount = await countOrdersOfLastDay(transaction, buyer.id);
     await notifyAdmins(transaction, companyId, null, {
       title: {
         en: 'An order needs your payment within 30 minutes',
@@ -82,6 +89,7 @@ export function placeOrder(
       },
       body: describeOrder(details),
       target: { type: 'order', id: orderId },
+      isForwarded: orderCount <= MAX_DAILY_SMS_ORDER_COUNT,
     });
   });
 }

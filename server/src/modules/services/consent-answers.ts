@@ -40,9 +40,9 @@ export async function storeAnswer(
       .where(eq(consents.requestId, request.id))
       .returning();
     for (const { orderId } of revokedConsents) {
- await applyConsentRevocation(transaction, orderId);
- await withholdExpertMessages(transaction, orderId);
-}
+      await applyConsentRevocation(transaction, orderId);
+      await withholdExpertMessages(transaction, orderId);
+    }
   }
 
   publishConsentChange(transaction, request);
