@@ -178,7 +178,10 @@ test('counts every error and lists the first 100', async () => {
 test('names a missing column', async () => {
   const { body } = await sendImport('questions/preview', [HEADER.slice(0, -1)]);
 
-  expect(body).toMatchObject({ code: 'missing_column', details: { en: 'Question (Chinese)' } });
+  expect(body).toMatchObject({
+    code: 'missing_column',
+    details: { column: { en: 'Question (Chinese)' } },
+  });
 });
 
 test.each([

@@ -12,8 +12,8 @@ export const operator = defineTranslations({
       media_kind_mismatch:
         'Both languages must be video, or both audio. Remove the other file first.',
       header_not_found: 'We couldn’t find the header row. Start from the template.',
-      missing_column: 'The column “{{en}}” is missing.',
-      repeated_column: 'The column “{{en}}” appears twice. Keep one.',
+      missing_column: 'The column “{{column.en}}” is missing.',
+      repeated_column: 'The column “{{column.en}}” appears twice. Keep one.',
       no_data_rows: 'The file has a header but no rows.',
       invalid_rows: 'Row {{rowNumber}} has a problem, so nothing was imported.',
       stock_changed:
@@ -36,8 +36,8 @@ export const operator = defineTranslations({
       unplayable_media: '这个文件无法播放。请使用完整的 MP4、MOV、M4A、MP3 或 WAV 文件。',
       media_kind_mismatch: '两种语言须同为视频或同为音频，请先移除另一个文件。',
       header_not_found: '没有找到表头，请使用模板填写。',
-      missing_column: '缺少“{{zh}}”列。',
-      repeated_column: '“{{zh}}”列出现了两次，请只保留一列。',
+      missing_column: '缺少“{{column.zh}}”列。',
+      repeated_column: '“{{column.zh}}”列出现了两次，请只保留一列。',
       no_data_rows: '文件只有表头，没有内容。',
       invalid_rows: '第 {{rowNumber}} 行有问题，未导入任何内容。',
       stock_changed: '编辑期间库存已变为 {{stock}}，请关闭后重试。',

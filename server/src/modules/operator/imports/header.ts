@@ -31,7 +31,7 @@ function matchColumns<Key extends string>(
 }
 
 function createColumnError(code: string, { header }: Column): BadRequestError {
-  return new BadRequestError(code, `${code}: ${header.en}`, header);
+  return new BadRequestError(code, `${code}: ${header.en}`, { column: header });
 }
 
 /** Consumes `rows` up to the first row that names two columns, and returns that row. */
