@@ -31,6 +31,8 @@ export type Penalties = Record<PenaltyName, number>;
 const EXAMPLE_ALLOWANCE = 1.1;
 /** Practical wording also fits a recipe, so it cannot make an answer on topic by itself. */
 const MAX_PRACTICALITY = 3;
+/** An answer with fewer actions by the speaker is a description, not an account of work. */
+const MIN_OWN_ACTION_COUNT = 2;
 
 /** Rises linearly from 0 at `from` to 1 at `to`. */
 function ramp(value: number, from: number, to: number): number {
@@ -58,6 +60,16 @@ function measureTopicality(signals: Signals, questionKind: QuestionKind): number
   return (
     vocabulary * lengthFactor + Math.min(practicality * lengthFactor, MAX_PRACTICALITY) + allowance
   );
+}
+
+/**
+ * Returns the share of the off-topic penalty that applies, from 0 to 1. No word list covers every
+ * trade, so a short, specific account of the speaker's own actions can be relevant without any of
+ * the expected terms. Such an answer is penalised only if it has an off-topic term.
+ */
+function measureOffTopicConfidence({ spans, tokens }: Signals): number {
+  if (spans.offTopicTerms.length > 0 || spans.ownActions.length < MIN_OWN_ACTION_COUNT) return 1;
+  return Math.max(ramp(spans.specificWords.length, 6, 4), ramp(tokens.length, 50, 90));
 }
 
 export function computePenalties(signals: Signals, questionKind: QuestionKind): Penalties {
@@ -91,7 +103,10 @@ export function computePenalties(signals: Signals, questionKind: QuestionKind): 
       (0.7 + 0.2 * saturate(spans.definition.length)),
     template: 0.7 * ramp(per100Tokens({ template: 1 }), 2, 7) * ramp(spans.details.length, 8, 4),
     noSubstance: 0.8 * ramp(substance, 3.3, 1.3),
-    offTopic: 0.8 * ramp(measureTopicality(signals, questionKind), 4.5, 2.5),
+    offTopic:
+      0.8 *
+      ramp(measureTopicality(signals, questionKind), 4.5, 2.5) *
+      measureOffTopicConfidence(signals),
     evasion: 0.6 * saturate(per100Tokens({ evasion: 0.35 })),
     complaint: 0.8 * saturate(per100Tokens({ complaint: 0.25, negativity: 0.07 }) - 0.25),
     vagueness: 0.7 * saturate(per100Tokens({ vague: 0.2, generalization: 0.06 }) - 0.25),
