@@ -33,7 +33,9 @@ function getUserParams(user: User): Record<string, string> {
   return { userId: user.id, language: user.language };
 }
 
-function selectSummaries(db: Database) {
+const isOwnEnrollment = and(eq(enrollments.courseId, courses.id), eq(enrollments.userId, userId));
+
+function buildSummaryColumns(db: Database) {
   const completedLessonCount = db.$count(
     sql`${lessons} join ${lessonProgress} on ${lessonProgress.lessonId} = ${lessons.id}`,
     and(
@@ -42,35 +44,29 @@ function selectSummaries(db: Database) {
       isNotNull(lessonProgress.completedAt),
     ),
   );
-  return db
-    .select({
-      id: courses.id,
-      sequence: courses.sequence,
-      category: courses.category,
-      competency: courses.competency,
-      title: sql<string>`${courses.title} ->> ${language}`,
-      summary: sql<string>`${courses.summary} ->> ${language}`,
-      cover: courses.cover,
-      points: courses.points,
-      lessonCount: courses.lessonCount,
-      durationSeconds: sql<number>`${courses.durationSeconds} -> ${language}`,
-      completedLessonCount,
-      status: sql<CourseSummary['status']>`case
+  return {
+    id: courses.id,
+    category: courses.category,
+    competency: courses.competency,
+    title: sql<string>`${courses.title} ->> ${language}`,
+    summary: sql<string>`${courses.summary} ->> ${language}`,
+    cover: courses.cover,
+    points: courses.points,
+    lessonCount: courses.lessonCount,
+    durationSeconds: sql<number>`${courses.durationSeconds} -> ${language}`,
+    completedLessonCount,
+    status: sql<CourseSummary['status']>`case
         when ${enrollments.completedAt} is not null then 'completed'
         when ${enrollments.userId} is not null then 'in_progress'
         else 'not_started' end`,
-      lastLessonId: enrollments.lastLessonId,
-      studiedAt: enrollments.updatedAt,
-    })
-    .from(courses)
-    .leftJoin(
-      enrollments,
-      and(eq(enrollments.courseId, courses.id), eq(enrollments.userId, userId)),
-    );
+  };
 }
 
 function selectPage(db: Database, filter?: SQL) {
-  return selectSummaries(db)
+  return db
+    .select({ ...buildSummaryColumns(db), sequence: courses.sequence })
+    .from(courses)
+    .leftJoin(enrollments, isOwnEnrollment)
     .where(and(IS_PUBLISHED, filter, gt(courses.sequence, sql.placeholder('after'))))
     .orderBy(courses.sequence)
     .limit(sql.placeholder('rowLimit'));
@@ -102,7 +98,10 @@ export async function listCourses(
 
 function prepareEnrolledQuery(db: Database, name: string, hasStatus: SQL) {
   const page = prepareNewestFirstClauses(enrollments.updatedAt, enrollments.courseId);
-  return selectSummaries(db)
+  return db
+    .select({ ...buildSummaryColumns(db), studiedAt: enrollments.updatedAt })
+    .from(courses)
+    .leftJoin(enrollments, isOwnEnrollment)
     .where(and(IS_PUBLISHED, eq(enrollments.userId, userId), hasStatus, page.condition))
     .orderBy(...page.order)
     .limit(page.limit)
@@ -134,7 +133,10 @@ export async function getCourseSummary(
   user: User,
   courseId: string,
 ): Promise<Omit<Course, 'lessons'>> {
-  const [course] = await selectSummaries(db)
+  const [course] = await db
+    .select({ ...buildSummaryColumns(db), lastLessonId: enrollments.lastLessonId })
+    .from(courses)
+    .leftJoin(enrollments, isOwnEnrollment)
     .where(and(IS_PUBLISHED, eq(courses.id, courseId)))
     .execute(getUserParams(user));
   if (!course) throw new NotFoundError(`course ${courseId}`, 'course_not_found');
