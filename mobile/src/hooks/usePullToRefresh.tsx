@@ -1,8 +1,7 @@
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { colors } from '@spotlit/common/tokens';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-
-import { useIsOnline } from './useIsOnline';
 
 /** Returns a refreshControl whose spinner shows until the promise from onRefresh settles. */
 export function usePullToRefresh(

@@ -1,11 +1,11 @@
 import { connectRealtime } from '@spotlit/common/api/realtime';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { expireSession, useSessionStore } from '@/stores/session';
 
 import { useIsForeground } from './useIsForeground';
-import { useIsOnline } from './useIsOnline';
 
 /** Holds a socket open while the user is signed in, online and has the app in the foreground. */
 export function useRealtime(baseUrl: string, queryClient: QueryClient): void {

@@ -1,10 +1,9 @@
 import { isApiError } from '@spotlit/common/api/errors';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useSaveResume } from '@spotlit/common/queries/resumes';
 import { useEffect } from 'react';
 
 import { useResumeDraft } from '@/stores/resumeDraft';
-
-import { useIsOnline } from './useIsOnline';
 
 const SAVE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 15_000;

@@ -1,10 +1,9 @@
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useUpdateMe } from '@spotlit/common/queries/accounts';
 import { useEffect } from 'react';
 
 import { useLanguage } from '@/i18n/language';
 import { useSessionStore } from '@/stores/session';
-
-import { useIsOnline } from './useIsOnline';
 
 /** Saves the app's language to the account, as soon as the device is online. */
 export function useSyncLanguage(): void {

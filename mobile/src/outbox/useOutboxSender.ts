@@ -1,11 +1,11 @@
 import { invalidateTopics } from '@spotlit/common/api/queryClient';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { onlineManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import type { Files } from '@/devices/interfaces/files';
 import { useIsForeground } from '@/hooks/useIsForeground';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { deliverEntry } from './deliverEntry';
 import { removeEntries, retryTransientFailures, useOutbox } from './outboxStore';

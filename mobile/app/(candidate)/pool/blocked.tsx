@@ -1,4 +1,5 @@
 import type { CompanySummary } from '@spotlit/common/api';
+import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
 import { useBlockedCompanies } from '@spotlit/common/queries/pool';
 import { useShareRecipients } from '@spotlit/common/queries/shares';
 import { useState, type ReactElement } from 'react';
@@ -11,7 +12,6 @@ import { Header } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 const SEARCH_DELAY_MS = 300;
 const MAX_SEARCH_LENGTH = 100;

@@ -1,4 +1,5 @@
 import { formatDuration } from '@spotlit/common/format';
+import { useCountdown } from '@spotlit/common/hooks/useCountdown';
 import { spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/useCountdown';
 
 interface ResendButtonProps {
   resendAtMs: number;

@@ -1,3 +1,4 @@
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { sizes, spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { removeEntries, resendEntry } from '@/outbox/outboxStore';
 
 import type { DisplayedMessage } from './useThreadMessages';

@@ -1,4 +1,5 @@
 import type { Thread } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useThreadPresence } from '@spotlit/common/queries/chat';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -9,7 +10,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLanguage } from '@/i18n/language';
 import { useCurrentUser } from '@/stores/session';
 

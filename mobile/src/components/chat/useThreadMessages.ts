@@ -1,12 +1,12 @@
 import type { Message } from '@spotlit/common/api';
 import { buildMessageRows, type MessageRow } from '@spotlit/common/chat';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useMarkThreadRead } from '@spotlit/common/queries/chat';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import { useIsForeground } from '@/hooks/useIsForeground';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { removeEntries, useOutbox, type OutboxEntry } from '@/outbox/outboxStore';
 import { useCurrentUser } from '@/stores/session';
 

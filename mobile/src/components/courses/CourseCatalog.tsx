@@ -1,4 +1,5 @@
 import type { CourseCategory } from '@spotlit/common/api';
+import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
 import { useCourseCounts, useCourses, useMyCourses } from '@spotlit/common/queries/courses';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +14,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { CourseRow } from './CourseRow';
 

@@ -1,3 +1,4 @@
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface CheckoutFooterProps {
   amountFen: number;

@@ -1,4 +1,5 @@
 import type { Order } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useDeliverOrderReport } from '@spotlit/common/queries/services';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { OrderUpdateForm } from './OrderUpdateForm';
 

@@ -1,5 +1,6 @@
 import type { Order } from '@spotlit/common/api';
 import { isApiError } from '@spotlit/common/api/errors';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useRepeatOrder } from '@spotlit/common/queries/orders';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/toast';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
 export function OrderAgainButton({ order }: { order: Order }): ReactNode {

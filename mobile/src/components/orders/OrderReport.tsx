@@ -1,6 +1,7 @@
 import type { Order } from '@spotlit/common/api';
 import { resolveApiUrl } from '@spotlit/common/api/client';
 import { formatFileSize } from '@spotlit/common/format';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,6 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function OrderReport({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();

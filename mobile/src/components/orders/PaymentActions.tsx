@@ -1,4 +1,5 @@
 import type { Order } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import type { PaymentState } from '@spotlit/common/orders';
 import { useCancelOrder, useStartPayment } from '@spotlit/common/queries/orders';
 import { router } from 'expo-router';
@@ -9,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/navigation/goBack';
 
 import { OrderAgainButton } from './OrderAgainButton';

@@ -1,5 +1,6 @@
 import type { Order } from '@spotlit/common/api';
 import { formatDuration } from '@spotlit/common/format';
+import { useCountdown } from '@spotlit/common/hooks/useCountdown';
 import type { PaymentState } from '@spotlit/common/orders';
 import { radii, spacing, tones, type Tone } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
@@ -9,7 +10,6 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, IconCircle, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/useCountdown';
 import { useFormatter } from '@/hooks/useFormatter';
 
 const STATE_ICONS: Record<PaymentState, { name: IconName; tone: Tone }> = {

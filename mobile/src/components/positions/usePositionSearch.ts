@@ -1,9 +1,8 @@
 import type { PositionSummary } from '@spotlit/common/api';
+import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
 import { searchPositionsFuzzily } from '@spotlit/common/positions/fuzzySearch';
 import { searchPositions } from '@spotlit/common/positions/search';
 import { useMemo } from 'react';
-
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 export interface PositionSearch {
   /** `pending`: nothing matches as typed, and the search for typos has not run yet. */

@@ -1,7 +1,7 @@
 import type { ResumeSections } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useResume } from '@spotlit/common/queries/resumes';
 
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useResumeDraft } from '@/stores/resumeDraft';
 
 export type ChangeSections = (changes: Partial<ResumeSections>) => void;

@@ -1,5 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { CheckCandidate } from '@spotlit/common/api';
+import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
 import { useCheckCandidates } from '@spotlit/common/queries/services';
 import { spacing } from '@spotlit/common/tokens';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +14,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLanguage } from '@/i18n/language';
 
 const SEARCH_DEBOUNCE_MS = 250;

@@ -1,4 +1,5 @@
 import type { ConsentRequest } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { useAnswerConsentRequest } from '@spotlit/common/queries/services';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { Row } from '@/components/ui/Flex';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function ConsentAnswerButtons({ request }: { request: ConsentRequest }): ReactElement {
   const { t } = useTranslation();

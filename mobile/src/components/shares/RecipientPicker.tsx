@@ -1,5 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ShareRecipient } from '@spotlit/common/api';
+import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
 import { useShareRecipients } from '@spotlit/common/queries/shares';
 import { sizes, spacing } from '@spotlit/common/tokens';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +13,6 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 const SEARCH_DELAY_MS = 250;
 

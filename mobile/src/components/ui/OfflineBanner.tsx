@@ -1,9 +1,8 @@
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { radii, spacing, tones } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { Row } from './Flex';
 import { Icon } from './Icon';

@@ -1,4 +1,5 @@
 import { isFilterActive, type ApplicationFilter } from '@spotlit/common/applications/filter';
+import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
 import { useApplicationOverview, useApplications } from '@spotlit/common/queries/applications';
 import { spacing } from '@spotlit/common/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -17,7 +18,6 @@ import { Column } from '@/components/ui/Flex';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 const SEARCH_DELAY_MS = 250;
 

@@ -1,4 +1,5 @@
 import type { CompanySummary, Interview, Language } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { MAX_ANSWER_SECONDS } from '@spotlit/common/interviews';
 import { spacing } from '@spotlit/common/tokens';
 import { router, useIsFocused } from 'expo-router';
@@ -14,7 +15,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useIsForeground } from '@/hooks/useIsForeground';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { useRecordingPermissions } from '../useRecordingPermissions';
 import { AiNotice } from './AiNotice';

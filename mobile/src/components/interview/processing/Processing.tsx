@@ -1,4 +1,5 @@
 import type { Interview } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { discardLocalInterview, requestRetry } from '@/uploads/answerActions';
 import { useLocalInterviewStatus } from '@/uploads/queueHooks';
 

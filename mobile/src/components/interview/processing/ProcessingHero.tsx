@@ -1,4 +1,5 @@
 import type { Interview } from '@spotlit/common/api';
+import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { spacing, type Tone } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Column } from '@/components/ui/Flex';
 import { IconCircle, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import {
   getCombinedStatus,
   getFailureReason,

@@ -1,4 +1,5 @@
 import { formatDuration } from '@spotlit/common/format';
+import { useCountdown } from '@spotlit/common/hooks/useCountdown';
 import { MAX_ANSWER_SECONDS } from '@spotlit/common/interviews';
 import { colors, radii, sizes, spacing } from '@spotlit/common/tokens';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCountdown } from '@/hooks/useCountdown';
 
 import { ProgressRing } from '../ProgressRing';
 

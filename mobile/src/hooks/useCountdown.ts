@@ -1,1 +1,0 @@
-export { useCountdown } from '@spotlit/common/hooks/useCountdown';

@@ -1,1 +1,0 @@
-export { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';

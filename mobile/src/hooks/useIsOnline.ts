@@ -1,1 +1,0 @@
-export { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
