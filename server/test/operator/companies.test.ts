@@ -74,6 +74,14 @@ describe('suspension', () => {
     );
   });
 
+  test('cannot be lifted once every member has left', async () => {
+    const admin = await createAdmin();
+    await suspendCompany(admin);
+    await getBody(request(admin).post('/team/leave'));
+
+    expect((await sendRestoration(admin)).body.code).toBe('company_has_no_members');
+  });
+
   test('cannot be lifted once the credit code is released', async () => {
     const admin = await createAdmin();
     await suspendCompany(admin, true);

@@ -138,6 +138,9 @@ export function restoreCompany(
     if (company.creditCode === null) {
       throw new ConflictError('credit_code_released', `company ${companyId} has no creditCode`);
     }
+    if ((await transaction.db.$count(users, eq(users.companyId, companyId))) === 0) {
+      throw new ConflictError('company_has_no_members', `company ${companyId} has no members`);
+    }
     const change = { suspendedAt: null };
     await updateCompany(transaction, operatorId, company, change, { action: 'company_restored' });
   });
