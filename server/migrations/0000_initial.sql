@@ -708,6 +708,7 @@ CREATE INDEX "failed_jobs_created_at_id_index" ON "failed_jobs" USING btree ("cr
 CREATE INDEX "companies_created_at_id_index" ON "companies" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "companies_suspended_index" ON "companies" USING btree ("created_at","id") WHERE suspended_at is not null;--> statement-breakpoint
 CREATE INDEX "companies_name_search_index" ON "companies" USING gin ((string_to_array(regexp_replace(substr(lower("name"), 1), '..', '\&' || chr(1), 'g'), chr(1)) || string_to_array(regexp_replace(substr(lower("name"), 2), '..', '\&' || chr(1), 'g'), chr(1)))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "companies_credit_code_search_index" ON "companies" USING gin ((string_to_array(regexp_replace(substr(lower("credit_code"), 1), '..', '\&' || chr(1), 'g'), chr(1)) || string_to_array(regexp_replace(substr(lower("credit_code"), 2), '..', '\&' || chr(1), 'g'), chr(1)))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "companies_search_order_index" ON "companies" USING btree (("verified_at" is null),length("name"),"id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint

@@ -33,6 +33,14 @@ test('finds a company, with its admin, by credit code', async () => {
   expect(companies).toMatchObject([{ id: admin.companyId, admins: [{ phone: admin.phone }] }]);
 });
 
+test('finds a company by parts of its name and its credit code, in any case', async () => {
+  const admin = await createAdmin();
+  const { name, creditCode } = await getCompany(admin);
+  const search = `${name.slice(1, 5).toUpperCase()} ${creditCode.slice(2).toLowerCase()}`;
+
+  expect(await listItems('companies', { search })).toMatchObject([{ id: admin.companyId }]);
+});
+
 test('concurrent verifications grant the badge and 5 downloads once', async () => {
   const admin = await createAdmin({ downloadQuota: 2 });
 

@@ -29,6 +29,9 @@ export const companies = pgTable(
     index('companies_name_search_index')
       .using('gin', buildCharacterPairs(table.name))
       .with({ fastupdate: 'off' }),
+    index('companies_credit_code_search_index')
+      .using('gin', buildCharacterPairs(table.creditCode))
+      .with({ fastupdate: 'off' }),
     // The order of search results, so that a search for a frequent word stops at the first page.
     index('companies_search_order_index').on(
       sql`(${table.verifiedAt} is null)`,

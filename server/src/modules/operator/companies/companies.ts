@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { buildSubstringCondition } from '../../../db/substring-search.ts';
 import { runInTransaction } from '../../../db/transaction.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { ConflictError } from '../../../http/errors.ts';
@@ -10,7 +11,6 @@ import { companies, users } from '../../accounts/tables.ts';
 import { notifyUser } from '../../notifications/service.ts';
 import { lockCompany } from '../../team/company-lock.ts';
 import { recordAuditEntry, type NewAuditEntry } from '../audit/service.ts';
-import { buildWordCondition } from '../search.ts';
 import type { CompanyQuery, OperatorCompany, Suspension } from './schemas.ts';
 
 const FREE_DOWNLOAD_COUNT = 5;
@@ -29,12 +29,22 @@ function listAdmins({ db }: Dependencies, companyIds: string[]) {
     .orderBy(users.createdAt);
 }
 
+/** Each word of `search` must occur in the name or in the credit code. */
+function buildSearchCondition(search: string): SQL | undefined {
+  const words = search.match(/\S+/g) ?? [];
+  return and(
+    ...words.map((word) =>
+      or(buildSubstringCondition(companies.name, word), buildSubstringCondition(companies.creditCode, word)),
+    ),
+  );
+}
+
 export async function searchCompanies(
   dependencies: Dependencies,
   { search, status, cursor, limit }: CompanyQuery,
 ): Promise<Page<OperatorCompany>> {
   const page = buildNewestFirstClauses(companies.createdAt, companies.id, cursor);
-  const isMatch = buildWordCondition(search, companies.name, companies.creditCode);
+  const isMatch = buildSearchCondition(search);
   const rows = await dependencies.db
     .select()
     .from(companies)
