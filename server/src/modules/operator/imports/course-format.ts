@@ -1,6 +1,7 @@
+import { CATEGORY_NAMES } from '../../courses/category-names.ts';
 import { createCoursePlan, type CourseKey } from './course-plan.ts';
 import type { ImportFormat } from './format.ts';
-import { CATEGORY_NAMES, COMPETENCY_NAMES, COURSE_STATUS_NAMES } from './names.ts';
+import { COMPETENCY_NAMES, COURSE_STATUS_NAMES } from './names.ts';
 
 export const COURSE_FORMAT: ImportFormat<CourseKey> = {
   auditAction: 'courses_imported',

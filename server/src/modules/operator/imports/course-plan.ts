@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { LocalizedText } from '../../../domain/language.ts';
+import { CATEGORY_NAMES } from '../../courses/category-names.ts';
 import { courses } from '../../courses/tables.ts';
 import {
   MAX_COURSE_POINTS,
@@ -11,7 +12,7 @@ import {
 } from '../courses/schemas.ts';
 import { deriveCourseId, storeImportedCourse, type ImportedCourse } from './course-storage.ts';
 import type { ImportPlan } from './format.ts';
-import { CATEGORY_NAMES, COMPETENCY_NAMES, COURSE_STATUS_NAMES, indexNames } from './names.ts';
+import { COMPETENCY_NAMES, COURSE_STATUS_NAMES, indexNames } from './names.ts';
 import type { RowReader } from './row-reader.ts';
 
 const DETAIL_KEYS = [

@@ -2,7 +2,6 @@ import { COMPETENCIES, type Competency } from '../../../domain/competency.ts';
 import type { Industry } from '../../../domain/industry.ts';
 import type { LocalizedText } from '../../../domain/language.ts';
 import { getCompetencyDefinition } from '../../../scoring/competency-model.ts';
-import type { CourseCategory } from '../../courses/schemas.ts';
 
 /** Headers and listed values are compared without case, spaces and punctuation. */
 export function normalizeName(name: string): string {
@@ -53,17 +52,6 @@ export const INDUSTRY_NAMES: Record<Industry, LocalizedText> = {
   environment: { en: 'Environment', zh: '环保' },
   mining: { en: 'Mining', zh: '矿业' },
   agriculture: { en: 'Agriculture', zh: '农林牧渔' },
-};
-
-export const CATEGORY_NAMES: Record<CourseCategory, LocalizedText> = {
-  interviewing: { en: 'Interviewing', zh: '面试技巧' },
-  resumes: { en: 'Resumes', zh: '简历求职' },
-  onboarding: { en: 'New employees', zh: '新员工培训' },
-  communication: { en: 'Communication', zh: '沟通表达' },
-  time_management: { en: 'Time management', zh: '时间管理' },
-  workplace_rights: { en: 'Workplace rights', zh: '劳动权益' },
-  working_with_people: { en: 'Working with people', zh: '协作与管理' },
-  professional_skills: { en: 'Professional skills', zh: '职业技能' },
 };
 
 export const COURSE_STATUS_NAMES = {
