@@ -58,7 +58,7 @@ export type ExperienceBand = z.infer<typeof ExperienceBand>;
 
 export const PoolFilters = z.object({
   keyword: z.string().trim().max(60).optional(),
-  positionId: z.uuid().toLowerCase().optional(),
+  positionId: z.uuid().optional(),
   cityCode: CityCode.optional(),
   experience: ExperienceBand.optional(),
   minScore: z.coerce.number().int().min(0).max(100).optional(),

@@ -34,7 +34,10 @@ function buildSearchCondition(search: string): SQL | undefined {
   const words = search.match(/\S+/g) ?? [];
   return and(
     ...words.map((word) =>
-      or(buildSubstringCondition(companies.name, word), buildSubstringCondition(companies.creditCode, word)),
+      or(
+        buildSubstringCondition(companies.name, word),
+        buildSubstringCondition(companies.creditCode, word),
+      ),
     ),
   );
 }

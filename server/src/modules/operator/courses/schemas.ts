@@ -64,9 +64,9 @@ export const OperatorCourseQuery = SearchQuery.extend({
 });
 export type OperatorCourseQuery = z.infer<typeof OperatorCourseQuery>;
 
-export const CourseParams = z.object({ courseId: z.uuid().toLowerCase() });
+export const CourseParams = z.object({ courseId: z.uuid() });
 
-export const LessonParams = CourseParams.extend({ lessonId: z.uuid().toLowerCase() });
+export const LessonParams = CourseParams.extend({ lessonId: z.uuid() });
 export type LessonParams = z.infer<typeof LessonParams>;
 
 export const MediaParams = LessonParams.extend({ language: Language });

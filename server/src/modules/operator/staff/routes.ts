@@ -26,7 +26,7 @@ export const staffRoutes: Route[] = [
     {
       operationId: 'removeStaffMember',
       access: 'operator',
-      params: z.object({ staffId: z.uuid().toLowerCase() }),
+      params: z.object({ staffId: z.uuid() }),
     },
     ({ dependencies, user, params }) => removeStaffMember(dependencies, user.id, params.staffId),
   ),
