@@ -38,7 +38,9 @@ export function useMessageHistory(threadId: string): UseQueryResult<MessageHisto
         });
         // An older page may have been added during the request.
         const current = client.getQueryData<MessageHistory>(queryKey) ?? cached;
-        if (!data.hasMore)
+        // A system message can announce that earlier messages were withheld.
+        const isComplete = !data.hasMore && data.items.every(({ kind }) => kind !== 'system');
+        if (isComplete)
           return { ...current, messages: mergeMessages(current.messages, data.items) };
       }
       const { data } = await listMessages(request);
