@@ -733,6 +733,7 @@ CREATE INDEX "applications_lowest_index" ON "applications" USING btree ("opening
 CREATE INDEX "applications_status_lowest_index" ON "applications" USING btree ("opening_id","status","lowest_score_rank","id");--> statement-breakpoint
 CREATE INDEX "applications_review_lowest_index" ON "applications" USING btree ("opening_id","lowest_score_rank","id") WHERE is_review_pending;--> statement-breakpoint
 CREATE INDEX "questions_position_id_index" ON "questions" USING btree ("position_id");--> statement-breakpoint
+CREATE INDEX "questions_retired_index" ON "questions" USING btree ("position_id","competency","id") WHERE "questions"."is_retired";--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "messages_file_id_index" ON "messages" USING btree ("file_id") WHERE "messages"."file_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_report_id_index" ON "messages" USING btree ("report_id") WHERE "messages"."report_id" is not null;--> statement-breakpoint

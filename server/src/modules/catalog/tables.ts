@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn } from '../../db/columns.ts';
 import type { Competency } from '../../domain/competency.ts';
@@ -44,7 +45,12 @@ export const questions = pgTable(
     /** An operator created or changed the row, so the loader leaves it alone. */
     isEdited: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.positionId)],
+  (table) => [
+    index().on(table.positionId),
+    index('questions_retired_index')
+      .on(table.positionId, table.competency, table.id)
+      .where(sql`${table.isRetired}`),
+  ],
 );
 
 /** One row per kind of bundled content: the hash of its files as last loaded. */
