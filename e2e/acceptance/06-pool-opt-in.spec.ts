@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import * as api from '@spotlit/common/api';
 
 import type { Account } from '../support/accounts';
 import { openApp } from '../support/app';
@@ -42,4 +43,7 @@ test('a candidate appears in search only after opting in', async ({ page, browse
   await expect(page.getByText('Gentle end-of-life care')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Download', exact: true })).toHaveCount(1);
   await expect(page.getByText('Lin Yue')).toHaveCount(0);
+
+  // Every flow searches the same pool.
+  await api.leavePool({ client: candidate.client });
 });

@@ -1,11 +1,14 @@
 import { expect, test } from '@playwright/test';
+import * as api from '@spotlit/common/api';
 
 import { openApp } from '../support/app';
 import { createAdminWithQuota, createPoolMember, submitKeyword } from '../support/pool';
 
 test('quota 1 pays for A, A again is free, and B prompts Buy quota', async ({ page }) => {
-  await createPoolMember({ displayName: 'Ada Chen', skills: ['Fortran'] });
-  await createPoolMember({ displayName: 'Ben Zhou', skills: ['Prolog'] });
+  const members = [
+    await createPoolMember({ displayName: 'Ada Chen', skills: ['Fortran'] }),
+    await createPoolMember({ displayName: 'Ben Zhou', skills: ['Prolog'] }),
+  ];
   await openApp(page, await createAdminWithQuota(1), '/employer/talent');
   const downloadButton = page.getByRole('button', { name: 'Download', exact: true });
 
@@ -26,4 +29,7 @@ test('quota 1 pays for A, A again is free, and B prompts Buy quota', async ({ pa
   await page.getByRole('button', { name: 'Buy quota' }).click();
   await expect(page).toHaveURL(/\/quota$/);
   await expect(page.getByText('Ben Zhou')).toHaveCount(0);
+
+  // Every flow searches the same pool.
+  for (const { client } of members) await api.leavePool({ client });
 });

@@ -31,6 +31,7 @@ export function SwitchRow({
         )}
       </Column>
       <Switch
+        accessible
         aria-label={label}
         value={value}
         disabled={disabled}
