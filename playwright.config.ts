@@ -49,6 +49,8 @@ export default defineConfig({
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  // A flow that passes only on its retry is reported as flaky. Acceptance flows get no retry.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   use: {
@@ -77,7 +79,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'phone', testIgnore: ['e2e/screenshots/**', 'e2e/console/**'] },
+    { name: 'acceptance', testDir: 'e2e/acceptance', retries: 0 },
+    { name: 'phone', testIgnore: ['e2e/acceptance/**', 'e2e/screenshots/**', 'e2e/console/**'] },
     CONSOLE_BUILD_PROJECT,
     { name: 'console', testDir: 'e2e/console', ...CONSOLE_PROJECT_OPTIONS },
   ],

@@ -37,9 +37,9 @@ test('shared reports and saved candidates are accessible', async ({ page }) => {
   const admin = await createAdminWithQuota(1);
   const { client, reportId } = await createPoolMember({
     displayName: 'Ada Lin',
-    skills: ['Fortran'],
+    skills: ['Modula'],
   });
-  await downloadByKeyword(admin, 'Fortran');
+  await downloadByKeyword(admin, 'Modula');
   await api.shareReport({ client, path: { reportId, companyId: admin.user.companyId! } });
 
   for (const path of ['/shared-reports', '/saved-candidates']) {

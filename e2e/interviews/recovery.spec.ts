@@ -82,11 +82,14 @@ test('a recognizer error keeps the video and leaves only that answer unscored', 
 });
 
 test('Retry after the 24 h expiry continues at the first unanswered question', async ({ page }) => {
-  await enterRoom(page);
+  const { client } = await enterRoom(page);
   await recordTake(page, 1000);
-  const transcriptResponse = page.waitForResponse('**/answers/*/transcript');
   await page.getByRole('button', { name: 'Submit answer' }).click();
-  await transcriptResponse;
+  // Scoring restarts the 24 hours, so it must end before the clock moves.
+  const path = { interviewId: getInterviewId(page) };
+  await expect
+    .poll(async () => (await api.getInterview({ client, path })).data.answers[0]?.isAssessed)
+    .toBe(true);
   await callDevRoute('/clock', { advanceMs: EXPIRY_MS });
   await callDevRoute('/cron/expire_interviews', {});
   // Later flows compare the server's times with the browser's.

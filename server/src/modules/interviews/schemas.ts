@@ -101,7 +101,12 @@ export type Take = z.infer<typeof Take>;
 
 export const ChunkQuery = z.object({
   takeId: z.uuid(),
-  offset: z.coerce.number().int().min(0).max(MAX_VIDEO_BYTES),
+  offset: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_VIDEO_BYTES)
+    .meta({ param: { required: true } }),
   /** Hex digest of the chunk. */
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
 });

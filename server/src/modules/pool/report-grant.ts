@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { downloads } from './tables.ts';
@@ -20,7 +20,7 @@ export async function endVideoAccess(
   const rows = await transaction.db
     .update(downloads)
     .set({ reportId: null })
-    .where(and(...conditions))
+    .where(and(isNotNull(downloads.reportId), ...conditions))
     .returning({ id: downloads.id, companyId: downloads.companyId });
   for (const { id, companyId } of rows) publishChange(transaction, { companyId }, 'downloads', id);
 }
