@@ -26,6 +26,11 @@ export function connectRealtime({
     void invalidateTopics(queryClient, [topic]);
   });
   socket.on('signed-out', onSignedOut);
+  // The server's disconnect can overtake its signed-out event, and socket.io does not reconnect after
+  // one by itself. The new handshake then decides whether the session still holds.
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') socket.connect();
+  });
   // A token that was revoked while no socket was open is refused at the handshake.
   socket.on('connect_error', ({ message }) => {
     if (message === 'unauthorized') onSignedOut();
