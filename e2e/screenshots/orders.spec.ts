@@ -61,7 +61,7 @@ test('quota and payment', async ({ page, language, t, capture }) => {
   await page.getByRole('button', { name: t('orders.browse') }).click();
   await waitForText(page, t('services.outsourcing.summary'));
   await capture('services');
-  await page.getByRole('button', { name: t('orders.quota.title') }).click();
+  await page.goto('/quota');
   await waitForText(page, t('orders.quota.choose'));
   await capture('quota');
   await page.getByRole('button', { name: t('orders.continueToPayment') }).click();
