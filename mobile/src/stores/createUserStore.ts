@@ -1,5 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import { deleteEntries, readEntries, writeEntry } from './storageEntries';
 
 interface StoredState {
   /** The number of migrations that the store had when it wrote state. */
@@ -13,11 +14,6 @@ let storedJsonByName = new Map<string, string | null>();
 const storeReloaders: (() => void)[] = [];
 
 const getKeyPrefix = (userId: string) => `user:${userId}:`;
-
-async function getStorageKeys(userId: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(getKeyPrefix(userId)));
-}
 
 /**
  * Creates a zustand store of JSON data that is persisted per user id. It is hydrated before any
@@ -41,7 +37,7 @@ export function createUserStore<State extends object>(
   store.subscribe((state) => {
     if (!activeUserId) return;
     const storedState: StoredState = { version: migrations.length, state };
-    void AsyncStorage.setItem(getKeyPrefix(activeUserId) + name, JSON.stringify(storedState));
+    writeEntry(getKeyPrefix(activeUserId) + name, JSON.stringify(storedState));
   });
   storeReloaders.push(() => store.setState(readStoredState(), true));
   return store;
@@ -53,7 +49,7 @@ export async function loadUserStores(userId: string | null): Promise<void> {
   activeUserId = null;
   storedJsonByName = new Map();
   if (userId) {
-    for (const [key, json] of await AsyncStorage.multiGet(await getStorageKeys(userId))) {
+    for (const [key, json] of await readEntries(getKeyPrefix(userId))) {
       storedJsonByName.set(key.slice(getKeyPrefix(userId).length), json);
     }
   }
@@ -61,6 +57,6 @@ export async function loadUserStores(userId: string | null): Promise<void> {
   activeUserId = userId;
 }
 
-export async function deleteUserStores(userId: string): Promise<void> {
-  await AsyncStorage.multiRemove(await getStorageKeys(userId));
+export function deleteUserStores(userId: string): Promise<void> {
+  return deleteEntries(getKeyPrefix(userId));
 }

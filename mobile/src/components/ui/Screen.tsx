@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { Glow } from './Glow';
-import { OfflineBanner } from './OfflineBanner';
+import { StatusBanners } from './StatusBanners';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -64,7 +64,7 @@ export function Screen({
         style={styles.fill}
       >
         {header}
-        <OfflineBanner />
+        <StatusBanners />
         {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         {scroll ? (
           <ScrollView

@@ -2,13 +2,16 @@ import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { radii, spacing, tones } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { useHasFailedWrites } from '@/stores/storageEntries';
 
 import { Row } from './Flex';
 import { Icon } from './Icon';
+import { Notice } from './Notice';
 import { Text } from './Text';
 
-export function OfflineBanner(): ReactElement | null {
+function OfflineBanner() {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
@@ -21,7 +24,32 @@ export function OfflineBanner(): ReactElement | null {
   );
 }
 
+function StorageBanner() {
+  const { t } = useTranslation();
+  if (!useHasFailedWrites()) return null;
+  return (
+    <View style={styles.notice}>
+      <Notice
+        tone="danger"
+        title={t('common.storageFailedTitle')}
+        message={t('common.storageFailedMessage')}
+      />
+    </View>
+  );
+}
+
+/** The conditions of the device that concern every screen. */
+export function StatusBanners(): ReactElement {
+  return (
+    <>
+      <OfflineBanner />
+      <StorageBanner />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
   banner: {
     marginHorizontal: spacing.screen,
     marginVertical: spacing.xs,
