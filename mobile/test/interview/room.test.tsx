@@ -209,3 +209,26 @@ describe('leaving', () => {
     expect(getPathname()).toBe(INTERVIEW_HREF);
   });
 });
+
+describe('an adjustment of the wall clock during a recording', () => {
+  test('does not change the time left', async () => {
+    await openInterview();
+    await startRecording(10);
+
+    jest.setSystemTime(Date.now() + 3_600_000);
+    await advanceTime(10_000);
+
+    expect(screen.getByText('2:40')).toBeOnTheScreen();
+  });
+
+  test('does not turn an interruption into a take', async () => {
+    const { recording } = await openInterview();
+    await startRecording(10);
+
+    jest.setSystemTime(Date.now() + 3_600_000);
+    recording.interruptRecording();
+    await advanceTime(0);
+
+    expect(screen.queryByRole('button', { name: 'Submit answer' })).toBeNull();
+  });
+});

@@ -101,13 +101,14 @@ export function ReadyControls({
 }
 
 interface RecordingControlsProps {
+  /** On the clock of performance.now(). */
   deadlineMs: number;
   onStop: () => void;
 }
 
 export function RecordingControls({ deadlineMs, onStop }: RecordingControlsProps): ReactElement {
   const { t } = useTranslation();
-  const secondsLeft = useCountdown(deadlineMs);
+  const secondsLeft = useCountdown(deadlineMs, performance);
   return (
     <Row align="flex-end" gap="none">
       <RepeatControl />

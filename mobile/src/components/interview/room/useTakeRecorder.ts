@@ -55,13 +55,14 @@ export function useTakeRecorder({
   async function recordTake(camera: CameraHandle): Promise<void> {
     stopReason.current = null;
     beginAttempt(answerKey);
-    const startMs = Date.now();
+    // The wall clock can be adjusted during a recording.
+    const startMs = performance.now();
     setState({ phase: 'recording', deadlineMs: startMs + MAX_ANSWER_SECONDS * 1000 });
     // A failed recording stays stored as an interrupted attempt, which the Room explains.
     const video = await camera.record(MAX_ANSWER_SECONDS).catch(() => null);
     if (!video) return;
 
-    const durationSeconds = Math.min(MAX_ANSWER_SECONDS, (Date.now() - startMs) / 1000);
+    const durationSeconds = Math.min(MAX_ANSWER_SECONDS, (performance.now() - startMs) / 1000);
     const hasReachedLimit = durationSeconds >= MAX_ANSWER_SECONDS - LIMIT_TOLERANCE_SECONDS;
     const isComplete = stopReason.current ? stopReason.current === 'candidate' : hasReachedLimit;
     if (!isComplete) return devices.files.deleteFile(video);
