@@ -33,7 +33,7 @@ async function pickFile(accept: string): Promise<LocalFile | null> {
 export const files: Files = {
   pickDocument: (mimeTypes = []) => pickFile(mimeTypes.join(',')),
   pickImage: () => pickFile('image/*'),
-  readBytes: async (file) => new Uint8Array(await (await readBlob(file)).arrayBuffer()),
+  readBlob,
   async persistFile(file, userId) {
     const location = `${userId}/${crypto.randomUUID()}`;
     await set(location, await readBlob(file), blobStore);

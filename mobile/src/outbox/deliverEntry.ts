@@ -25,8 +25,7 @@ async function requestSend(
   const { data } = await sendFileMessage({
     path,
     query: { name: content.file.name, contentType: content.file.mimeType },
-    // The generated type is Blob, which React Native cannot build from bytes. axios takes either.
-    body: (await files.readBytes(content.file)) as unknown as Blob,
+    body: await files.readBlob(content.file),
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => useUploadProgress.setState({ [id]: progress }),
   });

@@ -25,10 +25,6 @@ export function getRequestOptions({ signal }: QueueContext): RequestOptions {
   return { signal, timeout: REQUEST_TIMEOUT_MS };
 }
 
-export function getTransferOptions(
-  { signal }: QueueContext,
-  bytes: Uint8Array<ArrayBuffer>,
-): RequestOptions & { body: Blob } {
-  // The generated type names Blob, which React Native cannot build from bytes. axios accepts both.
-  return { signal, timeout: TRANSFER_TIMEOUT_MS, body: bytes as unknown as Blob };
+export function getTransferOptions({ signal }: QueueContext): RequestOptions {
+  return { signal, timeout: TRANSFER_TIMEOUT_MS };
 }

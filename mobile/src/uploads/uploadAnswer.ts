@@ -80,7 +80,8 @@ async function sendThumbnail(context: QueueContext, { key, take }: QueuedTake): 
   if (!take.thumbnail || !(await context.recording.answerFiles.hasFile(take.thumbnail))) return;
   try {
     await uploadThumbnail({
-      ...getTransferOptions(context, await context.files.readBytes(take.thumbnail)),
+      ...getTransferOptions(context),
+      body: await context.files.readBlob(take.thumbnail),
       path: { answerId: key.answerId },
       query: { takeId: take.takeId },
     });
@@ -99,7 +100,9 @@ async function sendChunk(
   const bytes = await context.recording.answerFiles.readChunk(take.video, offset, length);
   try {
     const { data } = await uploadVideoChunk({
-      ...getTransferOptions(context, bytes),
+      ...getTransferOptions(context),
+      // React Native cannot build a Blob from bytes, and axios accepts either.
+      body: bytes as unknown as Blob,
       path: { answerId: key.answerId },
       query: { takeId: take.takeId, offset, sha256: await computeSha256(bytes) },
     });

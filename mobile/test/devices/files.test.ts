@@ -39,13 +39,13 @@ test('gives a persisted file a relative location', async () => {
   expect(copy.location).toMatch(/^users\/user-id\/files\/[\w-]+\.pdf$/);
 });
 
-test('reads a persisted file after the picked one is purged', async () => {
+test('keeps a persisted file after the picked one is purged', async () => {
   const picked = await pickDocument();
   const copy = await files.persistFile(picked, 'user-id');
 
   await files.deleteFile(picked);
 
-  expect([...(await files.readBytes(copy))]).toEqual([1, 2, 3]);
+  expect([...(await new File(Paths.document, copy.location).bytes())]).toEqual([1, 2, 3]);
 });
 
 test('deletes the files of one user only', async () => {
@@ -56,4 +56,29 @@ test('deletes the files of one user only', async () => {
 
   expect(new File(Paths.document, deleted.location).exists).toBe(false);
   expect(new File(Paths.document, kept.location).exists).toBe(true);
+});
+
+describe('readBlob', () => {
+  const blob = new Blob(['content']);
+
+  function stubRequest(event: 'onload' | 'onerror') {
+    const request = { open: jest.fn(), send: () => request[event](), response: blob };
+    globalThis.XMLHttpRequest = jest.fn(() => request);
+    return request;
+  }
+
+  test("requests the file's URI as a native Blob", async () => {
+    const request = stubRequest('onload');
+    const file = await pickDocument();
+
+    expect(await files.readBlob(file)).toBe(blob);
+    expect(request.open).toHaveBeenCalledWith('GET', file.location);
+    expect(request.responseType).toBe('blob');
+  });
+
+  test('rejects if the file cannot be read', async () => {
+    stubRequest('onerror');
+
+    await expect(files.readBlob(await pickDocument())).rejects.toThrow('cannot be read');
+  });
 });

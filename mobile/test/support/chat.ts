@@ -51,7 +51,7 @@ export function stubThread(overrides: Partial<Thread> = {}) {
   }
 
   function acceptMessage({ path, body }: RecordedRequest): Message {
-    const { text = null } = body as { text?: string };
+    const text = body instanceof Blob ? null : ((body as { text?: string }).text ?? null);
     return addMessage({ id: path.messageId, sender: thread.owner, text });
   }
 

@@ -44,12 +44,10 @@ export function NameListFileRow({ openingId, onPreview }: NameListFileRowProps):
     }
     setFailure(undefined);
     try {
-      // The generated type names Blob, which React Native cannot build from bytes. axios sends both.
-      const body = (await files.readBytes(file)) as unknown as Blob;
       onPreview(
         await previewFile.mutateAsync({
           path: { openingId },
-          body,
+          body: await files.readBlob(file),
           timeout: NAME_LIST_LIMITS.uploadTimeoutMs,
         }),
       );

@@ -43,8 +43,7 @@ export function ExpertOrderActions({ order }: { order: Order }): ReactElement {
     await deliverReport.mutateAsync({
       path: { orderId: order.id },
       query: { name: file.name, contentType: file.mimeType },
-      // The generated type is Blob, which React Native cannot build from bytes. axios takes either.
-      body: (await files.readBytes(file)) as unknown as Blob,
+      body: await files.readBlob(file),
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) => setUploadProgress(progress),
     });

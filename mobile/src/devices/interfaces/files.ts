@@ -11,8 +11,8 @@ export interface Files {
   /** Resolves to null if the user cancels. The file may be purged unless it is persisted. */
   pickDocument(mimeTypes?: string[]): Promise<LocalFile | null>;
   pickImage(): Promise<LocalFile | null>;
-  /** The result spans its whole buffer, so it can be sent as a request body. */
-  readBytes(file: LocalFile): Promise<Uint8Array<ArrayBuffer>>;
+  /** For a request body. The bytes do not pass through JavaScript. */
+  readBlob(file: LocalFile): Promise<Blob>;
   /** Returns a copy that survives restarts and app updates. */
   persistFile(file: LocalFile, userId: string): Promise<LocalFile>;
   getDisplayUri(file: LocalFile): Promise<string>;

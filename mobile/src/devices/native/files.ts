@@ -25,6 +25,21 @@ export function describeFile(uri: string, name?: string | null, mimeType?: strin
   };
 }
 
+/**
+ * Only XMLHttpRequest yields React Native's own Blob, which stays in native memory. A typed array
+ * as a request body is encoded as base64 on the JavaScript thread.
+ */
+function readBlob(file: LocalFile): Promise<Blob> {
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open('GET', resolveFile(file).uri);
+    request.responseType = 'blob';
+    request.onload = () => resolve(request.response);
+    request.onerror = () => reject(new Error(`file ${file.location} cannot be read`));
+    request.send();
+  });
+}
+
 export const files: Files = {
   async pickDocument(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
@@ -43,7 +58,7 @@ export const files: Files = {
     return asset ? describeFile(asset.uri, asset.fileName, asset.mimeType) : null;
   },
 
-  readBytes: (file) => resolveFile(file).bytes(),
+  readBlob,
 
   async persistFile(file, userId) {
     const directoryPath = getUserDirectoryPath(userId);

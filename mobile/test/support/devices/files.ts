@@ -4,7 +4,7 @@ export function createFakeFiles() {
   return {
     pickDocument: jest.fn(async (): Promise<LocalFile | null> => null),
     pickImage: jest.fn(async (): Promise<LocalFile | null> => null),
-    readBytes: jest.fn(async (file: LocalFile) => new Uint8Array(file.size)),
+    readBlob: jest.fn(async (file: LocalFile) => new Blob([new Uint8Array(file.size)])),
     persistFile: jest.fn(async (file: LocalFile, userId: string) => ({
       ...file,
       location: `${userId}/${file.name}`,
