@@ -6,12 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Interview, Position } from '../api/generated';
+import type { Interview } from '../api/generated';
 import {
   deleteInterviewMutation,
   getInterviewOptions,
   getInterviewQueryKey,
-  getPositionOptions,
   startOpeningInterviewMutation,
   startPracticeInterviewMutation,
 } from '../api/generated/@tanstack/react-query.gen';
@@ -24,10 +23,6 @@ export function cacheInterview(queryClient: QueryClient, interview: Interview): 
 
 export function useInterview(interviewId: string): UseQueryResult<Interview> {
   return useQuery(getInterviewOptions({ path: { interviewId } }));
-}
-
-export function usePosition(positionId: string): UseQueryResult<Position> {
-  return useQuery(getPositionOptions({ path: { positionId } }));
 }
 
 export function useStartPracticeInterview(): ApiMutation<typeof startPracticeInterviewMutation> {

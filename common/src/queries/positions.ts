@@ -5,8 +5,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { listPositions, type CompetencyDefinition, type PositionSummary } from '../api/generated';
 import {
+  listPositions,
+  type CompetencyDefinition,
+  type Position,
+  type PositionSummary,
+} from '../api/generated';
+import {
+  getPositionOptions,
   listCompetenciesOptions,
   listPositionsQueryKey,
   listRecentPositionsOptions,
@@ -42,6 +48,10 @@ export function getPositionListOptions(): UseQueryOptions<PositionList, Error, P
     staleTime: CATALOG_STALE_MS,
     structuralSharing: false,
   };
+}
+
+export function usePosition(positionId: string): UseQueryResult<Position> {
+  return useQuery(getPositionOptions({ path: { positionId } }));
 }
 
 export function useRecentPositions(): UseQueryResult<PositionSummary[]> {

@@ -6,10 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CountryPicker } from '@/components/auth/CountryPicker';
 import { LegalAgreement } from '@/components/settings/LegalAgreement';
-import { Button } from '@/components/ui/Button';
-import { Header } from '@/components/ui/Header';
-import { Intro } from '@/components/ui/Intro';
-import { Screen } from '@/components/ui/Screen';
+import { StepScreen } from '@/components/ui/StepScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useSendCode } from '@/hooks/useSendCode';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -35,18 +32,15 @@ export default function SignInScreen(): ReactElement {
   });
 
   return (
-    <Screen
-      glow
-      header={<Header />}
-      footer={
-        <Button
-          title={t('auth.phone.submit')}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+    <StepScreen
+      title={t('auth.phone.title')}
+      description={t(`auth.phone.${role}`)}
+      submitButton={{
+        title: t('auth.phone.submit'),
+        loading: form.isSubmitting,
+        onPress: form.submitForm,
+      }}
     >
-      <Intro title={t('auth.phone.title')} description={t(`auth.phone.${role}`)} />
       <TextField
         autoFocus
         label={t('auth.phone.label')}
@@ -65,6 +59,6 @@ export default function SignInScreen(): ReactElement {
         }
       />
       <LegalAgreement />
-    </Screen>
+    </StepScreen>
   );
 }

@@ -6,10 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CODE_LENGTH, CodeInput } from '@/components/auth/CodeInput';
 import { ResendButton } from '@/components/auth/ResendButton';
-import { Button } from '@/components/ui/Button';
-import { Header } from '@/components/ui/Header';
-import { Intro } from '@/components/ui/Intro';
-import { Screen } from '@/components/ui/Screen';
+import { StepScreen } from '@/components/ui/StepScreen';
 import { showToast } from '@/components/ui/toast';
 import { useSendCode } from '@/hooks/useSendCode';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -55,24 +52,18 @@ export default function VerifyScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      glow
-      header={<Header />}
-      footer={
-        <Button
-          title={t('auth.code.submit')}
-          disabled={code.length < CODE_LENGTH}
-          loading={isSubmitting}
-          onPress={() => submitCode(code)}
-        />
-      }
+    <StepScreen
+      title={t('auth.code.title')}
+      description={t('auth.code.description', { phone: formatPhone(phone) })}
+      submitButton={{
+        title: t('auth.code.submit'),
+        disabled: code.length < CODE_LENGTH,
+        loading: isSubmitting,
+        onPress: () => submitCode(code),
+      }}
     >
-      <Intro
-        title={t('auth.code.title')}
-        description={t('auth.code.description', { phone: formatPhone(phone) })}
-      />
       <CodeInput label={t('auth.code.label')} value={code} error={error} onChange={changeCode} />
       <ResendButton key={resendAtMs} resendAtMs={resendAtMs} onPress={resendCode} />
-    </Screen>
+    </StepScreen>
   );
 }

@@ -15,9 +15,9 @@ import { useLanguage } from '@/i18n/language';
 import { FLEXIBLE_COLUMN, TwoLineCell } from '../components/cells';
 import { FilterSelect } from '../components/FilterSelect';
 import { NoMatches } from '../components/NoMatches';
-import { StatusTabs } from '../components/StatusTabs';
 import { Toolbar } from '../components/Toolbar';
 import { useSearch } from '../components/useSearch';
+import { CatalogStatusTabs, type CatalogStatus } from './CatalogStatusTabs';
 import { PositionDialog } from './PositionDialog';
 
 export function PositionsPage(): ReactElement {
@@ -27,7 +27,7 @@ export function PositionsPage(): ReactElement {
   const { formatNumber } = useFormatter();
   const { search, fieldProps } = useSearch();
   const [industry, setIndustry] = useState<Industry>();
-  const [status, setStatus] = useState<'active' | 'retired'>('active');
+  const [status, setStatus] = useState<CatalogStatus>('active');
   const [isAdding, setIsAdding] = useState(false);
   const query = useOperatorPositions({ search, industry, status, limit: 50 });
 
@@ -83,11 +83,7 @@ export function PositionsPage(): ReactElement {
           value={industry}
           onChange={setIndustry}
         />
-        <StatusTabs
-          labels={t('operator.catalog.statuses', { returnObjects: true })}
-          value={status}
-          onChange={setStatus}
-        />
+        <CatalogStatusTabs value={status} onChange={setStatus} />
       </Toolbar>
       <PagedTable
         label={t('operator.nav.positions')}

@@ -17,9 +17,9 @@ import { useLanguage } from '@/i18n/language';
 import { createActionsColumn, FLEXIBLE_COLUMN, LocalizedCell } from '../components/cells';
 import { FilterSelect } from '../components/FilterSelect';
 import { NoMatches } from '../components/NoMatches';
-import { StatusTabs } from '../components/StatusTabs';
 import { Toolbar } from '../components/Toolbar';
 import { useSearch } from '../components/useSearch';
+import { CatalogStatusTabs, type CatalogStatus } from './CatalogStatusTabs';
 import { QuestionDialog } from './QuestionDialog';
 
 /** Lists the bank of one position, or without `positionId` the banks of all. */
@@ -28,7 +28,7 @@ export function QuestionList({ positionId }: { positionId?: string }): ReactElem
   const language = useLanguage();
   const { search, fieldProps } = useSearch();
   const [competency, setCompetency] = useState<Competency>();
-  const [status, setStatus] = useState<'active' | 'retired'>('active');
+  const [status, setStatus] = useState<CatalogStatus>('active');
   const [editedQuestion, setEditedQuestion] = useState<OperatorQuestion>();
   const query = useOperatorQuestions({ positionId, search, competency, status, limit: 50 });
   const { mutate } = useSetQuestionRetired();
@@ -94,11 +94,7 @@ export function QuestionList({ positionId }: { positionId?: string }): ReactElem
           value={competency}
           onChange={setCompetency}
         />
-        <StatusTabs
-          labels={t('operator.catalog.statuses', { returnObjects: true })}
-          value={status}
-          onChange={setStatus}
-        />
+        <CatalogStatusTabs value={status} onChange={setStatus} />
       </Toolbar>
       <PagedTable
         label={t('operator.nav.questions')}

@@ -7,10 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Header } from '@/components/ui/Header';
-import { Intro } from '@/components/ui/Intro';
-import { Screen } from '@/components/ui/Screen';
+import { StepScreen } from '@/components/ui/StepScreen';
 import { TextField } from '@/components/ui/TextField';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
@@ -32,18 +29,15 @@ export default function EnterInviteCodeScreen(): ReactElement {
   });
 
   return (
-    <Screen
-      glow
-      header={<Header />}
-      footer={
-        <Button
-          title={t('common.continue')}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+    <StepScreen
+      title={t('invitations.code.title')}
+      description={t('invitations.code.description')}
+      submitButton={{
+        title: t('common.continue'),
+        loading: form.isSubmitting,
+        onPress: form.submitForm,
+      }}
     >
-      <Intro title={t('invitations.code.title')} description={t('invitations.code.description')} />
       <TextField
         autoFocus
         label={t('invitations.code.label')}
@@ -58,7 +52,7 @@ export default function EnterInviteCodeScreen(): ReactElement {
         enterKeyHint="go"
         style={styles.code}
       />
-    </Screen>
+    </StepScreen>
   );
 }
 

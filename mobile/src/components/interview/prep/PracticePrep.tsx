@@ -1,5 +1,6 @@
 import { PRACTICE_QUESTION_COUNTS } from '@spotlit/common/interviews';
-import { usePosition, useStartPracticeInterview } from '@spotlit/common/queries/interviews';
+import { useStartPracticeInterview } from '@spotlit/common/queries/interviews';
+import { usePosition } from '@spotlit/common/queries/positions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
