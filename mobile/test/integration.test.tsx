@@ -16,8 +16,8 @@ const timedOutDelivery = {
   createdAt: '2027-01-01T00:00:00Z',
 };
 
-async function openIntegration({ clientId = null, deliveries = [] } = {}) {
-  stubApi('getIntegration', { apiUrl: API_URL, clientId, webhookUrl: null });
+async function openIntegration({ clientId = null, isSecretRevoked = false, deliveries = [] } = {}) {
+  stubApi('getIntegration', { apiUrl: API_URL, clientId, isSecretRevoked, webhookUrl: null });
   stubApi('listWebhookDeliveries', { items: deliveries, nextCursor: null });
   await renderRoute('/integration', { user: admin });
   await screen.findByLabelText('Webhook address');
@@ -45,6 +45,21 @@ test('replaces no secret if the admin cancels', async () => {
   await pressButton('Cancel');
 
   expect(getRequests('issueApiSecret')).toEqual([]);
+});
+
+test('explains a revoked secret', async () => {
+  await openIntegration({ clientId: 'client_1', isSecretRevoked: true });
+
+  expect(screen.getByText(/a former admin may still have it/)).toBeOnTheScreen();
+});
+
+test('replaces a revoked secret without a confirmation', async () => {
+  stubApi('issueApiSecret', { secret: 'sk_new' });
+  await openIntegration({ clientId: 'client_1', isSecretRevoked: true });
+
+  await pressButton('Replace secret');
+
+  expect(await screen.findByText('sk_new')).toBeOnTheScreen();
 });
 
 test('shows why a webhook address was refused', async () => {

@@ -9,6 +9,7 @@ import type { ExpertColleague, ListExpertQueueResponse, ThreadType } from '../ap
 import {
   claimThreadMutation,
   closeThreadMutation,
+  countExpertQueueOptions,
   handOverThreadMutation,
   listExpertColleaguesOptions,
   listExpertQueueInfiniteOptions,
@@ -20,6 +21,10 @@ export function useExpertQueue(type: ThreadType | undefined): PagedQuery<ListExp
     ...listExpertQueueInfiniteOptions({ query: { type } }),
     ...cursorPagination,
   });
+}
+
+export function useQueuedThreadCount(): number {
+  return useQuery(countExpertQueueOptions()).data?.queuedCount ?? 0;
 }
 
 export function useExpertColleagues(): UseQueryResult<ExpertColleague[]> {

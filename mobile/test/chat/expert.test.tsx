@@ -27,6 +27,14 @@ test('says when the queue is empty', async () => {
   expect(await screen.findByText('Nobody is waiting')).toBeOnTheScreen();
 });
 
+test('counts the whole queue on its tab, beyond the first page', async () => {
+  stubApi('countExpertQueue', { queuedCount: 47 });
+
+  await openQueue();
+
+  expect(await screen.findByText('47')).toBeOnTheScreen();
+});
+
 test('marks a priority item', async () => {
   await openQueue();
 

@@ -30,6 +30,15 @@ const getIds = (page) => page.items.map((item) => item.id);
 const handOver = (expert, thread, expertId) =>
   request(expert).post(`/threads/${thread.id}/handover`).send({ expertId });
 
+test('counts the unclaimed threads beyond the first page', async () => {
+  await createConversation();
+  for (let index = 0; index < 25; index += 1) await askExpert(await createCandidate());
+
+  const body = await getBody(request(await createExpert()).get('/expert/queue/count'));
+
+  expect(body).toEqual({ queuedCount: 25 });
+});
+
 test('pages through priority items first, then the oldest', async () => {
   const candidate = await createCandidate();
   const firstQuestion = await askExpert(candidate);

@@ -12,6 +12,7 @@ import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/stores/session';
 
 import { RoleOptions } from './RoleOptions';
@@ -51,6 +52,11 @@ function MemberForm({ member, name, isSelf, onDone }: MemberFormProps) {
   return (
     <>
       <RoleOptions value={role} onChange={setRole} />
+      {member.role === 'employer_admin' && (
+        <Text variant="small" color="muted">
+          {t('company.team.adminLossHint')}
+        </Text>
+      )}
       <Column gap="sm">
         <Button
           title={t('company.team.saveRole')}

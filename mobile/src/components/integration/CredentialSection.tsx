@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 
 import { CopyableValue } from './CopyableValue';
 import { SecretSheet, useConfirmRotation } from './SecretSheet';
@@ -14,19 +15,21 @@ export function CredentialSection({ integration }: { integration: Integration })
   const { t } = useTranslation();
   const confirmRotation = useConfirmRotation();
   const issueSecret = useIssueApiSecret();
-  const { apiUrl, clientId } = integration;
+  const { apiUrl, clientId, isSecretRevoked } = integration;
+  const isActive = clientId !== null && !isSecretRevoked;
 
   async function createOrRotateSecret(): Promise<void> {
-    if (clientId === null || (await confirmRotation())) await issueSecret.mutateAsync({});
+    if (!isActive || (await confirmRotation())) await issueSecret.mutateAsync({});
   }
 
   return (
     <SetupCard
       icon="key"
-      isActive={clientId !== null}
+      isActive={isActive}
       title={t('integration.credential.title')}
       description={t('integration.credential.description')}
     >
+      {isSecretRevoked && <Notice tone="warning" message={t('integration.credential.revoked')} />}
       {clientId !== null && (
         <>
           <Divider />
@@ -36,8 +39,8 @@ export function CredentialSection({ integration }: { integration: Integration })
         </>
       )}
       <Button
-        variant={clientId === null ? 'primary' : 'secondary'}
-        size={clientId === null ? 'large' : 'small'}
+        variant={isActive ? 'secondary' : 'primary'}
+        size={isActive ? 'small' : 'large'}
         icon="key-outline"
         title={t(
           clientId === null ? 'integration.credential.create' : 'integration.credential.rotate',

@@ -109,6 +109,8 @@ export const company = defineTranslations({
       remove: 'Remove from team',
       removeTitle: 'Remove {{name}}?',
       removeMessage: 'They are signed out and lose access at once. Their notes and decisions stay.',
+      adminLossHint:
+        'When someone stops being an admin, the API secret and webhook that they set up stop working.',
       leave: 'Leave company',
       leaveTitle: 'Leave this company?',
       leaveMessage: 'You’ll be signed out, and will need a new seat to come back.',
@@ -219,6 +221,7 @@ export const company = defineTranslations({
       remove: '移出团队',
       removeTitle: '移除 {{name}}？',
       removeMessage: '对方会立即退出登录并失去访问权限，其备注和决定会保留。',
+      adminLossHint: '成员不再担任管理员时，由其设置的 API 密钥和事件回调会随即失效。',
       leave: '退出公司',
       leaveTitle: '退出该公司？',
       leaveMessage: '你将退出登录，再次加入需要管理员重新添加席位。',

@@ -16,6 +16,8 @@ export const integration = defineTranslations({
       clientId: 'Client ID',
       create: 'Create credential',
       rotate: 'Replace secret',
+      revoked:
+        'The secret stopped working because a former admin may still have it. Replace it, and give the new one to your system.',
       secretTitle: 'API secret',
     },
     webhook: {
@@ -74,6 +76,7 @@ export const integration = defineTranslations({
       clientId: '客户端 ID',
       create: '创建凭证',
       rotate: '更换密钥',
+      revoked: '前管理员可能仍持有密钥，因此密钥已失效。请更换密钥，并更新到你的系统。',
       secretTitle: 'API 密钥',
     },
     webhook: {

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
@@ -13,6 +13,14 @@ export async function getCompany({ db }: Dependencies, companyId: string | null)
   if (companyId === null) throw new NotFoundError('company');
   const rows = await db.select().from(companies).where(eq(companies.id, companyId));
   return getRowOrNotFound(rows, 'company');
+}
+
+export async function listAdminIds({ db }: Dependencies, companyId: string): Promise<string[]> {
+  const admins = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.companyId, companyId), eq(users.role, 'employer_admin')));
+  return admins.map(({ id }) => id);
 }
 
 /** Makes `userId` the admin. A repeated request returns the company that the first one created. */

@@ -1,5 +1,6 @@
 import { and, count, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildPage, CursorTime, decodeCursor, type Page } from '../../http/pagination.ts';
 import { companies, users } from '../accounts/tables.ts';
@@ -8,11 +9,15 @@ import { threads } from '../chat/tables.ts';
 import type { Colleague, QueueItem } from './schemas.ts';
 
 const MAX_COLLEAGUE_COUNT = 200;
+/** The badge shows "99+", so counting further would only slow the request. */
+const MAX_QUEUED_COUNT = 100;
 
 const QueueCursor = z.tuple([z.boolean(), CursorTime, z.uuid()]);
 
 // Negated so that every column of the sort key ascends, as in threads_queue_index.
 const isOrdinary = sql`(not ${threads.isPriority})`;
+
+const isQueued = and(isNull(threads.expertId), isNull(threads.closedAt));
 
 export const isActiveExpert = and(
   eq(users.accountType, 'staff'),
@@ -46,8 +51,7 @@ export async function listQueue(
     .leftJoin(companies, eq(companies.id, threads.companyId))
     .where(
       and(
-        isNull(threads.expertId),
-        isNull(threads.closedAt),
+        isQueued,
         type && eq(threads.type, type),
         cursor === undefined ? undefined : buildCursorCondition(cursor),
       ),
@@ -55,6 +59,16 @@ export async function listQueue(
     .orderBy(isOrdinary, threads.createdAt, threads.id)
     .limit(limit + 1);
   return buildPage(rows, limit, (row) => [!row.isPriority, row.createdAt, row.id]);
+}
+
+export async function countQueue({ db }: Dependencies): Promise<{ queuedCount: number }> {
+  const queuedThreads = db
+    .select({ id: threads.id })
+    .from(threads)
+    .where(isQueued)
+    .limit(MAX_QUEUED_COUNT)
+    .as('queued');
+  return getOnlyRow(await db.select({ queuedCount: count() }).from(queuedThreads));
 }
 
 export function listColleagues({ db }: Dependencies, expertId: string): Promise<Colleague[]> {

@@ -3,7 +3,7 @@ import { createPageSchema } from '../../http/pagination.ts';
 import { api, type Route } from '../../http/route.ts';
 import { ThreadParams, ThreadQuery } from '../chat/schemas.ts';
 import { claimThread, closeThread, handOverThread } from './assignment.ts';
-import { listColleagues, listQueue } from './queue.ts';
+import { countQueue, listColleagues, listQueue } from './queue.ts';
 import { Colleague, Handover, QueueItem } from './schemas.ts';
 
 export const expertRoutes: Route[] = [
@@ -17,6 +17,16 @@ export const expertRoutes: Route[] = [
       response: createPageSchema(QueueItem),
     },
     ({ dependencies, query }) => listQueue(dependencies, query),
+  ),
+  api.get(
+    '/expert/queue/count',
+    {
+      operationId: 'countExpertQueue',
+      access: 'expert',
+      topics: ['queue'],
+      response: z.object({ queuedCount: z.int() }),
+    },
+    ({ dependencies }) => countQueue(dependencies),
   ),
   api.get(
     '/expert/colleagues',

@@ -19,12 +19,12 @@ export const integrationRoutes: Route[] = [
   api.post(
     '/integration/api-secret',
     { operationId: 'issueApiSecret', access: 'companyAdmin', response: IssuedSecret },
-    ({ dependencies, user }) => issueApiSecret(dependencies, user.companyId),
+    ({ dependencies, user }) => issueApiSecret(dependencies, user),
   ),
   api.post(
     '/integration/webhook-secret',
     { operationId: 'issueWebhookSecret', access: 'companyAdmin', response: IssuedSecret },
-    ({ dependencies, user }) => issueWebhookSecret(dependencies, user.companyId),
+    ({ dependencies, user }) => issueWebhookSecret(dependencies, user),
   ),
   api.put(
     '/integration/webhook',
@@ -34,7 +34,7 @@ export const integrationRoutes: Route[] = [
       body: WebhookUrlRequest,
       response: z.object({ secret: z.string().optional() }),
     },
-    ({ dependencies, user, body }) => setWebhookUrl(dependencies, user.companyId, body.url),
+    ({ dependencies, user, body }) => setWebhookUrl(dependencies, user, body.url),
   ),
   api.post(
     '/integration/test-events',

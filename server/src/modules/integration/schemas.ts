@@ -32,6 +32,8 @@ export const Integration = z
     apiUrl: z.string(),
     /** Null until the credential is created. */
     clientId: z.string().nullable(),
+    /** True from when the admin who issued the secret loses that role until it is replaced. */
+    isSecretRevoked: z.boolean(),
     webhookUrl: z.string().nullable(),
   })
   .meta({ id: 'Integration' });

@@ -1,6 +1,6 @@
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn } from '../../db/columns.ts';
-import { companies } from '../accounts/tables.ts';
+import { companies, users } from '../accounts/tables.ts';
 import type { WebhookAttempt, WebhookDelivery, WebhookEventType } from './schemas.ts';
 
 export const integrations = pgTable('integrations', {
@@ -8,10 +8,15 @@ export const integrations = pgTable('integrations', {
     .primaryKey()
     .references(() => companies.id),
   clientId: text().unique('integrations_client_id_unique'),
+  /** Null until the credential is created, and after its secret is revoked. */
   secretHash: text(),
   webhookUrl: text(),
   /** Encrypted, not hashed, because each delivery is signed with it. */
   encryptedWebhookSecret: text(),
+  // The admin who last set each value. Null for a value from a release that did not record it.
+  secretAuthorId: uuid().references(() => users.id),
+  webhookUrlAuthorId: uuid().references(() => users.id),
+  webhookSecretAuthorId: uuid().references(() => users.id),
 });
 
 export const webhookDeliveries = pgTable(

@@ -5,6 +5,7 @@ import { ConflictError, getRowOrNotFound } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { getCompany } from '../accounts/companies.ts';
+import { listAdminIds } from '../accounts/companies.ts';
 import { parseCreditCode } from '../accounts/credit-code.ts';
 import type { User } from '../accounts/schemas.ts';
 import { companies, companySummaryColumns, users } from '../accounts/tables.ts';
@@ -54,18 +55,8 @@ async function getClaimedCompany(dependencies: Dependencies, user: User, creditC
 
 /** The text names nobody, because any stranger can send a request and it can go by SMS. */
 async function notifyJoinRequested(transaction: Dependencies, companyId: string): Promise<void> {
-  const admins = await transaction.db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(
-        eq(users.companyId, companyId),
-        eq(users.role, 'employer_admin'),
-        isNull(users.deletedAt),
-      ),
-    );
-  for (const admin of admins) {
-    await notifyUser(transaction, admin.id, {
+  for (const adminId of await listAdminIds(transaction, companyId)) {
+    await notifyUser(transaction, adminId, {
       category: 'hiring',
       title: { en: 'Request to join your team', zh: '有人申请加入团队' },
       body: { en: 'Open Team to approve or decline it.', zh: '请在“团队”页面同意或拒绝。' },

@@ -5,10 +5,11 @@ import type { CompanyPrincipal } from '../../http/access.ts';
 import { ConflictError, getRowOrNotFound } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { subscribeToCompany } from '../../realtime/connections.ts';
-import { getCompany } from '../accounts/companies.ts';
+import { getCompany, listAdminIds } from '../accounts/companies.ts';
 import { lockUser } from '../accounts/service.ts';
 import { revokeUserSessions } from '../accounts/sessions.ts';
 import { users } from '../accounts/tables.ts';
+import { revokeIntegrationAccess } from '../integration/revocation.ts';
 import { notifications } from '../notifications/tables.ts';
 import { lockCompany } from './company-lock.ts';
 import type { Team, TeamRole } from './schemas.ts';
@@ -120,22 +121,19 @@ async function updateMember(
 ): Promise<void> {
   const { db } = transaction;
   await lockCompany(transaction, companyId);
-  const isMember = and(eq(users.companyId, companyId), isNull(users.deletedAt));
   const member = getRowOrNotFound(
     await db
       .select()
       .from(users)
-      .where(and(isMember, eq(users.id, userId))),
+      .where(and(eq(users.id, userId), eq(users.companyId, companyId))),
     'member',
   );
-  if (member.role === 'employer_admin' && changes.role !== 'employer_admin') {
-    const otherAdminCount = await db.$count(
-      users,
-      and(isMember, eq(users.role, 'employer_admin'), ne(users.id, userId)),
-    );
-    if (otherAdminCount === 0) await replaceLastAdmin(transaction, companyId, userId);
+  const losesAdminRole = member.role === 'employer_admin' && changes.role !== 'employer_admin';
+  if (losesAdminRole && (await listAdminIds(transaction, companyId)).length === 1) {
+    await replaceLastAdmin(transaction, companyId, userId);
   }
   await db.update(users).set(changes).where(eq(users.id, userId));
+  if (losesAdminRole) await revokeIntegrationAccess(transaction, companyId, userId);
   publishChange(transaction, { companyId }, 'company');
 }
 

@@ -1,5 +1,5 @@
 import { useUnreadMessageCount } from '@spotlit/common/queries/chat';
-import { useExpertQueue } from '@spotlit/common/queries/experts';
+import { useQueuedThreadCount } from '@spotlit/common/queries/experts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,7 @@ import { RoleTabs } from '@/components/navigation/RoleTabs';
 export default function ExpertTabsLayout(): ReactElement {
   const { t } = useTranslation();
   const unreadCount = useUnreadMessageCount();
-  const queuedCount = useExpertQueue(undefined).data?.pages[0]?.items.length;
+  const queuedCount = useQueuedThreadCount();
   return (
     <RoleTabs
       tabs={[
