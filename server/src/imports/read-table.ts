@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import { BadRequestError, TooLargeError } from '../http/errors.ts';
 import { readDelimitedRows } from './read-delimited.ts';
 import { readWorkbookRows } from './read-workbook.ts';
@@ -9,7 +9,16 @@ export const MAX_IMPORT_BYTES = 50 * 2 ** 20;
 export const MAX_IMPORT_ROW_COUNT = 200_000;
 
 const ROWS_PER_TURN = 200;
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'gb18030', 'windows-1252'];
+
+// Windows-1252 accepts almost any bytes and, as a candidate, outscores GBK with little Chinese text.
+// It is therefore only the result when nothing matches, under the name "ascii".
+const DETECTION_OPTIONS = {
+  includeEncodings: ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'gb18030'],
+  noMatchEncoding: 'ascii',
+  maxBytes: 4 * 2 ** 20,
+};
+// iconv-lite has no "-sig" name; its UTF-8 codec drops the byte order mark.
+const CODEC_NAMES: Record<string, string> = { ascii: 'windows-1252', 'UTF-8-SIG': 'utf-8' };
 
 interface TableLimits {
   maxBytes: number;
@@ -24,10 +33,9 @@ export function createRowLimitError(maxRowCount: number): BadRequestError {
 }
 
 function readRows(bytes: Buffer): AsyncIterable<TableRow> {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  const { encoding } = chardet.detect(bytes, DETECTION_OPTIONS);
   if (encoding === null) return readWorkbookRows(bytes);
-  // iconv-lite has no "-sig" name; its UTF-8 codec drops the byte order mark.
-  return readDelimitedRows(bytes, encoding.replace(/-sig$/i, ''));
+  return readDelimitedRows(bytes, CODEC_NAMES[encoding] ?? encoding);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
+import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { readTable } from '../../src/imports/read-table.ts';
@@ -34,6 +35,21 @@ test('numbers xlsx rows as a spreadsheet does', async () => {
 
 test('keeps a comma inside a cell of a semicolon file', async () => {
   expect((await listRows('name;city\nLin, Yue;Wuhan'))[1].cells).toEqual(['Lin, Yue', 'Wuhan']);
+});
+
+test.each([
+  ['gbk', '王芳', 1],
+  ['gbk', '李娜', 500],
+  ['gbk', '张喆', 500],
+  ['utf-8', '李娜', 10_000],
+  ['windows-1252', 'José', 1],
+  ['windows-1252', 'Renée O’Brien', 500],
+])('reads %s whose only text outside ASCII is %s, after %i rows', async (encoding, name, count) => {
+  const text = `${'Alice Smith,13900139000\r\n'.repeat(count)}${name},13800138000\r\n`;
+
+  const rows = await listRows(iconv.encode(text, encoding));
+
+  expect(rows.at(-1).cells).toEqual([name, '13800138000']);
 });
 
 test('reads back any table that was written as CSV', async () => {
