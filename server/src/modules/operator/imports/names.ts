@@ -29,7 +29,10 @@ export const COMPETENCY_NAMES = Object.fromEntries(
   COMPETENCIES.map((competency) => [competency, getCompetencyDefinition(competency).name]),
 ) as Record<Competency, LocalizedText>;
 
-/** The names that the console shows, which operators copy into their files. */
+/**
+ * The names that the console shows, which operators copy into their files. The server is built
+ * without common/, so import-names.test.ts keeps the two equal.
+ */
 export const INDUSTRY_NAMES: Record<Industry, LocalizedText> = {
   internet: { en: 'Internet & IT', zh: '互联网与 IT' },
   business_services: { en: 'Business services', zh: '企业服务' },
