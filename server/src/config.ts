@@ -36,6 +36,7 @@ export const ProductionEnvironment = ModelEnvironment.extend({
   PROXY_COUNT: Count.default(0),
   ALLOWED_ORIGINS: List,
   WEBHOOK_ALLOWED_HOSTS: List,
+  INTERNATIONAL_SMS_PER_HOUR: Count.min(1).optional(),
   METRICS_TOKEN: z.string().min(16).optional(),
   DATABASE_POOL_SIZE: Count.min(5).optional(),
   JOB_CONCURRENCY: Count.min(1).optional(),

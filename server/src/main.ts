@@ -44,6 +44,8 @@ await runUntilSignal(async () => {
       proxyCount: environment.PROXY_COUNT,
       paymentSecret: environment.PAYMENT_SECRET,
       webhookAllowedHosts: environment.WEBHOOK_ALLOWED_HOSTS,
+      internationalSmsPerHour:
+        environment.INTERNATIONAL_SMS_PER_HOUR ?? DEFAULT_SETTINGS.internationalSmsPerHour,
       metricsToken: environment.METRICS_TOKEN,
       databasePoolSize: environment.DATABASE_POOL_SIZE ?? DEFAULT_SETTINGS.databasePoolSize,
       jobConcurrency: environment.JOB_CONCURRENCY ?? DEFAULT_SETTINGS.jobConcurrency,

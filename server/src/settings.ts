@@ -25,6 +25,8 @@ export interface Settings {
   languageModel?: LanguageModelSettings;
   /** Bearer token for GET /metrics. Without it the route is absent. */
   metricsToken?: string;
+  /** Limits SMS to numbers outside the default region: once for sign-in codes, once for the rest. */
+  internationalSmsPerHour: number;
   /** Replaces `maxCount` of the rate limit with that name. */
   rateLimitOverrides: Record<string, number>;
   /** One entry per retry of a failed job. */
@@ -41,6 +43,7 @@ export const DEFAULT_SETTINGS = {
   proxyCount: 0,
   webhookAllowedHosts: [],
   webhookTimeoutMs: 10 * SECOND_MS,
+  internationalSmsPerHour: 100,
   rateLimitOverrides: {},
   retryDelaysMs: [2 * SECOND_MS, 15 * SECOND_MS, MINUTE_MS],
   jobConcurrency: 10,

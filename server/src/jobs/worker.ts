@@ -1,7 +1,9 @@
 import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphile-worker';
 import { failedJobs } from '../db/tables.ts';
+import { SECOND_MS } from '../clock.ts';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { RateLimitError } from '../http/errors.ts';
 import { serializeError } from '../logger.ts';
 import { publishChange } from '../realtime/changes.ts';
 import { enqueueJob, type JobEnvelope, type Task } from './job.ts';
@@ -20,6 +22,12 @@ async function handleFailure(
   { payload, attempt }: JobEnvelope,
   error: unknown,
 ): Promise<void> {
+  if (error instanceof RateLimitError) {
+    // A rate limit postpones the job and spends no retry.
+    const options = { delayMs: error.retryAfterSec * SECOND_MS, attempt };
+    await enqueueJob<unknown>(dependencies, task, payload, options);
+    return;
+  }
   const delayMs = dependencies.settings.retryDelaysMs[attempt - 1];
   if (delayMs !== undefined) {
     await enqueueJob<unknown>(dependencies, task, payload, { delayMs, attempt: attempt + 1 });
@@ -45,7 +53,9 @@ async function runTask(dependencies: Dependencies, task: Task, job: JobEnvelope)
     const operation = task.run(dependencies, job.payload, job.attempt);
     await rejectAfterTimeout(operation, dependencies.settings.jobTimeoutMs);
   } catch (err) {
-    dependencies.logger.warn({ err, job: task.name, attempt: job.attempt }, 'job failed');
+    const fields = { job: task.name, attempt: job.attempt };
+    if (err instanceof RateLimitError) dependencies.logger.info(fields, 'job is rate-limited');
+    else dependencies.logger.warn({ err, ...fields }, 'job failed');
     await handleFailure(dependencies, task, job, err).catch((recordError: unknown) => {
       // graphile-worker stores and logs the message, so it must hold no query parameter.
       throw new Error(serializeError(recordError).message);

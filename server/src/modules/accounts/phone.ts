@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { BadRequestError } from '../../http/errors.ts';
 
 const DEFAULT_REGION = 'CN';
@@ -15,4 +15,9 @@ export function parsePhone(input: string): string {
   const phone = normalizePhone(input);
   if (phone === undefined) throw new BadRequestError('invalid_phone', 'phone is not valid');
   return phone;
+}
+
+/** `phone` is in E.164 format. */
+export function isInDefaultRegion(phone: string): boolean {
+  return phone.startsWith(`+${getCountryCallingCode(DEFAULT_REGION)}`);
 }

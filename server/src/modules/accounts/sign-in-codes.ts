@@ -5,6 +5,7 @@ import { computeMac } from '../../crypto.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { BadRequestError, HttpError, RateLimitError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
+import { consumeInternationalSmsLimit } from './international-sms.ts';
 import { parsePhone } from './phone.ts';
 import type { CodeRequest, SentCode } from './schemas.ts';
 import { signInCodes } from './tables.ts';
@@ -39,6 +40,7 @@ export async function requestCode(
   await consumeRateLimit(dependencies, CODES_PER_ADDRESS, ipAddress);
   await assertCooldownElapsed(dependencies, phone);
   await consumeRateLimit(dependencies, CODES_PER_PHONE, phone);
+  await consumeInternationalSmsLimit(dependencies, phone, 'sign_in');
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const now = clock.now();

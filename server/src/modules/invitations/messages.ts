@@ -5,6 +5,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineJob, enqueueJob } from '../../jobs/job.ts';
 import { publishChange } from '../../realtime/changes.ts';
+import { consumeInternationalSmsLimit } from '../accounts/international-sms.ts';
 import { companies, companySummaryColumns, users } from '../accounts/tables.ts';
 import { applications } from '../applications/tables.ts';
 import { notifyUser } from '../notifications/service.ts';
@@ -121,6 +122,7 @@ export async function sendInvitation(
     const text = buildSmsText(body, inviteCode, buildInviteUrl(dependencies, inviteCode));
     const messageCount = await countDailyMessages(dependencies, company.id, phone, createdAt);
     if (messageCount <= MAX_DAILY_SMS_PER_PHONE) {
+      await consumeInternationalSmsLimit(dependencies, phone, 'message');
       await dependencies.smsSender.send(phone, text[recipient?.language ?? opening.language]);
     }
   }

@@ -13,6 +13,7 @@ import {
 import { defineJob, enqueueJob } from '../../jobs/job.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { isAudienceConnected } from '../../realtime/connections.ts';
+import { consumeInternationalSmsLimit } from '../accounts/international-sms.ts';
 import type { NotificationCategory } from '../accounts/schemas.ts';
 import { users } from '../accounts/tables.ts';
 import type { Notification, NotificationTarget } from './schemas.ts';
@@ -64,6 +65,7 @@ export async function forwardNotification(
   const { notification, user } = row;
   if (user.phone === null || user.mutedSmsCategories.includes(notification.category)) return;
   if (await isAudienceConnected(dependencies, { userId: user.id })) return;
+  await consumeInternationalSmsLimit(dependencies, user.phone, 'message');
   await dependencies.notifier.notify({
     phone: user.phone,
     language: user.language,

@@ -8,6 +8,7 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { defineJob, enqueueJob } from '../../jobs/job.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { formatCompanyName } from '../accounts/company-text.ts';
+import { consumeInternationalSmsLimit } from '../accounts/international-sms.ts';
 import { parsePhone } from '../accounts/phone.ts';
 import type { User } from '../accounts/schemas.ts';
 import { companies, companySummaryColumns, users } from '../accounts/tables.ts';
@@ -75,6 +76,7 @@ export async function sendSeatOffer(
     en: `Spotlit: ${companyName.en} added you to its hiring team. Sign in as an employer with this number to accept.`,
     zh: `【聚光面试】${companyName.zh}邀请你加入招聘团队。用本手机号以招聘方身份登录即可接受。`,
   };
+  await consumeInternationalSmsLimit(dependencies, offer.phone, 'message');
   await dependencies.smsSender.send(offer.phone, text[language]);
 }
 
