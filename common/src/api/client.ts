@@ -26,6 +26,8 @@ export function configureApiClient(options: ApiClientOptions): void {
     if (!onlineManager.isOnline()) {
       throw new ApiError('offline', `${config.url} was not requested: the device is offline`);
     }
+    // axios does not recognize React Native's Blob, and would serialize it as JSON.
+    if (config.data instanceof Blob) config.transformRequest = [];
     return config;
   });
 
