@@ -10,7 +10,7 @@ import { eraseApplicationsData } from '../modules/applications/personal-data.ts'
 import { eraseChatData } from '../modules/chat/personal-data.ts';
 import { messages } from '../modules/chat/tables.ts';
 import { eraseCoursesData } from '../modules/courses/personal-data.ts';
-import { scheduleAssetRemoval } from '../modules/files/service.ts';
+import { deleteStoredFiles } from '../modules/files/service.ts';
 import { storedFiles } from '../modules/files/tables.ts';
 import { integrations } from '../modules/integration/tables.ts';
 import { interviews } from '../modules/interviews/tables.ts';
@@ -48,14 +48,7 @@ async function eraseAttachments(transaction: Dependencies, userId: string): Prom
     .select({ id: messages.fileId })
     .from(messages)
     .where(eq(messages.senderId, userId));
-  const files = await db
-    .delete(storedFiles)
-    .where(inArray(storedFiles.id, attachedIds))
-    .returning();
-  await scheduleAssetRemoval(
-    transaction,
-    files.map(({ id }) => id),
-  );
+  await deleteStoredFiles(transaction, inArray(storedFiles.id, attachedIds));
 }
 
 async function eraseNotifications({ db }: Dependencies, userId: string): Promise<void> {

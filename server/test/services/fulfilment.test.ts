@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createAdmin, createExpert } from '../support/accounts.ts';
 import { getBody, request } from '../support/client.ts';
 import {
@@ -11,7 +11,7 @@ import {
   sendReport,
   sendUpdate,
 } from '../support/orders.ts';
-import { useTestServer } from '../support/server.ts';
+import { server, useTestServer } from '../support/server.ts';
 
 useTestServer();
 
@@ -109,4 +109,16 @@ test("the expert sees the candidate's phone number only until delivery", async (
   await getBody(sendReport(check));
 
   expect((await getBody(getExpertOrder(check))).candidatePhone).toBeNull();
+});
+
+test('an error after the commit of a delivery does not delete its report', async () => {
+  const job = await createClaimedOutsourcing();
+  vi.spyOn(server.dependencies.realtime, 'to').mockImplementationOnce(() => {
+    throw new Error('connection lost');
+  });
+
+  const { status } = await sendReport(job);
+
+  expect(status).toBe(500);
+  expect((await getOrder(job.admin, job.order)).report).not.toBeNull();
 });

@@ -2,7 +2,7 @@ import { and, eq, inArray, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { users } from '../accounts/tables.ts';
-import { scheduleAssetRemoval } from '../files/service.ts';
+import { deleteStoredFiles } from '../files/service.ts';
 import { storedFiles } from '../files/tables.ts';
 import { publishThreadChange, threadAudienceColumns } from './membership.ts';
 import { messages, threadReads, threads } from './tables.ts';
@@ -56,14 +56,7 @@ export async function eraseChatData(transaction: Dependencies, userId: string): 
     .from(messages)
     .innerJoin(threads, eq(threads.id, messages.threadId))
     .where(buildPersonalThreadCondition(userId));
-  const files = await db
-    .delete(storedFiles)
-    .where(inArray(storedFiles.id, attachedFileIds))
-    .returning({ id: storedFiles.id });
-  await scheduleAssetRemoval(
-    transaction,
-    files.map((file) => file.id),
-  );
+  await deleteStoredFiles(transaction, inArray(storedFiles.id, attachedFileIds));
 
   const deletedThreads = await db
     .delete(threads)

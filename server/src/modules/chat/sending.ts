@@ -3,8 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, getRowOrNotFound } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import type { UploadQuery } from '../files/schemas.ts';
-import { scheduleAssetRemoval, storeFile } from '../files/service.ts';
-import { storedFiles } from '../files/tables.ts';
+import { deleteFileIfUnreferenced, storeFile } from '../files/service.ts';
 import { reports } from '../reports/tables.ts';
 import type { ResumeSections } from '../resumes/schemas.ts';
 import { findResumeSections } from '../resumes/service.ts';
@@ -81,12 +80,6 @@ export async function sendMessage(
   return appendOnce(dependencies, sender, params, content);
 }
 
-async function removeFileIfUnattached(dependencies: Dependencies, fileId: string): Promise<void> {
-  if ((await dependencies.db.$count(messages, eq(messages.fileId, fileId))) > 0) return;
-  await scheduleAssetRemoval(dependencies, [fileId]);
-  await dependencies.db.delete(storedFiles).where(eq(storedFiles.id, fileId));
-}
-
 export async function sendFileMessage(
   dependencies: Dependencies,
   sender: Viewer,
@@ -103,6 +96,6 @@ export async function sendFileMessage(
     return await appendOnce(dependencies, sender, params, { kind: 'file', fileId: file.id });
   } finally {
     // During the upload the thread may have closed, or a concurrent resend may have finished.
-    await removeFileIfUnattached(dependencies, file.id);
+    await deleteFileIfUnreferenced(dependencies, file.id, messages.fileId);
   }
 }

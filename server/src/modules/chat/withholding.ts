@@ -1,7 +1,7 @@
 import { and, eq, inArray, type SQLWrapper } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { users } from '../accounts/tables.ts';
-import { scheduleAssetRemoval } from '../files/service.ts';
+import { deleteStoredFiles } from '../files/service.ts';
 import { storedFiles } from '../files/tables.ts';
 import { messages, threads } from './tables.ts';
 import { postOrderSystemMessage } from './threads.ts';
@@ -38,13 +38,6 @@ export async function eraseWithheldMessages(
     .where(inArray(threads.orderId, orderIds));
   const isErased = and(inArray(messages.threadId, threadIds), eq(messages.isWithheld, true));
   const fileIds = db.select({ id: messages.fileId }).from(messages).where(isErased);
-  const files = await db
-    .delete(storedFiles)
-    .where(inArray(storedFiles.id, fileIds))
-    .returning({ id: storedFiles.id });
-  await scheduleAssetRemoval(
-    transaction,
-    files.map((file) => file.id),
-  );
+  await deleteStoredFiles(transaction, inArray(storedFiles.id, fileIds));
   await db.update(messages).set({ text: null }).where(isErased);
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
+import { eq, notExists, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Response } from 'express';
 import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -59,4 +61,35 @@ export async function scheduleAssetRemoval(
   const presentIds = assetIds.filter((assetId) => assetId !== null);
   if (presentIds.length > 0)
     await enqueueJob(dependencies, REMOVE_ASSETS, { assetIds: presentIds });
+}
+
+/** Deletes the files that match `condition`, and schedules the removal of their content. */
+export async function deleteStoredFiles(dependencies: Dependencies, condition: SQL): Promise<void> {
+  const files = await dependencies.db
+    .delete(storedFiles)
+    .where(condition)
+    .returning({ id: storedFiles.id });
+  await scheduleAssetRemoval(
+    dependencies,
+    files.map(({ id }) => id),
+  );
+}
+
+/**
+ * Call it after an attempt to attach an upload. It checks `referenceColumn` instead of trusting the
+ * attempt's outcome, because a commit can succeed although its acknowledgement is lost.
+ */
+export function deleteFileIfUnreferenced(
+  dependencies: Dependencies,
+  fileId: string,
+  referenceColumn: PgColumn,
+): Promise<void> {
+  const references = dependencies.db
+    .select({ fileId: referenceColumn })
+    .from(referenceColumn.table)
+    .where(eq(referenceColumn, fileId));
+  return deleteStoredFiles(
+    dependencies,
+    sql`${eq(storedFiles.id, fileId)} and ${notExists(references)}`,
+  );
 }

@@ -5,13 +5,12 @@ import { BadRequestError, ConflictError, NotFoundError } from '../../http/errors
 import { findPrincipal } from '../accounts/principal.ts';
 import { assertClaimedBy, closeOrderThread, postOrderSystemMessage } from '../chat/threads.ts';
 import type { UploadQuery } from '../files/schemas.ts';
-import { scheduleAssetRemoval, storeFile } from '../files/service.ts';
-import { storedFiles } from '../files/tables.ts';
+import { deleteFileIfUnreferenced, storeFile } from '../files/service.ts';
 import { notifyBuyers } from '../orders/messages.ts';
 import { getOrder } from '../orders/reading.ts';
 import type { OrderDetails, OrderStatus } from '../orders/schemas.ts';
 import { lockOrder, updateOrder } from '../orders/state.ts';
-import { orderUpdates, type OrderRow } from '../orders/tables.ts';
+import { orders, orderUpdates, type OrderRow } from '../orders/tables.ts';
 import type { ExpertOrder, NewOrderUpdate } from './schemas.ts';
 
 const MAX_UPDATE_COUNT = 300;
@@ -89,11 +88,6 @@ export function postOrderUpdate(
   });
 }
 
-export async function deleteReportFile(transaction: Dependencies, fileId: string): Promise<void> {
-  await transaction.db.delete(storedFiles).where(eq(storedFiles.id, fileId));
-  await scheduleAssetRemoval(transaction, [fileId]);
-}
-
 /** A repeated request keeps the first file. */
 export async function deliverReport(
   dependencies: Dependencies,
@@ -123,7 +117,7 @@ export async function deliverReport(
       await notifyBuyers(transaction, order, { en: 'Your report is ready', zh: '报告已交付' });
     });
   } catch (error) {
-    await deleteReportFile(dependencies, file.id);
+    await deleteFileIfUnreferenced(dependencies, file.id, orders.reportFileId);
     throw error;
   }
 }

@@ -2,9 +2,10 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { companies } from '../accounts/tables.ts';
 import { eraseWithheldMessages } from '../chat/withholding.ts';
+import { deleteStoredFiles } from '../files/service.ts';
+import { storedFiles } from '../files/tables.ts';
 import { orders, orderUpdates } from '../orders/tables.ts';
 import { storeAnswer } from './consent-answers.ts';
-import { deleteReportFile } from './fulfilment.ts';
 import { consentRequests, consents } from './tables.ts';
 
 export async function exportServicesData({ db }: Dependencies, userId: string): Promise<object> {
@@ -44,11 +45,9 @@ export async function eraseServicesData(transaction: Dependencies, userId: strin
     .where(isOwnRequest);
   await eraseWithheldMessages(transaction, orderIds);
   await db.delete(orderUpdates).where(inArray(orderUpdates.orderId, orderIds));
-  const reports = await db
-    .select({ fileId: orders.reportFileId })
+  const reportFileIds = db
+    .select({ id: orders.reportFileId })
     .from(orders)
     .where(inArray(orders.id, orderIds));
-  for (const { fileId } of reports) {
-    if (fileId !== null) await deleteReportFile(transaction, fileId);
-  }
+  await deleteStoredFiles(transaction, inArray(storedFiles.id, reportFileIds));
 }

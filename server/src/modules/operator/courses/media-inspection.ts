@@ -23,7 +23,9 @@ export async function inspectMedia(filePath: string): Promise<MediaInfo | undefi
       contentType: format === MP4 || format === QTFF ? `${kind}/mp4` : format.mimeType,
       durationSeconds: Math.ceil(await input.computeDuration()),
     };
-  } catch {
+  } catch (error) {
+    // A failed read says nothing about the file.
+    if (error instanceof Error && 'syscall' in error) throw error;
     return undefined;
   } finally {
     input.dispose();

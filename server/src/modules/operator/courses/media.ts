@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../../dependencies.ts';
 import { BadRequestError, ConflictError } from '../../../http/errors.ts';
-import { storeFile } from '../../files/service.ts';
+import { lessonMedia } from '../../courses/tables.ts';
+import { deleteFileIfUnreferenced, storeFile } from '../../files/service.ts';
 import { storedFiles, type StoredFile } from '../../files/tables.ts';
 import { getLesson, updateLesson } from './lessons.ts';
 import { inspectMedia } from './media-inspection.ts';
@@ -53,8 +54,7 @@ export async function uploadLessonMedia(
   try {
     await attachFile(dependencies, operatorId, params, file);
   } catch (error) {
-    await dependencies.db.delete(storedFiles).where(eq(storedFiles.id, file.id));
-    await dependencies.videoStore.remove(file.id);
+    await deleteFileIfUnreferenced(dependencies, file.id, lessonMedia.fileId);
     throw error;
   }
 }

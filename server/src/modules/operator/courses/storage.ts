@@ -4,7 +4,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../../http/errors.ts';
 import { saveCourse, type CourseDefinition } from '../../courses/authoring.ts';
 import { courses, lessonMedia, lessons } from '../../courses/tables.ts';
-import { scheduleAssetRemoval } from '../../files/service.ts';
+import { deleteStoredFiles } from '../../files/service.ts';
 import { storedFiles } from '../../files/tables.ts';
 import { recordAuditEntry, type NewAuditEntry } from '../audit/service.ts';
 
@@ -68,8 +68,7 @@ export async function storeCourse(
   const usedFileIds = listFileIds(course);
   const unusedFileIds = listFileIds(previous).filter((fileId) => !usedFileIds.includes(fileId));
   if (unusedFileIds.length === 0) return;
-  await db.delete(storedFiles).where(inArray(storedFiles.id, unusedFileIds));
-  await scheduleAssetRemoval(transaction, unusedFileIds);
+  await deleteStoredFiles(transaction, inArray(storedFiles.id, unusedFileIds));
 }
 
 /** Stores the fields that `getChange` returns for the locked course, with an audit entry. */
