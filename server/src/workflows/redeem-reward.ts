@@ -8,7 +8,7 @@ import type { User } from '../modules/accounts/schemas.ts';
 import { lockUser } from '../modules/accounts/service.ts';
 import { openCoachingThread } from '../modules/chat/threads.ts';
 import { spendPoints } from '../modules/points/service.ts';
-import { getReward } from '../modules/rewards/catalogue.ts';
+import { getReward } from '../modules/rewards/listing.ts';
 import { listRedemptions } from '../modules/rewards/redemptions.ts';
 import type { Redemption, RedemptionRequest, Reward } from '../modules/rewards/schemas.ts';
 import { redemptions, rewards } from '../modules/rewards/tables.ts';
@@ -16,7 +16,7 @@ import { publishChange } from '../realtime/changes.ts';
 
 type Fulfilment = Pick<typeof redemptions.$inferInsert, 'status' | 'threadId' | 'deliveryAddress'>;
 
-async function takeFromStock({ db }: Dependencies, rewardId: string): Promise<void> {
+async function decrementStock({ db }: Dependencies, rewardId: string): Promise<void> {
   const rows = await db
     .update(rewards)
     .set({ stock: sql`${rewards.stock} - 1` })
@@ -66,7 +66,7 @@ async function createRedemption(
       `available again at ${availableAt.toISOString()}`,
     );
   }
-  await takeFromStock(transaction, rewardId);
+  await decrementStock(transaction, rewardId);
   await spendPoints(transaction, user.id, cost, request.id);
   await transaction.db.insert(redemptions).values({
     ...(await startFulfilment(transaction, user.id, reward, request)),

@@ -1,7 +1,7 @@
 import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { BadRequestError } from '../../http/errors.ts';
 
-const DEFAULT_REGION = 'CN';
+export const DEFAULT_REGION = 'CN';
 
 /** Returns the E.164 form of a typed or pasted number, or undefined if it is not valid. */
 export function normalizePhone(input: string): string | undefined {

@@ -5,7 +5,7 @@ import type { LocalizedText } from '../../domain/language.ts';
 import type { FamilyFile } from './family-file.ts';
 import { extractTerms, mergeTerms, selectKeyTerms } from './key-terms.ts';
 import { TOPIC_KINDS, type CatalogSource } from './source.ts';
-import { deriveStableId } from './stable-id.ts';
+import { derivePositionId, deriveStableId } from './stable-id.ts';
 import type { KeyTerms, QuestionSource } from './tables.ts';
 
 const PATTERNS_PER_TOPIC = 7;
@@ -118,7 +118,7 @@ function composePosition(
   ];
   const topics = TOPIC_KINDS.flatMap((kind) => position[kind]);
   return {
-    id: deriveStableId(`position ${code}`),
+    id: derivePositionId(code),
     code,
     industry: family.industry,
     title,

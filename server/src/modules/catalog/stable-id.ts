@@ -11,3 +11,8 @@ export function deriveStableId(name: string): string {
     hex.slice(20, 32),
   ].join('-');
 }
+
+/** An operator's position and a bundled one that later takes its `code` are the same row. */
+export function derivePositionId(code: string): string {
+  return deriveStableId(`position ${code}`);
+}

@@ -15,7 +15,7 @@ export interface NameList {
   problems: NameListProblem[];
 }
 
-/** A number, or what stands in its place, with the name that belongs to it. */
+/** A number or an unreadable value, with the name that belongs to it. */
 type Entry = PhoneReading & { name: string };
 
 const MAX_TITLE_ROW_COUNT = 20;

@@ -1,5 +1,5 @@
 import { findPhoneNumbersInText, parsePhoneNumberFromString } from 'libphonenumber-js/max';
-import { normalizePhone } from '../accounts/phone.ts';
+import { DEFAULT_REGION, normalizePhone } from '../accounts/phone.ts';
 import type { NameListProblem } from './schemas.ts';
 
 export type PhoneReading = { phone: string } | Pick<NameListProblem, 'cause' | 'value'>;
@@ -41,7 +41,7 @@ export function readPhoneCell(cell: string): PhoneCell {
   });
 
   let remainder = text;
-  for (const { number, startsAt, endsAt } of findPhoneNumbersInText(text, 'CN')) {
+  for (const { number, startsAt, endsAt } of findPhoneNumbersInText(text, DEFAULT_REGION)) {
     const value = text.slice(startsAt, endsAt);
     readings.push(readValidNumber(number.number, value));
     remainder = remainder.replace(value, '\t');

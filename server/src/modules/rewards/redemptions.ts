@@ -56,12 +56,12 @@ export async function settleGift(
   }
 
   await db.update(redemptions).set({ status, note }).where(isRedemption);
-  const rewardRows = await db
-    .update(rewards)
-    .set({ stock: sql`${rewards.stock} + ${status === 'cancelled' ? 1 : 0}` })
-    .where(eq(rewards.id, rewardId))
-    .returning({ name: rewards.name });
+  const isReward = eq(rewards.id, rewardId);
   if (status === 'cancelled') {
+    await db
+      .update(rewards)
+      .set({ stock: sql`${rewards.stock} + 1` })
+      .where(isReward);
     await awardPoints(transaction, {
       userId,
       delta: cost,
@@ -69,10 +69,11 @@ export async function settleGift(
       sourceKey: redemptionId,
     });
   }
+  const reward = getRowOrNotFound(await db.select().from(rewards).where(isReward), 'reward');
   await notifyUser(transaction, userId, {
     category: 'orders',
     title: SETTLEMENT_TITLES[status],
-    body: getRowOrNotFound(rewardRows, 'reward').name,
+    body: reward.name,
     target: { type: 'redemptions' },
   });
   publishChange(transaction, { userId }, 'rewards');

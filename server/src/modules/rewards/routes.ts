@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createPageSchema, PageQuery } from '../../http/pagination.ts';
 import { api, type Route } from '../../http/route.ts';
 import { redeemReward } from '../../workflows/redeem-reward.ts';
-import { getReward, listRewards } from './catalogue.ts';
+import { getReward, listRewards } from './listing.ts';
 import { listRedemptions } from './redemptions.ts';
 import { Redemption, RedemptionRequest, Reward } from './schemas.ts';
 import { redemptions } from './tables.ts';

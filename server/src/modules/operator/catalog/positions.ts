@@ -6,7 +6,7 @@ import { ConflictError, getRowOrNotFound } from '../../../http/errors.ts';
 import { buildPage, decodeCursor, type Page } from '../../../http/pagination.ts';
 import { extractTerms } from '../../catalog/key-terms.ts';
 import type { PositionRow } from '../../catalog/service.ts';
-import { deriveStableId } from '../../catalog/stable-id.ts';
+import { derivePositionId } from '../../catalog/stable-id.ts';
 import { positions } from '../../catalog/tables.ts';
 import type { AuditAction } from '../audit/schemas.ts';
 import { recordAuditEntry } from '../audit/service.ts';
@@ -36,11 +36,6 @@ export async function searchPositions(
     .orderBy(positions.code)
     .limit(limit + 1);
   return buildPage(rows, limit, ({ code }) => code);
-}
-
-/** Equals the composer's id, so a bundled position that later takes `code` is the same row. */
-export function derivePositionId(code: string): string {
-  return deriveStableId(`position ${code}`);
 }
 
 export function buildPositionRow(position: NewPosition): typeof positions.$inferInsert {

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { ConflictError } from '../../../http/errors.ts';
 import { buildNewestFirstClauses, buildPage, type Page } from '../../../http/pagination.ts';
 import { publishChange } from '../../../realtime/changes.ts';
-import { getCompany } from '../../accounts/companies.ts';
+import { getCompany, listAdminIds } from '../../accounts/companies.ts';
 import type { Company } from '../../accounts/schemas.ts';
 import { companies, users } from '../../accounts/tables.ts';
 import { notifyUser } from '../../notifications/service.ts';
@@ -104,8 +104,8 @@ export function verifyCompany(
       downloadQuota: company.downloadQuota + FREE_DOWNLOAD_COUNT,
     };
     await updateCompany(transaction, operatorId, company, change, { action: 'company_verified' });
-    for (const admin of await listAdmins(transaction, [companyId])) {
-      await notifyUser(transaction, admin.id, {
+    for (const adminId of await listAdminIds(transaction, companyId)) {
+      await notifyUser(transaction, adminId, {
         category: 'hiring',
         title: { en: 'Your company is verified', zh: '企业认证已通过' },
         body: {

@@ -12,7 +12,7 @@ import {
 } from '../courses/schemas.ts';
 import { deriveCourseId, storeImportedCourse, type ImportedCourse } from './course-storage.ts';
 import type { ImportPlan } from './format.ts';
-import { COMPETENCY_NAMES, COURSE_STATUS_NAMES, indexNames } from './names.ts';
+import { COMPETENCIES_BY_NAME, COURSE_STATUS_NAMES, indexNames } from './names.ts';
 import type { RowReader } from './row-reader.ts';
 
 const DETAIL_KEYS = [
@@ -38,7 +38,6 @@ interface PlannedCourse {
 }
 
 const CATEGORIES_BY_NAME = indexNames(CATEGORY_NAMES);
-const COMPETENCIES_BY_NAME = indexNames(COMPETENCY_NAMES);
 const STATUSES_BY_NAME = indexNames(COURSE_STATUS_NAMES);
 
 /** Text in one language only is used for both. */

@@ -29,6 +29,8 @@ export const COMPETENCY_NAMES = Object.fromEntries(
   COMPETENCIES.map((competency) => [competency, getCompetencyDefinition(competency).name]),
 ) as Record<Competency, LocalizedText>;
 
+export const COMPETENCIES_BY_NAME = indexNames(COMPETENCY_NAMES);
+
 /**
  * The names that the console shows, which operators copy into their files. The server is built
  * without common/, so import-names.test.ts keeps the two equal.

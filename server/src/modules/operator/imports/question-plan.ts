@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { getDuplicateKey, loadDuplicateKeys } from '../catalog/questions.ts';
 import { MAX_POSITION_TITLE_LENGTH, MAX_QUESTION_LENGTH } from '../catalog/schemas.ts';
 import type { ImportPlan } from './format.ts';
-import { COMPETENCY_NAMES, indexNames, INDUSTRY_NAMES } from './names.ts';
+import { COMPETENCIES_BY_NAME, indexNames, INDUSTRY_NAMES } from './names.ts';
 import { storeBanks, type ImportedBank } from './question-storage.ts';
 import type { RowReader } from './row-reader.ts';
 
@@ -18,7 +18,6 @@ interface PlannedBank extends ImportedBank {
   duplicateKeys: Set<string>;
 }
 
-const COMPETENCIES_BY_NAME = indexNames(COMPETENCY_NAMES);
 const INDUSTRIES_BY_NAME = indexNames(INDUSTRY_NAMES);
 
 /** The script checks catch swapped columns, and Chinese that was saved as question marks. */

@@ -1,26 +1,23 @@
-import { eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { eq } from 'drizzle-orm';
 import { runInTransaction } from '../../../db/transaction.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { ConflictError, getRowOrNotFound } from '../../../http/errors.ts';
-import { buildPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
+import { buildPage, type Page, type PageQuery } from '../../../http/pagination.ts';
+import { buildCostCursorCondition } from '../../rewards/listing.ts';
 import { settleGift } from '../../rewards/redemptions.ts';
 import { redemptions, rewards } from '../../rewards/tables.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import type { GiftSettlement, OperatorReward, RewardInput } from './schemas.ts';
-
-const RewardCursor = z.tuple([z.int32(), z.uuid()]);
 
 /** Cheapest first, with the unlisted rewards. */
 export async function listAllRewards(
   { db }: Dependencies,
   { cursor, limit }: PageQuery,
 ): Promise<Page<OperatorReward>> {
-  const after = cursor === undefined ? undefined : decodeCursor(RewardCursor, cursor);
   const rows = await db
     .select()
     .from(rewards)
-    .where(after && sql`${[rewards.cost, rewards.id]} > ${after}`)
+    .where(buildCostCursorCondition(cursor))
     .orderBy(rewards.cost, rewards.id)
     .limit(limit + 1);
   return buildPage(rows, limit, ({ cost, id }) => [cost, id]);

@@ -20,6 +20,13 @@ const AUDIENCES_BY_ROLE: Record<Role, RewardAudience[]> = {
 
 const CostCursor = z.tuple([z.int32(), z.uuid()]);
 
+/** Selects the rewards after `cursor`, in the order of cost and id. */
+export function buildCostCursorCondition(cursor: string | undefined): SQL | undefined {
+  if (cursor === undefined) return undefined;
+  const [cost, id] = decodeCursor(CostCursor, cursor);
+  return sql`(${rewards.cost}, ${rewards.id}) > (${cost}, ${id})`;
+}
+
 async function selectRewards(
   { db, clock }: Dependencies,
   user: User,
@@ -64,9 +71,7 @@ export async function listRewards(
   user: User,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Reward>> {
-  const after = cursor === undefined ? undefined : decodeCursor(CostCursor, cursor);
-  const condition = after && sql`(${rewards.cost}, ${rewards.id}) > (${after[0]}, ${after[1]})`;
-  const rows = await selectRewards(dependencies, user, condition, limit + 1);
+  const rows = await selectRewards(dependencies, user, buildCostCursorCondition(cursor), limit + 1);
   return buildPage(rows, limit, ({ cost, id }) => [cost, id]);
 }
 
