@@ -1,4 +1,5 @@
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -6,15 +7,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Interview } from '../api/generated';
+import type { Interview, ListInterviewsResponse } from '../api/generated';
 import {
   deleteInterviewMutation,
   getInterviewOptions,
   getInterviewQueryKey,
+  listInterviewsInfiniteOptions,
+  listInterviewsOptions,
   startOpeningInterviewMutation,
   startPracticeInterviewMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import type { ApiMutation } from '../api/queryClient';
+import { cursorPagination, type ApiMutation, type PagedQuery } from '../api/queryClient';
 
 export function cacheInterview(queryClient: QueryClient, interview: Interview): void {
   const queryKey = getInterviewQueryKey({ path: { interviewId: interview.id } });
@@ -23,6 +26,21 @@ export function cacheInterview(queryClient: QueryClient, interview: Interview): 
 
 export function useInterview(interviewId: string): UseQueryResult<Interview> {
   return useQuery(getInterviewOptions({ path: { interviewId } }));
+}
+
+/** The candidate's interviews in every state, newest first. */
+export function useInterviewHistory(): PagedQuery<ListInterviewsResponse> {
+  return useInfiniteQuery({
+    ...listInterviewsInfiniteOptions(),
+    ...cursorPagination,
+  });
+}
+
+export function useLatestInterviews(
+  filter: 'done' | 'not_done',
+  limit: number,
+): UseQueryResult<ListInterviewsResponse> {
+  return useQuery(listInterviewsOptions({ query: { filter, limit } }));
 }
 
 export function useStartPracticeInterview(): ApiMutation<typeof startPracticeInterviewMutation> {

@@ -1,5 +1,5 @@
 import type { InterviewSummary } from '@spotlit/common/api';
-import { useInterviewHistory } from '@spotlit/common/queries/reports';
+import { useInterviewHistory } from '@spotlit/common/queries/interviews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoDocumentText } from 'react-icons/io5';

@@ -1,4 +1,4 @@
-import { useInterviewHistory } from '@spotlit/common/queries/reports';
+import { useInterviewHistory } from '@spotlit/common/queries/interviews';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { MAX_ATTACHMENT_MEGABYTES } from '@spotlit/common/chat';
-import { useLatestInterviews } from '@spotlit/common/queries/reports';
+import { useLatestInterviews } from '@spotlit/common/queries/interviews';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,6 @@
+import { useLatestInterviews } from '@spotlit/common/queries/interviews';
 import { useUpcomingInvites } from '@spotlit/common/queries/invitations';
-import { useCoachingProgress, useLatestInterviews } from '@spotlit/common/queries/reports';
+import { useCoachingProgress } from '@spotlit/common/queries/reports';
 import { chooseNextAction, type NextAction } from '@spotlit/common/reports/nextAction';
 
 import { getCombinedStatus, getFailureReason } from '@/uploads/interviewProgress';
