@@ -6,7 +6,6 @@ export const ChangeTopic = z
   .enum([
     'account',
     'company',
-    'catalog',
     'notifications',
     'interviews',
     'reports',

@@ -14,7 +14,6 @@ export const catalogRoutes: Route[] = [
       operationId: 'listPositions',
       summary: 'Lists every position. Answers 304 when If-None-Match holds the current ETag',
       access: 'authenticated',
-      topics: ['catalog'],
       response: z.array(PositionSummary),
     },
     async ({ dependencies, request, response }) => {
@@ -29,7 +28,6 @@ export const catalogRoutes: Route[] = [
     {
       operationId: 'getPosition',
       access: 'authenticated',
-      topics: ['catalog'],
       params: PositionParams,
       response: Position,
     },
@@ -40,7 +38,6 @@ export const catalogRoutes: Route[] = [
     {
       operationId: 'listBankQuestions',
       access: 'companyMember',
-      topics: ['catalog'],
       params: PositionParams,
       response: z.array(BankQuestion),
     },

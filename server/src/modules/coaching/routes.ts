@@ -21,7 +21,7 @@ export const coachingRoutes: Route[] = [
     {
       operationId: 'listRecentPositions',
       access: 'candidate',
-      topics: ['interviews', 'catalog'],
+      topics: ['interviews'],
       response: z.array(PositionSummary),
     },
     ({ dependencies, user }) => listRecentPositions(dependencies, user.id),
