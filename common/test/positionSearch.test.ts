@@ -31,12 +31,12 @@ const positions = [
   createPosition('Retail Cashier', '收银员', [], 'retail'),
 ];
 
-const search = (text: string) => searchPositions(positions, text).map(({ id }) => id);
+const searchIds = (text: string) => searchPositions(positions, text).map(({ id }) => id);
 const searchFuzzily = (text: string) => searchPositionsFuzzily(positions, text).map(({ id }) => id);
 
 describe('searchPositions', () => {
   test('ranks an exact alias, then a title prefix, then other title matches', () => {
-    expect(search('nurse')).toEqual([
+    expect(searchIds('nurse')).toEqual([
       'Registered Nurse',
       'Nurse Manager',
       'ICU Nurse',
@@ -45,11 +45,11 @@ describe('searchPositions', () => {
   });
 
   test('ranks a plural as its singular', () => {
-    expect(search('nurses')).toEqual(search('nurse'));
+    expect(searchIds('nurses')).toEqual(searchIds('nurse'));
   });
 
   test('ranks an exact title first', () => {
-    expect(search('护士')).toEqual(['Registered Nurse', 'Nurse Manager', 'ICU Nurse']);
+    expect(searchIds('护士')).toEqual(['Registered Nurse', 'Nurse Manager', 'ICU Nurse']);
   });
 
   test.each([
@@ -63,15 +63,15 @@ describe('searchPositions', () => {
     ['critical care', 'ICU Nurse'],
     ['project coordinator', 'Project Manager'],
   ])('finds only the fitting position for "%s"', (text, expected) => {
-    expect(search(text)).toEqual([expected]);
+    expect(searchIds(text)).toEqual([expected]);
   });
 
   test('does not match the middle of an English word', () => {
-    expect(search('rn')).toEqual(['Registered Nurse']);
+    expect(searchIds('rn')).toEqual(['Registered Nurse']);
   });
 
   test('finds nothing for punctuation', () => {
-    expect(search(' (.*) ')).toEqual([]);
+    expect(searchIds(' (.*) ')).toEqual([]);
   });
 
   test('ranks a position first for its own title, whatever the case and padding', () => {
@@ -80,7 +80,7 @@ describe('searchPositions', () => {
       fc.constantFrom('en', 'zh'),
       fc.constantFrom('', ' ', '，', '"'),
       ({ id, title }, language, padding) => {
-        expect(search(padding + title[language].toUpperCase() + padding)[0]).toBe(id);
+        expect(searchIds(padding + title[language].toUpperCase() + padding)[0]).toBe(id);
       },
     );
     fc.assert(property, { seed: 1 });
@@ -108,7 +108,7 @@ describe('searchPositionsFuzzily', () => {
 
   test('lists no position twice for any text', () => {
     const property = fc.property(fc.string({ unit: 'grapheme' }), (text) => {
-      const ids = [search(text), searchFuzzily(text)];
+      const ids = [searchIds(text), searchFuzzily(text)];
       expect(ids).toEqual(ids.map((list) => [...new Set(list)]));
     });
     fc.assert(property, { seed: 1 });

@@ -12,9 +12,9 @@ import { completeProfile, openApp, signInThroughUi } from '../support/app';
 async function requestToJoin() {
   const admin = await createEmployer();
   const { data: company } = await api.getMyCompany({ client: admin.client });
-  const newcomer = await signInThroughApi('employer');
+  const newEmployer = await signInThroughApi('employer');
   await api.requestToJoin({
-    client: newcomer.client,
+    client: newEmployer.client,
     body: { creditCode: company.creditCode!, name: 'Sun Li' },
   });
   const { data: team } = await api.getTeam({ client: admin.client });
@@ -23,7 +23,7 @@ async function requestToJoin() {
       client: admin.client,
       path: { joinRequestId: team.joinRequests[0]!.id },
     });
-  return { admin, newcomer, approve };
+  return { admin, newEmployer, approve };
 }
 
 test('a new employer sets up a company and sees Create a position', async ({ page }) => {
@@ -57,8 +57,8 @@ test('a seat is accepted at sign-in in place of Company Setup', async ({ page })
 });
 
 test('an approved request lets the waiting employer in', async ({ page }) => {
-  const { newcomer, approve } = await requestToJoin();
-  await openApp(page, newcomer);
+  const { newEmployer, approve } = await requestToJoin();
+  await openApp(page, newEmployer);
   await expect(page.getByText('Waiting for Farsail Technology')).toBeVisible();
 
   await approve();
@@ -67,12 +67,12 @@ test('an approved request lets the waiting employer in', async ({ page }) => {
 });
 
 test('a removed recruiter’s open app returns to Welcome', async ({ page }) => {
-  const { admin, newcomer, approve } = await requestToJoin();
+  const { admin, newEmployer, approve } = await requestToJoin();
   await approve();
-  await openApp(page, newcomer);
+  await openApp(page, newEmployer);
   await expect(page.getByRole('button', { name: 'Create a position' })).toBeVisible();
 
-  await api.removeMember({ client: admin.client, path: { userId: newcomer.user.id } });
+  await api.removeMember({ client: admin.client, path: { userId: newEmployer.user.id } });
 
   await expect(page).toHaveURL('/welcome');
 });

@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
+const subscribeToOnlineState = (onChange: () => void) => onlineManager.subscribe(onChange);
 
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }

@@ -75,7 +75,7 @@ function* corruptRequest(operation, example) {
   }
 }
 
-function prepare(operation) {
+function prepareOperation(operation) {
   const [caller] = CALLERS_BY_ACCESS[operation['x-access']] ?? [];
   const isCompanyThread = operation.path.startsWith('/threads/') && caller === 'candidate';
   const account = tenant.accounts[isCompanyThread ? 'admin' : caller];
@@ -91,7 +91,7 @@ const operationsWithInput = OPERATIONS.filter(
 
 describe.each(operationsWithInput)('$operationId', (operation) => {
   test('gives no server error for malformed or NUL-bearing input', async () => {
-    const { example, send } = prepare(operation);
+    const { example, send } = prepareOperation(operation);
     const failures = [];
     for (const corrupted of corruptRequest(operation, example)) {
       if ((await send(corrupted)).status >= 500)
@@ -103,7 +103,7 @@ describe.each(operationsWithInput)('$operationId', (operation) => {
 
   if (operation.requestBody?.content['application/json']) {
     test('refuses a JSON body over 1 MB', async () => {
-      const { example, send } = prepare(operation);
+      const { example, send } = prepareOperation(operation);
 
       const { status } = await send({ ...example, body: { padding: 'x'.repeat(2 ** 20) } });
 

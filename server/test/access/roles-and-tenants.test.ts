@@ -23,7 +23,7 @@ const listPathParameters = ({ parameters = [] }) =>
   parameters.filter((parameter) => parameter.in === 'path').map(({ name }) => name);
 
 let owner;
-let stranger;
+let otherTenant;
 let ownerRows;
 
 async function listRows() {
@@ -47,7 +47,7 @@ const buildOwnerExample = (operation) =>
 beforeAll(async () => {
   owner = await createTenant(OWNER_MARKER);
   ownerRows = await listRows();
-  stranger = await createTenant('stranger-text');
+  otherTenant = await createTenant('other-tenant-text');
 });
 
 test('only these operations are public', () => {
@@ -122,7 +122,7 @@ describe('another tenant', () => {
       for (const caller of CALLERS_BY_ACCESS[operation['x-access']]) {
         const { status, text = '' } = await sendExample(
           operation,
-          stranger.accounts[caller],
+          otherTenant.accounts[caller],
           buildOwnerExample(operation),
         );
 
@@ -149,7 +149,7 @@ describe('another tenant', () => {
       const path = buildRequestPath(operation, { ...buildOwnerExample(operation), query: {} });
       const getStatus = async ({ id }) =>
         (await request().get(signPath(server.dependencies, path, id))).status;
-      const { admin, candidate, expert } = stranger.accounts;
+      const { admin, candidate, expert } = otherTenant.accounts;
 
       const statuses = await Promise.all(
         [owner.accounts.admin, admin, candidate, expert].map(getStatus),

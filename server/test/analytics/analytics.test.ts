@@ -4,7 +4,12 @@ import { insertApplicants } from '../../dev/factories/applicants.ts';
 import { insertOpening } from '../../dev/factories/openings.ts';
 import { buildHistogram, sumCounts } from '../../src/modules/analytics/histogram.ts';
 import { getFunnels } from '../../src/modules/applications/funnel.ts';
-import { addApplicant, createHiring, decide, withdraw } from '../support/applications.ts';
+import {
+  addApplicant,
+  createHiring,
+  postDecision,
+  withdrawApplication,
+} from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -17,10 +22,12 @@ let hiring;
 
 beforeAll(async () => {
   hiring = await createHiring();
-  await getBody(decide(hiring.admin, await addApplicant(hiring, { score: 100 }), 'shortlisted'));
+  await getBody(
+    postDecision(hiring.admin, await addApplicant(hiring, { score: 100 }), 'shortlisted'),
+  );
   await addApplicant(hiring, { score: 41, source: 'typed' });
   await addApplicant(hiring, { score: 5, isPartial: true });
-  await withdraw(await addApplicant(hiring, { score: 15 }));
+  await withdrawApplication(await addApplicant(hiring, { score: 15 }));
 
   const { companyId } = hiring.admin;
   await insertApplicants(

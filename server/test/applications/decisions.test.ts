@@ -5,10 +5,10 @@ import { createCandidate, createRecruiter } from '../support/accounts.ts';
 import {
   addApplicant,
   createHiring,
-  decide,
+  postDecision,
   getApplication,
   listApplications,
-  withdraw,
+  withdrawApplication,
 } from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
@@ -29,7 +29,7 @@ function decideAll(targets, decision) {
 }
 
 test('records who shortlisted', async () => {
-  await getBody(decide(admin, application, 'shortlisted'));
+  await getBody(postDecision(admin, application, 'shortlisted'));
 
   expect(await getApplication(admin, application)).toMatchObject({
     status: 'shortlisted',
@@ -38,9 +38,9 @@ test('records who shortlisted', async () => {
 });
 
 test('undo returns the application to review', async () => {
-  await getBody(decide(admin, application, 'rejected'));
+  await getBody(postDecision(admin, application, 'rejected'));
 
-  await getBody(decide(admin, application, null, 1));
+  await getBody(postDecision(admin, application, null, 1));
 
   expect(await getApplication(admin, application)).toMatchObject({
     status: 'completed',
@@ -53,8 +53,8 @@ test('of two recruiters who disagree at once, one succeeds and the other is told
   const recruiter = await createRecruiter(admin);
 
   const responses = await Promise.all([
-    decide(admin, application, 'shortlisted'),
-    decide(recruiter, application, 'rejected'),
+    postDecision(admin, application, 'shortlisted'),
+    postDecision(recruiter, application, 'rejected'),
   ]);
 
   const [accepted, refused] = responses.toSorted((left, right) => left.status - right.status);
@@ -63,16 +63,16 @@ test('of two recruiters who disagree at once, one succeeds and the other is told
 });
 
 test("undo does not remove a colleague's later decision", async () => {
-  await getBody(decide(admin, application, 'rejected'));
-  await getBody(decide(await createRecruiter(admin), application, 'shortlisted', 1));
+  await getBody(postDecision(admin, application, 'rejected'));
+  await getBody(postDecision(await createRecruiter(admin), application, 'shortlisted', 1));
 
-  await decide(admin, application, null, 1).expect(409);
+  await postDecision(admin, application, null, 1).expect(409);
 });
 
 test('a repeated decision changes nothing', async () => {
-  await getBody(decide(admin, application, 'shortlisted'));
+  await getBody(postDecision(admin, application, 'shortlisted'));
 
-  const results = await getBody(decide(admin, application, 'shortlisted'));
+  const results = await getBody(postDecision(admin, application, 'shortlisted'));
 
   expect(results).toMatchObject([{ decisionVersion: 1 }]);
 });
@@ -85,7 +85,7 @@ test('decides several applications at once', async () => {
 
 test('a bulk decision with one conflict changes no application', async () => {
   const decided = await addApplicant(hiring);
-  await getBody(decide(admin, decided, 'shortlisted'));
+  await getBody(postDecision(admin, decided, 'shortlisted'));
 
   await decideAll([application, decided], 'rejected').expect(409);
 
@@ -101,13 +101,15 @@ test('refuses a decision before the interview is finished', async () => {
   await startInterview(server.dependencies, await createCandidate(), { inviteCode });
   const [started] = await listApplications(hiring, { status: 'started' });
 
-  expect((await decide(admin, started, 'rejected')).body.code).toBe('application_not_reviewable');
+  expect((await postDecision(admin, started, 'rejected')).body.code).toBe(
+    'application_not_reviewable',
+  );
 });
 
 test('refuses a decision on a withdrawn application', async () => {
-  await withdraw(application);
+  await withdrawApplication(application);
 
-  expect((await decide(admin, application, 'shortlisted')).body.code).toBe(
+  expect((await postDecision(admin, application, 'shortlisted')).body.code).toBe(
     'application_not_reviewable',
   );
 });
@@ -124,7 +126,7 @@ test('records a decision without a user', async () => {
 });
 
 test('the candidate sees the decision', async () => {
-  await getBody(decide(admin, application, 'shortlisted'));
+  await getBody(postDecision(admin, application, 'shortlisted'));
 
   const { items } = await getBody(request(application.candidate).get('/me/applications'));
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { exportApplicationsData } from '../../src/modules/applications/personal-data.ts';
 import { createCandidate, createRecruiter } from '../support/accounts.ts';
-import { addApplicant, createHiring, rate } from '../support/applications.ts';
+import { addApplicant, createHiring, putRating } from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -13,7 +13,7 @@ const exportData = (user) => exportApplicationsData(server.dependencies, user.id
 async function addReview(reviewer, application, text, rating) {
   const notesPath = `/applications/${application.id}/notes`;
   await getBody(request(reviewer).post(notesPath).send({ id: randomUUID(), text }));
-  await getBody(rate(reviewer, application, rating));
+  await getBody(putRating(reviewer, application, rating));
 }
 
 test("exports an invitation to the candidate's number that was never started", async () => {

@@ -7,7 +7,7 @@ import { createCandidate } from '../support/accounts.ts';
 import {
   addApplicant,
   createHiring,
-  decide,
+  postDecision,
   listApplications,
   listNames,
   requestReview,
@@ -30,7 +30,7 @@ describe('an opening with four reports', () => {
     partial = await addApplicant(hiring, { displayName: 'Partial', score: 95, isPartial: true });
     top = await addApplicant(hiring, { displayName: "Anna O'Neil", score: 80, source: 'typed' });
     const low = await addApplicant(hiring, { displayName: 'Low', score: 20 });
-    await getBody(decide(hiring.admin, low, 'rejected'));
+    await getBody(postDecision(hiring.admin, low, 'rejected'));
     await getBody(requestReview(middle));
   });
 

@@ -13,9 +13,9 @@ import {
   createHiring,
   getApplication,
   listApplications,
-  rate,
+  putRating,
   requestReview,
-  withdraw,
+  withdrawApplication,
 } from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
@@ -81,9 +81,9 @@ describe('notes', () => {
 
 describe('ratings', () => {
   test("the team rating is the mean of each reviewer's latest rating", async () => {
-    await getBody(rate(admin, application, 1));
-    await getBody(rate(admin, application, 5));
-    await getBody(rate(await createRecruiter(admin), application, 4));
+    await getBody(putRating(admin, application, 1));
+    await getBody(putRating(admin, application, 5));
+    await getBody(putRating(await createRecruiter(admin), application, 4));
 
     expect(await getApplication(admin, application)).toMatchObject({
       humanRating: 4.5,
@@ -92,15 +92,15 @@ describe('ratings', () => {
   });
 
   test('removing the only rating leaves none', async () => {
-    await getBody(rate(admin, application, 3));
+    await getBody(putRating(admin, application, 3));
 
-    await getBody(rate(admin, application, null));
+    await getBody(putRating(admin, application, null));
 
     expect((await getApplication(admin, application)).humanRating).toBeNull();
   });
 
   test('the candidate receives no rating', async () => {
-    await getBody(rate(admin, application, 3));
+    await getBody(putRating(admin, application, 3));
 
     const { text } = await request(application.candidate).get('/me/applications');
 
@@ -127,7 +127,7 @@ describe('human review', () => {
   test('a rating answers the request and tells the candidate', async () => {
     await getBody(requestReview(application));
 
-    await getBody(rate(admin, application, 4));
+    await getBody(putRating(admin, application, 4));
 
     expect((await getApplication(admin, application)).isReviewPending).toBe(false);
     expect(await listNotificationTitles(application.candidate)).toContain(
@@ -144,10 +144,10 @@ describe('human review', () => {
 
 describe('withdrawal', () => {
   test('leaves a row without name, phone, score or review', async () => {
-    await getBody(rate(admin, application, 4));
+    await getBody(putRating(admin, application, 4));
     await getBody(requestReview(application, 'I am Lin Yue.'));
 
-    await withdraw(application);
+    await withdrawApplication(application);
 
     expect(await getApplication(admin, application)).toMatchObject({
       status: 'withdrawn',
@@ -163,13 +163,13 @@ describe('withdrawal', () => {
   test('deletes the notes', async () => {
     await addNote();
 
-    await withdraw(application);
+    await withdrawApplication(application);
 
     expect(await listNotes(admin)).toEqual([]);
   });
 
   test('removes the name from the search', async () => {
-    await withdraw(application);
+    await withdrawApplication(application);
 
     expect(await listApplications(hiring, { search: 'Lin' })).toEqual([]);
   });

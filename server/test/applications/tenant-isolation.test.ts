@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { signPath } from '../../src/http/signed-path.ts';
 import { createAdmin } from '../support/accounts.ts';
-import { addApplicant, createHiring, decide, rate } from '../support/applications.ts';
+import { addApplicant, createHiring, postDecision, putRating } from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -44,11 +44,11 @@ test.each([
 });
 
 test('another company cannot decide', async () => {
-  await decide(outsider, application, 'rejected').expect(404);
+  await postDecision(outsider, application, 'rejected').expect(404);
 });
 
 test('another company cannot rate', async () => {
-  await rate(outsider, application, 1).expect(404);
+  await putRating(outsider, application, 1).expect(404);
 });
 
 test('another company cannot add a note', async () => {

@@ -10,7 +10,7 @@ import { server, useTestServer } from '../support/server.ts';
 useTestServer();
 
 const composed = [...composePositions(readCatalogSource(SAMPLE_FAMILY_PATHS))];
-const store = (list) => storePositions(server.dependencies.db, list);
+const storeList = (list) => storePositions(server.dependencies.db, list);
 const replacePosition = (index, changes) =>
   composed.with(index, { ...composed[index], ...changes });
 
@@ -26,7 +26,7 @@ function editRow(table, id, changes) {
     .where(eq(table.id, id));
 }
 
-beforeEach(() => store(composed));
+beforeEach(() => storeList(composed));
 
 test('a position has the same id in every installation', () => {
   expect(composed[0]).toMatchObject({
@@ -38,7 +38,7 @@ test('a position has the same id in every installation', () => {
 test('reloading a changed position adds no question', async () => {
   const questionCount = await server.dependencies.db.$count(questions);
 
-  await store(replacePosition(0, { aliases: ['server engineer'] }));
+  await storeList(replacePosition(0, { aliases: ['server engineer'] }));
 
   expect(await server.dependencies.db.$count(questions)).toBe(questionCount);
 });
@@ -46,21 +46,21 @@ test('reloading a changed position adds no question', async () => {
 test('a question that left the files is retired', async () => {
   const [removed, ...remaining] = composed[1].questions;
 
-  await store(replacePosition(1, { questions: remaining }));
+  await storeList(replacePosition(1, { questions: remaining }));
 
   expect((await getRow(questions, removed.id)).isRetired).toBe(true);
 });
 
 test('a position that left the files is retired', async () => {
-  await store(composed.slice(1));
+  await storeList(composed.slice(1));
 
   expect((await getRow(positions, composed[0].id)).isRetired).toBe(true);
 });
 
 test('a position that returns to the files is restored', async () => {
-  await store(composed.slice(1));
+  await storeList(composed.slice(1));
 
-  await store(composed);
+  await storeList(composed);
 
   expect(await getRow(positions, composed[0].id)).toMatchObject({
     isRetired: false,
@@ -71,7 +71,7 @@ test('a position that returns to the files is restored', async () => {
 test("keeps an operator's edit of a position", async () => {
   await editRow(positions, composed[2].id, { aliases: ['edited'] });
 
-  await store(replacePosition(2, { aliases: ['from the file'] }));
+  await storeList(replacePosition(2, { aliases: ['from the file'] }));
 
   expect((await getRow(positions, composed[2].id)).aliases).toEqual(['edited']);
 });
@@ -80,7 +80,7 @@ test('a question that an operator retired stays retired', async () => {
   const { id } = composed[3].questions[0];
   await editRow(questions, id, { isRetired: true });
 
-  await store(replacePosition(3, { aliases: ['from the file'] }));
+  await storeList(replacePosition(3, { aliases: ['from the file'] }));
 
   expect((await getRow(questions, id)).isRetired).toBe(true);
 });

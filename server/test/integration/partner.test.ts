@@ -24,7 +24,7 @@ async function createCompletedApplication({ client, opening }) {
   return (await getBody(client.get('/partner/v1/applications'))).items.at(-1);
 }
 
-function invite({ client, opening }, externalIds) {
+function postInvitees({ client, opening }, externalIds) {
   const invitees = externalIds.map((externalId) => ({ phone: generatePhone(), externalId }));
   return client.post(`/partner/v1/openings/${opening.id}/invitations`).send({ invitees });
 }
@@ -59,7 +59,7 @@ test('a credential reaches only its own company', async () => {
     await other.client
       .put(`/partner/v1/applications/${id}/decision`)
       .send({ decision: 'rejected' }),
-    await invite({ client: other.client, opening: owner.opening }, ['E-1']),
+    await postInvitees({ client: other.client, opening: owner.opening }, ['E-1']),
   ];
 
   expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
@@ -68,29 +68,29 @@ test('a credential reaches only its own company', async () => {
 
 test('pages through applications that share one update time', async () => {
   const partner = await createPartner();
-  await invite(partner, ['A', 'B', 'C', 'D', 'E']);
+  await postInvitees(partner, ['A', 'B', 'C', 'D', 'E']);
 
   expect((await readChanges(partner)).externalIds).toEqual(['A', 'B', 'C', 'D', 'E']);
 });
 
 test('a stored cursor returns the later changes only', async () => {
   const partner = await createPartner();
-  await invite(partner, ['A']);
+  await postInvitees(partner, ['A']);
   server.clock.advance(2 * MINUTE_MS);
   const { cursor } = await readChanges(partner);
 
-  await invite(partner, ['B']);
+  await postInvitees(partner, ['B']);
 
   expect((await readChanges(partner, cursor)).externalIds).toEqual(['B']);
 });
 
 test('a change that commits after a pass, with an earlier time, is in the next pass', async () => {
   const partner = await createPartner();
-  await invite(partner, ['A']);
+  await postInvitees(partner, ['A']);
   const { cursor } = await readChanges(partner);
 
   server.clock.advance(-10_000);
-  await invite(partner, ['late']);
+  await postInvitees(partner, ['late']);
   server.clock.advance(10_000);
 
   expect((await readChanges(partner, cursor)).externalIds).toContain('late');

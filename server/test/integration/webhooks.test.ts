@@ -36,7 +36,7 @@ async function startReceiver(respond = (response) => response.end()) {
 
 const putWebhook = (admin, url) => request(admin).put('/integration/webhook').send({ url });
 
-async function subscribe(receiver, origin = 'http://127.0.0.1') {
+async function subscribeToWebhook(receiver, origin = 'http://127.0.0.1') {
   const admin = await createAdmin();
   const { secret } = await getBody(putWebhook(admin, `${origin}:${receiver.port}/hook`));
   return { admin, secret };
@@ -56,7 +56,7 @@ const verifyRequest = (secret, { body, headers }) => new Webhook(secret).verify(
 
 test('a test event is signed in the Standard Webhooks format', async () => {
   const receiver = await startReceiver();
-  const { admin, secret } = await subscribe(receiver);
+  const { admin, secret } = await subscribeToWebhook(receiver);
 
   await sendTestEvent(admin);
 
@@ -69,7 +69,7 @@ test.each([
   ['redirect', 302, (response) => response.writeHead(302, { location: '/elsewhere' }).end()],
 ])('a %s is shown to the admin and retried 3 times', async (outcome, httpStatus, respond) => {
   const receiver = await startReceiver(respond);
-  const { admin } = await subscribe(receiver);
+  const { admin } = await subscribeToWebhook(receiver);
 
   const delivery = await sendTestEvent(admin);
 
@@ -82,7 +82,7 @@ test.each([
 
 test('a webhook to a loopback server that is not allowed makes no connection', async () => {
   const receiver = await startReceiver();
-  const { admin } = await subscribe(receiver, 'https://localhost');
+  const { admin } = await subscribeToWebhook(receiver, 'https://localhost');
 
   const { attempts } = await sendTestEvent(admin);
 
@@ -94,7 +94,7 @@ test('by default a webhook to a loopback address makes no connection', async () 
   settings.webhookAllowedHosts = [];
   onTestFinished(() => void (settings.webhookAllowedHosts = ['127.0.0.1']));
   const receiver = await startReceiver();
-  const { admin } = await subscribe(receiver, 'https://127.0.0.1');
+  const { admin } = await subscribeToWebhook(receiver, 'https://127.0.0.1');
 
   const { attempts } = await sendTestEvent(admin);
 
@@ -110,7 +110,7 @@ test.each(['http://localhost/hook', 'ftp://127.0.0.1/hook', 'hook'])(
 
 test('Redeliver sends the event again with the same id', async () => {
   const receiver = await startReceiver((response) => response.writeHead(500).end());
-  const { admin } = await subscribe(receiver);
+  const { admin } = await subscribeToWebhook(receiver);
   const { id } = await sendTestEvent(admin);
   receiver.respond = (response) => response.end();
 
@@ -122,7 +122,7 @@ test('Redeliver sends the event again with the same id', async () => {
 
 test('a rotated signing secret stops being used at once', async () => {
   const receiver = await startReceiver();
-  const { admin, secret: oldSecret } = await subscribe(receiver);
+  const { admin, secret: oldSecret } = await subscribeToWebhook(receiver);
   await request(admin).post('/integration/webhook-secret');
 
   await sendTestEvent(admin);
@@ -131,7 +131,7 @@ test('a rotated signing secret stops being used at once', async () => {
 });
 
 test('the signing secret is not stored in the clear', async () => {
-  const { secret } = await subscribe(await startReceiver());
+  const { secret } = await subscribeToWebhook(await startReceiver());
 
   const rows = await server.dependencies.db.select().from(integrations);
 
@@ -140,7 +140,7 @@ test('the signing secret is not stored in the clear', async () => {
 
 test('a finished interview sends report.ready', async () => {
   const receiver = await startReceiver();
-  const { admin } = await subscribe(receiver);
+  const { admin } = await subscribeToWebhook(receiver);
   const { inviteCode } = await insertOpening(server.dependencies, admin.companyId);
 
   const { reportId } = await takeInterview(server.dependencies, await createCandidate(), {
@@ -155,7 +155,7 @@ test('a finished interview sends report.ready', async () => {
 });
 
 test('an event whose transaction rolls back is not sent', async () => {
-  const { admin } = await subscribe(await startReceiver());
+  const { admin } = await subscribeToWebhook(await startReceiver());
 
   await runInTransaction(server.dependencies, async (transaction) => {
     await enqueueWebhookEvent(transaction, admin.companyId, 'test', {});
@@ -173,7 +173,7 @@ test('a recruiter cannot open Integration', async () => {
 
 test('a suspended company receives no webhook', async () => {
   const receiver = await startReceiver();
-  const { admin } = await subscribe(receiver);
+  const { admin } = await subscribeToWebhook(receiver);
 
   await runInTransaction(server.dependencies, async (transaction) => {
     await enqueueWebhookEvent(transaction, admin.companyId, 'test', {});

@@ -33,8 +33,8 @@ async function startUpload(video = SAMPLE_VIDEO) {
   const interview = await startPractice(candidate);
   const [answer] = interview.answers;
   const takeId = await submitTake(candidate, answer, video);
-  const send = (chunk) => sendChunk(candidate, answer, { takeId, ...chunk });
-  return { candidate, interview, answer, takeId, send };
+  const sendAnswerChunk = (chunk) => sendChunk(candidate, answer, { takeId, ...chunk });
+  return { candidate, interview, answer, takeId, sendAnswerChunk };
 }
 
 async function readStoredVideo(answer) {
@@ -62,25 +62,25 @@ async function cutConnectionInChunk({ candidate, answer, takeId }, { offset, byt
 
 test('a connection cut in mid-chunk still gives a byte-identical video', async () => {
   const upload = await startUpload();
-  await upload.send(FIRST_CHUNK);
+  await upload.sendAnswerChunk(FIRST_CHUNK);
   await cutConnectionInChunk(upload, LAST_CHUNK);
 
-  await getBody(upload.send(LAST_CHUNK));
+  await getBody(upload.sendAnswerChunk(LAST_CHUNK));
 
   expect(await readStoredVideo(upload.answer)).toEqual(SAMPLE_VIDEO);
 });
 
 test('a repeated chunk still gives a byte-identical video', async () => {
-  const { answer, send } = await startUpload();
-  await Promise.all([send(FIRST_CHUNK), send(FIRST_CHUNK)]);
+  const { answer, sendAnswerChunk } = await startUpload();
+  await Promise.all([sendAnswerChunk(FIRST_CHUNK), sendAnswerChunk(FIRST_CHUNK)]);
 
-  await Promise.all([send(LAST_CHUNK), send(LAST_CHUNK)]);
+  await Promise.all([sendAnswerChunk(LAST_CHUNK), sendAnswerChunk(LAST_CHUNK)]);
 
   expect(await readStoredVideo(answer)).toEqual(SAMPLE_VIDEO);
 });
 
 test('a server restart still gives a byte-identical video', async () => {
-  const { answer, send } = await startUpload();
+  const { answer, sendAnswerChunk } = await startUpload();
   const { databaseUrl, storageDirectory } = server;
   for (const chunk of [FIRST_CHUNK, LAST_CHUNK]) {
     const process = await startDevServer({
@@ -88,7 +88,7 @@ test('a server restart still gives a byte-identical video', async () => {
       storageDirectory,
       settings: TEST_SETTINGS,
     });
-    await getBody(send({ ...chunk, url: process.url }));
+    await getBody(sendAnswerChunk({ ...chunk, url: process.url }));
     await process.stop();
   }
 
@@ -96,10 +96,10 @@ test('a server restart still gives a byte-identical video', async () => {
 });
 
 test('a wrong offset gets a 409 with the stored offset', async () => {
-  const { send } = await startUpload();
-  await send(FIRST_CHUNK);
+  const { sendAnswerChunk } = await startUpload();
+  await sendAnswerChunk(FIRST_CHUNK);
 
-  const { status, body } = await send(FIRST_CHUNK);
+  const { status, body } = await sendAnswerChunk(FIRST_CHUNK);
 
   expect([status, body.details]).toEqual([409, { receivedBytes: 6000 }]);
 });
@@ -117,12 +117,12 @@ test('refuses a chunk that does not match its checksum', async () => {
 });
 
 test('a chunk that the store fails to write is not acknowledged', async () => {
-  const { candidate, interview, send } = await startUpload();
+  const { candidate, interview, sendAnswerChunk } = await startUpload();
   vi.spyOn(server.dependencies.videoStore, 'writeChunk').mockRejectedValueOnce(
     new Error('disk full'),
   );
 
-  await send(FIRST_CHUNK);
+  await sendAnswerChunk(FIRST_CHUNK);
 
   expect((await getSettledInterview(candidate, interview)).answers[0].receivedBytes).toBe(0);
 });
@@ -133,9 +133,9 @@ test.each([
   ['a truncated video', SAMPLE_VIDEO.subarray(0, 5000), 'invalid_video'],
   ['a 200 s video', readSampleMedia('answer-200s.mp4'), 'video_too_long'],
 ])('refuses %s', async (_name, bytes, code) => {
-  const { send } = await startUpload(bytes);
+  const { sendAnswerChunk } = await startUpload(bytes);
 
-  const { status, body } = await send({ bytes });
+  const { status, body } = await sendAnswerChunk({ bytes });
 
   expect([status, body.code]).toEqual([422, code]);
 });
@@ -156,10 +156,10 @@ test('refuses a video over 100 MB before any chunk, and names the limit', async 
 
 test('after a refused video, Retry asks for that recording only', async () => {
   const bytes = Buffer.from('this is not a video');
-  const { candidate, interview, send } = await startUpload(bytes);
+  const { candidate, interview, sendAnswerChunk } = await startUpload(bytes);
   for (const answer of interview.answers.slice(1)) await uploadAnswer(candidate, answer);
   await postAction(candidate, interview, 'finish');
-  await send({ bytes });
+  await sendAnswerChunk({ bytes });
 
   const retried = await getBody(postAction(candidate, interview, 'retry'));
 
@@ -170,26 +170,26 @@ test('after a refused video, Retry asks for that recording only', async () => {
 });
 
 test('a complete video cannot be replaced', async () => {
-  const { candidate, answer, send } = await startUpload();
-  await send({ bytes: SAMPLE_VIDEO });
+  const { candidate, answer, sendAnswerChunk } = await startUpload();
+  await sendAnswerChunk({ bytes: SAMPLE_VIDEO });
 
   await expect(submitTake(candidate, answer)).rejects.toThrow('answer_already_recorded');
 });
 
 test('a transcript that arrives before its video is scored with it', async () => {
-  const { candidate, interview, answer, takeId, send } = await startUpload();
+  const { candidate, interview, answer, takeId, sendAnswerChunk } = await startUpload();
   await sendTranscript(candidate, answer, { takeId, source: 'device', text: 'I fixed it.' });
 
-  await send({ bytes: SAMPLE_VIDEO });
+  await sendAnswerChunk({ bytes: SAMPLE_VIDEO });
 
   expect((await getSettledInterview(candidate, interview)).answers[0].isAssessed).toBe(true);
 });
 
 test('an upload to a deleted interview gets a 410', async () => {
-  const { candidate, interview, send } = await startUpload();
+  const { candidate, interview, sendAnswerChunk } = await startUpload();
   await request(candidate).delete(`/interviews/${interview.id}`);
 
-  expect((await send(FIRST_CHUNK)).status).toBe(410);
+  expect((await sendAnswerChunk(FIRST_CHUNK)).status).toBe(410);
 });
 
 test('deleting an interview removes its videos from the store', async () => {

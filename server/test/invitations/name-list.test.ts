@@ -129,16 +129,16 @@ describe('the preview', () => {
     const admin = await createAdmin();
     const opening = await createOpening(admin);
     const path = `/openings/${opening.id}/invitations/file-preview`;
-    const preview = (content) =>
+    const previewFile = (content) =>
       request(admin).post(path).type('application/octet-stream').send(Buffer.from(content));
-    return { admin, opening, preview };
+    return { admin, opening, previewFile };
   }
 
   test('tells a repeated row from a number that is already invited', async () => {
-    const { admin, opening, preview } = await createPreviewer();
+    const { admin, opening, previewFile } = await createPreviewer();
     await getBody(postInvitations(admin, opening, ['13900139000']));
 
-    const { duplicates } = await getBody(preview(`${CSV}张三,+86 138 0013 8000`));
+    const { duplicates } = await getBody(previewFile(`${CSV}张三,+86 138 0013 8000`));
 
     expect(duplicates).toMatchObject([
       { rowNumber: 3, firstRowNumber: null },
@@ -147,19 +147,19 @@ describe('the preview', () => {
   });
 
   test('sends nothing', async () => {
-    const { preview } = await createPreviewer();
+    const { previewFile } = await createPreviewer();
 
-    await getBody(preview('13700137000'));
+    await getBody(previewFile('13700137000'));
 
     expect(await listSmsTexts('+8613700137000')).toEqual([]);
   });
 
   test('answers any bytes without a server error', async () => {
-    const { preview } = await createPreviewer();
+    const { previewFile } = await createPreviewer();
 
     await fc.assert(
       fc.asyncProperty(fc.uint8Array({ maxLength: 200, size: 'max' }), async (bytes) => {
-        expect([200, 400]).toContain((await preview(bytes)).status);
+        expect([200, 400]).toContain((await previewFile(bytes)).status);
       }),
       { numRuns: 15 },
     );

@@ -51,7 +51,7 @@ const paymentService = createServer(async (incoming, response) => {
 let environment;
 let serverProcess;
 
-async function listen(netServer) {
+async function listenOnFreePort(netServer) {
   await once(netServer.listen(0, '127.0.0.1'), 'listening');
   return netServer.address().port;
 }
@@ -78,10 +78,10 @@ beforeAll(async () => {
     SECRET_KEY: randomUUID(),
     PUBLIC_URL: 'https://spotlit.example.com',
     STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'spotlit-')),
-    SMTP_URL: `smtp://127.0.0.1:${await listen(smtpServer.server)}`,
+    SMTP_URL: `smtp://127.0.0.1:${await listenOnFreePort(smtpServer.server)}`,
     SMS_FROM_ADDRESS: 'spotlit@example.com',
     SMS_RECIPIENT_TEMPLATE: '{phone}@sms.example.com',
-    PAYMENT_GATEWAY_URL: `http://127.0.0.1:${await listen(paymentService)}/charges`,
+    PAYMENT_GATEWAY_URL: `http://127.0.0.1:${await listenOnFreePort(paymentService)}/charges`,
     PAYMENT_SECRET,
     HOST: '127.0.0.1',
     PORT: '0',
@@ -120,9 +120,9 @@ test('a candidate signs in through SMTP and receives a report', async () => {
   const interview = await startPractice(candidate);
   for (const answer of interview.answers) await uploadAnswer(candidate, answer);
 
-  const finish = () => getBody(postAction(candidate, interview, 'finish'));
+  const finishInterview = () => getBody(postAction(candidate, interview, 'finish'));
 
-  await expect.poll(finish).toMatchObject({ status: 'done', score: { scoredCount: 3 } });
+  await expect.poll(finishInterview).toMatchObject({ status: 'done', score: { scoredCount: 3 } });
 });
 
 test('an admin pays for quota through the payment service', async () => {

@@ -18,14 +18,14 @@ const DELIVERY_ADDRESS = { recipient: 'Lin Yue', phone: '138 0013 8000', address
 const getBalance = async (user) => (await getBody(request(user).get('/points'))).balance;
 const checkIn = (user) => getBody(request(user).post('/points/check-in'));
 
-const award = (user, delta) =>
+const grantPoints = (user, delta) =>
   runInTransaction(server.dependencies, (transaction) =>
     awardPoints(transaction, { userId: user.id, delta, reason: 'course', sourceKey: randomUUID() }),
   );
 
 async function createCandidateWithPoints(balance) {
   const candidate = await createCandidate();
-  await award(candidate, balance);
+  await grantPoints(candidate, balance);
   return candidate;
 }
 
@@ -52,7 +52,7 @@ async function getStock({ id }) {
   return reward.stock;
 }
 
-const redeem = (user, reward, changes = {}) =>
+const postRedemption = (user, reward, changes = {}) =>
   request(user)
     .post(`/rewards/${reward.id}/redemptions`)
     .send({
@@ -106,7 +106,9 @@ describe('redemption', () => {
       Array.from({ length: 20 }, () => createCandidateWithPoints(20)),
     );
 
-    const responses = await Promise.all(candidates.map((candidate) => redeem(candidate, reward)));
+    const responses = await Promise.all(
+      candidates.map((candidate) => postRedemption(candidate, reward)),
+    );
 
     const outcomes = responses.map(({ body }) => body.code ?? body.status).sort();
     expect(outcomes).toEqual(['delivered', ...Array(19).fill('out_of_stock')]);
@@ -119,7 +121,7 @@ describe('redemption', () => {
       randomUUID(),
     ];
 
-    await Promise.all([1, 2].map(() => getBody(redeem(candidate, reward, { id }))));
+    await Promise.all([1, 2].map(() => getBody(postRedemption(candidate, reward, { id }))));
 
     expect(await getBalance(candidate)).toBe(30);
   });
@@ -127,15 +129,19 @@ describe('redemption', () => {
   test('too few points leave the stock unchanged', async () => {
     const reward = await createReward({ stock: 1 });
 
-    const { body } = await redeem(await createCandidateWithPoints(19), reward);
+    const { body } = await postRedemption(await createCandidateWithPoints(19), reward);
 
     expect([body.code, await getStock(reward)]).toEqual(['insufficient_points', 1]);
   });
 
   test('a cost that the user did not confirm is refused', async () => {
-    const response = await redeem(await createCandidateWithPoints(50), await createReward(), {
-      expectedCost: 10,
-    });
+    const response = await postRedemption(
+      await createCandidateWithPoints(50),
+      await createReward(),
+      {
+        expectedCost: 10,
+      },
+    );
 
     expect(response.body.code).toBe('reward_cost_changed');
   });
@@ -143,13 +149,13 @@ describe('redemption', () => {
   test('a service opens a priority thread at once', async () => {
     const candidate = await createCandidateWithPoints(20);
 
-    const { threadId } = await getBody(redeem(candidate, await createReward()));
+    const { threadId } = await getBody(postRedemption(candidate, await createReward()));
 
     expect((await getBody(request(candidate).get(`/threads/${threadId}`))).isPriority).toBe(true);
   });
 
   test("an employer cannot redeem a candidate's reward", async () => {
-    expect((await redeem(await createAdmin(), await createReward())).status).toBe(404);
+    expect((await postRedemption(await createAdmin(), await createReward())).status).toBe(404);
   });
 
   test.each([
@@ -160,13 +166,13 @@ describe('redemption', () => {
       await createCandidateWithPoints(40),
       await createReward({ kind: 'gift' }),
     ];
-    await redeem(candidate, gift);
+    await postRedemption(candidate, gift);
     // The request in between keeps the session from expiring.
     server.clock.advance(DAY_MS);
     await getBalance(candidate);
     server.clock.advance((dayCount - 1) * DAY_MS);
 
-    expect((await redeem(candidate, gift)).status).toBe(status);
+    expect((await postRedemption(candidate, gift)).status).toBe(status);
   });
 
   test('cancelling a gift twice restores its points and stock once', async () => {
@@ -174,7 +180,7 @@ describe('redemption', () => {
       await createCandidateWithPoints(20),
       await createReward({ kind: 'gift', stock: 1 }),
     ];
-    const redemption = await getBody(redeem(candidate, gift));
+    const redemption = await getBody(postRedemption(candidate, gift));
 
     await Promise.all([cancelGift(redemption), cancelGift(redemption)]);
 
@@ -184,11 +190,14 @@ describe('redemption', () => {
   test('the balance is never negative and equals the sum of the history', async () => {
     const service = await createReward();
     const operations = {
-      award: (user) => award(user, 15),
+      award: (user) => grantPoints(user, 15),
       checkIn,
-      redeem: (user) => redeem(user, service),
+      redeem: (user) => postRedemption(user, service),
       async redeemAndCancel(user) {
-        const { ok, body } = await redeem(user, await createReward({ kind: 'gift', cost: 10 }));
+        const { ok, body } = await postRedemption(
+          user,
+          await createReward({ kind: 'gift', cost: 10 }),
+        );
         if (ok) await cancelGift(body);
       },
     };
@@ -215,7 +224,7 @@ describe('redemption', () => {
 
 test('a member of a suspended company cannot redeem a service', async () => {
   const admin = await createAdmin({ suspendedAt: new Date() });
-  await award(admin, 20);
+  await grantPoints(admin, 20);
   const reward = await createReward({ audience: 'employer' });
 
   const { body } = await request(admin)

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { exportSharesData } from '../../src/modules/shares/personal-data.ts';
 import { createAdmin, createCandidate } from '../support/accounts.ts';
-import { addApplicant, createHiring, withdraw } from '../support/applications.ts';
+import { addApplicant, createHiring, withdrawApplication } from '../support/applications.ts';
 import { getBody, request } from '../support/client.ts';
 import { server, useTestServer } from '../support/server.ts';
 
@@ -20,12 +20,12 @@ beforeEach(async () => {
   sharePath = `${reportPath}/shares/${recipient.companyId}`;
 });
 
-const share = () => getBody(request(candidate).put(sharePath));
+const shareReport = () => getBody(request(candidate).put(sharePath));
 const listSharedReports = async (account) =>
   (await getBody(request(account).get('/shared-reports'))).items;
 
 test('a report shared twice is listed once for the company', async () => {
-  await Promise.all([share(), share()]);
+  await Promise.all([shareReport(), shareReport()]);
 
   expect(await listSharedReports(recipient)).toMatchObject([
     { candidateName: 'Lin Yue', score: { overall: 50 } },
@@ -33,13 +33,13 @@ test('a report shared twice is listed once for the company', async () => {
 });
 
 test('a third company sees no share', async () => {
-  await share();
+  await shareReport();
 
   expect(await listSharedReports(await createAdmin())).toEqual([]);
 });
 
 test('the candidate sees who has the report', async () => {
-  await share();
+  await shareReport();
 
   expect(await getBody(request(candidate).get(`${reportPath}/shares`))).toMatchObject([
     { company: { name: 'Northwind', isVerified: false } },
@@ -47,7 +47,7 @@ test('the candidate sees who has the report', async () => {
 });
 
 test("the recipient sees neither the first company's name nor its question", async () => {
-  await share();
+  await shareReport();
 
   const { text } = await request(recipient).get(reportPath).expect(200);
 
@@ -55,7 +55,7 @@ test("the recipient sees neither the first company's name nor its question", asy
 });
 
 test('revoking ends access to the report and to a video link already issued', async () => {
-  await share();
+  await shareReport();
   const { answers } = await getBody(request(recipient).get(reportPath));
   const { videoUrl } = answers.find(({ content }) => content).content;
 
@@ -66,9 +66,9 @@ test('revoking ends access to the report and to a video link already issued', as
 });
 
 test('deleting the report removes the share', async () => {
-  await share();
+  await shareReport();
 
-  await withdraw(application);
+  await withdrawApplication(application);
 
   expect(await listSharedReports(recipient)).toEqual([]);
 });
@@ -92,7 +92,7 @@ test('refuses a share with a suspended company', async () => {
 });
 
 test('the personal data export lists the shares', async () => {
-  await share();
+  await shareReport();
 
   expect(await exportSharesData(server.dependencies, candidate.id)).toMatchObject({
     shares: [{ companyName: 'Northwind' }],
@@ -100,7 +100,7 @@ test('the personal data export lists the shares', async () => {
 });
 
 test('erasure revokes the shares', async () => {
-  await share();
+  await shareReport();
 
   await getBody(request(candidate).delete('/me'));
 

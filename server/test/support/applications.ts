@@ -34,7 +34,7 @@ export async function addApplicant(hiring, options = {}) {
   return { id, candidate, interviewId, reportId };
 }
 
-export function decide(account, application, decision, decisionVersion = 0) {
+export function postDecision(account, application, decision, decisionVersion = 0) {
   const changes = [{ applicationId: application.id, decision, decisionVersion }];
   return request(account).post('/decisions').send({ changes });
 }
@@ -43,7 +43,7 @@ export function getApplication(account, application) {
   return getBody(request(account).get(`/applications/${application.id}`));
 }
 
-export function rate(account, application, rating) {
+export function putRating(account, application, rating) {
   return request(account).put(`/applications/${application.id}/rating`).send({ rating });
 }
 
@@ -51,6 +51,6 @@ export function requestReview({ id, candidate }, reason?) {
   return request(candidate).post(`/applications/${id}/review-request`).send({ reason });
 }
 
-export function withdraw({ candidate, interviewId }) {
+export function withdrawApplication({ candidate, interviewId }) {
   return getBody(request(candidate).delete(`/interviews/${interviewId}`));
 }

@@ -31,8 +31,8 @@ export const CALLERS_BY_ACCESS = {
   partner: ['partner'],
 };
 
-const get = (account, path) => getBody(request(account).get(path));
-const post = (account, path, body) => getBody(request(account).post(path).send(body));
+const getJson = (account, path) => getBody(request(account).get(path));
+const postJson = (account, path, body) => getBody(request(account).post(path).send(body));
 
 async function createHiringRecords({ admin, candidate }, marker) {
   const customQuestions = [{ text: marker, competency: 'teamwork' }];
@@ -42,10 +42,10 @@ async function createHiringRecords({ admin, candidate }, marker) {
     inviteCode,
     transcripts: [marker],
   });
-  const { id: applicationId } = await get(candidate, `/reports/${reportId}/application`);
+  const { id: applicationId } = await getJson(candidate, `/reports/${reportId}/application`);
   const noteId = randomUUID();
-  await post(admin, `/applications/${applicationId}/notes`, { id: noteId, text: marker });
-  const answerId = (await get(candidate, `/reports/${reportId}`)).answers[1].id;
+  await postJson(admin, `/applications/${applicationId}/notes`, { id: noteId, text: marker });
+  const answerId = (await getJson(candidate, `/reports/${reportId}`)).answers[1].id;
   return {
     openingId: opening.id,
     inviteCode,
@@ -58,10 +58,10 @@ async function createHiringRecords({ admin, candidate }, marker) {
 }
 
 async function createTeamRecords({ admin, recruiter, newEmployer }, marker) {
-  await post(admin, '/team/seats', { phone: generatePhone(), role: 'recruiter' });
-  const { creditCode } = await get(admin, '/company');
+  await postJson(admin, '/team/seats', { phone: generatePhone(), role: 'recruiter' });
+  const { creditCode } = await getJson(admin, '/company');
   await getBody(request(newEmployer).put('/join-request').send({ creditCode, name: marker }));
-  const { seats, joinRequests } = await get(admin, '/team');
+  const { seats, joinRequests } = await getJson(admin, '/team');
   const [{ id: deliveryId }] = await server.dependencies.db
     .insert(webhookDeliveries)
     .values({ companyId: admin.companyId, type: 'test', data: {}, status: 'failed' })
@@ -79,7 +79,7 @@ async function createServiceRecords({ admin, candidate }) {
   await getBody(sendAnswer({ candidate, consentRequest }, 'granted'));
   const order = await getBody(sendCheckOrder({ admin, consentRequest }));
   const expert = await payAndClaim(admin, order);
-  const [thread] = (await get(admin, '/threads')).items;
+  const [thread] = (await getJson(admin, '/threads')).items;
   const messageId = randomUUID();
   await getBody(sendFile(admin, thread, { messageId }));
   await getBody(sendReport({ expert, order }));
@@ -114,9 +114,9 @@ export async function createTenant(marker) {
   await getBody(joinPool(accounts.candidate, { reportId: hiringIds.reportId, skills: [skill] }));
   const [{ id: cardId }] = await searchCards(admin, { keyword: skill });
   await downloadProfile(admin, { cardId });
-  const [{ id: downloadId }] = (await get(admin, '/pool/downloads')).items;
+  const [{ id: downloadId }] = (await getJson(admin, '/pool/downloads')).items;
 
-  const [{ id: courseId }] = (await get(admin, '/courses')).items;
+  const [{ id: courseId }] = (await getJson(admin, '/courses')).items;
   await waitForJobs(server.dependencies);
   return {
     accounts: { ...accounts, expert },
@@ -131,8 +131,8 @@ export async function createTenant(marker) {
     sharedValues: {
       cardId,
       courseId,
-      lessonId: (await get(admin, `/courses/${courseId}`)).lessons[0].id,
-      rewardId: (await get(accounts.candidate, '/rewards')).items[0].id,
+      lessonId: (await getJson(admin, `/courses/${courseId}`)).lessons[0].id,
+      rewardId: (await getJson(accounts.candidate, '/rewards')).items[0].id,
       companyId: admin.companyId,
       positionId: getPositionId(),
       updateId: randomUUID(),

@@ -20,14 +20,14 @@ const setUpCompany = (employer, creditCode) =>
 async function createClaim() {
   const creditCode = generateCreditCode();
   const admin = await createAdmin({ creditCode });
-  const newcomer = await createRecruiter(undefined, { displayName: null });
+  const newEmployer = await createRecruiter(undefined, { displayName: null });
   return {
     admin,
-    newcomer,
+    newEmployer,
     creditCode,
-    askToJoin: () => request(newcomer).put('/join-request').send({ creditCode, name: 'Sun Li' }),
+    askToJoin: () => request(newEmployer).put('/join-request').send({ creditCode, name: 'Sun Li' }),
     dispute: (reason) =>
-      getBody(request(newcomer).post('/credit-code-disputes').send({ creditCode, reason })),
+      getBody(request(newEmployer).post('/credit-code-disputes').send({ creditCode, reason })),
   };
 }
 
@@ -58,9 +58,9 @@ describe('the credit code', () => {
   });
 
   test('is refused once it is taken', async () => {
-    const { newcomer, creditCode } = await createClaim();
+    const { newEmployer, creditCode } = await createClaim();
 
-    expect((await setUpCompany(newcomer, creditCode)).body.code).toBe('credit_code_taken');
+    expect((await setUpCompany(newEmployer, creditCode)).body.code).toBe('credit_code_taken');
   });
 });
 
@@ -82,11 +82,11 @@ describe('a request to join', () => {
   });
 
   test('makes a recruiter with the given name when it is approved', async () => {
-    const { admin, newcomer, path } = await createJoinRequest();
+    const { admin, newEmployer, path } = await createJoinRequest();
 
     await getBody(request(admin).post(`${path}/approve`));
 
-    expect(await getBody(request(newcomer).get('/me'))).toMatchObject({
+    expect(await getBody(request(newEmployer).get('/me'))).toMatchObject({
       companyId: admin.companyId,
       role: 'recruiter',
       displayName: 'Sun Li',
@@ -94,16 +94,16 @@ describe('a request to join', () => {
   });
 
   test('shows that it was declined', async () => {
-    const { admin, newcomer, path } = await createJoinRequest();
+    const { admin, newEmployer, path } = await createJoinRequest();
 
     await getBody(request(admin).post(`${path}/decline`));
 
-    expect((await getJoinOptions(newcomer)).joinRequest.status).toBe('declined');
+    expect((await getJoinOptions(newEmployer)).joinRequest.status).toBe('declined');
   });
 
   test('cannot be approved once it is cancelled', async () => {
-    const { admin, newcomer, path } = await createJoinRequest();
-    await getBody(request(newcomer).delete('/join-request'));
+    const { admin, newEmployer, path } = await createJoinRequest();
+    await getBody(request(newEmployer).delete('/join-request'));
 
     await request(admin).post(`${path}/approve`).expect(404);
   });
@@ -130,9 +130,9 @@ describe('a request to join', () => {
   });
 
   test('is erased with the account', async () => {
-    const { admin, newcomer } = await createJoinRequest();
+    const { admin, newEmployer } = await createJoinRequest();
 
-    await eraseTeamData(server.dependencies, newcomer.id);
+    await eraseTeamData(server.dependencies, newEmployer.id);
 
     expect(await listJoinRequests(admin)).toEqual([]);
   });
@@ -153,10 +153,10 @@ describe('a dispute', () => {
   });
 
   test('shows its status to the person who filed it', async () => {
-    const { newcomer, creditCode, dispute } = await createClaim();
+    const { newEmployer, creditCode, dispute } = await createClaim();
 
     await dispute('This is our licence.');
 
-    expect((await getJoinOptions(newcomer)).dispute).toEqual({ creditCode, status: 'open' });
+    expect((await getJoinOptions(newEmployer)).dispute).toEqual({ creditCode, status: 'open' });
   });
 });

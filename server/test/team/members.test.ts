@@ -20,9 +20,9 @@ async function offerSeat(role = 'recruiter') {
   const admin = await createAdmin();
   const phone = generatePhone();
   await getBody(addSeat(admin, phone, role));
-  const newcomer = await createRecruiter(undefined, { phone });
-  const [seat] = (await getBody(request(newcomer).get('/join-options'))).seats;
-  return { admin, newcomer, seat };
+  const newEmployer = await createRecruiter(undefined, { phone });
+  const [seat] = (await getBody(request(newEmployer).get('/join-options'))).seats;
+  return { admin, newEmployer, seat };
 }
 
 describe('a seat', () => {
@@ -39,20 +39,20 @@ describe('a seat', () => {
   });
 
   test('gives its number the company and the role on acceptance', async () => {
-    const { admin, newcomer, seat } = await offerSeat('employer_admin');
+    const { admin, newEmployer, seat } = await offerSeat('employer_admin');
 
-    await getBody(request(newcomer).post(`/seats/${seat.id}/accept`));
+    await getBody(request(newEmployer).post(`/seats/${seat.id}/accept`));
 
-    expect(await getBody(request(newcomer).get('/me'))).toMatchObject({
+    expect(await getBody(request(newEmployer).get('/me'))).toMatchObject({
       companyId: admin.companyId,
       role: 'employer_admin',
     });
   });
 
   test('subscribes the open socket to the company’s events on acceptance', async () => {
-    const { admin, newcomer, seat } = await offerSeat();
-    const { changes } = await connectSocket(newcomer);
-    await getBody(request(newcomer).post(`/seats/${seat.id}/accept`));
+    const { admin, newEmployer, seat } = await offerSeat();
+    const { changes } = await connectSocket(newEmployer);
+    await getBody(request(newEmployer).post(`/seats/${seat.id}/accept`));
 
     const opening = await createOpening(admin);
 
@@ -60,11 +60,11 @@ describe('a seat', () => {
   });
 
   test('sends one SMS although it is added twice', async () => {
-    const { admin, newcomer } = await offerSeat();
+    const { admin, newEmployer } = await offerSeat();
 
-    await getBody(addSeat(admin, newcomer.phone));
+    await getBody(addSeat(admin, newEmployer.phone));
 
-    expect(await listSmsTexts(newcomer.phone)).toHaveLength(1);
+    expect(await listSmsTexts(newEmployer.phone)).toHaveLength(1);
   });
 
   test('cannot be accepted by another number', async () => {
@@ -76,16 +76,16 @@ describe('a seat', () => {
   });
 
   test('cannot be accepted once it is cancelled', async () => {
-    const { admin, newcomer, seat } = await offerSeat();
+    const { admin, newEmployer, seat } = await offerSeat();
     await getBody(request(admin).delete(`/team/seats/${seat.id}`));
 
-    await request(newcomer).post(`/seats/${seat.id}/accept`).expect(404);
+    await request(newEmployer).post(`/seats/${seat.id}/accept`).expect(404);
   });
 
   test('disappears when it is declined', async () => {
-    const { admin, newcomer, seat } = await offerSeat();
+    const { admin, newEmployer, seat } = await offerSeat();
 
-    await getBody(request(newcomer).post(`/seats/${seat.id}/decline`));
+    await getBody(request(newEmployer).post(`/seats/${seat.id}/decline`));
 
     expect((await getTeam(admin)).seats).toEqual([]);
   });

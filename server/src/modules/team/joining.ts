@@ -53,7 +53,7 @@ async function getClaimedCompany(dependencies: Dependencies, user: User, creditC
   return getRowOrNotFound(rows, 'company');
 }
 
-/** The text names nobody, because any stranger can send a request and it can go by SMS. */
+/** The text names nobody, because any user can send a request and it can go by SMS. */
 async function notifyJoinRequested(transaction: Dependencies, companyId: string): Promise<void> {
   for (const adminId of await listAdminIds(transaction, companyId)) {
     await notifyUser(transaction, adminId, {
