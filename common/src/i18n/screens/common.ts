@@ -97,7 +97,7 @@ export const common = defineTranslations({
     offlineMessage: '网络恢复后会自动加载。',
     offlineBanner: '当前处于离线状态',
     storageFailedTitle: '无法保存到手机',
-    storageFailedMessage: '请清理存储空间，在此提示消失前不要退出应用。',
+    storageFailedMessage: '请清理存储空间，提示消失前勿退出应用。',
     slowRequest: '等待时间比平时长',
     crashTitle: '出了点问题',
     notFoundTitle: '页面不存在',
