@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import type { Logger } from 'pino';
 import { createApp } from './app.ts';
-import { MINUTE_MS } from './clock.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import type { Adapters, Dependencies } from './dependencies.ts';
+import { createHttpServer } from './http/http-server.ts';
 import { startWorker } from './jobs/worker.ts';
 import { authenticateSockets } from './realtime/authenticate-sockets.ts';
 import { createRealtime } from './realtime/realtime.ts';
@@ -21,7 +21,7 @@ export interface ServerOptions {
   logger: Logger;
   isCronEnabled: boolean;
   /** Defaults to `createApp`. */
-  createRequestListener?: (dependencies: Dependencies) => RequestListener;
+  createRequestListener?: (dependencies: Dependencies) => Express;
 }
 
 export interface RunningServer {
@@ -31,8 +31,6 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-// Long enough for 500 MB of lesson media at about 2.5 Mbit/s.
-const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 const REQUEST_DRAIN_TIMEOUT_MS = 10_000;
 
 /** Serves HTTP and sockets and runs jobs, on a database that is already migrated. */
@@ -50,10 +48,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     afterCommit: (callback) => callback(),
   };
 
-  const httpServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS },
-    createRequestListener(dependencies),
-  );
+  const httpServer = createHttpServer(createRequestListener(dependencies));
   authenticateSockets(dependencies);
   realtime.attach(httpServer);
   const worker = await startWorker(dependencies, tasks, options.isCronEnabled);

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import express, { Router, type RequestHandler } from 'express';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import { ACCESS_RULES } from './access.ts';
 import type { Route } from './route.ts';
@@ -10,6 +11,7 @@ const MAX_JSON_BYTES = 2 ** 20;
 const readJsonBody = promisify(express.json({ limit: MAX_JSON_BYTES }));
 
 function createHandler(dependencies: Dependencies, { contract, handler }: Route): RequestHandler {
+  const responseSchema = contract.response && z.compile(contract.response);
   return async (request, response) => {
     response.locals.operationId = contract.operationId;
     const user = await ACCESS_RULES[contract.access](dependencies, request);
@@ -25,7 +27,7 @@ function createHandler(dependencies: Dependencies, { contract, handler }: Route)
       response,
     });
 
-    if (contract.response) response.json(contract.response.parse(result));
+    if (responseSchema) response.json(responseSchema.parse(result));
     else if (!contract.responseContentType) response.status(204).end();
   };
 }

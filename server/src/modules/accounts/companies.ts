@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepareOnce } from '../../db/prepare.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
@@ -9,9 +10,17 @@ import type { Company, CompanySetup } from './schemas.ts';
 import { lockUser } from './service.ts';
 import { companies, users } from './tables.ts';
 
+const getCompanyQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(companies)
+    .where(eq(companies.id, sql.placeholder('companyId')))
+    .prepare('get_company'),
+);
+
 export async function getCompany({ db }: Dependencies, companyId: string | null): Promise<Company> {
   if (companyId === null) throw new NotFoundError('company');
-  const rows = await db.select().from(companies).where(eq(companies.id, companyId));
+  const rows = await getCompanyQuery(db).execute({ companyId });
   return getRowOrNotFound(rows, 'company');
 }
 

@@ -1,7 +1,7 @@
-import DataLoader from 'dataloader';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.ts';
 import { createToken, hashToken } from '../../crypto.ts';
+import { createBatchLoader } from '../../db/batch-loader.ts';
 import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { disconnectAudience } from '../../realtime/connections.ts';
@@ -16,10 +16,7 @@ export interface SessionPrincipal extends Principal {
   sessionId: string;
 }
 
-/**
- * Looks up, in one query, the tokens of all requests that arrive in one turn of the event loop.
- * Nothing is cached, so a revocation applies at once on every server.
- */
+/** Nothing is cached, so a revocation applies at once on every server. */
 const getSessionLoader = prepareOnce((db) => {
   const query = db
     .select({
@@ -33,13 +30,10 @@ const getSessionLoader = prepareOnce((db) => {
     .leftJoin(companies, eq(companies.id, users.companyId))
     .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
     .prepare('find_sessions');
-  return new DataLoader(
-    async (tokenHashes: readonly string[]) => {
-      const rows = await query.execute({ tokenHashes });
-      return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
-    },
-    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-  );
+  return createBatchLoader(async (tokenHashes: readonly string[]) => {
+    const rows = await query.execute({ tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+  });
 });
 
 export async function createSession({ db, clock }: Dependencies, userId: string): Promise<string> {

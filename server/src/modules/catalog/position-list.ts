@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type pg from 'pg';
+import { createBatchLoader } from '../../db/batch-loader.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PositionSummary } from './schemas.ts';
@@ -18,16 +20,20 @@ const cacheByPool = new WeakMap<pg.Pool, { tableVersion: string; list: PositionL
  * `xmin` is the id of the transaction that last wrote a row, so the result changes with every
  * committed write from any process, and no writer has to invalidate the cache.
  */
-async function getTableVersion({ db }: Dependencies): Promise<string> {
-  const rows = await db
+const getTableVersionLoader = prepareOnce((db) => {
+  const query = db
     .select({ version: sql<string>`concat(count(*), ':', sum(xmin::text::bigint))` })
-    .from(positions);
-  return getOnlyRow(rows).version;
-}
+    .from(positions)
+    .prepare('get_positions_version');
+  return createBatchLoader(async (keys: readonly 'positions'[]) => {
+    const { version } = getOnlyRow(await query.execute());
+    return keys.map(() => version);
+  });
+});
 
 /** Reads the list from the database only after the positions table has changed. */
 export async function getPositionList(dependencies: Dependencies): Promise<PositionList> {
-  const tableVersion = await getTableVersion(dependencies);
+  const tableVersion = await getTableVersionLoader(dependencies.db).load('positions');
   const cached = cacheByPool.get(dependencies.pool);
   if (cached?.tableVersion === tableVersion) return cached.list;
 

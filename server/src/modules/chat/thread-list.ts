@@ -1,11 +1,16 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.ts';
 import { prepareOnce } from '../../db/prepare.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
-import { buildNewestFirstClauses, buildPage, type Page } from '../../http/pagination.ts';
+import {
+  buildPage,
+  getPageParams,
+  prepareNewestFirstClauses,
+  type Page,
+} from '../../http/pagination.ts';
 import { isAudienceConnected } from '../../realtime/connections.ts';
 import { companies, users } from '../accounts/tables.ts';
 import { storedFiles } from '../files/tables.ts';
@@ -111,25 +116,31 @@ function getViewerType(viewer: Viewer): ViewerType {
   return viewer.companyId === null ? 'owner' : 'company';
 }
 
+function selectPage(db: Database, viewerType: ViewerType, filter?: SQL) {
+  const page = prepareNewestFirstClauses(threads.lastMessageAt, threads.id);
+  return selectThreads(db)
+    .where(and(INDEX_CONDITIONS[viewerType], isViewerMember, filter, page.condition))
+    .orderBy(...page.order)
+    .limit(page.limit);
+}
+
+const getUnfilteredPageQueries = prepareOnce((db) => ({
+  expert: selectPage(db, 'expert').prepare('list_threads_of_expert'),
+  owner: selectPage(db, 'owner').prepare('list_threads_of_owner'),
+  company: selectPage(db, 'company').prepare('list_threads_of_company'),
+}));
+
 export async function listThreads(
   { db }: Dependencies,
   viewer: Viewer,
-  { cursor, limit, type }: ThreadQuery,
+  { type, ...query }: ThreadQuery,
 ): Promise<Page<Thread>> {
-  const page = buildNewestFirstClauses(threads.lastMessageAt, threads.id, cursor);
-  const rows = await selectThreads(db)
-    .where(
-      and(
-        INDEX_CONDITIONS[getViewerType(viewer)],
-        isViewerMember,
-        type && eq(threads.type, type),
-        page.condition,
-      ),
-    )
-    .orderBy(...page.order)
-    .limit(limit + 1)
-    .execute(getViewerParams(viewer));
-  return buildPage(rows, limit, (row) => [row.lastMessageAt, row.id]);
+  const viewerType = getViewerType(viewer);
+  const pageQuery = type
+    ? selectPage(db, viewerType, eq(threads.type, type))
+    : getUnfilteredPageQueries(db)[viewerType];
+  const rows = await pageQuery.execute({ ...getViewerParams(viewer), ...getPageParams(query) });
+  return buildPage(rows, query.limit, (row) => [row.lastMessageAt, row.id]);
 }
 
 function prepareUnreadCountQuery(db: Database, viewerType: ViewerType) {

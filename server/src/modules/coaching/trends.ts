@@ -22,14 +22,13 @@ function buildTrend(
   attempts: Attempt[],
   getScore: (attempt: Attempt) => number | null,
 ): CoachingTrend | null {
-  const points = attempts
-    .flatMap((attempt): CoachingPoint[] => {
-      const { reportId, createdAt } = attempt;
-      const score = getScore(attempt);
-      return score === null ? [] : [{ reportId, createdAt, score }];
-    })
-    .slice(0, MAX_POINT_COUNT)
-    .reverse();
+  const points: CoachingPoint[] = [];
+  for (const attempt of attempts) {
+    const { reportId, createdAt } = attempt;
+    const score = getScore(attempt);
+    if (score !== null) points.unshift({ reportId, createdAt, score });
+    if (points.length === MAX_POINT_COUNT) break;
+  }
   const [first, last] = [points.at(0), points.at(-1)];
   if (!first || !last) return null;
 

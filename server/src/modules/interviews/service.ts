@@ -16,7 +16,7 @@ import { openings } from '../openings/tables.ts';
 import { reports, scoreSummaryColumns } from '../reports/tables.ts';
 import type { Answer, Interview, InterviewSummary } from './schemas.ts';
 import { assertNotDeleted, listAnswers } from './state.ts';
-import { interviews, type AnswerRow, type InterviewRow } from './tables.ts';
+import { interviews, type AnswerRow } from './tables.ts';
 
 export function convertToAnswer(row: AnswerRow): Answer {
   return {
@@ -33,34 +33,31 @@ const isOwnInterview = eq(interviews.candidateId, sql.placeholder('candidateId')
 // A literal, because a prepared query cannot match a parameter to a partial index.
 const isDone = sql`${interviews.status} = 'done'`;
 
+const summaryColumns = {
+  id: interviews.id,
+  status: interviews.status,
+  failureReason: interviews.failureReason,
+  language: interviews.language,
+  questionCount: interviews.questionCount,
+  startedAt: interviews.startedAt,
+  finishedAt: interviews.finishedAt,
+  expiresAt: interviews.expiresAt,
+  deletedAt: interviews.deletedAt,
+  position: { id: positions.id, title: positions.title },
+  opening: { id: openings.id, title: openings.title },
+  company: companySummaryColumns,
+  reportId: reports.id,
+  score: scoreSummaryColumns,
+};
+
 function selectSummaries(db: Database) {
   return db
-    .select({
-      interview: interviews,
-      position: { id: positions.id, title: positions.title },
-      opening: { id: openings.id, title: openings.title },
-      company: companySummaryColumns,
-      report: { id: reports.id, ...scoreSummaryColumns },
-    })
+    .select(summaryColumns)
     .from(interviews)
     .innerJoin(positions, eq(positions.id, interviews.positionId))
     .leftJoin(openings, eq(openings.id, interviews.openingId))
     .leftJoin(companies, eq(companies.id, openings.companyId))
     .leftJoin(reports, eq(reports.interviewId, interviews.id));
-}
-
-type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number];
-
-function convertToSummary(row: SummaryRow): InterviewSummary & InterviewRow {
-  const { interview, position, opening, company, report } = row;
-  return {
-    ...interview,
-    position,
-    opening,
-    company: opening && (company as InterviewSummary['company']),
-    reportId: report?.id ?? null,
-    score: report,
-  };
 }
 
 const getSummaryQuery = prepareOnce((db) =>
@@ -75,7 +72,7 @@ export async function getInterview(
   interviewId: string,
 ): Promise<Interview> {
   const rows = await getSummaryQuery(dependencies.db).execute({ candidateId, interviewId });
-  const summary = convertToSummary(getRowOrNotFound(rows, 'interview'));
+  const summary = getRowOrNotFound(rows, 'interview');
   assertNotDeleted(summary);
   const answerRows = await listAnswers(dependencies, interviewId);
   return {
@@ -107,5 +104,5 @@ export async function listInterviews(
 ): Promise<Page<InterviewSummary>> {
   const pageQuery = getPageQueries(db)[filter ?? 'all'];
   const rows = await pageQuery.execute({ candidateId, ...getPageParams(query) });
-  return buildPage(rows.map(convertToSummary), query.limit, ({ startedAt, id }) => [startedAt, id]);
+  return buildPage(rows, query.limit, ({ startedAt, id }) => [startedAt, id]);
 }

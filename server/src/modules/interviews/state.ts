@@ -40,7 +40,7 @@ export function deriveState(isFinished: boolean, answerRows: AnswerRow[]): Inter
   return { status: isAssessed ? 'done' : 'scoring', failureReason: null };
 }
 
-export function assertNotDeleted(interview: InterviewRow): void {
+export function assertNotDeleted(interview: Pick<InterviewRow, 'id' | 'deletedAt'>): void {
   if (interview.deletedAt === null) return;
   throw new HttpError(410, 'interview_deleted', `interview ${interview.id} was deleted`);
 }

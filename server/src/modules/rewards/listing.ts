@@ -1,6 +1,8 @@
-import { and, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
@@ -20,50 +22,74 @@ const AUDIENCES_BY_ROLE: Record<Role, RewardAudience[]> = {
 
 const CostCursor = z.tuple([z.int32(), z.uuid()]);
 
-/** Selects the rewards after `cursor`, in the order of cost and id. */
-export function buildCostCursorCondition(cursor: string | undefined): SQL | undefined {
-  if (cursor === undefined) return undefined;
-  const [cost, id] = decodeCursor(CostCursor, cursor);
-  return sql`(${rewards.cost}, ${rewards.id}) > (${cost}, ${id})`;
+/** A sort key that precedes every reward's, because a cost is positive. */
+const FIRST_PAGE_SORT_KEY = [0, '00000000-0000-0000-0000-000000000000'];
+
+/** Selects the rewards after a cursor, by cost and id. `getCostCursorParams` gives its values. */
+export const isAfterCostCursor = sql`(${rewards.cost}, ${rewards.id}) > (
+  ${sql.placeholder('cursorCost')}, ${sql.placeholder('cursorId')}
+)`;
+
+export function getCostCursorParams(cursor: string | undefined): Record<string, unknown> {
+  const [cursorCost, cursorId] =
+    cursor === undefined ? FIRST_PAGE_SORT_KEY : decodeCursor(CostCursor, cursor);
+  return { cursorCost, cursorId };
 }
 
-async function selectRewards(
-  { db, clock }: Dependencies,
-  user: User,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Reward[]> {
-  const rows = await db
-    .select()
-    .from(rewards)
-    .where(
-      and(
-        eq(rewards.isListed, true),
-        inArray(rewards.audience, AUDIENCES_BY_ROLE[user.role]),
-        condition,
-      ),
-    )
-    .orderBy(rewards.cost, rewards.id)
-    .limit(limit);
-  const recentRedemptions = await db
-    .select({ rewardId: redemptions.rewardId, createdAt: redemptions.createdAt })
+function selectRewards(db: Database, condition: SQL) {
+  const recentGiftRedemption = db
+    .select({ createdAt: redemptions.createdAt })
     .from(redemptions)
     .where(
       and(
-        eq(redemptions.userId, user.id),
-        gt(redemptions.createdAt, addMilliseconds(clock.now(), -GIFT_COOLDOWN_MS)),
+        eq(rewards.kind, 'gift'),
+        eq(redemptions.rewardId, rewards.id),
+        eq(redemptions.userId, sql.placeholder('userId')),
+        gt(redemptions.createdAt, sql.placeholder('cooldownStart')),
         ne(redemptions.status, 'cancelled'),
       ),
+    )
+    .limit(1)
+    .as('recent_redemption');
+  const { id, kind, icon, name, description, cost, stock } = rewards;
+  const availableAt = sql`${recentGiftRedemption.createdAt} + ${GIFT_COOLDOWN_MS} * interval '1 millisecond'`;
+  return db
+    .select({
+      id,
+      kind,
+      icon,
+      name,
+      description,
+      cost,
+      stock,
+      availableAt: availableAt.mapWith(redemptions.createdAt) as SQL<Date | null>,
+    })
+    .from(rewards)
+    .leftJoinLateral(recentGiftRedemption, sql`true`)
+    .where(
+      and(
+        eq(rewards.isListed, true),
+        sql`${rewards.audience} = any(${sql.placeholder('audiences')})`,
+        condition,
+      ),
     );
-  return rows.map((reward) => {
-    const recent =
-      reward.kind === 'gift' && recentRedemptions.find(({ rewardId }) => rewardId === reward.id);
-    return {
-      ...reward,
-      availableAt: recent ? addMilliseconds(recent.createdAt, GIFT_COOLDOWN_MS) : null,
-    };
-  });
 }
+
+/** The values of the placeholders in `selectRewards`. */
+function getUserParams({ clock }: Dependencies, user: User): Record<string, unknown> {
+  return {
+    userId: user.id,
+    audiences: AUDIENCES_BY_ROLE[user.role],
+    cooldownStart: addMilliseconds(clock.now(), -GIFT_COOLDOWN_MS),
+  };
+}
+
+const getPageQuery = prepareOnce((db) =>
+  selectRewards(db, isAfterCostCursor)
+    .orderBy(rewards.cost, rewards.id)
+    .limit(sql.placeholder('rowLimit'))
+    .prepare('list_rewards'),
+);
 
 /** Cheapest first. */
 export async function listRewards(
@@ -71,7 +97,11 @@ export async function listRewards(
   user: User,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Reward>> {
-  const rows = await selectRewards(dependencies, user, buildCostCursorCondition(cursor), limit + 1);
+  const rows = await getPageQuery(dependencies.db).execute({
+    ...getUserParams(dependencies, user),
+    ...getCostCursorParams(cursor),
+    rowLimit: limit + 1,
+  });
   return buildPage(rows, limit, ({ cost, id }) => [cost, id]);
 }
 
@@ -80,8 +110,6 @@ export async function getReward(
   user: User,
   rewardId: string,
 ): Promise<Reward> {
-  return getRowOrNotFound(
-    await selectRewards(dependencies, user, eq(rewards.id, rewardId), 1),
-    'reward',
-  );
+  const query = selectRewards(dependencies.db, eq(rewards.id, rewardId));
+  return getRowOrNotFound(await query.execute(getUserParams(dependencies, user)), 'reward');
 }

@@ -1,11 +1,14 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '../../clock.ts';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import {
-  buildNewestFirstClauses,
   buildPage,
+  getPageParams,
+  prepareNewestFirstClauses,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -32,10 +35,16 @@ const REQUEST_RATE_LIMIT = { name: 'consent_requests', maxCount: 5, windowSec: D
 
 type Viewer = Pick<Principal, 'id' | 'companyId'>;
 
-function buildVisibleCondition({ id, companyId }: Viewer): SQL {
+const VISIBLE_CONDITIONS = {
+  candidate: eq(consentRequests.candidateId, sql.placeholder('viewerId')),
+  company: eq(consentRequests.companyId, sql.placeholder('viewerId')),
+};
+type ViewerType = keyof typeof VISIBLE_CONDITIONS;
+
+function getViewerScope({ id, companyId }: Viewer): { viewerType: ViewerType; viewerId: string } {
   return companyId === null
-    ? eq(consentRequests.candidateId, id)
-    : eq(consentRequests.companyId, companyId);
+    ? { viewerType: 'candidate', viewerId: id }
+    : { viewerType: 'company', viewerId: companyId };
 }
 
 function getStatus(
@@ -48,13 +57,8 @@ function getStatus(
   return canExpire && request.expiresAt <= now ? 'expired' : status;
 }
 
-async function selectRequests(
-  { db, clock }: Dependencies,
-  condition: SQL | undefined,
-  order: SQL[],
-  limit: number,
-): Promise<ConsentRequest[]> {
-  const rows = await db
+function selectRequests(db: Database, viewerType: ViewerType, condition: SQL) {
+  return db
     .select({
       request: consentRequests,
       company: companySummaryColumns,
@@ -65,38 +69,50 @@ async function selectRequests(
     .innerJoin(companies, eq(companies.id, consentRequests.companyId))
     .innerJoin(positions, eq(positions.id, consentRequests.positionId))
     .leftJoin(orders, eq(orders.id, consentRequests.orderId))
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit);
-  return rows.map(({ request, placedOrderId, ...related }) => {
-    const isOrdered = placedOrderId !== null;
-    return {
-      ...request,
-      ...related,
-      isOrdered,
-      status: getStatus(request, isOrdered, clock.now()),
-    };
-  });
+    .where(and(VISIBLE_CONDITIONS[viewerType], condition));
 }
 
+type RequestRow = Awaited<ReturnType<typeof selectRequests>>[number];
+
+function convertToRequest(row: RequestRow, now: Date): ConsentRequest {
+  const { request, placedOrderId, ...related } = row;
+  const isOrdered = placedOrderId !== null;
+  return { ...request, ...related, isOrdered, status: getStatus(request, isOrdered, now) };
+}
+
+function preparePageQuery(db: Database, viewerType: ViewerType) {
+  const page = prepareNewestFirstClauses(consentRequests.createdAt, consentRequests.id);
+  return selectRequests(db, viewerType, page.condition)
+    .orderBy(...page.order)
+    .limit(page.limit)
+    .prepare(`list_consent_requests_of_${viewerType}`);
+}
+
+const getPageQueries = prepareOnce((db) => ({
+  candidate: preparePageQuery(db, 'candidate'),
+  company: preparePageQuery(db, 'company'),
+}));
+
 export async function listConsentRequests(
-  dependencies: Dependencies,
+  { db, clock }: Dependencies,
   viewer: Viewer,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<ConsentRequest>> {
-  const page = buildNewestFirstClauses(consentRequests.createdAt, consentRequests.id, cursor);
-  const condition = and(buildVisibleCondition(viewer), page.condition);
-  const requests = await selectRequests(dependencies, condition, page.order, limit + 1);
-  return buildPage(requests, limit, (request) => [request.createdAt, request.id]);
+  const { viewerType, viewerId } = getViewerScope(viewer);
+  const rows = await getPageQueries(db)[viewerType].execute({ viewerId, ...getPageParams(query) });
+  const requests = rows.map((row) => convertToRequest(row, clock.now()));
+  return buildPage(requests, query.limit, (request) => [request.createdAt, request.id]);
 }
 
 export async function getConsentRequest(
-  dependencies: Dependencies,
+  { db, clock }: Dependencies,
   viewer: Viewer,
   requestId: string,
 ): Promise<ConsentRequest> {
-  const condition = and(buildVisibleCondition(viewer), eq(consentRequests.id, requestId));
-  return getRowOrNotFound(await selectRequests(dependencies, condition, [], 1), 'consent request');
+  const { viewerType, viewerId } = getViewerScope(viewer);
+  const query = selectRequests(db, viewerType, eq(consentRequests.id, requestId));
+  const row = getRowOrNotFound(await query.execute({ viewerId }), 'consent request');
+  return convertToRequest(row, clock.now());
 }
 
 export function publishConsentChange(transaction: Dependencies, request: ConsentRequestRow): void {

@@ -3,7 +3,7 @@ import { runInTransaction } from '../../../db/transaction.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { ConflictError, getRowOrNotFound } from '../../../http/errors.ts';
 import { buildPage, type Page, type PageQuery } from '../../../http/pagination.ts';
-import { buildCostCursorCondition } from '../../rewards/listing.ts';
+import { getCostCursorParams, isAfterCostCursor } from '../../rewards/listing.ts';
 import { settleGift } from '../../rewards/redemptions.ts';
 import { redemptions, rewards } from '../../rewards/tables.ts';
 import { recordAuditEntry } from '../audit/service.ts';
@@ -17,9 +17,10 @@ export async function listAllRewards(
   const rows = await db
     .select()
     .from(rewards)
-    .where(buildCostCursorCondition(cursor))
+    .where(isAfterCostCursor)
     .orderBy(rewards.cost, rewards.id)
-    .limit(limit + 1);
+    .limit(limit + 1)
+    .execute(getCostCursorParams(cursor));
   return buildPage(rows, limit, ({ cost, id }) => [cost, id]);
 }
 
