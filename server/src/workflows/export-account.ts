@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../dependencies.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit.ts';
 import type { Principal } from '../modules/accounts/principal.ts';
@@ -6,14 +6,11 @@ import { User } from '../modules/accounts/schemas.ts';
 import { exportApplicationsData } from '../modules/applications/personal-data.ts';
 import { exportChatData } from '../modules/chat/personal-data.ts';
 import { exportCoursesData } from '../modules/courses/personal-data.ts';
-import { listAnswers } from '../modules/interviews/state.ts';
-import { interviews } from '../modules/interviews/tables.ts';
 import { notifications } from '../modules/notifications/tables.ts';
 import { exportOrdersData } from '../modules/orders/personal-data.ts';
 import { exportPointsData } from '../modules/points/personal-data.ts';
 import { exportPoolData } from '../modules/pool/personal-data.ts';
-import { getReport } from '../modules/reports/service.ts';
-import { reports } from '../modules/reports/tables.ts';
+import { exportInterviewsData } from '../modules/reports/personal-data.ts';
 import { findResumeSections } from '../modules/resumes/service.ts';
 import { exportRewardsData } from '../modules/rewards/personal-data.ts';
 import { exportServicesData } from '../modules/services/personal-data.ts';
@@ -21,31 +18,6 @@ import { exportSharesData } from '../modules/shares/personal-data.ts';
 import { exportTeamData } from '../modules/team/personal-data.ts';
 
 const ACCOUNT_EXPORTS: RateLimit = { name: 'account_exports', maxCount: 10, windowSec: 3600 };
-
-async function exportInterviews(dependencies: Dependencies, user: Principal): Promise<object[]> {
-  const { id, status, startedAt } = interviews;
-  const rows = await dependencies.db
-    .select({ id, status, startedAt, reportId: reports.id })
-    .from(interviews)
-    .leftJoin(reports, eq(reports.interviewId, id))
-    .where(and(eq(interviews.candidateId, user.id), isNull(interviews.deletedAt)))
-    .orderBy(startedAt);
-
-  const exported: object[] = [];
-  for (const { reportId, ...interview } of rows) {
-    if (reportId !== null) {
-      exported.push({ ...interview, report: await getReport(dependencies, user, reportId) });
-      continue;
-    }
-    // An unfinished interview must not reveal the questions that are still to come.
-    const answerRows = await listAnswers(dependencies, interview.id);
-    const answers = answerRows
-      .filter(({ takeId }) => takeId !== null)
-      .map(({ question, transcript }) => ({ question, transcript }));
-    exported.push({ ...interview, answers });
-  }
-  return exported;
-}
 
 export async function exportAccount(
   dependencies: Dependencies,
@@ -58,7 +30,7 @@ export async function exportAccount(
     exportedAt: clock.now(),
     mediaOrigin: settings.publicUrl,
     account: User.parse(user),
-    interviews: await exportInterviews(dependencies, user),
+    interviews: await exportInterviewsData(dependencies, user.id),
     resume: (await findResumeSections(dependencies, user.id)) ?? null,
     hiring: await exportApplicationsData(dependencies, user.id),
     shares: await exportSharesData(dependencies, user.id),

@@ -1,4 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
 import type { Principal } from '../accounts/principal.ts';
@@ -16,12 +18,8 @@ export type ReportRecord = Pick<Report, 'language' | 'candidate' | 'position' | 
   report: ReportRow;
 };
 
-/** Checks no access. */
-export async function getReportRecord(
-  { db }: Dependencies,
-  reportId: string,
-): Promise<ReportRecord> {
-  const rows = await db
+function selectRecords(db: Database) {
+  return db
     .select({
       report: reports,
       language: interviews.language,
@@ -35,10 +33,36 @@ export async function getReportRecord(
     .innerJoin(users, eq(users.id, reports.candidateId))
     .innerJoin(positions, eq(positions.id, reports.positionId))
     .leftJoin(openings, eq(openings.id, interviews.openingId))
-    .leftJoin(companies, eq(companies.id, openings.companyId))
-    .where(eq(reports.id, reportId));
-  const { opening, company, ...record } = getRowOrNotFound(rows, 'report');
+    .leftJoin(companies, eq(companies.id, openings.companyId));
+}
+
+type RecordRow = Awaited<ReturnType<typeof selectRecords>>[number];
+
+function convertToRecord({ opening, company, ...record }: RecordRow): ReportRecord {
   return { ...record, opening: opening && company && { ...opening, company } };
+}
+
+const getRecordQuery = prepareOnce((db) =>
+  selectRecords(db)
+    .where(eq(reports.id, sql.placeholder('reportId')))
+    .prepare('get_report_record'),
+);
+
+/** Checks no access. */
+export async function getReportRecord(
+  { db }: Dependencies,
+  reportId: string,
+): Promise<ReportRecord> {
+  const rows = await getRecordQuery(db).execute({ reportId });
+  return convertToRecord(getRowOrNotFound(rows, 'report'));
+}
+
+export async function listReportRecords(
+  { db }: Dependencies,
+  candidateId: string,
+): Promise<ReportRecord[]> {
+  const rows = await selectRecords(db).where(eq(reports.candidateId, candidateId));
+  return rows.map(convertToRecord);
 }
 
 /** Throws a 404 if `viewer` may not see the report. */

@@ -34,12 +34,13 @@ function isContentVisible(answer: AnswerRow, audience: ReportAudience): boolean 
 }
 
 /** Checks no access. Without `viewerId` the report holds no media URL, as a snapshot needs. */
-export async function buildReport(
+export function convertToReport(
   dependencies: Dependencies,
   { report, language, candidate, position, opening }: ReportRecord,
+  answerRows: AnswerRow[],
   audience: ReportAudience,
   viewerId?: string,
-): Promise<Report> {
+): Report {
   function signMediaPath(answer: AnswerRow, name: 'video' | 'thumbnail'): string | null {
     const path = `/reports/${report.id}/answers/${answer.id}/${name}`;
     return viewerId === undefined ? null : signPath(dependencies, path, viewerId);
@@ -64,7 +65,6 @@ export async function buildReport(
   }
 
   const { overall, answerCount, scoredCount, typedCount, flaggedCount } = report;
-  const answerRows = await listAnswers(dependencies, report.interviewId);
   return {
     id: report.id,
     interviewId: report.interviewId,
@@ -89,6 +89,17 @@ export async function buildReport(
     scorerVersion: report.scorerVersion,
     createdAt: report.createdAt,
   };
+}
+
+/** Reads the answers and passes them to `convertToReport`. */
+export async function buildReport(
+  dependencies: Dependencies,
+  record: ReportRecord,
+  audience: ReportAudience,
+  viewerId?: string,
+): Promise<Report> {
+  const answerRows = await listAnswers(dependencies, record.report.interviewId);
+  return convertToReport(dependencies, record, answerRows, audience, viewerId);
 }
 
 export async function getReport(
