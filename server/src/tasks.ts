@@ -1,6 +1,7 @@
 import type { Task } from './jobs/job.ts';
 import { maintenanceTasks } from './jobs/maintenance.ts';
 import { accountTasks } from './modules/accounts/tasks.ts';
+import { catalogTasks } from './modules/catalog/tasks.ts';
 import { fileTasks } from './modules/files/tasks.ts';
 import { integrationTasks } from './modules/integration/tasks.ts';
 import { interviewTasks } from './modules/interviews/tasks.ts';
@@ -14,6 +15,7 @@ import { teamTasks } from './modules/team/tasks.ts';
 export const tasks: Task[] = [
   ...maintenanceTasks,
   ...accountTasks,
+  ...catalogTasks,
   ...teamTasks,
   ...notificationTasks,
   ...fileTasks,

@@ -1,9 +1,8 @@
-import { count, inArray, sql } from 'drizzle-orm';
-import type { Dependencies } from '../../dependencies.ts';
+import { count, sql } from 'drizzle-orm';
 import type { Funnel } from '../analytics/schemas.ts';
-import { applications } from './tables.ts';
+import { applications, funnelCounts } from './tables.ts';
 
-/** Selects a `Funnel`. */
+/** Selects a `Funnel`. The SQL function `update_funnel_counts` counts the same stages. */
 export const funnelColumns = {
   invited: count(),
   started: count(applications.startedAt),
@@ -11,18 +10,13 @@ export const funnelColumns = {
   shortlisted: count(sql`case when ${applications.decision} = 'shortlisted' then 1 end`),
 };
 
-/** The result has an entry for each of `openingIds`. Checks no access. */
-export async function getFunnels(
-  { db }: Dependencies,
-  openingIds: string[],
-): Promise<Map<string, Funnel>> {
-  const rows = await db
-    .select({ openingId: applications.openingId, funnel: funnelColumns })
-    .from(applications)
-    .where(inArray(applications.openingId, openingIds))
-    .groupBy(applications.openingId);
-  const emptyFunnel = { invited: 0, started: 0, completed: 0, shortlisted: 0 };
-  const funnels = new Map(openingIds.map((openingId) => [openingId, emptyFunnel]));
-  for (const { openingId, funnel } of rows) funnels.set(openingId, funnel);
-  return funnels;
-}
+/** Selects the `Funnel` of the `openings` row of the enclosing query. It reads no application. */
+export const openingFunnel = sql<Funnel>`(
+  select json_build_object(
+    'invited', coalesce(sum(invited), 0),
+    'started', coalesce(sum(started), 0),
+    'completed', coalesce(sum(completed), 0),
+    'shortlisted', coalesce(sum(shortlisted), 0)
+  )
+  from ${funnelCounts} where opening_id = openings.id
+)`;

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   customType,
@@ -108,13 +109,7 @@ export const applications = pgTable(
     unique('applications_candidate_unique').on(table.candidateId, table.openingId),
     unique('applications_phone_unique').on(table.invitedPhone, table.openingId),
     index().on(table.candidateId, table.activityAt, table.id),
-    // Holds every column that `funnelColumns` reads, so that counting needs no table row.
-    index('applications_funnel_index').on(
-      table.openingId,
-      table.decision,
-      table.startedAt,
-      table.completedAt,
-    ),
+    index().on(table.candidateId, table.companyId),
     index().on(table.interviewId),
     index().on(table.reportId),
     index().on(table.companyId, table.updatedAt, table.id),
@@ -142,6 +137,23 @@ export const applications = pgTable(
 );
 
 export type ApplicationRow = typeof applications.$inferSelect;
+
+/**
+ * An opening's funnel is the sum of its rows here. Only the triggers on `applications` write them:
+ * each replaces the rows that no other transaction has locked with one, so no writer waits.
+ */
+export const funnelCounts = pgTable(
+  'funnel_counts',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    openingId: uuid().notNull(),
+    invited: integer().notNull(),
+    started: integer().notNull(),
+    completed: integer().notNull(),
+    shortlisted: integer().notNull(),
+  },
+  (table) => [index().on(table.openingId)],
+);
 
 export const applicationNotes = pgTable(
   'application_notes',

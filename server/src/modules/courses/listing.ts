@@ -1,4 +1,4 @@
-import { and, arrayContains, count, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, isNotNull, isNull, sql, sum, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { prepareOnce } from '../../db/prepare.ts';
@@ -21,7 +21,7 @@ import {
   type CourseSummary,
   type MyCoursesQuery,
 } from './schemas.ts';
-import { courses, enrollments, lessonProgress, lessons } from './tables.ts';
+import { courseCounts, courses, enrollments, lessonProgress, lessons } from './tables.ts';
 
 export const IS_PUBLISHED = sql`${courses.isPublished}`;
 
@@ -143,16 +143,21 @@ export async function getCourseSummary(
   return course;
 }
 
-export async function countCourses({ db }: Dependencies): Promise<CourseCounts> {
-  const rows = await db
+const getCountsQuery = prepareOnce((db) =>
+  db
     .select({
-      category: courses.category,
-      courseCount: count(),
-      lessonCount: sql`sum(${courses.lessonCount})`.mapWith(Number),
+      category: courseCounts.category,
+      courseCount: sum(courseCounts.courseCount).mapWith(Number),
+      lessonCount: sum(courseCounts.lessonCount).mapWith(Number),
     })
-    .from(courses)
-    .where(IS_PUBLISHED)
-    .groupBy(courses.category);
+    .from(courseCounts)
+    .groupBy(courseCounts.category)
+    .having(({ courseCount }) => gt(courseCount, 0))
+    .prepare('count_courses'),
+);
+
+export async function countCourses({ db }: Dependencies): Promise<CourseCounts> {
+  const rows = await getCountsQuery(db).execute();
   return {
     courseCount: rows.reduce((total, row) => total + row.courseCount, 0),
     lessonCount: rows.reduce((total, row) => total + row.lessonCount, 0),

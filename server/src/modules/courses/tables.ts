@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   doublePrecision,
@@ -56,6 +57,17 @@ export const courses = pgTable(
     check('course_points_not_negative', sql`${table.points} >= 0`),
   ],
 );
+
+/**
+ * A category's totals of published courses are the sum of its rows here. The triggers on `courses`
+ * write them, in the same way as `funnelCounts`.
+ */
+export const courseCounts = pgTable('course_counts', {
+  id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+  category: text().$type<CourseCategory>().notNull(),
+  courseCount: integer().notNull(),
+  lessonCount: integer().notNull(),
+});
 
 const courseIdColumn = () =>
   uuid()

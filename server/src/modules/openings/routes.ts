@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.ts';
 import { api, type Route } from '../../http/route.ts';
-import { listOpeningsWithFunnels } from '../../workflows/list-openings.ts';
 import {
   Opening,
   OpeningListItem,
@@ -11,7 +10,13 @@ import {
   OpeningStatus,
   OpeningUpdate,
 } from './schemas.ts';
-import { createOpening, getOpening, setOpeningStatus, updateOpening } from './service.ts';
+import {
+  createOpening,
+  getOpening,
+  listOpenings,
+  setOpeningStatus,
+  updateOpening,
+} from './service.ts';
 
 export const openingRoutes: Route[] = [
   api.get(
@@ -23,7 +28,7 @@ export const openingRoutes: Route[] = [
       query: OpeningQuery,
       response: createPageSchema(OpeningListItem),
     },
-    ({ dependencies, user, query }) => listOpeningsWithFunnels(dependencies, user.companyId, query),
+    ({ dependencies, user, query }) => listOpenings(dependencies, user.companyId, query),
   ),
   api.post(
     '/openings',

@@ -1,18 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { prepareOnce } from '../../db/prepare.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getCity } from '../../domain/city.ts';
-import type { LocalizedText } from '../../domain/language.ts';
 import { BadRequestError, getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
-import { buildNewestFirstClauses, buildPage, type Page } from '../../http/pagination.ts';
+import {
+  buildPage,
+  getPageParams,
+  prepareNewestFirstClauses,
+  type Page,
+} from '../../http/pagination.ts';
 import { publishChange } from '../../realtime/changes.ts';
+import { openingFunnel } from '../applications/funnel.ts';
 import { getPosition } from '../catalog/service.ts';
 import { positions } from '../catalog/tables.ts';
 import { listCustomQuestions, replaceCustomQuestions } from './custom-questions.ts';
 import { buildInviteUrl, createInviteCode, isAcceptingCandidates } from './invite-code.ts';
 import type {
   Opening,
+  OpeningListItem,
   OpeningQuery,
   OpeningRequest,
   OpeningStatus,
@@ -23,15 +31,22 @@ import { openings, type OpeningRow } from './tables.ts';
 
 function buildSummary(
   dependencies: Dependencies,
-  opening: OpeningRow,
-  positionTitle: LocalizedText,
+  opening: Omit<OpeningRow, 'companyId' | 'positionId' | 'description'>,
+  position: OpeningSummary['position'],
 ): OpeningSummary {
   return {
-    ...opening,
-    position: { id: opening.positionId, title: positionTitle },
+    id: opening.id,
+    position: { id: position.id, title: position.title },
+    title: opening.title,
     city: getCity(opening.cityCode),
+    language: opening.language,
+    questionCount: opening.questionCount,
+    inviteCode: opening.inviteCode,
     inviteUrl: buildInviteUrl(dependencies, opening.inviteCode),
+    status: opening.status,
+    deadline: opening.deadline,
     isAccepting: isAcceptingCandidates(opening, dependencies.clock.now()),
+    createdAt: opening.createdAt,
   };
 }
 
@@ -70,29 +85,54 @@ export async function getOpening(
   const opening = await getCompanyOpening(dependencies, companyId, openingId);
   const position = await getPosition(dependencies, opening.positionId);
   return {
-    ...buildSummary(dependencies, opening, position.title),
+    ...buildSummary(dependencies, opening, position),
     description: opening.description,
     customQuestions: await listCustomQuestions(dependencies, openingId),
   };
 }
 
+function preparePageQuery(db: Database, name: string, filter?: SQL) {
+  const page = prepareNewestFirstClauses(openings.createdAt, openings.id);
+  return db
+    .select({
+      id: openings.id,
+      title: openings.title,
+      cityCode: openings.cityCode,
+      language: openings.language,
+      questionCount: openings.questionCount,
+      inviteCode: openings.inviteCode,
+      status: openings.status,
+      deadline: openings.deadline,
+      createdAt: openings.createdAt,
+      position: { id: positions.id, title: positions.title },
+      funnel: openingFunnel,
+    })
+    .from(openings)
+    .innerJoin(positions, eq(positions.id, openings.positionId))
+    .where(and(eq(openings.companyId, sql.placeholder('companyId')), filter, page.condition))
+    .orderBy(...page.order)
+    .limit(page.limit)
+    .prepare(name);
+}
+
+const getPageQueries = prepareOnce((db) => ({
+  all: preparePageQuery(db, 'list_openings'),
+  open: preparePageQuery(db, 'list_open_openings', sql`${openings.status} = 'open'`),
+  closed: preparePageQuery(db, 'list_closed_openings', sql`${openings.status} = 'closed'`),
+}));
+
 export async function listOpenings(
   dependencies: Dependencies,
   companyId: string,
-  { status, cursor, limit }: OpeningQuery,
-): Promise<Page<OpeningSummary>> {
-  const page = buildNewestFirstClauses(openings.createdAt, openings.id, cursor);
-  const rows = await dependencies.db
-    .select({ opening: openings, positionTitle: positions.title })
-    .from(openings)
-    .innerJoin(positions, eq(positions.id, openings.positionId))
-    .where(
-      and(eq(openings.companyId, companyId), status && eq(openings.status, status), page.condition),
-    )
-    .orderBy(...page.order)
-    .limit(limit + 1);
-  const summaries = rows.map((row) => buildSummary(dependencies, row.opening, row.positionTitle));
-  return buildPage(summaries, limit, ({ createdAt, id }) => [createdAt, id]);
+  { status, ...query }: OpeningQuery,
+): Promise<Page<OpeningListItem>> {
+  const pageQuery = getPageQueries(dependencies.db)[status ?? 'all'];
+  const rows = await pageQuery.execute({ companyId, ...getPageParams(query) });
+  const items = rows.map((row) => ({
+    funnel: row.funnel,
+    ...buildSummary(dependencies, row, row.position),
+  }));
+  return buildPage(items, query.limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 /** The position is fixed at creation, because an opening's scores are compared with each other. */

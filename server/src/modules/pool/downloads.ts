@@ -11,9 +11,10 @@ import { getReportRecord } from '../reports/access.ts';
 import { buildReport } from '../reports/service.ts';
 import { findResumeSections } from '../resumes/service.ts';
 import { findVisibleCard } from './cards.ts';
+import { buildActiveConsentCondition } from './profile.ts';
 import { lockProfile } from './publishing.ts';
 import type { DownloadSnapshot } from './schemas.ts';
-import { downloads, poolCards } from './tables.ts';
+import { downloads, poolCards, poolConsents } from './tables.ts';
 
 type CardRow = typeof poolCards.$inferSelect;
 
@@ -101,7 +102,16 @@ export function downloadCandidate(
     }
 
     const snapshot = await buildSnapshot(transaction, card);
-    const content = { reportId: card.reportId, snapshot, savedAt: clock.now() };
+    const [consent] = await db
+      .select({ id: poolConsents.id })
+      .from(poolConsents)
+      .where(buildActiveConsentCondition(candidateId));
+    const content = {
+      reportId: card.reportId,
+      consentId: consent?.id,
+      snapshot,
+      savedAt: clock.now(),
+    };
     const rows = await db
       .insert(downloads)
       .values({ ...content, companyId, candidateId, createdAt: clock.now() })

@@ -1,15 +1,16 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { BadRequestError, ConflictError, NotFoundError } from '../../http/errors.ts';
+import { enqueueJob } from '../../jobs/job.ts';
 import type { User } from '../accounts/schemas.ts';
 import { reports } from '../reports/tables.ts';
 import { getInitial } from './cards.ts';
 import { lockProfile, updateProfile } from './publishing.ts';
-import { endVideoAccess } from './report-grant.ts';
+import { ANNOUNCE_POOL_EXIT } from './report-grant.ts';
 import { findReportOption } from './report-options.ts';
 import type { PoolProfile, PoolProfileUpdate } from './schemas.ts';
-import { downloads, poolConsents, poolProfiles, type PoolProfileRow } from './tables.ts';
+import { poolConsents, poolProfiles, type PoolProfileRow } from './tables.ts';
 
 /** A phone number (10 or more digits) or an email address. */
 const CONTACT_DETAILS_PATTERN = /\d(?:[\s().-]*\d){9}|\w@[\w-]+\.\w/;
@@ -20,7 +21,7 @@ function getStatus(profile: PoolProfileRow | undefined): PoolProfile['status'] {
   return profile.pinnedReportId === null ? 'hidden' : 'listed';
 }
 
-function buildActiveConsentCondition(candidateId: string) {
+export function buildActiveConsentCondition(candidateId: string): SQL | undefined {
   return and(eq(poolConsents.candidateId, candidateId), isNull(poolConsents.revokedAt));
 }
 
@@ -137,15 +138,17 @@ export function pinReport(
 export function leavePool(dependencies: Dependencies, candidateId: string): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     await lockProfile(transaction, candidateId);
-    await transaction.db
+    // This also ends the video access of every download made under the consent.
+    const [revoked] = await transaction.db
       .update(poolConsents)
       .set({ revokedAt: transaction.clock.now() })
-      .where(buildActiveConsentCondition(candidateId));
+      .where(buildActiveConsentCondition(candidateId))
+      .returning({ consentId: poolConsents.id });
     await updateProfile(transaction, candidateId, {
       optedIn: false,
       pinnedReportId: null,
       isAwaitingFirstReport: false,
     });
-    await endVideoAccess(transaction, eq(downloads.candidateId, candidateId));
+    if (revoked) await enqueueJob(transaction, ANNOUNCE_POOL_EXIT, revoked);
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { getRowOrNotFound } from '../../http/errors.ts';
 import {
@@ -11,6 +11,7 @@ import { getReportRecord } from '../reports/access.ts';
 import { buildReport } from '../reports/service.ts';
 import type { Report } from '../reports/view-schemas.ts';
 import { findVisibleCard, type CompanyMember } from './cards.ts';
+import { unlockedReportId } from './report-grant.ts';
 import type { DownloadedProfile, DownloadSnapshot, SavedCandidate } from './schemas.ts';
 import { downloads, poolCards } from './tables.ts';
 
@@ -47,7 +48,7 @@ async function getDownload(
   downloadId: string,
 ): Promise<DownloadRow> {
   const rows = await db
-    .select()
+    .select({ ...getTableColumns(downloads), reportId: unlockedReportId })
     .from(downloads)
     .where(and(eq(downloads.id, downloadId), eq(downloads.companyId, companyId)));
   return getRowOrNotFound(rows, 'download');

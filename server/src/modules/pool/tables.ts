@@ -122,8 +122,10 @@ export const downloads = pgTable(
     id: idColumn(),
     companyId: companyIdColumn(),
     candidateId: candidateIdColumn(),
-    /** The report whose videos the company may watch. Null once that access has ended. */
+    /** The report whose videos the company may watch. Null after a block or its deletion. */
     reportId: uuid().references(() => reports.id, { onDelete: 'set null' }),
+    /** The membership during which it was downloaded. Revoking it ends video access too. */
+    consentId: uuid().references(() => poolConsents.id),
     snapshot: jsonb().$type<DownloadSnapshot>().notNull(),
     /** When the snapshot was taken. A repeated download replaces it. */
     savedAt: createdAtColumn(),

@@ -1,9 +1,10 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createCronTask, type Task } from '../../jobs/job.ts';
+import { createCronTask, createJobTask, type Task } from '../../jobs/job.ts';
 import { positions } from '../catalog/tables.ts';
 import { listPositionTerms, lockProfile, publishCard } from './publishing.ts';
+import { ANNOUNCE_POOL_EXIT, announcePoolExit } from './report-grant.ts';
 import { buildTermsCondition, listTermIds } from './search-keys.ts';
 import { poolCards } from './tables.ts';
 
@@ -25,5 +26,6 @@ async function reindexCards(dependencies: Dependencies): Promise<void> {
 }
 
 export const poolTasks: Task[] = [
+  createJobTask(ANNOUNCE_POOL_EXIT, { run: announcePoolExit }),
   createCronTask('reindex_pool_cards', '30 19 * * *', reindexCards),
 ];

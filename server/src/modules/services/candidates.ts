@@ -1,4 +1,5 @@
-import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { buildSubstringCondition } from '../../db/substring-search.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { users } from '../accounts/tables.ts';
@@ -10,6 +11,14 @@ import { downloads } from '../pool/tables.ts';
 import type { CheckCandidate, CheckCandidateQuery } from './schemas.ts';
 
 const MAX_MATCH_COUNT = 20;
+
+/**
+ * The subquery hides `candidateId` from the planner. If that candidate has many rows, it would
+ * expect many at this company too, and scan all of the company's rows in date order.
+ */
+function buildCandidateCondition(column: PgColumn, candidateId: string): SQL {
+  return eq(column, sql`(select ${candidateId}::uuid)`);
+}
 
 function listApplicants(
   { db }: Dependencies,
@@ -35,7 +44,7 @@ function listApplicants(
         inArray(applications.progress, ['started', 'completed']),
         candidateId === undefined
           ? buildSearchCondition(search)
-          : eq(applications.candidateId, candidateId),
+          : buildCandidateCondition(applications.candidateId, candidateId),
       ),
     )
     .orderBy(desc(applications.updatedAt), desc(applications.id))
@@ -57,7 +66,9 @@ async function listDownloaded(
       and(
         eq(downloads.companyId, companyId),
         isNull(users.deletedAt),
-        candidateId === undefined ? hasName : eq(downloads.candidateId, candidateId),
+        candidateId === undefined
+          ? hasName
+          : buildCandidateCondition(downloads.candidateId, candidateId),
       ),
     )
     .orderBy(desc(downloads.createdAt), desc(downloads.id))

@@ -8,6 +8,7 @@ import { ConflictError, getRowOrNotFound } from '../../../http/errors.ts';
 import { buildPage, decodeCursor, type Page } from '../../../http/pagination.ts';
 import { extractTerms, selectKeyTerms } from '../../catalog/key-terms.ts';
 import { recountQuestions } from '../../catalog/loader.ts';
+import { buildSearchKeysCondition } from '../../catalog/question-search.ts';
 import type { PositionRow, QuestionRow } from '../../catalog/service.ts';
 import { positions, questions, type KeyTerms } from '../../catalog/tables.ts';
 import { getQuestionKey } from '../../openings/custom-questions.ts';
@@ -37,6 +38,7 @@ export async function searchQuestions(
         positionId === undefined ? undefined : eq(questions.positionId, positionId),
         competency && eq(questions.competency, competency),
         buildWordCondition(search, joinLanguages(questions.text)),
+        search && positionId === undefined ? buildSearchKeysCondition(search) : undefined,
         after && sql`${sortColumns} > ${after}`,
       ),
     )
