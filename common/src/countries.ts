@@ -7,9 +7,13 @@ export type { CountryCode };
 
 interface CountryOption {
   value: CountryCode;
-  label: string;
+  name: string;
+  callingCode: string;
   keywords: string;
 }
+
+/** countries.json starts with the regions of most users, which keep their order. */
+const PINNED_COUNT = 6;
 
 export function formatCallingCode(country: CountryCode): string {
   return `+${getCountryCallingCode(country)}`;
@@ -17,9 +21,15 @@ export function formatCallingCode(country: CountryCode): string {
 
 /** Hermes has no Intl.DisplayNames, so countries.json holds the CLDR names. */
 export function listCountryOptions(language: Language): CountryOption[] {
-  return Object.entries(countries).map(([code, names]) => ({
+  const options = Object.entries(countries).map(([code, names]) => ({
     value: code as CountryCode,
-    label: `${names[language]} ${formatCallingCode(code as CountryCode)}`,
+    name: names[language],
+    callingCode: formatCallingCode(code as CountryCode),
     keywords: `${names.en} ${names.zh}`,
   }));
+  const collator = new Intl.Collator(language);
+  return [
+    ...options.slice(0, PINNED_COUNT),
+    ...options.slice(PINNED_COUNT).sort((left, right) => collator.compare(left.name, right.name)),
+  ];
 }

@@ -33,7 +33,7 @@ test('deleting the account returns to Welcome', async ({ page }) => {
   await openApp(page, await createCandidate(), '/settings');
   await page.getByRole('button', { name: 'Delete account' }).click();
 
-  await page.getByRole('checkbox', { name: 'I understand that this is permanent' }).click();
+  await page.getByRole('checkbox', { name: 'I know this is permanent' }).click();
   await page.getByRole('button', { name: 'Delete account' }).click();
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();

@@ -39,6 +39,8 @@ test('catalog with a course in progress, for an employer', async ({
   await openApp(page, employer, '/employer/courses');
   await page.getByText(t('courses.continueLearning')).waitFor();
   await capture('catalog-in-progress');
+  await page.getByRole('button', { name: t('courses.mine') }).click();
+  await capture('my-courses');
 });
 
 test('course and lessons', async ({ page, language, t, capture }) => {

@@ -157,7 +157,7 @@ test('a failed and a deleted interview', async ({ page, t, language, capture }) 
     client: candidate.client,
     path: { interviewId: getInterviewId(page) },
   });
-  await page.getByText(t('errors.interview_deleted')).waitFor();
+  await page.getByText(t('interview.deletion.doneMessage')).waitFor();
   await capture('deleted');
 });
 

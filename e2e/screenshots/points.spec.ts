@@ -1,6 +1,6 @@
 import { callDevRoute, createCandidate } from '../support/accounts';
 import { openApp } from '../support/app';
-import { test } from '../support/screenshots';
+import { test, waitForAnimations } from '../support/screenshots';
 
 const TEXTS = {
   en: {
@@ -17,6 +17,10 @@ test('points and rewards', async ({ page, t, language, capture }) => {
   await openApp(page, candidate, '/points');
   await page.getByText(t('points.history.emptyTitle')).waitFor();
   await capture('empty');
+  await pressButton(t('points.redemptions.title'));
+  await page.getByText(t('points.redemptions.emptyTitle')).waitFor();
+  await capture('redemptions-empty');
+  await page.goBack();
 
   await callDevRoute('/fixtures/points', { userId: candidate.user.id, delta: 130 });
   await pressButton(t('points.checkIn.action'));
@@ -32,7 +36,9 @@ test('points and rewards', async ({ page, t, language, capture }) => {
 
   await page.goBack();
   await pressButton(TEXTS[language].gift);
+  await capture('reward');
   await pressButton(t('points.rewards.redeem'));
+  await waitForAnimations(page);
   await page
     .getByRole('textbox', { name: t('points.address.address') })
     .fill(TEXTS[language].address);

@@ -3,7 +3,7 @@ import * as api from '@spotlit/common/api';
 import { callDevRoute, createCandidate, createEmployer, type Account } from '../support/accounts';
 import { openApp } from '../support/app';
 import { createReport } from '../support/reports';
-import { test } from '../support/screenshots';
+import { test, waitForAnimations } from '../support/screenshots';
 
 async function createHistory(candidate: Account): Promise<string> {
   const questionCount = 6;
@@ -34,16 +34,16 @@ test('returning candidate', async ({ page, language, t, capture }) => {
   const reportId = await createHistory(candidate);
   await openApp(page, candidate, '/home');
   await page.getByText(t('coaching.focus.eyebrow')).waitFor();
-  await capture('home', { height: 1400 });
+  await capture('home', { height: 1500 });
 
   await page.goto(`/reports/${reportId}`);
   await page.getByText(t('coaching.comparison.title')).waitFor();
   await capture('report-top');
-  await capture('report', { height: 4800 });
+  await capture('report', { height: 5600 });
 
   await page.goto('/progress');
   await page.getByText(t('coaching.progress.latest')).waitFor();
-  await capture('progress', { height: 1400 });
+  await capture('progress', { height: 1600 });
 
   await page.goto('/notifications');
   await page.getByText(t('notifications.markAllRead')).waitFor();
@@ -124,6 +124,7 @@ test('position field', async ({ page, language, t, capture }) => {
     .getByRole('button', { name: t('openings.editor.position') })
     .first()
     .click();
+  await waitForAnimations(page);
   await page.getByRole('searchbox').fill(language === 'zh' ? '工程师' : 'engineer');
   await capture('position-field');
 });

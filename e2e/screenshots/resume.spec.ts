@@ -61,7 +61,9 @@ test('resume', async ({ page, t, language, capture }) => {
   };
   await api.saveResume({ client: candidate.client, body: { sections, baseVersion: 0 } });
   await page.getByText(sections.experience[0].title, { exact: true }).waitFor();
-  await capture('edit', { height: 1250 });
+  await capture('edit', { height: 1450 });
+  await page.getByRole('button', { name: t('resume.reorder') }).click();
+  await capture('reorder');
 
   await page.getByRole('radio', { name: t('resume.views.preview') }).click();
   await capture('preview');

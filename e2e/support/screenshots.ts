@@ -23,6 +23,11 @@ interface ScreenshotFixtures {
   capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }
 
+/** Typing into a sheet that is still rising makes Chromium scroll it out of position. */
+export function waitForAnimations(page: Page): Promise<void> {
+  return page.waitForTimeout(ANIMATION_MS);
+}
+
 export const test = baseTest.extend<ScreenshotFixtures>({
   language: ({ locale }, use) => use(locale?.startsWith('zh') ? 'zh' : 'en'),
 
@@ -42,7 +47,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     const directory = path.join(OUTPUT_DIRECTORY, path.basename(file, '.spec.ts'));
     await use(async (name, { height, page = defaultPage } = {}) => {
       if (height) await page.setViewportSize({ width: viewport!.width, height });
-      await page.waitForTimeout(ANIMATION_MS);
+      await waitForAnimations(page);
       await page.screenshot({ path: path.join(directory, `${name}.${project.name}.png`) });
       if (height) await page.setViewportSize(viewport!);
     });

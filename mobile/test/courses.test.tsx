@@ -75,7 +75,7 @@ describe('catalog', () => {
   test('sends the category and the search text', async () => {
     await renderRoute('/courses');
 
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Interviewing 1' }));
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Interviewing · 1' }));
     await fillField('Search courses', ' story ');
     await advanceTime(300);
 
@@ -120,7 +120,7 @@ describe('catalog', () => {
   test('says when no course is in progress', async () => {
     await renderRoute('/my-courses');
 
-    expect(await screen.findByText('No course in progress')).toBeOnTheScreen();
+    expect(await screen.findByText('No courses in progress')).toBeOnTheScreen();
   });
 
   test('shows courses on Home', async () => {

@@ -11,7 +11,7 @@ import {
   renderRoute,
 } from './support/renderRoute';
 
-describe('My applications', () => {
+describe('the candidate’s applications', () => {
   test('without applications, offers to enter an invite code', async () => {
     stubApi('listOwnApplications', buildPage());
     await renderRoute('/my-applications');

@@ -28,7 +28,7 @@ async function openReward(balance, changes = {}) {
 
 async function redeemAndConfirm() {
   await pressButton('Redeem');
-  await screen.findByText('Redeem Coaching?');
+  await screen.findByText('Redeem “Coaching”?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Redeem' }).at(-1));
   await advanceTime(100);
 }
@@ -93,7 +93,7 @@ test('Check in is offered once a day', async () => {
 
   await pressButton('Check in');
 
-  expect(await screen.findByText('Done for today. See you tomorrow.')).toBeOnTheScreen();
+  expect(await screen.findByText('Checked in')).toBeOnTheScreen();
 });
 
 test('with no redemption, the list leads to the rewards', async () => {

@@ -76,6 +76,7 @@ test("after a conflict, keeping this version saves it over the other device's", 
 test('moves an entry up', async () => {
   await openResume();
 
+  await pressButton('Reorder');
   await pressButton('Move Intern up');
   await advanceTime(1000);
 

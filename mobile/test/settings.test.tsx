@@ -26,9 +26,7 @@ async function writeResumeOffline() {
 }
 
 async function deleteAccount() {
-  fireEvent.press(
-    await screen.findByRole('checkbox', { name: 'I understand that this is permanent' }),
-  );
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'I know this is permanent' }));
   await pressButton('Delete account');
   await advanceTime(100);
 }

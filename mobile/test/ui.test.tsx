@@ -3,10 +3,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmProvider, useConfirm } from '@/components/ui/ConfirmProvider';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
 import { DeviceAdaptersContext } from '@/devices/DeviceAdapters';
 import { restoreLanguage } from '@/i18n/language';
 
@@ -28,6 +30,44 @@ test('Button ignores a second press while the first is pending', async () => {
   });
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('Button is not busy while it awaits a confirmation', async () => {
+  function DeleteButton() {
+    const confirm = useConfirm();
+    return (
+      <Button title="Delete" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />
+    );
+  }
+  renderComponent(
+    <ConfirmProvider>
+      <DeleteButton />
+    </ConfirmProvider>,
+  );
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Delete' })));
+
+  expect(screen.getByLabelText('Delete', { includeHiddenElements: true })).not.toBeBusy();
+});
+
+describe('TextField', () => {
+  function renderField(length: number) {
+    renderComponent(
+      <TextField multiline label="Summary" maxLength={2000} value={'a'.repeat(length)} />,
+    );
+  }
+
+  test('shows no counter far from its limit', () => {
+    renderField(1499);
+
+    expect(screen.queryByText('1499/2000')).not.toBeOnTheScreen();
+  });
+
+  test('counts the last 500 characters', () => {
+    renderField(1500);
+
+    expect(screen.getByText('1500/2000')).toBeOnTheScreen();
+  });
 });
 
 test('Stepper stops at its maximum', () => {

@@ -16,7 +16,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { goBack } from '@/navigation/goBack';
 import { useCurrentUser } from '@/stores/session';
 
 export default function NotificationsScreen(): ReactElement {
@@ -59,7 +58,10 @@ export default function NotificationsScreen(): ReactElement {
             icon="notifications-outline"
             title={t('notifications.emptyTitle')}
             message={t('notifications.emptyMessage')}
-            action={{ label: t('common.goBack'), onPress: goBack }}
+            action={{
+              label: t('notifications.openSettings'),
+              onPress: () => router.push('/settings'),
+            }}
           />
         }
       />

@@ -59,7 +59,7 @@ describe('a practice interview', () => {
     'Your interviewer is an AI',
     'Only your words are scored',
     'Only you can see the video',
-    'Up to 180 s per answer, with one retake',
+    '3 min per answer, with one retake',
   ])('says "%s"', async (text) => {
     await renderRoute(PRACTICE_HREF);
 

@@ -39,7 +39,7 @@ test('says that an interview has been deleted', async () => {
 
   await openInterview();
 
-  expect(screen.getByText('This interview has been deleted.')).toBeOnTheScreen();
+  expect(screen.getByText('Interview deleted')).toBeOnTheScreen();
 });
 
 test('moves from scoring to done on a change event', async () => {

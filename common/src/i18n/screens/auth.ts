@@ -5,9 +5,9 @@ export const auth = defineTranslations({
     welcome: {
       promise: 'Interview at any hour.\nGet seen for what you can do.',
       candidateTitle: 'I’m looking for a job',
-      candidateDescription: 'Practise with an AI interviewer, get scored',
+      candidateDescription: 'Practise with an AI interviewer',
       employerTitle: 'I’m hiring',
-      employerDescription: 'Run video interviews and find who fits',
+      employerDescription: 'Screen candidates by video',
       staff: 'Staff sign-in',
     },
     phone: {
@@ -21,7 +21,7 @@ export const auth = defineTranslations({
     },
     code: {
       title: 'Enter the code',
-      description: 'Sent to {{phone}}.\nIt works for 10 minutes.',
+      description: 'Sent to {{phone}}.\nIt expires in 10 minutes.',
       label: 'Verification code',
       submit: 'Sign in',
       resend: 'Resend code',
@@ -31,7 +31,7 @@ export const auth = defineTranslations({
     profile: {
       title: 'What’s your name?',
       candidate:
-        'Use your real name. Employers see it only if you apply, share a report or join the talent pool.',
+        'Use your real name. Employers see it only when you apply for a position, share a report or join the talent pool.',
       colleague: 'Your name appears beside your messages and decisions.',
       label: 'Full name',
       required: 'Enter your name',
@@ -53,10 +53,10 @@ export const auth = defineTranslations({
     welcome: {
       promise: '随时开始面试，让实力被看见。',
       candidateTitle: '我要找工作',
-      candidateDescription: '和 AI 面试官练习，获得评估报告',
+      candidateDescription: '和 AI 面试官练习面试',
       employerTitle: '我要招人',
-      employerDescription: '发起视频面试，找到合适的人才',
-      staff: '员工登录',
+      employerDescription: '用视频面试筛选人才',
+      staff: '平台员工登录',
     },
     phone: {
       title: '输入你的手机号',
@@ -85,7 +85,7 @@ export const auth = defineTranslations({
     },
     operator: {
       title: '请在电脑上使用运营工具',
-      message: '在电脑上打开聚光面试控制台，即可管理题库、课程和礼品。',
+      message: '打开聚光面试控制台，\n即可管理题库、课程和礼品。',
     },
     language: '语言',
     signOut: {

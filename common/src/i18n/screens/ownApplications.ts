@@ -4,7 +4,7 @@ import { defineTranslations } from '../defineTranslations';
 export const ownApplications = defineTranslations({
   en: {
     own: {
-      title: 'My applications',
+      title: 'Applications',
       section: 'Your application',
       emptyTitle: 'No applications yet',
       emptyMessage: 'Take an employer’s interview, and follow its status here.',

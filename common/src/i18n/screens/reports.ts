@@ -18,7 +18,7 @@ export const reports = defineTranslations({
     weakest: 'Weakest',
     answers: 'Answer by answer',
     questionChip: 'Q{{number}}',
-    scoringHint: 'Words only, never face or accent',
+    scoringHint: 'Only the words count',
     player: {
       title: 'Replay',
       label: 'Video of answer {{number}}',
@@ -34,8 +34,9 @@ export const reports = defineTranslations({
       interruptions_other: '{{count}} interruptions',
       redacted: 'An employer wrote this question, so only its competency and score are shown.',
       notes: {
-        unscored: 'The speech couldn’t be turned into text. This answer is left out, not scored 0.',
-        typed: 'This transcript was typed, not recognized from the recording.',
+        unscored:
+          'The speech couldn’t be turned into text. This answer is left out rather than counted as zero.',
+        typed: 'This transcript was typed, not recognised from the recording.',
         too_short: 'An answer shorter than 5 seconds scores 0.',
         implausible_pace:
           'The transcript holds more words than the video has time for. The score is unchanged.',
@@ -59,7 +60,7 @@ export const reports = defineTranslations({
         steady: 'A steady pace that is easy to follow.',
         fast: 'On the fast side. Pause after each main point.',
       },
-      disclaimer: 'Coaching for you alone. It never affects a score.',
+      disclaimer: 'Only you see this. It isn’t scored.',
     },
     list: {
       subtitle: 'Every interview, and what it taught you',
@@ -89,14 +90,14 @@ export const reports = defineTranslations({
     totalInterruptions_other: '录制共中断 {{count}} 次',
     noOverallTitle: '没有总分',
     noOverallMessage: '所有回答都没有文字稿。我们只根据文字评分，不会凭空给分。',
-    partial_other: '有 {{count}} 道回答没有文字稿，未计入得分。',
+    partial_other: '{{count}} 题没有文字稿，未计入得分。',
     competencies: '能力表现',
     radarLabel: '各项能力得分：{{scores}}',
     strongest: '最强项',
     weakest: '最弱项',
     answers: '逐题点评',
     questionChip: '第 {{number}} 题',
-    scoringHint: '只看回答内容，不看长相和口音',
+    scoringHint: '只对回答内容评分',
     player: {
       title: '视频回放',
       label: '第 {{number}} 题的回答视频',

@@ -43,7 +43,10 @@ export function PhoneForm({ role, onRoleChange, onSubmit }: PhoneFormProps): Rea
       />
       <Select
         label={t('auth.phone.country')}
-        options={listCountryOptions(language)}
+        options={listCountryOptions(language).map(({ value, name, callingCode }) => ({
+          value,
+          label: `${name} ${callingCode}`,
+        }))}
         {...form.getFieldProps('country')}
       />
       <TextField

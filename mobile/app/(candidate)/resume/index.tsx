@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RequestCoachingButton } from '@/components/resume/RequestCoachingButton';
 import { ResumeConflictNotice } from '@/components/resume/ResumeConflictNotice';
 import { ResumeForm } from '@/components/resume/ResumeForm';
+import { ResumeHeading } from '@/components/resume/ResumeHeading';
 import { ResumePreview } from '@/components/resume/ResumePreview';
 import { ResumeSuggestions } from '@/components/resume/ResumeSuggestions';
 import { useResumeEditor } from '@/components/resume/useResumeEditor';
@@ -28,7 +29,14 @@ export default function ResumeScreen(): ReactElement {
     if (view === 'edit') return <ResumeForm sections={sections} onChange={changeSections} />;
     if (view === 'suggestions')
       return <ResumeSuggestions sections={sections} onEdit={showEditor} />;
-    if (hasContent) return <ResumePreview sections={sections} />;
+    if (hasContent) {
+      return (
+        <>
+          <ResumeHeading />
+          <ResumePreview sections={sections} />
+        </>
+      );
+    }
     return (
       <EmptyState
         icon="document-text-outline"

@@ -1,4 +1,5 @@
 import { usePoints, useRewards } from '@spotlit/common/queries/points';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { goBack } from '@/navigation/goBack';
 
 export default function RewardsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export default function RewardsScreen(): ReactElement {
             icon="gift-outline"
             title={t('points.rewards.emptyTitle')}
             message={t('points.rewards.emptyMessage')}
-            action={{ label: t('common.goBack'), onPress: goBack }}
+            action={{ label: t('points.earn.title'), onPress: () => router.dismissTo('/points') }}
           />
         }
       />

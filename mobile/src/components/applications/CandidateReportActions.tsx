@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PinReportOffer } from '@/components/pool/PinReportOffer';
 import { ReportShares } from '@/components/shares/ReportShares';
-import { Column } from '@/components/ui/Flex';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 
@@ -31,12 +31,16 @@ function ApplicationSection({ reportId }: { reportId: string }) {
   );
 }
 
-/** The application's status, Request human review and Share to employer, on the candidate's report. */
+/** The application's status, Request human review and the ways to share, on the candidate's report. */
 export function CandidateReportActions({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Column>
+    <>
       {report.opening && <ApplicationSection reportId={report.id} />}
-      <ReportShares report={report} />
-    </Column>
+      <Section title={t('coaching.next.share')}>
+        <ReportShares report={report} />
+        <PinReportOffer reportId={report.id} />
+      </Section>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { formatCallingCode, listCountryOptions, type CountryCode } from '@spotlit/common/countries';
 import { colors, sizes, spacing } from '@spotlit/common/tokens';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +20,15 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const callingCode = formatCallingCode(value);
+  const options = useMemo(
+    () =>
+      listCountryOptions(language).map((country) => ({
+        ...country,
+        label: country.name,
+        detail: country.callingCode,
+      })),
+    [language],
+  );
 
   return (
     <>
@@ -34,7 +43,7 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
       <OptionSheet
         visible={isOpen}
         title={t('auth.phone.country')}
-        options={listCountryOptions(language)}
+        options={options}
         value={value}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}

@@ -1,6 +1,6 @@
 import { spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
@@ -15,6 +15,9 @@ interface RoleCardProps {
   onPress: () => void;
 }
 
+/** In a narrower window, the title needs the chevron's space to stay on one line. */
+const CHEVRON_MIN_WINDOW_WIDTH = 360;
+
 export function RoleCard({
   icon,
   title,
@@ -22,6 +25,7 @@ export function RoleCard({
   isPrimary,
   onPress,
 }: RoleCardProps): ReactElement {
+  const hasChevron = useWindowDimensions().width >= CHEVRON_MIN_WINDOW_WIDTH;
   return (
     <Card variant={isPrimary ? 'hero' : 'secondary'} onPress={onPress} style={styles.card}>
       <Row>
@@ -32,12 +36,12 @@ export function RoleCard({
             {description}
           </Text>
         </Column>
-        <Icon name="chevron-forward" color="muted" />
+        {hasChevron && <Icon name="chevron-forward" color="muted" />}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 100, justifyContent: 'center', padding: spacing.lg },
+  card: { minHeight: 92, justifyContent: 'center', padding: spacing.lg },
 });

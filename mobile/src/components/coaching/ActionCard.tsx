@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { InterviewerPortrait } from '@/components/interview/interviewer/InterviewerPortrait';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
@@ -8,13 +9,16 @@ import { IconCircle, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
 interface ActionCardProps {
-  icon: IconName;
+  /** Without an icon, the card shows the interviewer. */
+  icon?: IconName;
   eyebrow: string;
   title: string;
   message: string;
   action: string;
   href: Href;
 }
+
+const PICTURE_SIZE = 44;
 
 /** The recommended next action. */
 export function ActionCard(props: ActionCardProps): ReactElement {
@@ -23,16 +27,20 @@ export function ActionCard(props: ActionCardProps): ReactElement {
       <Column gap="lg">
         <Column gap="sm">
           <Row>
-            <Column gap="xs" fill>
+            {props.icon ? (
+              <IconCircle name={props.icon} size={PICTURE_SIZE} />
+            ) : (
+              <InterviewerPortrait size={PICTURE_SIZE} />
+            )}
+            <Column fill>
               <Text variant="label" color="brand">
                 {props.eyebrow}
               </Text>
-              <Text variant="title" role="heading" numberOfLines={3}>
-                {props.title}
-              </Text>
             </Column>
-            <IconCircle name={props.icon} size={48} />
           </Row>
+          <Text variant="title" role="heading" numberOfLines={3}>
+            {props.title}
+          </Text>
           <Text variant="small" color="secondary">
             {props.message}
           </Text>

@@ -21,10 +21,11 @@ import { CoverImage } from './CoverImage';
 const COURSE_COUNT = 8;
 const CARD_WIDTH = 228;
 const COVER_HEIGHT = CARD_WIDTH / COVER_ASPECT_RATIO;
-const TEXT_HEIGHT = 84;
+const TEXT_HEIGHT = 94;
 const HORIZONTAL_PAN_THRESHOLD = 10;
 
 function CarouselCard({ course }: { course: CourseSummary }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card
       variant="secondary"
@@ -33,9 +34,14 @@ function CarouselCard({ course }: { course: CourseSummary }): ReactElement {
     >
       <CoverImage cover={course.cover} style={styles.cover} />
       <Column gap="xs" fill justify="space-between" style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {course.title}
-        </Text>
+        <Column gap="xs">
+          <Text variant="captionStrong" color="brand" numberOfLines={1}>
+            {t(`labels.courseCategory.${course.category}`)}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {course.title}
+          </Text>
+        </Column>
         <CourseStatus course={course} />
       </Column>
     </Card>

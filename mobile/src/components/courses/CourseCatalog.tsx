@@ -35,7 +35,7 @@ export function CourseCatalog({ isTab = false }: { isTab?: boolean }): ReactElem
 
   const categoryOptions = (counts?.categories ?? []).map((item) => ({
     value: item.category,
-    label: `${t(`labels.courseCategory.${item.category}`)} ${item.courseCount}`,
+    label: `${t(`labels.courseCategory.${item.category}`)} · ${item.courseCount}`,
   }));
 
   function clearFilters(): void {
@@ -56,7 +56,7 @@ export function CourseCatalog({ isTab = false }: { isTab?: boolean }): ReactElem
           actions={
             <IconButton
               icon="library-outline"
-              variant="glass"
+              variant={isTab ? 'glass' : 'plain'}
               label={t('courses.mine')}
               onPress={() => router.push('/my-courses')}
             />

@@ -43,7 +43,7 @@ export function CourseOverview({ course }: { course: Course }): ReactElement {
     [
       t(`labels.lessonKind.${lesson.kind}`),
       t('courses.minutes', { minutes: roundToMinutes(lesson.durationSeconds) }),
-      lesson.isCompleted && t('courses.status.completed'),
+      lesson.isCompleted && t('courses.lesson.done'),
       lesson === resumeLesson && t('courses.lesson.upNext'),
     ]
       .filter(Boolean)

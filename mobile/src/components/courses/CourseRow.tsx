@@ -36,5 +36,5 @@ export function CourseRow({ course }: { course: CourseSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  cover: { width: 88, height: 88, borderRadius: radii.input },
+  cover: { width: '27%', maxWidth: 96, aspectRatio: 1, borderRadius: radii.input },
 });

@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollFade } from '@/components/ui/ScrollFade';
 import { Text } from '@/components/ui/Text';
 
 import { LessonPlayer } from './LessonPlayer';
@@ -102,6 +103,7 @@ export function LessonView({ course, lesson, onCourseComplete }: LessonViewProps
         </Text>
         <LessonText blocks={lesson.blocks} />
       </ResumingScrollView>
+      <ScrollFade />
     </Screen>
   );
 }

@@ -2,6 +2,8 @@ import { spacing } from '@spotlit/common/tokens';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 
+import { SCROLL_FADE_HEIGHT } from '@/components/ui/ScrollFade';
+
 interface ResumingScrollViewProps {
   /** A fraction of the scrollable distance, applied once the content is laid out. */
   startPosition: number;
@@ -55,5 +57,10 @@ export function ResumingScrollView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  content: {
+    gap: spacing.screen,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    paddingBottom: SCROLL_FADE_HEIGHT,
+  },
 });

@@ -9,8 +9,8 @@ import { useLanguage } from '@/i18n/language';
 import { useNextAction } from './useNextAction';
 
 const ICONS = {
-  first: 'videocam',
-  practise: 'videocam',
+  first: undefined,
+  practise: undefined,
   invite: 'mail-open',
   resume: 'play',
   retry: 'refresh',
@@ -21,13 +21,13 @@ export function NextActionCard(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const next = useNextAction();
-  if (!next) return <SkeletonList count={1} height={220} />;
+  if (!next) return <SkeletonList count={1} height={240} />;
   if (next.kind === 'focus') return <FocusCard focus={next.focus} />;
 
   const { kind } = next;
   const content = {
     icon: ICONS[kind],
-    eyebrow: t(`home.hero.${kind}.eyebrow`),
+    eyebrow: t(`home.hero.${kind}.eyebrow`, { name: t('interview.interviewerName') }),
     action: t(`home.hero.${kind}.action`),
   };
   if (next.kind === 'invite') {

@@ -18,7 +18,8 @@ export function DeletedInterview({ interviewId }: { interviewId: string }): Reac
       <EmptyState
         icon="trash-outline"
         tone="neutral"
-        title={t('errors.interview_deleted')}
+        title={t('interview.deletion.done')}
+        message={t('interview.deletion.doneMessage')}
         action={{
           label: t('interview.processing.goHome'),
           onPress: () => router.dismissTo('/home'),

@@ -65,7 +65,11 @@ export function TabBar({
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
-      <LinearGradient colors={[colors.transparent, colors.background]} style={styles.fade} />
+      <LinearGradient
+        colors={[colors.transparent, colors.background]}
+        locations={[0, 0.8]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.items}>
         <BlurView tint="dark" intensity={40} style={styles.glass}>
           <View style={styles.glassTint} />

@@ -22,7 +22,7 @@ export function CheckInRow({ variant }: { variant?: 'pill' | 'plain' }): ReactEl
       variant={variant}
       icon={isDone ? 'checkmark' : 'sunny'}
       tone={isDone ? 'success' : 'warning'}
-      title={t('points.checkIn.title')}
+      title={t(isDone ? 'points.checkIn.doneTitle' : 'points.checkIn.title')}
       subtitle={t(isDone ? 'points.checkIn.done' : 'points.checkIn.prompt')}
       trailing={
         isDone === false && (

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, Divider } from '@/components/ui/Card';
+import { ExplainerRow } from '@/components/ui/ExplainerRow';
 import { Column, Row } from '@/components/ui/Flex';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
@@ -34,9 +35,15 @@ export function RedemptionCard({ redemption }: { redemption: Redemption }): Reac
         </Column>
       </Row>
       {deliveryAddress && (
-        <Text variant="small" color="muted">
-          {`${deliveryAddress.recipient} · ${deliveryAddress.address}`}
-        </Text>
+        <>
+          <Divider />
+          <ExplainerRow
+            icon="location"
+            tone="neutral"
+            title={deliveryAddress.recipient}
+            message={deliveryAddress.address}
+          />
+        </>
       )}
       {note && (
         <Text variant="small" selectable>

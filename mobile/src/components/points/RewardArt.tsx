@@ -30,23 +30,22 @@ interface RewardArtProps {
 
 export function RewardArt({ reward, height, width }: RewardArtProps): ReactElement {
   const { name, tone } = ARTWORK[reward.icon];
-  const { tint } = tones[tone];
+  const { solid, tint } = tones[tone];
   return (
     <LinearGradient
       aria-hidden
-      colors={[tint, colors.surfaceSecondary]}
+      colors={[solid, tint]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
       style={[styles.art, { height, width }]}
     >
       {RING_SCALES.map((scale) => (
         <View
           key={scale}
-          style={[
-            styles.ring,
-            { width: height * scale, height: height * scale, borderColor: tint },
-          ]}
+          style={[styles.ring, { width: height * scale, height: height * scale }]}
         />
       ))}
-      <Icon name={name} color={tone} size={Math.round(height * 0.4)} />
+      <Icon name={name} size={Math.round(height * 0.4)} />
     </LinearGradient>
   );
 }
@@ -58,5 +57,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  ring: { position: 'absolute', borderWidth: 1, borderRadius: radii.pill },
+  ring: {
+    position: 'absolute',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceSecondary,
+  },
 });

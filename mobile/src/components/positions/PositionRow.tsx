@@ -33,7 +33,7 @@ export function PositionRow({
       title={title}
       subtitle={subtitle}
       icon={INDUSTRY_ICONS[position.industry]}
-      trailing={isSelected ? <Icon name="checkmark-circle" size={22} color="brand" /> : undefined}
+      trailing={isSelected ? <Icon name="checkmark-circle" size={22} color="brand" /> : null}
       accessibilityLabel={`${title}, ${subtitle}`}
       onPress={onPress}
     />

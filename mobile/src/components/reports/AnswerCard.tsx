@@ -10,7 +10,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { ScoreRing } from '@/components/ui/ScoreRing';
+import { ScoreBand, ScoreRing } from '@/components/ui/ScoreRing';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -68,11 +68,7 @@ export function AnswerCard({
 function AnswerSummary({ answer, showsTakes }: { answer: ReportAnswer; showsTakes: boolean }) {
   const { t } = useTranslation();
   const { content } = answer;
-  const details = [
-    t('reports.questionChip', { number: answer.index + 1 }),
-    t(`labels.competency.${answer.competency}`),
-    content && formatDuration(content.durationSec),
-  ];
+  const title = `${t('reports.questionChip', { number: answer.index + 1 })} · ${t(`labels.competency.${answer.competency}`)}`;
   const chips = listAnswerNotes(answer).map((note): { label: string; tone?: Tone } => ({
     label: t(`labels.answerNote.${note}`),
     tone: ANSWER_NOTE_TONES[note],
@@ -84,11 +80,24 @@ function AnswerSummary({ answer, showsTakes }: { answer: ReportAnswer; showsTake
   }
 
   return (
-    <Row align="flex-start">
-      <Column gap="sm" fill>
-        <Text variant="captionStrong" color="muted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+    <Column>
+      <Row>
+        <ScoreRing score={answer.score} hideBand />
+        <Column gap="none" fill>
+          <Text variant="label" color="secondary">
+            {title}
+          </Text>
+          <Row gap="sm">
+            <ScoreBand score={answer.score} />
+            {content && (
+              <Text variant="caption" color="muted" tabular>
+                {formatDuration(content.durationSec)}
+              </Text>
+            )}
+          </Row>
+        </Column>
+      </Row>
+      <Column gap="sm">
         {content ? (
           <Text variant="bodyStrong">{content.question}</Text>
         ) : (
@@ -104,8 +113,7 @@ function AnswerSummary({ answer, showsTakes }: { answer: ReportAnswer; showsTake
           </Row>
         )}
       </Column>
-      <ScoreRing score={answer.score} />
-    </Row>
+    </Column>
   );
 }
 

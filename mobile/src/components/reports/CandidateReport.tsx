@@ -10,7 +10,6 @@ import { AttemptComparison } from '@/components/coaching/AttemptComparison';
 import { FocusCard } from '@/components/coaching/FocusCard';
 import { ProgressLink } from '@/components/coaching/ProgressLink';
 import { RecommendedCourses } from '@/components/courses/RecommendedCourses';
-import { PinReportOffer } from '@/components/pool/PinReportOffer';
 import { getPracticeHref } from '@/components/positions/getPracticeHref';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -40,7 +39,6 @@ export function CandidateReport({ report }: { report: Report }): ReactElement {
           </Section>
           {weakest && <RecommendedCourses competency={weakest.competency} />}
           <CandidateReportActions report={report} />
-          <PinReportOffer reportId={report.id} />
           <DeleteReportButton report={report} />
         </>
       }

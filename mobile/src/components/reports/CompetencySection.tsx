@@ -1,7 +1,7 @@
 import type { CompetencyScore } from '@spotlit/common/api';
 import { MIN_RADAR_AXES } from '@spotlit/common/reports/radar';
 import { findExtremes } from '@spotlit/common/reports/summary';
-import { getScoreBand, getScoreTone } from '@spotlit/common/scores';
+import { getScoreTone } from '@spotlit/common/scores';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { ScoreBand } from '@/components/ui/ScoreRing';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
@@ -49,7 +50,6 @@ interface ExtremeCardProps extends CompetencyScore {
 
 function ExtremeCard({ icon, title, competency, score }: ExtremeCardProps) {
   const { t } = useTranslation();
-  const tone = getScoreTone(score);
   return (
     <Card variant="secondary" style={styles.fill}>
       <Row gap="xs">
@@ -60,9 +60,12 @@ function ExtremeCard({ icon, title, competency, score }: ExtremeCardProps) {
       </Row>
       <Column gap="xs" justify="space-between" style={styles.grow}>
         <Text variant="button">{t(`labels.competency.${competency}`)}</Text>
-        <Text variant="label" color={tone} tabular>
-          {`${score} · ${t(`labels.scoreBand.${getScoreBand(score)}`)}`}
-        </Text>
+        <Row gap="xs" align="baseline" wrap>
+          <Text variant="heading" color={getScoreTone(score)} tabular>
+            {score}
+          </Text>
+          <ScoreBand score={score} />
+        </Row>
       </Column>
     </Card>
   );

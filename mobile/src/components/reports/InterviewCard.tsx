@@ -41,13 +41,15 @@ export function InterviewCard({ interview }: { interview: InterviewSummary }): R
       onPress={() => router.push(reportId ? `/reports/${reportId}` : `/interviews/${id}`)}
     >
       <Row>
-        <Column gap="xs" fill>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {interview.opening?.title ?? interview.position.title[language]}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {`${source} · ${formatRelativeTime(interview.finishedAt ?? interview.startedAt)}`}
-          </Text>
+        <Column gap="sm" fill>
+          <Column gap="xs">
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {interview.opening?.title ?? interview.position.title[language]}
+            </Text>
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {`${source} · ${formatRelativeTime(interview.finishedAt ?? interview.startedAt)}`}
+            </Text>
+          </Column>
           {score && <ScoreSummaryLabel score={score} />}
           {status !== 'done' && (
             <StatusChip

@@ -8,10 +8,11 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Stop } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/i18n/language';
 
 const INITIAL_WIDTH = 320;
 const MAX_RADIUS = 110;
-const SIDE_LABEL_WIDTH = 86;
+const SIDE_LABEL_WIDTHS = { en: 86, zh: 68 };
 const SIDE_LABEL_SHIFT = 0.12;
 const LABEL_HEIGHT = 56;
 const VERTICAL_MARGIN = 46;
@@ -37,9 +38,10 @@ function getLabelFrame(
 
 export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const gradientId = useId();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const radius = Math.min(MAX_RADIUS, width / 2 - SIDE_LABEL_WIDTH);
+  const radius = Math.min(MAX_RADIUS, width / 2 - SIDE_LABEL_WIDTHS[language]);
   const center = { x: width / 2, y: radius + VERTICAL_MARGIN };
   const entries = scores.map(({ competency, score }) => ({
     name: t(`labels.competency.${competency}`),

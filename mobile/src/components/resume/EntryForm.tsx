@@ -2,6 +2,7 @@ import type { ResumeEntry } from '@spotlit/common/api';
 import { RESUME_LIMITS, type EntrySection } from '@spotlit/common/resume';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { TextField } from '@/components/ui/TextField';
@@ -33,15 +34,15 @@ export function EntryForm({ section, entry, onChange }: EntryFormProps): ReactEl
           onChangeText={(text) => onChange({ ...entry, [field]: text })}
         />
       ))}
-      <Row align="flex-start">
-        <Column fill>
+      <Row gap="lg" align="flex-start" wrap>
+        <Column style={styles.month}>
           <MonthField
             label={t('resume.entry.start')}
             value={startMonth}
             onChange={(month) => onChange({ ...entry, startMonth: month })}
           />
         </Column>
-        <Column fill>
+        <Column style={styles.month}>
           <MonthField
             label={t('resume.entry.end')}
             value={endMonth}
@@ -63,3 +64,8 @@ export function EntryForm({ section, entry, onChange }: EntryFormProps): ReactEl
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The two months stack where a date would be truncated beside the other.
+  month: { flexGrow: 1, flexBasis: 150 },
+});

@@ -3,11 +3,11 @@ import { RESUME_LIMITS, type EntrySection } from '@spotlit/common/resume';
 import { sizes, spacing } from '@spotlit/common/tokens';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -29,6 +29,11 @@ export function openResumeEntry(section: string, entryId: string): void {
 
 export function EntryList({ section, entries, onChange }: EntryListProps): ReactElement {
   const { t } = useTranslation();
+  const [isReordering, setIsReordering] = useState(false);
+  const reorderAction = {
+    label: t(isReordering ? 'resume.entry.done' : 'resume.reorder'),
+    onPress: () => setIsReordering(!isReordering),
+  };
 
   function moveEntry(entry: ResumeEntry, targetIndex: number): void {
     const otherEntries = entries.filter(({ id }) => id !== entry.id);
@@ -37,31 +42,38 @@ export function EntryList({ section, entries, onChange }: EntryListProps): React
   }
 
   return (
-    <Section title={t(`labels.resumeSection.${section}`)}>
+    <Section
+      title={t(`labels.resumeSection.${section}`)}
+      action={entries.length > 1 || isReordering ? reorderAction : undefined}
+    >
       <RowGroup>
         {entries.map((entry, index) => {
           const title = entry.title.trim() || t('resume.untitled');
           return (
             <Row key={entry.id} gap="none">
               <Touchable style={styles.heading} onPress={() => openResumeEntry(section, entry.id)}>
-                <EntryHeading entry={entry} />
+                <Column fill>
+                  <EntryHeading entry={entry} />
+                </Column>
+                {!isReordering && <Icon name="chevron-forward" size={18} color="muted" />}
               </Touchable>
-              {entries.length === 1 && <Icon name="chevron-forward" size={18} color="muted" />}
-              {index > 0 && (
-                <IconButton
-                  icon="arrow-up"
-                  color="muted"
-                  label={t('resume.moveUp', { title })}
-                  onPress={() => moveEntry(entry, index - 1)}
-                />
-              )}
-              {index < entries.length - 1 && (
-                <IconButton
-                  icon="arrow-down"
-                  color="muted"
-                  label={t('resume.moveDown', { title })}
-                  onPress={() => moveEntry(entry, index + 1)}
-                />
+              {isReordering && (
+                <>
+                  <IconButton
+                    icon="arrow-up"
+                    color="muted"
+                    label={t('resume.moveUp', { title })}
+                    disabled={index === 0}
+                    onPress={() => moveEntry(entry, index - 1)}
+                  />
+                  <IconButton
+                    icon="arrow-down"
+                    color="muted"
+                    label={t('resume.moveDown', { title })}
+                    disabled={index === entries.length - 1}
+                    onPress={() => moveEntry(entry, index + 1)}
+                  />
+                </>
               )}
             </Row>
           );
@@ -86,7 +98,8 @@ const styles = StyleSheet.create({
   heading: {
     flex: 1,
     minHeight: sizes.input,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingVertical: spacing.sm,
     paddingLeft: spacing.xs,
   },

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
-import { PickerField } from '@/components/ui/Field';
+import { Field, PickerField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/i18n/language';
 
@@ -56,10 +55,17 @@ export function MonthField(props: MonthFieldProps): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <Text variant="label">{t('resume.entry.year')}</Text>
-        <ChipGroup scrollable options={yearOptions} selected={year} onSelect={setYear} />
-        <Text variant="label">{t('resume.entry.month')}</Text>
-        <ChipGroup options={monthOptions} selected={value} onSelect={selectMonth} />
+        <Field label={t('resume.entry.year')}>
+          <ChipGroup scrollable options={yearOptions} selected={year} onSelect={setYear} />
+        </Field>
+        <Field label={t('resume.entry.month')}>
+          <ChipGroup
+            columnCount={4}
+            options={monthOptions}
+            selected={value}
+            onSelect={selectMonth}
+          />
+        </Field>
         {nullLabel && (
           <Button variant="secondary" title={nullLabel} onPress={() => selectMonth(null)} />
         )}

@@ -1,32 +1,42 @@
+import { sizes } from '@spotlit/common/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useLanguage } from '@/i18n/language';
 import { LEGAL_DOCUMENTS } from '@/i18n/legalDocuments';
 
+function DocumentLink({ name }: { name: 'terms' | 'privacy' }) {
+  const { title } = LEGAL_DOCUMENTS[useLanguage()][name];
+  return (
+    <Touchable onPress={() => router.push(`/legal/${name}`)} style={styles.link}>
+      <Text variant="small" color="brand">
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function LegalAgreement(): ReactElement {
   const { t } = useTranslation();
-  const documents = LEGAL_DOCUMENTS[useLanguage()];
   return (
     <Column gap="none">
-      <Text variant="caption" color="muted" align="center">
+      <Text variant="small" color="muted">
         {t('settings.agreement')}
       </Text>
-      <Row gap="none" justify="center" wrap>
-        {(['terms', 'privacy'] as const).map((name) => (
-          <Button
-            key={name}
-            variant="ghost"
-            size="small"
-            title={documents[name].title}
-            onPress={() => router.push(`/legal/${name}`)}
-          />
-        ))}
+      <Row gap="xs" align="flex-start" wrap>
+        <DocumentLink name="terms" />
+        <Text variant="small" color="muted">
+          {t('settings.agreementConjunction')}
+        </Text>
+        <DocumentLink name="privacy" />
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ link: { minHeight: sizes.touchTarget } });

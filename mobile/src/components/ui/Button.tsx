@@ -1,9 +1,10 @@
 import { brandGradient, colors, radii, sizes, spacing, tones } from '@spotlit/common/tokens';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { IsConfirmingContext } from './IsConfirmingContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAsyncPress } from './useAsyncPress';
@@ -42,13 +43,15 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = loading || isPending;
+  // A press that awaits the user's confirmation is not loading anything yet.
+  const showsSpinner = !useContext(IsConfirmingContext) && isBusy;
   const isPrimary = variant === 'primary';
   const color = TEXT_COLORS[variant];
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-busy={isBusy}
+      aria-busy={showsSpinner}
       disabled={disabled || isBusy}
       haptic={isPrimary ? 'medium' : 'light'}
       onPress={handlePress}
@@ -64,7 +67,7 @@ export function Button({
           <View style={styles.fill} />
         </LinearGradient>
       )}
-      <View style={[styles.content, isBusy && styles.hidden]}>
+      <View style={[styles.content, showsSpinner && styles.hidden]}>
         {icon && <Icon name={icon} size={size === 'large' ? 20 : 18} color={color} />}
         <Text
           variant={isPrimary && size === 'large' ? 'heading' : 'button'}
@@ -75,7 +78,7 @@ export function Button({
           {title}
         </Text>
       </View>
-      {isBusy && <ActivityIndicator aria-hidden color={colors.text} style={styles.spinner} />}
+      {showsSpinner && <ActivityIndicator aria-hidden color={colors.text} style={styles.spinner} />}
     </Touchable>
   );
 }

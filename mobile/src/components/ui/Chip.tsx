@@ -1,6 +1,6 @@
 import { colors, radii, sizes, spacing, tones } from '@spotlit/common/tokens';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { ChipRow } from './ChipRow';
 import { Icon, type IconName } from './Icon';
@@ -55,26 +55,52 @@ interface ChipGroupProps<Value> {
   onSelect: (value: Value) => void;
   /** One line that scrolls from screen edge to screen edge, instead of wrapping. */
   scrollable?: boolean;
+  /** Wraps into this many columns of equal width. */
+  columnCount?: number;
 }
+
+/** A scrollable group opens with its selected chip at most this far from the left edge. */
+const SELECTED_CHIP_OFFSET = 130;
 
 export function ChipGroup<Value extends string | number | null | undefined>({
   options,
   selected,
   onSelect,
   scrollable,
+  columnCount,
 }: ChipGroupProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+  // The column gaps leave too little room for one more chip of this width.
+  const cellStyle = columnCount
+    ? ({ flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%` } as const)
+    : undefined;
+
+  function scrollToChipOnce({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasScrolled.current) return;
+    hasScrolled.current = true;
+    const x = Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   const chips = options.map(({ value, label, icon }) => (
-    <Chip
+    <View
       key={String(value)}
-      label={label}
-      icon={icon}
-      selected={Array.isArray(selected) ? selected.includes(value) : selected === value}
-      onPress={() => onSelect(value)}
-    />
+      onLayout={scrollable && value === selected ? scrollToChipOnce : undefined}
+      style={[styles.cell, cellStyle]}
+    >
+      <Chip
+        label={label}
+        icon={icon}
+        selected={Array.isArray(selected) ? selected.includes(value) : selected === value}
+        onPress={() => onSelect(value)}
+      />
+    </View>
   ));
   if (!scrollable) return <ChipRow>{chips}</ChipRow>;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -87,11 +113,13 @@ export function ChipGroup<Value extends string | number | null | undefined>({
 }
 
 const styles = StyleSheet.create({
+  cell: { maxWidth: '100%' },
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: radii.pill,

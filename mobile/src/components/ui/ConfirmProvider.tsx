@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { IsConfirmingContext } from './IsConfirmingContext';
 
 interface ConfirmOptions {
   title: string;
@@ -46,7 +47,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <IsConfirmingContext value={pending !== null}>{children}</IsConfirmingContext>
       {pending && (
         <Dialog title={pending.title} message={pending.message} onClose={() => close(false)}>
           <Button

@@ -1,6 +1,6 @@
 import { colors, radii, spacing, type Tone } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from './Button';
 import { Column } from './Flex';
@@ -17,6 +17,9 @@ interface EmptyStateProps {
   compact?: boolean;
 }
 
+/** A list gives its empty state no height, which would leave it at the top of a tall screen. */
+const MIN_HEIGHT_RATIO = 0.55;
+
 export function EmptyState({
   icon,
   title,
@@ -25,8 +28,14 @@ export function EmptyState({
   action,
   compact = false,
 }: EmptyStateProps): ReactElement {
+  const minHeight = useWindowDimensions().height * MIN_HEIGHT_RATIO;
   return (
-    <Column gap="lg" align="center" justify="center" style={compact ? styles.compact : styles.full}>
+    <Column
+      gap="lg"
+      align="center"
+      justify="center"
+      style={compact ? styles.compact : [styles.full, { minHeight }]}
+    >
       <View style={!compact && styles.ring}>
         <IconCircle name={icon} tone={tone} size={compact ? 48 : 72} />
       </View>
@@ -46,7 +55,7 @@ export function EmptyState({
           onPress={action.onPress}
           variant={tone === 'brand' && !compact ? 'primary' : 'secondary'}
           size="small"
-          style={styles.action}
+          style={[styles.action, !compact && styles.fullAction]}
         />
       )}
     </Column>
@@ -54,7 +63,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  full: { flexGrow: 1, paddingVertical: spacing.section * 2 },
+  full: { flexGrow: 1, paddingVertical: spacing.section },
   compact: { paddingVertical: spacing.lg },
   ring: {
     padding: spacing.md,
@@ -63,5 +72,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
   },
   text: { maxWidth: 290 },
-  action: { minWidth: 160 },
+  action: { minWidth: 160, paddingHorizontal: spacing.sm },
+  fullAction: { marginTop: spacing.xs },
 });

@@ -45,7 +45,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, !isPill && styles.plainText]}>
         <Text
           variant="bodyStrong"
           color={tone === 'danger' ? 'danger' : 'primary'}
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
   },
   textOnlyPill: { paddingLeft: spacing.xl },
   text: { flex: 1 },
+  plainText: { paddingVertical: spacing.xs },
   value: { maxWidth: '45%' },
 });

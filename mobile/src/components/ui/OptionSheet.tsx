@@ -15,6 +15,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** Shown at the end of the row. */
+  detail?: string;
   /** Further text that the search matches, such as the name in the other language. */
   keywords?: string;
 }
@@ -45,6 +47,7 @@ export function OptionSheet<Value extends string | number>({
     <Touchable
       key={option.value}
       role="radio"
+      aria-label={option.detail && `${option.label} ${option.detail}`}
       aria-checked={option.value === value}
       onPress={() => {
         onClose();
@@ -61,6 +64,11 @@ export function OptionSheet<Value extends string | number>({
         )}
       </Column>
       {option.value === value && <Icon name="checkmark-circle" size={22} color="brand" />}
+      {!!option.detail && (
+        <Text color="muted" tabular>
+          {option.detail}
+        </Text>
+      )}
     </Touchable>
   );
 
@@ -83,8 +91,8 @@ interface SearchableOptionsProps<Value> {
 function SearchableOptions<Value>({ options, renderOption }: SearchableOptionsProps<Value>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({ label, description, keywords }) =>
-    [label, description, keywords]
+  const matches = options.filter(({ label, description, detail, keywords }) =>
+    [label, description, detail, keywords]
       .join(' ')
       .toLowerCase()
       .includes(searchText.trim().toLowerCase()),

@@ -1,5 +1,5 @@
 import { getScoreBand, getScoreTone } from '@spotlit/common/scores';
-import { colors, tones } from '@spotlit/common/tokens';
+import { colors, tones, type Tone } from '@spotlit/common/tokens';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +15,8 @@ interface ScoreRingProps {
   score: number | null;
   /** The large ring counts up and holds the word. The small one has the word below it. */
   size?: 'small' | 'large';
+  /** For a caller that places the ScoreBand itself. */
+  hideBand?: boolean;
 }
 
 const GEOMETRY = {
@@ -44,7 +46,23 @@ function useCountUpProgress(isEnabled: boolean): number {
   return isEnabled ? progress : 1;
 }
 
-export function ScoreRing({ score, size = 'small' }: ScoreRingProps): ReactElement {
+function useBand(score: number | null): { band: string; tone: Tone } {
+  const { t } = useTranslation();
+  if (score === null) return { band: t('common.noScore'), tone: 'neutral' };
+  return { band: t(`labels.scoreBand.${getScoreBand(score)}`), tone: getScoreTone(score) };
+}
+
+/** The word for a score, in its colour. */
+export function ScoreBand({ score, size }: Pick<ScoreRingProps, 'score' | 'size'>): ReactElement {
+  const { band, tone } = useBand(score);
+  return (
+    <Text variant={size === 'large' ? 'label' : 'caption'} color={tone} maxFontSizeMultiplier={1.2}>
+      {band}
+    </Text>
+  );
+}
+
+export function ScoreRing({ score, size = 'small', hideBand }: ScoreRingProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isLarge = size === 'large';
@@ -57,20 +75,15 @@ export function ScoreRing({ score, size = 'small' }: ScoreRingProps): ReactEleme
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
 
-  const tone = score === null ? 'neutral' : getScoreTone(score);
-  const band = score === null ? t('common.noScore') : t(`labels.scoreBand.${getScoreBand(score)}`);
-  const bandText = (
-    <Text variant={isLarge ? 'label' : 'caption'} color={tone} maxFontSizeMultiplier={1.2}>
-      {band}
-    </Text>
-  );
+  const { band, tone } = useBand(score);
+  const bandText = !hideBand && <ScoreBand score={score} size={size} />;
 
   return (
     <View
       accessible
       role="img"
       aria-label={score === null ? band : t('common.score', { score, band })}
-      style={[styles.container, { minWidth: MIN_WIDTHS[language] }]}
+      style={[styles.container, !hideBand && { minWidth: MIN_WIDTHS[language] }]}
     >
       <View>
         <Svg width={diameter} height={diameter} style={styles.startAtTop}>

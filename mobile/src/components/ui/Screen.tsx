@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { Glow } from './Glow';
+import { SCROLL_FADE_HEIGHT, ScrollFade } from './ScrollFade';
 import { StatusBanners } from './StatusBanners';
 
 interface ScreenProps {
@@ -52,7 +53,7 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
-  const paddingBottom = footer ? spacing.lg : bottomInset + spacing.section;
+  const paddingBottom = footer ? SCROLL_FADE_HEIGHT : bottomInset + spacing.section;
 
   return (
     <View style={[styles.screen, { paddingTop: Math.max(top, spacing.sm) }]}>
@@ -79,6 +80,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
+        {scroll && !!footer && <ScrollFade />}
         {!!footer && (
           <View style={[styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>{footer}</View>
         )}

@@ -1,7 +1,7 @@
-import { colors, radii } from '@spotlit/common/tokens';
-import { useEffect, type ReactElement } from 'react';
+import { colors, radii, spacing } from '@spotlit/common/tokens';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Column } from './Flex';
+import { Column, Row } from './Flex';
 
 const PULSE_MS = 800;
 
@@ -17,9 +17,15 @@ interface SkeletonProps {
   height: number;
   width?: DimensionValue;
   radius?: number;
+  children?: ReactNode;
 }
 
-export function Skeleton({ height, width, radius = radii.card }: SkeletonProps): ReactElement {
+export function Skeleton({
+  height,
+  width,
+  radius = radii.card,
+  children,
+}: SkeletonProps): ReactElement {
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true));
@@ -32,7 +38,22 @@ export function Skeleton({ height, width, radius = radii.card }: SkeletonProps):
         { height, width, borderRadius: radius, backgroundColor: colors.surfaceSecondary },
         animatedStyle,
       ]}
-    />
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+/** The outline of an icon, a title and a subtitle. */
+function RowOutline() {
+  return (
+    <Row style={styles.row}>
+      <View style={[styles.shape, styles.icon]} />
+      <Column gap="sm" fill>
+        <View style={[styles.shape, styles.title]} />
+        <View style={[styles.shape, styles.subtitle]} />
+      </Column>
+    </Row>
   );
 }
 
@@ -46,8 +67,18 @@ export function SkeletonList({ count = 5, height = 76 }: SkeletonListProps): Rea
   return (
     <Column accessible role="progressbar" aria-label={t('common.loading')} aria-busy>
       {Array.from({ length: count }, (_, index) => (
-        <Skeleton key={index} height={height} />
+        <Skeleton key={index} height={height}>
+          <RowOutline />
+        </Skeleton>
       ))}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1, maxHeight: 114, paddingHorizontal: spacing.lg },
+  shape: { borderRadius: radii.pill, backgroundColor: colors.surface },
+  icon: { width: 40, height: 40 },
+  title: { width: '70%', height: 12 },
+  subtitle: { width: '45%', height: 10 },
+});

@@ -44,6 +44,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Both keep a last line from holding a single word or character.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       {...props}
       style={[
         metrics,

@@ -10,6 +10,15 @@ interface TextFieldProps extends FieldProps, InputProps {
   trailing?: ReactNode;
 }
 
+const COUNTER_REMAINING_LENGTH = 500;
+
+/** Returns undefined while `maxLength` is too far away to matter. */
+function formatCounter({ multiline, maxLength, value = '' }: InputProps): string | undefined {
+  if (!multiline || !maxLength || maxLength - value.length > COUNTER_REMAINING_LENGTH)
+    return undefined;
+  return `${value.length}/${maxLength}`;
+}
+
 export function TextField({
   label,
   hint,
@@ -19,13 +28,9 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const counter =
-    input.multiline && input.maxLength
-      ? `${input.value?.length ?? 0}/${input.maxLength}`
-      : undefined;
 
   return (
-    <Field label={label} hint={hint} error={error} counter={counter}>
+    <Field label={label} hint={hint} error={error} counter={formatCounter(input)}>
       <View
         style={[inputStyles.box, isFocused && inputStyles.focused, !!error && inputStyles.invalid]}
       >

@@ -4,26 +4,25 @@ export const coaching = defineTranslations({
   en: {
     change: { up: 'Up {{amount}}', down: 'Down {{amount}}', none: 'No change' },
     comparison: {
-      title: 'Since your last attempt',
+      title: 'Since last time',
       previous: '{{score}} on {{date}}',
       partial: 'A partial score can’t be compared overall',
     },
-    next: { title: 'What to do next', again: 'Practise this position again' },
+    next: { title: 'What to do next', again: 'Practise again', share: 'Get noticed' },
     focus: {
       eyebrow: 'Your biggest opportunity',
-      message:
-        'You’re at {{score}} out of 100. Take a round of {{position}} questions aimed at it.',
+      message: 'You’re at {{score}} out of 100. Work on it with a round of {{position}} questions.',
       action: 'Practise this skill',
     },
     progress: {
-      title: 'My progress',
-      hint: 'Trends for each competency',
+      title: 'Progress',
+      hint: 'Trends by competency',
       overall: 'Overall score',
       latest: 'Latest interview',
       range: 'From {{first}} to {{last}}',
       singleResult: 'One result so far',
       noTrend: 'Take another interview to see a trend.',
-      overallHint: 'over {{total}} fully scored interviews',
+      overallHint: 'over {{total}} scored interviews',
       competencies: 'By competency',
       competenciesHint: 'Weakest first. A ring shows the average of your last three results.',
       chartLabel: '{{name}}, oldest to newest: {{scores}}',
@@ -58,13 +57,13 @@ export const coaching = defineTranslations({
     },
   },
   zh: {
-    change: { up: '提高 {{amount}} 分', down: '下降 {{amount}} 分', none: '持平' },
+    change: { up: '提高 {{amount}}', down: '下降 {{amount}}', none: '持平' },
     comparison: {
       title: '与上次相比',
       previous: '{{date}}得分 {{score}}',
       partial: '有未评分的题目，总分不作比较',
     },
-    next: { title: '接下来', again: '再练一次这个岗位' },
+    next: { title: '接下来', again: '再练一次这个岗位', share: '让企业看到你' },
     focus: {
       eyebrow: '最值得提升',
       message: '目前 {{score}} 分。用{{position}}的题目做一轮专项练习吧。',
@@ -78,7 +77,7 @@ export const coaching = defineTranslations({
       range: '从 {{first}} 到 {{last}}',
       singleResult: '目前只有一次成绩',
       noTrend: '再完成一场面试，就能看到趋势。',
-      overallHint: '最近 {{total}} 场（完整评分）',
+      overallHint: '最近 {{total}} 场完整面试',
       competencies: '各项能力',
       competenciesHint: '从弱到强排列，圆环是最近三次的平均分。',
       chartLabel: '{{name}}，从早到晚依次为：{{scores}}',

@@ -22,8 +22,11 @@ export const courses = defineTranslations({
     recommended: 'Courses for {{competency}}',
     mine: 'My courses',
     status: { in_progress: 'In progress', completed: 'Completed' },
-    noneWithStatus: { in_progress: 'No course in progress', completed: 'No completed courses yet' },
-    noneWithStatusHint: 'Finish all the lessons of a course to earn its points.',
+    noneWithStatus: {
+      in_progress: 'No courses in progress',
+      completed: 'No completed courses yet',
+    },
+    noneWithStatusHint: 'Finish a course to earn its points.',
     browse: 'Browse courses',
     progress: '{{completed}} of {{total}} lessons done',
     reward_one: 'Finish every lesson to earn {{count}} point',
@@ -33,6 +36,7 @@ export const courses = defineTranslations({
     lesson: {
       number: 'Lesson {{number}} of {{total}}',
       upNext: 'Up next',
+      done: 'Done',
       complete: 'Complete and continue',
       finish: 'Complete lesson',
       next: 'Next lesson',
@@ -81,6 +85,7 @@ export const courses = defineTranslations({
     lesson: {
       number: '第 {{number}} 节，共 {{total}} 节',
       upNext: '接着学',
+      done: '已学完',
       complete: '学完了，下一节',
       finish: '完成本节',
       next: '下一节',
@@ -99,6 +104,6 @@ export const courses = defineTranslations({
       speed: '播放速度',
       failed: '暂时无法播放这一节',
     },
-    completion: { title: '课程学完了', usePoints: '去兑换好礼' },
+    completion: { title: '恭喜学完课程', usePoints: '去兑换好礼' },
   },
 });

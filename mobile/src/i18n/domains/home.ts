@@ -11,13 +11,13 @@ export const home = defineTranslations({
     consentRequest: 'A company asks to check your background',
     hero: {
       first: {
-        eyebrow: 'About 10 minutes',
+        eyebrow: '{{name}}, your AI interviewer\nAbout 10 minutes',
         title: 'Start your first interview',
         message: 'Answer real questions for your job on video, then see what worked and why.',
         action: 'Choose a position',
       },
       practise: {
-        eyebrow: 'About 10 minutes',
+        eyebrow: '{{name}}, your AI interviewer\nAbout 10 minutes',
         title: 'Ready for another round?',
         message: 'Practice is private, and each round brings new questions.',
         action: 'Choose a position',
@@ -29,7 +29,7 @@ export const home = defineTranslations({
       },
       resume: {
         eyebrow: 'Pick up where you left off',
-        message: 'The answers you have submitted are saved.',
+        message: 'Your answers so far are saved.',
         action: 'Continue interview',
       },
       retry: {
@@ -53,13 +53,13 @@ export const home = defineTranslations({
     consentRequest: '有企业请求背景调查授权',
     hero: {
       first: {
-        eyebrow: '大约 10 分钟',
+        eyebrow: 'AI 面试官{{name}} · 约 10 分钟',
         title: '开始第一场面试',
-        message: '对着镜头回答目标岗位的专业问题，看看哪里答得好、为什么好。',
+        message: '对着镜头回答目标岗位的专业问题，马上获得评分和逐题点评。',
         action: '选择岗位',
       },
       practise: {
-        eyebrow: '大约 10 分钟',
+        eyebrow: 'AI 面试官{{name}} · 约 10 分钟',
         title: '再练一场？',
         message: '练习仅自己可见，每一场都有新题目。',
         action: '选择岗位',

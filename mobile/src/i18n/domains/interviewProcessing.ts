@@ -11,12 +11,13 @@ export const interviewProcessing = defineTranslations({
       transcribingTitle: 'Turning speech into text',
       transcribingMessage:
         'This happens on your phone and can take a couple of minutes. Keep Spotlit open.',
-      offlineTitle: 'Waiting for a connection',
+      offlineTitle: 'Waiting to reconnect',
       offlineMessage:
         'Your answers are saved on this phone. They’ll upload as soon as you’re back online.',
       scoringTitle: 'Scoring your answers',
       doneTitle: 'Your report is ready',
       doneMessage: 'See what worked, and what to try next time.',
+      points: '+10 points',
       viewReport: 'View report',
       goHome: 'Back to Home',
       stages: { queued: 'Queued', uploading: 'Uploading', scoring: 'Scoring', done: 'Done' },
@@ -58,14 +59,15 @@ export const interviewProcessing = defineTranslations({
     processing: {
       scoringMessage: '可以先离开，报告生成后会通知你。',
       uploadingTitle: '正在上传回答',
-      uploadingMessage: '上传期间可以继续使用聚光面试，报告生成后我们会通知你。',
+      uploadingMessage: '上传期间可以使用其他功能，\n报告生成后会通知你。',
       transcribingTitle: '正在把语音转成文字',
-      transcribingMessage: '转写在手机上完成，可能需要一两分钟，请不要退出应用。',
+      transcribingMessage: '转写在手机上完成，约需一两分钟，\n请不要退出应用。',
       offlineTitle: '等待网络连接',
-      offlineMessage: '回答已保存在手机上，联网后会自动上传。',
+      offlineMessage: '回答已保存在手机上，\n联网后会自动上传。',
       scoringTitle: '正在评分',
       doneTitle: '报告已生成',
       doneMessage: '看看哪里答得好，下次还能怎么提升。',
+      points: '+10 积分',
       viewReport: '查看报告',
       goHome: '回到首页',
       stages: { queued: '排队', uploading: '上传', scoring: '评分', done: '完成' },
@@ -86,7 +88,7 @@ export const interviewProcessing = defineTranslations({
         },
         upload: {
           title: '上传没有完成',
-          message: '回答仍保存在手机上，请检查网络后重试。',
+          message: '回答仍保存在手机上，\n请检查网络后重试。',
         },
         invalid_video: {
           title: '有视频无法读取',

@@ -8,7 +8,8 @@ export const notifications = defineTranslations({
     unread: 'Unread',
     markAllRead: 'Mark all read',
     emptyTitle: 'You’re all caught up',
-    emptyMessage: 'New reports, invites and replies will appear here.',
+    emptyMessage: 'New reports, invites and replies\nwill appear here.',
+    openSettings: 'Notification settings',
   },
   zh: {
     title: '通知',
@@ -17,5 +18,6 @@ export const notifications = defineTranslations({
     markAllRead: '全部已读',
     emptyTitle: '暂无通知',
     emptyMessage: '新的报告、邀请和回复会显示在这里。',
+    openSettings: '通知设置',
   },
 });

@@ -16,15 +16,16 @@ export const points = defineTranslations({
       courseHint: 'Points vary by course',
     },
     checkIn: {
-      title: 'Daily check-in',
-      prompt: '2 points a day',
-      done: 'Done for today. See you tomorrow.',
+      title: '+2 points',
+      prompt: 'Once a day',
+      doneTitle: 'Checked in',
+      done: 'See you tomorrow',
       action: 'Check in',
     },
     history: {
       title: 'History',
       emptyTitle: 'No points yet',
-      emptyMessage: 'Check in today for your first 2.',
+      emptyMessage: 'Check in today to earn your first 2 points.',
       reasons: {
         interview: 'Interview completed',
         course: 'Course completed',
@@ -48,8 +49,8 @@ export const points = defineTranslations({
       service: 'A chat with an HR expert opens as soon as you redeem.',
       gift: 'We post it to you. Each gift can be redeemed once in 30 days.',
       redeem: 'Redeem',
-      confirmTitle: 'Redeem {{name}}?',
-      confirmMessage: 'This uses {{cost}} points and leaves you {{remaining}}.',
+      confirmTitle: 'Redeem “{{name}}”?',
+      confirmMessage: 'It costs {{cost}} points, which leaves you with {{remaining}}.',
       success: 'Redeemed',
     },
     address: {
@@ -81,7 +82,8 @@ export const points = defineTranslations({
     checkIn: {
       title: '每日签到',
       prompt: '每天可领 2 积分',
-      done: '今天已签到，明天再来。',
+      doneTitle: '今日已签到',
+      done: '明天再来领 2 积分',
       action: '签到',
     },
     history: {
@@ -109,8 +111,8 @@ export const points = defineTranslations({
       service: '兑换后立即开启与 HR 专家的对话。',
       gift: '礼品将快递给你，同一礼品 30 天内限兑一次。',
       redeem: '兑换',
-      confirmTitle: '兑换{{name}}？',
-      confirmMessage: '将使用 {{cost}} 积分，剩余 {{remaining}} 积分。',
+      confirmTitle: '兑换「{{name}}」？',
+      confirmMessage: '将使用 {{cost}} 积分，\n兑换后剩余 {{remaining}} 积分。',
       success: '兑换成功',
     },
     address: {

@@ -30,6 +30,7 @@ export const resume = defineTranslations({
       complete: 'Open Tips to make it stronger',
     },
     untitled: 'Untitled',
+    reorder: 'Reorder',
     moveUp: 'Move {{title}} up',
     moveDown: 'Move {{title}} down',
     entry: {
@@ -111,6 +112,7 @@ export const resume = defineTranslations({
       complete: '查看“建议”，让简历更出彩',
     },
     untitled: '未命名',
+    reorder: '调整顺序',
     moveUp: '上移{{title}}',
     moveDown: '下移{{title}}',
     entry: {

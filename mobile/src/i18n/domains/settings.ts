@@ -23,19 +23,21 @@ export const settings = defineTranslations({
     deletion: {
       title: 'Delete your account?',
       description: 'This can’t be undone. You can register again with the same number.',
-      signOut: 'You are signed out on every device.',
-      content: 'Your videos, transcripts, reports, resume, chats and points are deleted.',
+      signOut: 'You are signed out everywhere.',
+      content:
+        'Your videos, transcripts, reports, resume, chats and points are deleted within 30 days.',
       hiring: 'Your applications are withdrawn, and your shares and consents end.',
       snapshots: 'A company that downloaded your profile keeps that copy, without the videos.',
       personal: 'Your name, number, chats, course progress and points are deleted.',
       company:
         'Your company keeps its positions and notes. If you are its only member, the company closes and its unused downloads are lost.',
       keepCopy: 'Keep a copy before you go',
-      acknowledge: 'I understand that this is permanent',
+      acknowledge: 'I know this is permanent',
       done: 'Your account has been deleted.',
     },
     version: 'Spotlit {{version}}',
     agreement: 'By continuing, you agree to our',
+    agreementConjunction: 'and',
   },
   zh: {
     title: '设置',
@@ -58,9 +60,9 @@ export const settings = defineTranslations({
     },
     deletion: {
       title: '确定注销账号？',
-      description: '注销后无法恢复，同一手机号可以重新注册。',
+      description: '注销后无法恢复。\n同一手机号可以重新注册。',
       signOut: '所有设备都会退出登录。',
-      content: '你的视频、文字稿、报告、简历、对话和积分将被删除。',
+      content: '你的视频、文字稿、报告、简历、对话和积分将在 30 天内删除。',
       hiring: '你的应聘会被撤回，分享和授权随之终止。',
       snapshots: '已下载你资料的企业会保留当时的副本，但不含视频。',
       personal: '你的姓名、手机号、对话、学习进度和积分将被删除。',
@@ -71,5 +73,6 @@ export const settings = defineTranslations({
     },
     version: '聚光面试 {{version}}',
     agreement: '继续即表示你已阅读并同意',
+    agreementConjunction: '和',
   },
 });

@@ -83,7 +83,7 @@ export function PrepForm({
         <Column gap="xs">
           {questionCountRow}
           <Text variant="small" color="muted">
-            {t('interview.prep.limits', { seconds: MAX_ANSWER_SECONDS })}
+            {t('interview.prep.limits', { minutes: MAX_ANSWER_SECONDS / 60 })}
           </Text>
         </Column>
         <SegmentedControl

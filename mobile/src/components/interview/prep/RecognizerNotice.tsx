@@ -2,8 +2,8 @@ import type { Language } from '@spotlit/common/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 
@@ -28,13 +28,7 @@ export function RecognizerNotice({ language }: { language: Language }): ReactEle
   if (availability !== 'downloadable') return null;
   return (
     <Notice title={t('interview.prep.downloadTitle')} message={t('interview.prep.downloadMessage')}>
-      <Button
-        title={t('interview.prep.download')}
-        icon="download-outline"
-        variant="secondary"
-        size="small"
-        onPress={downloadModel}
-      />
+      <NoticeButton title={t('interview.prep.download')} onPress={downloadModel} />
     </Notice>
   );
 }

@@ -1,12 +1,13 @@
 import type { Interview } from '@spotlit/common/api';
 import { useIsOnline } from '@spotlit/common/hooks/useIsOnline';
 import { spacing, type Tone } from '@spotlit/common/tokens';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
 import { IconCircle, type IconName } from '@/components/ui/Icon';
+import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
@@ -26,9 +27,10 @@ interface HeroProps {
   progress: number;
   /** Without an icon, the ring shows its percentage. */
   icon?: IconName;
+  children?: ReactNode;
 }
 
-function Hero({ title, message, tone, progress, icon }: HeroProps) {
+function Hero({ title, message, tone, progress, icon, children }: HeroProps) {
   const { formatPercent } = useFormatter();
   return (
     <Column gap="screen" align="center" style={styles.hero}>
@@ -49,6 +51,7 @@ function Hero({ title, message, tone, progress, icon }: HeroProps) {
           {message}
         </Text>
       </Column>
+      {children}
     </Column>
   );
 }
@@ -85,7 +88,11 @@ export function ProcessingHero({ interview }: { interview: Interview }): ReactEl
           icon={isDone ? 'checkmark' : 'sparkles'}
           tone={isDone ? 'success' : 'brand'}
           progress={isDone ? 1 : assessedCount / interview.answers.length}
-        />
+        >
+          {isDone && (
+            <StatusChip tone="warning" icon="star" label={t('interview.processing.points')} />
+          )}
+        </Hero>
         <StageTrack stage={status} />
       </>
     );

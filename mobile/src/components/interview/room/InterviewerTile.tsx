@@ -68,7 +68,7 @@ export function InterviewerTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 0, flexBasis: 190 },
+  tile: { flexGrow: 1, flexShrink: 0, flexBasis: 150 },
   speakingTile: { borderColor: colors.brand },
   indicator: { width: 13, flexDirection: 'row', alignItems: 'center', gap: 2 },
   voiceBar: { width: 3, borderRadius: radii.pill, backgroundColor: colors.brandText },

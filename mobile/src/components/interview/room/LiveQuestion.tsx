@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { showErrorToast } from '@/components/ui/toast';
 import type { CameraHandle } from '@/devices/interfaces/recording';
 import { useIsForeground } from '@/hooks/useIsForeground';
@@ -117,16 +118,11 @@ export function LiveQuestion({
             title={t('interview.camera.failedTitle')}
             message={t('interview.camera.failedMessage')}
           >
-            <Button
-              title={t('common.retry')}
-              variant="secondary"
-              size="small"
-              onPress={() => setCameraStatus('starting')}
-            />
+            <NoticeButton title={t('common.retry')} onPress={() => setCameraStatus('starting')} />
           </Notice>
         )}
         {isReady && problem && <Notice tone="warning" message={t(`interview.room.${problem}`)} />}
-        <QuestionText answer={answer} />
+        <QuestionText answer={answer} isCompact={isReady && !!problem} />
         {isReady && take && (
           <Button title={t('interview.room.keepFirstTake')} variant="ghost" onPress={onReview} />
         )}

@@ -1,9 +1,9 @@
 import type { Answer, Interview } from '@spotlit/common/api';
 import { formatDuration } from '@spotlit/common/format';
 import { MAX_TRANSCRIPT_LENGTH, MIN_ANSWER_SECONDS } from '@spotlit/common/interviews';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
@@ -61,6 +61,7 @@ export function TakeReview({
   const isTooShort = take.durationSeconds - CAMERA_LATENCY_SECONDS < MIN_ANSWER_SECONDS;
   const typingReason = useTypingReason(interview);
   const confirm = useConfirm();
+  const inputRef = useRef<TextInput>(null);
 
   async function handleSubmit(): Promise<void> {
     const willBeUnscored =
@@ -74,6 +75,7 @@ export function TakeReview({
         cancelLabel: t('interview.review.emptyCancel'),
       }));
     if (isConfirmed) submitAnswer(answerKey);
+    else inputRef.current?.focus();
   }
 
   return (
@@ -125,6 +127,7 @@ export function TakeReview({
       {/* Text that has been typed is submitted, so its field must stay visible. */}
       {(typingReason !== null || take.typedText !== '') && (
         <TextField
+          ref={inputRef}
           multiline
           label={t('interview.review.typedLabel')}
           hint={typingReason ? t(`interview.review.typedHints.${typingReason}`) : undefined}
