@@ -126,7 +126,7 @@ test('leaves the pool after a confirmation', async () => {
   await pressButton('Leave the talent pool');
   await pressButton('Leave');
 
-  expect(await screen.findByText('Let employers find you')).toBeOnTheScreen();
+  expect(await screen.findByText('Get found by employers')).toBeOnTheScreen();
 });
 
 test('blocks a company that downloaded the profile', async () => {
@@ -161,4 +161,18 @@ test('unblocks a company', async () => {
   await pressButton('Unblock Northwind');
 
   expect(await screen.findByText('No blocked companies')).toBeOnTheScreen();
+});
+
+test('previews the latest report before a candidate joins', async () => {
+  await renderRoute('/pool');
+
+  expect(await screen.findByText('A preview of your card. Only you can see it.')).toBeOnTheScreen();
+});
+
+test('offers an interview when a hidden card has no other report', async () => {
+  stubApi('getPoolProfile', { ...memberProfile, status: 'hidden', pinnedReport: null });
+  stubApi('listPoolReportOptions', createPage());
+  await renderRoute('/pool');
+
+  expect(await screen.findByRole('button', { name: 'Start an interview' })).toBeOnTheScreen();
 });

@@ -9,13 +9,14 @@ export const pool = defineTranslations({
       years_one: '{{count}} yr',
       years_other: '{{count}} yrs',
       noYears: 'Under 1 yr',
-      noReport: 'Your position and score appear here',
+      noReport: 'No report yet',
       interviewed: 'Interviewed {{date}}',
     },
     intro: {
-      title: 'Let employers find you',
+      title: 'Get found by employers',
       description:
-        'Put one interview report on a card that recruiters can search. Right now you’re not in the pool, so nobody can find you.',
+        'Put an interview report on a card that recruiters can search. Nobody sees it until you join.',
+      preview: 'A preview of your card. Only you can see it.',
       action: 'Set up my card',
     },
     consent: {
@@ -43,7 +44,7 @@ export const pool = defineTranslations({
       },
       hidden: {
         title: 'Your card is hidden',
-        message: 'You deleted its report. Choose another to be found again.',
+        message: 'You deleted its report. Add another to be found again.',
       },
     },
     member: {
@@ -83,13 +84,19 @@ export const pool = defineTranslations({
     },
     downloaders: {
       title: 'Who has your profile',
+      explanation:
+        'These companies have your name, phone number, resume and report. Block one to stop it playing your videos.',
       emptyTitle: 'No downloads yet',
       emptyMessage: 'We’ll tell you when a company downloads your profile.',
     },
     blocks: {
       title: 'Blocked companies',
-      rowHint: 'Hide from your current employer',
-      search: 'Search for a company to block',
+      rowHint: 'Such as your employer',
+      count_one: '{{count}} company',
+      count_other: '{{count}} companies',
+      explanation: 'These companies can’t find your card or play its videos. They aren’t notified.',
+      unverified: 'Unverified',
+      search: 'Find a company to block',
       emptyTitle: 'No blocked companies',
       emptyMessage: 'Search above to block one. It won’t find your card, and it isn’t notified.',
       noMatchTitle: 'No company by that name',
@@ -124,8 +131,8 @@ export const pool = defineTranslations({
     },
     intro: {
       title: '让企业主动找到你',
-      description:
-        '把一份面试报告放到名片上，供招聘方搜索。你目前未加入人才库，任何企业都搜不到你。',
+      description: '把一份面试报告放到名片上，供招聘方搜索。加入之前，任何企业都搜不到你。',
+      preview: '名片预览，目前仅你自己可见。',
       action: '创建我的名片',
     },
     consent: {
@@ -153,7 +160,7 @@ export const pool = defineTranslations({
       },
       hidden: {
         title: '名片已隐藏',
-        message: '你删除了名片上的报告，另选一份即可重新上架。',
+        message: '原报告已删除，换一份即可上架。',
       },
     },
     member: {
@@ -191,12 +198,16 @@ export const pool = defineTranslations({
     },
     downloaders: {
       title: '谁下载了我的资料',
+      explanation: '这些企业已获得你的姓名、手机号、简历和报告。屏蔽后，对方将无法再播放你的视频。',
       emptyTitle: '还没有企业下载',
       emptyMessage: '有企业下载你的资料时，我们会通知你。',
     },
     blocks: {
       title: '已屏蔽的企业',
       rowHint: '不让现任雇主看到你',
+      count_other: '{{count}} 家企业',
+      explanation: '这些企业搜不到你的名片，无法播放其中的视频，也不会收到通知。',
+      unverified: '未认证',
       search: '搜索要屏蔽的企业',
       emptyTitle: '还没有屏蔽任何企业',
       emptyMessage: '在上方搜索即可屏蔽。对方将搜不到你的名片，也不会收到通知。',
@@ -213,7 +224,7 @@ export const pool = defineTranslations({
     offer: {
       joinMessage: '把这份报告放到人才库名片上。企业下载之前，看不到你的姓名和手机号。',
       pinTitle: '向企业展示这份报告？',
-      replaceMessage: '你的人才库名片正在展示另一份报告，只有经你确认才会更换。',
+      replaceMessage: '名片正在展示另一份报告，经你确认才会更换。',
       hiddenMessage: '名片上没有报告，目前处于隐藏状态。',
       pin: '放到名片上',
       pinned: '这份报告已在你的名片上',

@@ -9,6 +9,7 @@ import { CompanyBlockRow } from '@/components/pool/CompanyBlockRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -47,7 +48,10 @@ export default function BlockedCompaniesScreen(): ReactElement {
               message={t(isSearching ? 'pool.blocks.noMatchMessage' : 'pool.blocks.emptyMessage')}
             />
           ) : (
-            <Column>
+            <Column gap="lg">
+              {!isSearching && (
+                <Notice tone="neutral" icon="eye-off" message={t('pool.blocks.explanation')} />
+              )}
               {companies.map((company) => (
                 <CompanyBlockRow
                   key={company.id}

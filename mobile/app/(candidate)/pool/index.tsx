@@ -1,17 +1,14 @@
 import { invalidateTopics } from '@spotlit/common/api/queryClient';
-import { usePoolProfile } from '@spotlit/common/queries/pool';
+import { usePoolProfile, usePoolReportOptions } from '@spotlit/common/queries/pool';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BlockedCompaniesRow } from '@/components/pool/BlockedCompaniesRow';
-import { ConsentTerms } from '@/components/pool/ConsentTerms';
 import { Membership } from '@/components/pool/Membership';
-import { RecentDownloaders } from '@/components/pool/RecentDownloaders';
+import { PoolIntro } from '@/components/pool/PoolIntro';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { Intro } from '@/components/ui/Intro';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 
@@ -26,11 +23,14 @@ export default function TalentPoolScreen(): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = usePoolProfile();
-  const nextStep = query.data && NEXT_STEPS[query.data.status];
+  const reports = usePoolReportOptions().data?.pages[0]?.items;
+  const status = query.data?.status;
+  const needsInterview = status === 'hidden' && reports?.length === 0;
+  const nextStep = status && NEXT_STEPS[needsInterview ? 'awaiting_report' : status];
 
   return (
     <Screen
-      glow={query.data?.status === 'out'}
+      glow={status === 'out'}
       header={<Header title={t('pool.title')} />}
       onRefresh={() => invalidateTopics(queryClient, ['pool'])}
       footer={
@@ -42,12 +42,7 @@ export default function TalentPoolScreen(): ReactElement {
       <QueryState query={query}>
         {(profile) =>
           profile.status === 'out' ? (
-            <>
-              <Intro title={t('pool.intro.title')} description={t('pool.intro.description')} />
-              <ConsentTerms />
-              <BlockedCompaniesRow />
-              <RecentDownloaders isMember={false} />
-            </>
+            <PoolIntro initial={profile.initial} latestReport={reports?.[0]} />
           ) : (
             <Membership profile={profile} status={profile.status} />
           )

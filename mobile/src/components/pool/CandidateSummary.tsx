@@ -1,4 +1,5 @@
 import type { City, PositionReference, ScoreSummary } from '@spotlit/common/api';
+import { getScoreBand, getScoreTone } from '@spotlit/common/scores';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,8 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/i18n/language';
 
+import { useIsNarrowCard } from './useIsNarrowCard';
+
 /** A preview may lack the parts that the candidate has not chosen yet. */
 export interface CandidateDetails {
   /** Known only after Download. */
@@ -16,7 +19,7 @@ export interface CandidateDetails {
   position?: PositionReference;
   city?: City;
   score?: ScoreSummary;
-  experienceYears: number;
+  experienceYears?: number;
   headline: string;
   skills: string[];
 }
@@ -28,6 +31,17 @@ interface CandidateSummaryProps {
   compact?: boolean;
 }
 
+function ScoreChip({ score }: { score: number | null }) {
+  const { t } = useTranslation();
+  if (score === null) return <StatusChip label={t('common.noScore')} />;
+  const band = t(`labels.scoreBand.${getScoreBand(score)}`);
+  return (
+    <Row accessible role="img" aria-label={t('common.score', { score, band })}>
+      <StatusChip tone={getScoreTone(score)} label={`${score} · ${band}`} />
+    </Row>
+  );
+}
+
 /** The content of a talent card. Place it in a Card. */
 export function CandidateSummary({
   details,
@@ -36,33 +50,41 @@ export function CandidateSummary({
 }: CandidateSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrowCard();
   const { displayName, position, city, score, experienceYears, headline, skills } = details;
   const positionTitle = position?.title[language] ?? t('pool.card.noReport');
   const experience =
-    experienceYears === 0
+    experienceYears !== undefined &&
+    (experienceYears === 0
       ? t('pool.card.noYears')
-      : t('pool.card.years', { count: experienceYears });
+      : t('pool.card.years', { count: experienceYears }));
+  const facts = [city?.name[language], experience].filter(Boolean).join(' · ');
 
   return (
     <>
-      <Row gap="sm">
+      <Row gap="xs">
         <Row fill>
           {picture}
-          <Column gap="none" fill>
-            <Text variant="bodyStrong" color={position ? 'primary' : 'muted'} numberOfLines={3}>
-              {displayName ?? positionTitle}
-            </Text>
-            {!!displayName && (
-              <Text variant="small" color="secondary">
-                {positionTitle}
+          <Column gap="xs" fill>
+            <Column gap="none">
+              <Text variant="bodyStrong" color={position ? 'primary' : 'muted'} numberOfLines={3}>
+                {displayName ?? positionTitle}
               </Text>
-            )}
-            <Text variant="small" color="muted">
-              {city ? `${city.name[language]} · ${experience}` : experience}
-            </Text>
+              {!!displayName && (
+                <Text variant="small" color="secondary">
+                  {positionTitle}
+                </Text>
+              )}
+              {facts !== '' && (
+                <Text variant="small" color="muted">
+                  {facts}
+                </Text>
+              )}
+            </Column>
+            {score && isNarrow && <ScoreChip score={score.overall} />}
           </Column>
         </Row>
-        {score && <ScoreRing score={score.overall} />}
+        {score && !isNarrow && <ScoreRing score={score.overall} />}
       </Row>
       {score && <ScoreSummaryLabel score={score} />}
       {headline !== '' && (

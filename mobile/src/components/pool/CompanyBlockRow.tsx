@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface CompanyBlockRowProps {
@@ -29,8 +30,8 @@ export function CompanyBlockRow({
   const action = isBlocked ? 'unblock' : 'block';
   const notes = [
     downloadedAt && formatRelativeTime(downloadedAt),
-    !isVerified && t('labels.verification.unverified'),
-  ];
+    !isVerified && t('pool.blocks.unverified'),
+  ].filter(Boolean);
 
   async function confirmBlock(): Promise<void> {
     const isConfirmed = await confirm({
@@ -43,22 +44,27 @@ export function CompanyBlockRow({
   }
 
   return (
-    <ListRow
-      variant="plain"
-      leading={<Avatar name={name} size={40} />}
-      title={name}
-      subtitle={notes.filter(Boolean).join(' · ')}
-      trailing={
-        <Button
-          title={t(`pool.blocks.${action}`)}
-          accessibilityLabel={t(`pool.blocks.${action}Name`, { name })}
-          variant={isBlocked ? 'ghost' : 'secondary'}
-          size="small"
-          onPress={
-            isBlocked ? () => unblockCompany.mutateAsync({ path: { companyId } }) : confirmBlock
-          }
-        />
-      }
-    />
+    <Row>
+      <Avatar name={name} size={40} />
+      <Column gap="none" fill>
+        <Text variant="label" color={isBlocked ? 'muted' : 'primary'}>
+          {name}
+        </Text>
+        {notes.length > 0 && (
+          <Text variant="caption" color="muted">
+            {notes.join(' · ')}
+          </Text>
+        )}
+      </Column>
+      <Button
+        title={t(`pool.blocks.${action}`)}
+        accessibilityLabel={t(`pool.blocks.${action}Name`, { name })}
+        variant="secondary"
+        size="small"
+        onPress={
+          isBlocked ? () => unblockCompany.mutateAsync({ path: { companyId } }) : confirmBlock
+        }
+      />
+    </Row>
   );
 }

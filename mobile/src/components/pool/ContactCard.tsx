@@ -27,7 +27,8 @@ export function ContactCard({ profile }: { profile: DownloadedProfile }): ReactE
   return (
     <Card variant="hero">
       <CandidateSummary
-        details={profile}
+        // The report below opens with the score.
+        details={{ ...profile, score: undefined }}
         picture={<Avatar name={profile.displayName} size={52} />}
       />
       {phone && (

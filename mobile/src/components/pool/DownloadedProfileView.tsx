@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 
@@ -45,22 +46,27 @@ export function DownloadedProfileView({ profile }: { profile: DownloadedProfile 
             message={t('pool.profile.noVideosMessage')}
           />
         )}
-        <ListRow
-          icon="shield-checkmark"
-          tone="success"
-          title={t('pool.profile.backgroundCheck')}
-          onPress={() => router.push(`/services/background-check?candidateId=${candidateId}`)}
-        />
-        {cardId && (
+        <RowGroup>
           <ListRow
-            icon="refresh"
-            title={t('pool.download.again')}
-            subtitle={t('pool.download.againHint')}
-            trailing={null}
-            disabled={downloadCandidate.isPending}
-            onPress={() => downloadAgain(cardId)}
+            variant="plain"
+            icon="shield-checkmark"
+            tone="success"
+            title={t('labels.orderType.background_check')}
+            subtitle={t('pool.profile.backgroundCheckHint')}
+            onPress={() => router.push(`/services/background-check?candidateId=${candidateId}`)}
           />
-        )}
+          {cardId && (
+            <ListRow
+              variant="plain"
+              icon="refresh"
+              title={t('pool.download.again')}
+              subtitle={t('pool.download.againHint')}
+              trailing={null}
+              disabled={downloadCandidate.isPending}
+              onPress={() => downloadAgain(cardId)}
+            />
+          )}
+        </RowGroup>
       </Column>
       <SegmentedControl
         label={t('pool.profile.sections')}

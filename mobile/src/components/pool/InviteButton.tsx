@@ -10,10 +10,10 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
+import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useLanguage } from '@/i18n/language';
-
-import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 
 export function InviteButton({ invitee }: { invitee: Invitee }): ReactElement {
   const { t } = useTranslation();
@@ -57,6 +57,11 @@ function InviteForm({ invitee, onDone }: { invitee: Invitee; onDone: () => void 
     <QueryState query={query} compact>
       {() => (
         <>
+          {selectedOpening && (
+            <Text variant="small" color="muted">
+              {t('pool.invite.hint')}
+            </Text>
+          )}
           {openings.map(({ id, title, city }) => (
             <Checkbox
               key={id}

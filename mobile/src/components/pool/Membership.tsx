@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/toast';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -60,15 +61,18 @@ export function Membership({ profile, status }: MembershipProps): ReactElement {
         action={{ label: t('common.edit'), onPress: () => router.push('/pool/edit') }}
       >
         <CardPreview profile={profile} />
-        {pinnedReport && (
-          <ListRow
-            icon="document-text"
-            title={t('pool.member.pinnedReport')}
-            subtitle={formatDateTime(pinnedReport.createdAt)}
-            onPress={() => router.push(`/reports/${pinnedReport.id}`)}
-          />
-        )}
-        <BlockedCompaniesRow />
+        <RowGroup>
+          {pinnedReport && (
+            <ListRow
+              variant="plain"
+              icon="document-text"
+              title={t('pool.member.pinnedReport')}
+              subtitle={formatDateTime(pinnedReport.createdAt)}
+              onPress={() => router.push(`/reports/${pinnedReport.id}`)}
+            />
+          )}
+          <BlockedCompaniesRow />
+        </RowGroup>
       </Section>
       <RecentDownloaders isMember />
       <Section

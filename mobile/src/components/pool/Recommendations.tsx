@@ -19,7 +19,7 @@ import { TalentCard } from './TalentCard';
 
 const MAX_CARD_WIDTH = 340;
 /** Leaves the edge of the next card in view. */
-const CARD_INSET = 64;
+const CARD_INSET = 56;
 
 /** The recommendation strip of Employer Home. */
 export function Recommendations(): ReactElement {

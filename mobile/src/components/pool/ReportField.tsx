@@ -9,10 +9,9 @@ import { PickerField } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Flex';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Sheet } from '@/components/ui/Sheet';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/i18n/language';
-
-import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 
 interface ReportFieldProps {
   reports: PoolReportOption[];

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { useLanguage } from '@/i18n/language';
 
-import { ChipRow } from '@/components/ui/ChipRow';
 import { FilterSheet, type Filters } from './FilterSheet';
 
 export interface Search extends Filters {

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Column } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { FormTextField } from '@/components/ui/TextField';
-
-import { ChipRow } from '@/components/ui/ChipRow';
 
 export interface SkillsValues {
   skills: string[];

@@ -13,6 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { CandidateSummary } from './CandidateSummary';
 import { CardThumbnail } from './CardThumbnail';
 import { useDownloadFlow } from './useDownloadFlow';
+import { useIsNarrowCard } from './useIsNarrowCard';
 
 interface TalentCardProps {
   card: PoolCard;
@@ -25,7 +26,9 @@ export function TalentCard({ card, header, compact, style }: TalentCardProps): R
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const downloadCard = useDownloadFlow();
+  const isNarrow = useIsNarrowCard();
   const { id, initial, thumbnailUrl, downloadId } = card;
+  const icon = downloadId ? 'checkmark-circle' : 'download-outline';
 
   return (
     <Card variant="secondary" style={style}>
@@ -35,7 +38,7 @@ export function TalentCard({ card, header, compact, style }: TalentCardProps): R
         picture={<CardThumbnail initial={initial} url={thumbnailUrl} />}
         compact={compact}
       />
-      <Row style={styles.footer}>
+      <Row gap="xs" style={styles.footer}>
         <Text variant="caption" color="muted" style={styles.date}>
           {t('pool.card.interviewed', { date: formatDate(card.interviewedAt) })}
         </Text>
@@ -43,7 +46,7 @@ export function TalentCard({ card, header, compact, style }: TalentCardProps): R
           // A recycled list row must not inherit another card's pending press.
           key={id}
           title={t(downloadId ? 'pool.download.open' : 'pool.download.action')}
-          icon={downloadId ? 'checkmark-circle' : 'download-outline'}
+          icon={isNarrow ? undefined : icon}
           variant={downloadId ? 'ghost' : 'secondary'}
           size="small"
           onPress={() => (downloadId ? router.push(`/talent/${downloadId}`) : downloadCard(id))}
