@@ -41,7 +41,7 @@ test("an expert answers an employer's question and closes it", async ({ page, br
   await expertPage.getByRole('button', { name: 'Manage conversation' }).click();
   await expertPage.getByRole('button', { name: /^Close conversation/ }).click();
   await expertPage.getByRole('button', { name: 'Close conversation', exact: true }).click();
-  await expect(page.getByText('No new messages can be sent here.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Ask another question' })).toBeVisible();
   await expertPage.close();
 });
 

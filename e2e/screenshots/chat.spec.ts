@@ -167,6 +167,8 @@ test('an expert works through the queue', async ({ page, language, t, capture })
   await openApp(page, expert, '/expert/queue');
   await expect(page.getByText(t('expert.queue.claim'), { exact: true }).first()).toBeVisible();
   await capture('expert-queue');
+  await page.getByRole('checkbox', { name: t('chat.filters.coaching') }).click();
+  await capture('expert-queue-filtered');
   await openApp(page, expert, '/expert/chat');
   await expect(page.getByText(content.thanks)).toBeVisible();
   await capture('expert-list');
@@ -175,6 +177,11 @@ test('an expert works through the queue', async ({ page, language, t, capture })
   await capture('expert-actions');
   await page.getByRole('button', { name: t('expert.actions.handOverHint') }).click();
   await capture('expert-handover');
+
+  await api.closeThread({ client: expert.client, path: { threadId } });
+  await openApp(page, expert, `/threads/${threadId}`);
+  await expect(page.getByText(t('chat.thread.closed'))).toBeVisible();
+  await capture('expert-thread-closed');
 });
 
 test('a paid order gets a thread', async ({ page, language, t, capture }) => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError } from '../support/api';
 import { stubThread, thread } from '../support/chat';
@@ -88,4 +88,13 @@ test("does not offer to close an order's thread", async () => {
   await openActions({ type: 'order', orderId: 'order-id' });
 
   expect(screen.queryByText('Close conversation')).toBeNull();
+});
+
+test('does not call the queue empty when only the filter has no match', async () => {
+  await openQueue();
+  stubApi('listExpertQueue', { items: [], nextCursor: null });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Coaching' }));
+
+  expect(await screen.findByText('Nothing of this kind is waiting')).toBeOnTheScreen();
 });

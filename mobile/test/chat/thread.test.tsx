@@ -10,6 +10,7 @@ import {
   pressButton,
   renderRoute,
 } from '../support/renderRoute';
+import { buildInterviewSummary, completeScore } from '../support/reports';
 import { admin, expert } from '../support/users';
 
 const THREAD_HREF = '/threads/thread-id';
@@ -112,7 +113,7 @@ test('replaces the composer in a closed thread', async () => {
 
   await renderRoute(THREAD_HREF);
 
-  expect(await screen.findByText('No new messages can be sent here.')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Ask another question' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
@@ -142,4 +143,16 @@ test.each([
   await pressButton(/Background check/);
 
   expect(getPathname()).toBe(expected);
+});
+
+test('labels a partial score among the reports to attach', async () => {
+  stubThread();
+  const score = { ...completeScore, scoredCount: 1 };
+  stubApi('listInterviews', { items: [buildInterviewSummary({ score })], nextCursor: null });
+  await renderRoute(THREAD_HREF);
+
+  await pressButton('Attach');
+  await pressButton(/Interview report/);
+
+  expect(await screen.findByText(/Scored 1 of/i)).toBeOnTheScreen();
 });

@@ -63,3 +63,12 @@ test('repeats a failed question with the same thread id', async () => {
   const [firstRequest, secondRequest] = getRequests('askExpert');
   expect(secondRequest).toEqual(firstRequest);
 });
+
+test('does not repeat the subject as the preview', async () => {
+  const lastMessage = { ...thread.lastMessage!, excerpt: 'How do I negotiate?' };
+  stubApi('listThreads', { items: [{ ...thread, lastMessage }], nextCursor: null });
+
+  await renderRoute('/threads');
+
+  expect(await screen.findAllByText(/How do I negotiate/)).toHaveLength(1);
+});

@@ -3,11 +3,14 @@ import { useLatestInterviews } from '@spotlit/common/queries/interviews';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScoreSummaryLabel } from '@/components/reports/ScoreSummaryLabel';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 import type { LocalFile } from '@/devices/interfaces/files';
@@ -40,14 +43,16 @@ function ReportOptions({ onSelect }: { onSelect: (content: OutboxContent) => voi
             if (reportId === null) return null;
             const report = { id: reportId, positionTitle: position.title };
             return (
-              <ListRow
-                key={reportId}
-                variant="plain"
-                title={position.title[language]}
-                subtitle={formatDateTime(startedAt)}
-                trailing={<ScoreRing score={score?.overall ?? null} />}
-                onPress={() => onSelect({ kind: 'report', report })}
-              />
+              <Column key={reportId} gap="xs">
+                <ListRow
+                  variant="plain"
+                  title={position.title[language]}
+                  subtitle={formatDateTime(startedAt)}
+                  trailing={<ScoreRing score={score?.overall ?? null} />}
+                  onPress={() => onSelect({ kind: 'report', report })}
+                />
+                <ScoreSummaryLabel score={score} />
+              </Column>
             );
           })
         )
@@ -132,6 +137,9 @@ export function AttachSheet({ threadId, visible, onClose }: AttachSheetProps): R
         title={t('chat.attach.report')}
         onClose={() => setIsChoosingReport(false)}
       >
+        <Text variant="small" color="muted">
+          {t('chat.attach.chooseReport')}
+        </Text>
         <ReportOptions onSelect={sendContent} />
       </Sheet>
     </>

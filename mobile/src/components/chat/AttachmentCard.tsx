@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
-import { Icon, IconCircle, type IconName } from '@/components/ui/Icon';
+import { IconCircle, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAsyncPress } from '@/components/ui/useAsyncPress';
@@ -50,7 +50,6 @@ export function AttachmentCard({
       style={styles.card}
     >
       {content}
-      <Icon name="chevron-forward" size={16} color="muted" />
     </Touchable>
   );
 }

@@ -23,7 +23,8 @@ function Bubble({ row, showsSenderName }: MessageItemProps): ReactElement {
   const { t } = useTranslation();
   const { message, isFirstOfGroup, isLastOfGroup } = row;
   const isOwn = message.sender?.id === useCurrentUser().id;
-  const isFailed = message.outboxEntry?.delivery.status === 'failed';
+  const deliveryStatus = message.outboxEntry?.delivery.status;
+  const isFailed = deliveryStatus === 'failed';
 
   return (
     <Column
@@ -36,7 +37,14 @@ function Bubble({ row, showsSenderName }: MessageItemProps): ReactElement {
           {message.sender?.displayName ?? t('chat.deletedUser')}
         </Text>
       )}
-      <View style={[styles.bubble, isOwn ? styles.own : styles.other, isFailed && styles.failed]}>
+      <View
+        style={[
+          styles.bubble,
+          isOwn ? styles.own : styles.other,
+          deliveryStatus === 'sending' && styles.sending,
+          isFailed && styles.failed,
+        ]}
+      >
         <MessageBody message={message} />
       </View>
       {(isLastOfGroup || isFailed) && <MessageStatus message={message} isOwn={isOwn} />}
@@ -89,5 +97,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceSecondary,
   },
+  sending: { opacity: 0.7 },
   failed: { borderColor: colors.danger },
 });

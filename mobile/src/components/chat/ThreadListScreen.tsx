@@ -35,6 +35,7 @@ export function ThreadListScreen({ header }: { header: ReactElement }): ReactEle
   const { t } = useTranslation();
   const [type, setType] = useState<ThreadType>();
   const threads = useThreads(type);
+  const hasNoThreads = !type && threads.data?.pages[0]?.items.length === 0;
 
   const noMatches = (
     <EmptyState
@@ -49,7 +50,7 @@ export function ThreadListScreen({ header }: { header: ReactElement }): ReactEle
     <Screen
       scroll={false}
       header={header}
-      toolbar={<ThreadTypeFilter value={type} onChange={setType} />}
+      toolbar={!hasNoThreads && <ThreadTypeFilter value={type} onChange={setType} />}
     >
       <PagedList
         query={threads}

@@ -20,7 +20,10 @@ import { THREAD_APPEARANCE } from './threadAppearance';
 import { useDayLabel } from './useDayLabel';
 import { useThreadDraft } from './useThreadDraft';
 
-function usePreview({ id, lastMessage, unreadCount }: Thread): { text: string; color: TextColor } {
+function usePreview({ id, subject, lastMessage, unreadCount }: Thread): {
+  text: string;
+  color: TextColor;
+} {
   const { t } = useTranslation();
   const language = useLanguage();
   const user = useCurrentUser();
@@ -33,7 +36,8 @@ function usePreview({ id, lastMessage, unreadCount }: Thread): { text: string; c
     return { text: t('chat.list.draft', { text: draft }), color: 'brand' };
 
   const color = unreadCount > 0 ? 'primary' : 'muted';
-  if (!lastMessage) return { text: '', color };
+  // The first message of a question is also the subject.
+  if (!lastMessage || lastMessage.excerpt === subject[language]) return { text: '', color };
   const { kind, excerpt, systemText, senderId } = lastMessage;
   const text =
     kind === 'report' || kind === 'resume'
@@ -57,9 +61,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
     : !closedAt && t('chat.status.waiting');
   const details = [
     closedAt && t('chat.status.closed'),
-    ...(role === 'expert'
-      ? [owner.displayName, thread.companyName]
-      : [t(`labels.threadType.${thread.type}`), expertName]),
+    ...(role === 'expert' ? [owner.displayName, thread.companyName] : [expertName]),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -73,25 +75,34 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
       onPress={() => router.push(`/threads/${thread.id}`)}
       style={styles.row}
     >
-      <IconCircle name={icon} tone={closedAt ? 'neutral' : tone} size={48} />
+      <IconCircle name={icon} tone={closedAt ? 'neutral' : tone} size={44} />
       <Column gap="xs" fill style={styles.body}>
         <Row gap="sm">
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-            {thread.subject[language]}
+          <Text
+            variant="captionStrong"
+            color={expert || closedAt ? 'muted' : 'warning'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {details}
           </Text>
           <Text variant="caption" color="muted" tabular>
             {isToday(lastMessageAt) ? formatTime(lastMessageAt) : getDayLabel(lastMessageAt)}
           </Text>
         </Row>
-        <Row gap="sm">
-          <Text variant="small" color={preview.color} numberOfLines={1} style={styles.fill}>
-            {preview.text}
-          </Text>
+        <Row gap="sm" align="flex-end">
+          <Column gap="xs" fill>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {thread.subject[language]}
+            </Text>
+            {preview.text !== '' && (
+              <Text variant="small" color={preview.color} numberOfLines={1}>
+                {preview.text}
+              </Text>
+            )}
+          </Column>
           <Badge count={unreadCount} />
         </Row>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {details}
-        </Text>
       </Column>
     </Touchable>
   );

@@ -6,16 +6,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/i18n/language';
 import { useCurrentUser } from '@/stores/session';
 
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { THREAD_APPEARANCE } from './threadAppearance';
+import { OrderLink } from './OrderLink';
 import { ThreadHeader } from './ThreadHeader';
 
 export function ThreadView({ thread }: { thread: Thread }): ReactElement {
@@ -28,21 +26,21 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
   const hasPresence = isOpen && isOnline && !isExpert;
   const presence = useThreadPresence(id, hasPresence);
   const isExpertOnline = hasPresence ? presence.data?.isExpertOnline : undefined;
-  const isQueued = isOpen && !thread.expert;
+  // The first message of an order's thread already says that it waits for an expert.
+  const showsQueueNotice = isOpen && !thread.expert && orderId === null;
 
   const toolbar = (
     <>
       {orderId !== null && (
-        <ListRow
-          {...THREAD_APPEARANCE.order}
-          title={thread.subject[language]}
-          subtitle={t(isExpert && isOpen ? 'chat.thread.workOnOrder' : 'chat.thread.viewOrder')}
+        <OrderLink
+          subject={thread.subject[language]}
+          actionLabel={t(isExpert && isOpen ? 'chat.thread.workOnOrder' : 'chat.thread.viewOrder')}
           onPress={() =>
             router.navigate(isExpert ? `/expert-orders/${orderId}` : `/orders/${orderId}`)
           }
         />
       )}
-      {isQueued && (
+      {showsQueueNotice && (
         <Notice
           icon="hourglass-outline"
           tone="brand"
@@ -51,26 +49,21 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
       )}
     </>
   );
-  const closedFooter = (
-    <>
-      <Text variant="small" color="muted" align="center">
-        {t('chat.thread.closed')}
-      </Text>
-      {!isExpert && (
-        <Button
-          variant="secondary"
-          title={t('chat.thread.askAgain')}
-          onPress={() => router.push('/threads/new')}
-        />
-      )}
-    </>
+  const closedFooter = isExpert ? (
+    <Notice tone="neutral" icon="lock-closed" message={t('chat.thread.closed')} />
+  ) : (
+    <Button
+      variant="secondary"
+      title={t(orderId === null ? 'chat.thread.askAgain' : 'chat.askExpert')}
+      onPress={() => router.push('/threads/new')}
+    />
   );
 
   return (
     <Screen
       scroll={false}
       header={<ThreadHeader thread={thread} isExpertOnline={isExpertOnline} />}
-      toolbar={(orderId !== null || isQueued) && toolbar}
+      toolbar={(orderId !== null || showsQueueNotice) && toolbar}
       footer={isOpen ? <Composer threadId={id} /> : closedFooter}
     >
       <MessageList threadId={id} showsSenderNames={thread.type === 'order'} />

@@ -33,7 +33,11 @@ export function HandoverOptions({ onSelect }: HandoverOptionsProps): ReactElemen
               variant="plain"
               leading={<Avatar name={colleague.displayName} />}
               title={colleague.displayName ?? t('chat.hrExpert')}
-              subtitle={t('expert.actions.openCount', { count: colleague.openThreadCount })}
+              subtitle={
+                colleague.openThreadCount === 0
+                  ? t('expert.actions.noneOpen')
+                  : t('expert.actions.openCount', { count: colleague.openThreadCount })
+              }
               onPress={() => onSelect(colleague)}
             />
           ))

@@ -3,7 +3,6 @@ import { useClaimThread } from '@spotlit/common/queries/experts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { THREAD_APPEARANCE } from '@/components/chat/threadAppearance';
 import { Avatar } from '@/components/ui/Avatar';
@@ -64,13 +63,8 @@ export function QueueCard({ item }: { item: ExpertQueueItem }): ReactElement {
           title={t('expert.queue.claim')}
           accessibilityLabel={t('expert.queue.claimItem', { subject })}
           onPress={claimAndOpen}
-          style={styles.claimButton}
         />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  claimButton: { minWidth: 88 },
-});

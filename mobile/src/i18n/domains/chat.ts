@@ -23,9 +23,8 @@ export const chat = defineTranslations({
       unread_other: '{{count}} unread messages',
     },
     ask: {
-      title: 'What can we help with?',
-      description:
-        'An HR expert will answer in a private conversation. You can add files once it starts.',
+      title: 'How can we help?',
+      description: 'An HR expert answers in private. You can add files after you send.',
       label: 'Your question',
       placeholder: 'Describe the situation and what you want to know',
       required: 'Write your question first',
@@ -54,7 +53,7 @@ export const chat = defineTranslations({
     thread: {
       viewOrder: 'View order',
       workOnOrder: 'Post progress or deliver',
-      closed: 'No new messages can be sent here.',
+      closed: 'This conversation is read-only.',
       askAgain: 'Ask another question',
       loadOlder: 'Load earlier messages',
       jumpToLatest: 'Jump to latest',
@@ -65,7 +64,8 @@ export const chat = defineTranslations({
       document: 'Document',
       limit: 'Up to {{maxMegabytes}} MB',
       report: 'Interview report',
-      reportHint: 'The expert can open it, videos included',
+      reportHint: 'With its videos',
+      chooseReport: 'Tap a report to send it, with its videos.',
       resume: 'Resume',
       resumeHint: 'A copy of the current version',
       noReports: 'No reports yet',
@@ -107,7 +107,7 @@ export const chat = defineTranslations({
     },
     ask: {
       title: '想咨询什么？',
-      description: 'HR 专家会在私密对话中为你解答，对话开始后可以补充文件。',
+      description: 'HR 专家私密解答，提交后可补充文件。',
       label: '你的问题',
       placeholder: '说说具体情况，以及你想了解什么',
       required: '请先填写问题',
@@ -135,7 +135,7 @@ export const chat = defineTranslations({
     },
     thread: {
       viewOrder: '查看订单',
-      workOnOrder: '更新进度或交付',
+      workOnOrder: '发布进展或交付报告',
       closed: '此对话不能再发送消息。',
       askAgain: '再问一个问题',
       loadOlder: '加载更早的消息',
@@ -148,6 +148,7 @@ export const chat = defineTranslations({
       limit: '不超过 {{maxMegabytes}} MB',
       report: '面试报告',
       reportHint: '专家可以查看报告和视频',
+      chooseReport: '点按即可发送报告及其中的视频。',
       resume: '简历',
       resumeHint: '发送当前版本的副本',
       noReports: '还没有报告',

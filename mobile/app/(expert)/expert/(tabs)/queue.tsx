@@ -29,16 +29,25 @@ export default function ExpertQueueScreen(): ReactElement {
         renderItem={(item) => <QueueCard item={item} />}
         skeleton={<SkeletonList count={3} height={148} />}
         empty={
-          <EmptyState
-            icon="checkmark-done"
-            tone="success"
-            title={t('expert.queue.emptyTitle')}
-            message={t('expert.queue.emptyMessage')}
-            action={{
-              label: t('expert.queue.openChats'),
-              onPress: () => router.navigate('/expert/chat'),
-            }}
-          />
+          type ? (
+            <EmptyState
+              icon="file-tray"
+              tone="neutral"
+              title={t('expert.queue.emptyFilter')}
+              action={{ label: t('chat.list.showAll'), onPress: () => setType(undefined) }}
+            />
+          ) : (
+            <EmptyState
+              icon="checkmark-done"
+              tone="success"
+              title={t('expert.queue.emptyTitle')}
+              message={t('expert.queue.emptyMessage')}
+              action={{
+                label: t('expert.queue.openChats'),
+                onPress: () => router.navigate('/expert/chat'),
+              }}
+            />
+          )
         }
       />
     </Screen>
