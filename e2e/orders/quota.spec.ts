@@ -12,9 +12,9 @@ test('an admin buys quota after a refused payment', async ({ page }) => {
   await page.getByRole('button', { name: 'Continue to payment' }).click();
 
   await payThroughUi(page, 'Refuse payment');
-  await expect(page.getByText('The payment didn’t go through')).toBeVisible();
+  await expect(page.getByText('Payment failed')).toBeVisible();
   await payThroughUi(page, 'Confirm payment');
 
-  await expect(page.getByText('50 downloads were added to your quota.')).toBeVisible();
+  await expect(page.getByText('50 downloads added to your quota.')).toBeVisible();
   expect((await api.getMyCompany({ client: admin.client })).data.downloadQuota).toBe(50);
 });

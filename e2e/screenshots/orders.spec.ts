@@ -116,10 +116,17 @@ test('background check', async ({ page, language, t, capture }) => {
   await capture('consents');
   await page.getByRole('button', { name: request.company.name }).click();
   await waitForText(page, t('services.consent.termsTitle'));
-  await capture('consent-pending', { height: 960 });
+  await capture('consent-pending', { height: 1100 });
   await page.getByRole('button', { name: t('services.consent.grant') }).click();
   await waitForText(page, t('services.consent.revoke'));
   await capture('consent-granted');
+
+  await openApp(page, admin, '/consents');
+  await waitForText(page, t('labels.consentStatus.granted'));
+  await capture('consents-sent');
+  await page.getByRole('button', { name: candidate.user.displayName! }).click();
+  await waitForText(page, t('services.sent.submit'));
+  await capture('consent-ready-to-order');
 
   await api.placeBackgroundCheck({ client: admin.client, body: { ...request, amountFen: 7000 } });
   const expert = await payAndClaim(admin, orderId, language);
@@ -143,6 +150,36 @@ test('background check', async ({ page, language, t, capture }) => {
   });
   await waitForText(page, t('orders.report.withheldTitle'));
   await capture('check-withheld');
+});
+
+test('a check whose consent is withdrawn after payment', async ({ page, language, t, capture }) => {
+  const applicant = await createApplicant(language);
+  const { admin, candidate } = applicant;
+  const request = await requestConsent(applicant);
+  const answerRequest = (answer: 'granted' | 'revoked') =>
+    api.answerConsentRequest({
+      client: candidate.client,
+      path: { requestId: request.id },
+      body: { answer },
+    });
+  await answerRequest('granted');
+  await api.placeBackgroundCheck({ client: admin.client, body: { ...request, amountFen: 7000 } });
+  await openApp(page, admin, `/orders/${request.orderId}`);
+  await waitForText(page, t('orders.continueToPayment'));
+  await capture('order-unpaid');
+
+  await settleOrder(admin, request.orderId, 'confirm');
+  await page.getByRole('button', { name: t('orders.openThread') }).click();
+  await waitForText(page, t('chat.thread.viewOrder'));
+  await capture('order-thread');
+
+  await answerRequest('revoked');
+  await openApp(page, admin, `/orders/${request.orderId}`);
+  await waitForText(page, t('orders.refundDueMessage'));
+  await capture('order-refund');
+  await openApp(page, candidate, `/consents/${request.id}`);
+  await waitForText(page, t('services.received.revoked'));
+  await capture('consent-revoked');
 });
 
 test('outsourcing', async ({ page, language, t, capture }) => {

@@ -72,7 +72,7 @@ describe('Payment', () => {
   test.each<[string, Partial<Order>]>([
     ['Ready to pay', {}],
     ['Waiting for confirmation', { isPaymentStarted: true }],
-    ['The payment didn’t go through', { isPaymentRefused: true }],
+    ['Payment failed', { isPaymentRefused: true }],
     ['Payment received', { status: 'paid', paidAt: TIME }],
     ['Order cancelled', EXPIRED],
   ])('shows "%s"', async (title, changes) => {
@@ -132,7 +132,7 @@ describe('Payment', () => {
 
     await emitChange('orders');
 
-    expect(await screen.findByText('10 downloads were added to your quota.')).toBeOnTheScreen();
+    expect(await screen.findByText('10 downloads added to your quota.')).toBeOnTheScreen();
   });
 
   test('Order again opens the form when the consent no longer applies', async () => {
@@ -180,6 +180,14 @@ describe('Orders', () => {
     });
 
     expect(await screen.findByText('Report withheld')).toBeOnTheScreen();
+  });
+
+  test('leads from a withdrawn consent to a new request', async () => {
+    await renderOrder({ ...checkOrder, ...EXPIRED, isConsentRevoked: true });
+
+    await pressButton('Send a new request');
+
+    expect(getPathname()).toBe('/services/background-check');
   });
 
   test('shows a refund that is due', async () => {

@@ -42,6 +42,14 @@ describe('Background check', () => {
     });
   });
 
+  test('marks a granted request that still needs its order', async () => {
+    const request: ConsentRequest = { ...consentRequest, status: 'granted', isOrdered: false };
+    stubApi('listSentConsentRequests', { items: [request], nextCursor: null });
+    await renderEmployerRoute('/consents');
+
+    expect(await screen.findByText(/^Order by /)).toBeOnTheScreen();
+  });
+
   test('needs a candidate', async () => {
     await renderEmployerRoute('/services/background-check');
 
@@ -119,6 +127,12 @@ describe("the candidate's consent screen", () => {
 
     expect(await screen.findByText('Expired')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'I agree' })).toBeNull();
+  });
+
+  test('says what a declined request means', async () => {
+    await renderReceivedRequest({ status: 'declined' });
+
+    expect(await screen.findByText('You declined, so nothing is checked.')).toBeOnTheScreen();
   });
 
   test('explains an empty list', async () => {

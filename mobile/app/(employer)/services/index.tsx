@@ -36,8 +36,9 @@ export default function ServicesScreen(): ReactElement {
         )}
       </QueryState>
       <RowGroup>
-        <DestinationRow name="sentConsents" />
         <DestinationRow name="orders" />
+        <DestinationRow name="sentConsents" />
+        <DestinationRow name="quota" />
       </RowGroup>
     </Screen>
   );

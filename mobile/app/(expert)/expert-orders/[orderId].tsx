@@ -5,8 +5,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExpertOrderActions } from '@/components/orders/ExpertOrderActions';
+import { DeliverReportButton } from '@/components/orders/DeliverReportButton';
 import { OrderView } from '@/components/orders/OrderView';
+import { PostProgressRow } from '@/components/orders/PostProgressRow';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
@@ -21,11 +22,12 @@ export default function ExpertOrderScreen(): ReactElement {
   const query = useExpertOrder(orderId);
   const isOpen = query.data?.status === 'paid' || query.data?.status === 'in_progress';
   const isHandedOver = isApiError(query.error, 'not_found');
+  const canUpdate = isOpen && !isHandedOver;
 
   return (
     <Screen
       header={<Header title={t('orders.order')} subtitle={query.data?.company.name} />}
-      footer={isOpen && !isHandedOver && query.data && <ExpertOrderActions order={query.data} />}
+      footer={canUpdate && query.data && <DeliverReportButton order={query.data} />}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>
@@ -33,7 +35,9 @@ export default function ExpertOrderScreen(): ReactElement {
           <OrderView order={order}>
             {!!order.candidatePhone && (
               <ListRow
+                variant="plain"
                 icon="call"
+                tone="success"
                 title={t('orders.expert.call')}
                 subtitle={formatPhone(order.candidatePhone)}
                 onPress={() =>
@@ -41,6 +45,7 @@ export default function ExpertOrderScreen(): ReactElement {
                 }
               />
             )}
+            {canUpdate && <PostProgressRow order={order} />}
           </OrderView>
         )}
       </QueryState>

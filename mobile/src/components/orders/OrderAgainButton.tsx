@@ -10,6 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/toast';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
+function openCheckForm(candidateId: string): void {
+  router.replace(`/services/background-check?candidateId=${candidateId}`);
+}
+
 export function OrderAgainButton({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -24,10 +28,19 @@ export function OrderAgainButton({ order }: { order: Order }): ReactNode {
       if (details.type !== 'background_check' || !isApiError(error, 'consent_required'))
         throw error;
       showToast(getErrorMessage(error));
-      router.replace(`/services/background-check?candidateId=${details.candidateId}`);
+      openCheckForm(details.candidateId);
     }
   }
 
   if (details.type === 'background_check' && order.candidateName === null) return null;
+  if (details.type === 'background_check' && order.isConsentRevoked) {
+    return (
+      <Button
+        variant="secondary"
+        title={t('services.sent.askAgain')}
+        onPress={() => openCheckForm(details.candidateId)}
+      />
+    );
+  }
   return <Button title={t('orders.orderAgain')} disabled={!isOnline} onPress={orderAgain} />;
 }

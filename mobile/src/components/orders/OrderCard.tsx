@@ -1,7 +1,9 @@
 import type { OrderSummary } from '@spotlit/common/api';
 import { ORDER_STATUS_TONES } from '@spotlit/common/orders';
+import { spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, Divider } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
@@ -39,9 +41,9 @@ export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
   const { type } = order.details;
 
   return (
-    <Card variant={onPress ? 'secondary' : 'hero'} onPress={onPress}>
+    <Card variant={onPress ? 'secondary' : 'hero'} onPress={onPress} style={styles.card}>
       <Row>
-        <IconCircle {...ORDER_ICONS[type]} size={44} />
+        <IconCircle {...ORDER_ICONS[type]} />
         <Column gap="none" fill>
           <Text variant="bodyStrong">{t(`labels.orderType.${type}`)}</Text>
           <Text variant="small" color="muted" numberOfLines={2}>
@@ -69,3 +71,5 @@ export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: spacing.lg } });

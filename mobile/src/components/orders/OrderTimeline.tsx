@@ -13,6 +13,9 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
 
   function getTitle({ name, status }: OrderStep): string {
     if (name === 'placed' || name === 'cancellation') return t(`orders.steps.${name}.done`);
+    if (name === 'delivery' && status !== 'done' && order.details.type === 'outsourcing') {
+      return t('orders.steps.recruiting');
+    }
     return t(`orders.steps.${name}.${status === 'done' ? 'done' : 'open'}`, {
       name: order.expertName,
     });

@@ -106,6 +106,7 @@ export function OrderUpdateForm({
               <FormTextField
                 name="url"
                 label={t('orders.expert.url')}
+                placeholder="https://"
                 inputMode="url"
                 autoCapitalize="none"
                 autoCorrect={false}

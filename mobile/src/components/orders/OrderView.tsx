@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -17,7 +19,7 @@ import { OrderTimeline } from './OrderTimeline';
 import { OutsourcingTracking } from './OutsourcingTracking';
 import { RefundNotices } from './RefundNotices';
 
-/** The order as both the company and its expert see it. `children` are the viewer's own rows. */
+/** The order as both the company and its expert see it. `children` are more plain ListRows. */
 export function OrderView({
   order,
   children,
@@ -44,15 +46,18 @@ export function OrderView({
         <RefundNotices order={order} />
         <OrderReport order={order} />
         {threadId && (
-          <ListRow
-            icon="chatbubbles"
-            title={
-              order.deliveredAt || order.cancelledAt ? t('orders.viewThread') : openThreadTitle
-            }
-            onPress={() => router.navigate(`/threads/${threadId}`)}
-          />
+          <RowGroup>
+            <ListRow
+              variant="plain"
+              icon="chatbubbles"
+              title={
+                order.deliveredAt || order.cancelledAt ? t('orders.viewThread') : openThreadTitle
+              }
+              onPress={() => router.navigate(`/threads/${threadId}`)}
+            />
+            {children}
+          </RowGroup>
         )}
-        {children}
       </Column>
       {/* The expert needs the brief first, and the company the progress. */}
       {isExpert && facts}
@@ -65,14 +70,16 @@ export function OrderView({
       {notes.length > 0 && (
         <Section title={t('orders.tracking.notes')}>
           {notes.map(({ id, text, createdAt }) => (
-            <Column key={id} gap="xs">
-              <Text variant="caption" color="muted">
-                {formatDateTime(createdAt)}
-              </Text>
-              <Text color="secondary" selectable>
-                {text}
-              </Text>
-            </Column>
+            <Card key={id} variant="secondary">
+              <Column gap="xs">
+                <Text variant="caption" color="muted">
+                  {formatDateTime(createdAt)}
+                </Text>
+                <Text variant="small" color="secondary" selectable>
+                  {text}
+                </Text>
+              </Column>
+            </Card>
           ))}
         </Section>
       )}

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { ExplainerRow } from '@/components/ui/ExplainerRow';
 import { Column, Row } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { IconCircle } from '@/components/ui/Icon';
@@ -58,11 +59,8 @@ export function QuotaForm({ prices }: { prices: PriceList }): ReactElement {
           </Column>
           <IconCircle {...ORDER_ICONS.quota} size={52} />
         </Row>
-        <Text variant="small" color="secondary">
-          {t('orders.quota.explanation')}
-        </Text>
       </Card>
-      <Section title={t('orders.quota.choose')} description={t('orders.quota.shared')}>
+      <Section title={t('orders.quota.choose')}>
         <Column role="radiogroup" aria-label={t('orders.quota.choose')}>
           {packs.map((pack) => (
             <QuotaPackOption
@@ -75,6 +73,10 @@ export function QuotaForm({ prices }: { prices: PriceList }): ReactElement {
           ))}
         </Column>
       </Section>
+      <Column>
+        <ExplainerRow icon="lock-open" message={t('orders.quota.explanation')} />
+        <ExplainerRow icon="people" message={t('orders.quota.shared')} />
+      </Column>
     </Screen>
   );
 }

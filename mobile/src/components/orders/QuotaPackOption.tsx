@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/ui/Flex';
+import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -44,23 +43,22 @@ export function QuotaPackOption({
         size={24}
         color={isSelected ? 'brand' : 'muted'}
       />
-      <Column gap="xs" fill>
+      <Column gap="none" fill>
         <Text variant="bodyStrong">{t('orders.downloads', { total: pack.downloadCount })}</Text>
-        <Row gap="sm" wrap>
-          <Text variant="small" color="muted">
-            {t('orders.quota.each', { amount: formatMoney(Math.round(unitFen)) })}
-          </Text>
-          {savingRatio >= 0.01 && (
-            <StatusChip
-              tone="success"
-              label={t('orders.quota.saving', { percent: formatPercent(savingRatio) })}
-            />
-          )}
-        </Row>
+        <Text variant="small" color="muted">
+          {t('orders.quota.each', { amount: formatMoney(Math.round(unitFen)) })}
+        </Text>
       </Column>
-      <Text variant="heading" tabular>
-        {formatMoney(pack.amountFen)}
-      </Text>
+      <Column gap="none" align="flex-end">
+        <Text variant="heading" tabular>
+          {formatMoney(pack.amountFen)}
+        </Text>
+        {savingRatio >= 0.01 && (
+          <Text variant="captionStrong" color="success">
+            {t('orders.quota.saving', { percent: formatPercent(savingRatio) })}
+          </Text>
+        )}
+      </Column>
     </Touchable>
   );
 }
@@ -70,7 +68,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

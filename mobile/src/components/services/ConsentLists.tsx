@@ -25,11 +25,20 @@ interface ConsentListProps {
   /** The name of the other party. */
   getName: (request: ConsentRequest) => string;
   empty: ReactNode;
+  isSender?: boolean;
 }
 
-function ConsentList({ title, query, getName, empty }: ConsentListProps) {
+function ConsentList({ title, query, getName, empty, isSender }: ConsentListProps) {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { formatDate } = useFormatter();
+
+  function getDateText({ status, isOrdered, createdAt, expiresAt }: ConsentRequest): string {
+    const date = formatDate(expiresAt);
+    if (status === 'pending') return t('services.consents.expiresOn', { date });
+    const awaitsOrder = isSender && status === 'granted' && !isOrdered;
+    return awaitsOrder ? t('services.consents.orderBy', { date }) : formatDate(createdAt);
+  }
 
   return (
     <Screen header={<Header title={title} />} scroll={false}>
@@ -51,10 +60,10 @@ function ConsentList({ title, query, getName, empty }: ConsentListProps) {
               </Column>
             </Row>
             <Divider />
-            <Row justify="space-between">
+            <Row gap="xs" justify="space-between" wrap>
               <ConsentStatusChip status={request.status} />
               <Text variant="caption" color="muted">
-                {formatDate(request.createdAt)}
+                {getDateText(request)}
               </Text>
             </Row>
           </Card>
@@ -87,6 +96,7 @@ export function SentConsentList(): ReactElement {
   const { t } = useTranslation();
   return (
     <ConsentList
+      isSender
       title={t('services.consents.sentTitle')}
       query={useSentConsentRequests()}
       getName={({ candidateName }) => candidateName ?? t('orders.deletedCandidate')}

@@ -46,7 +46,10 @@ export function ConsentSummary({
             <Column gap="none" fill>
               <Text variant="heading">{name}</Text>
               <Text variant="small" color="secondary">
-                {t('services.consent.forPosition', { position: request.positionTitle[language] })}
+                {t('labels.orderType.background_check')}
+              </Text>
+              <Text variant="small" color="muted">
+                {request.positionTitle[language]}
               </Text>
             </Column>
           </Row>

@@ -13,6 +13,7 @@ import { ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormDraft } from '@/components/ui/FormDraft';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { FormTextField } from '@/components/ui/TextField';
@@ -111,6 +112,10 @@ export function OutsourcingForm({ prices }: { prices: PriceList }): ReactElement
               placeholder={t('services.recruiting.placeholder')}
               multiline
               maxLength={2000}
+            />
+            <Notice
+              title={t('services.recruiting.nextTitle')}
+              message={t('services.recruiting.nextMessage')}
             />
           </Screen>
         );

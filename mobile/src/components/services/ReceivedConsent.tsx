@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExplainerRow } from '@/components/ui/ExplainerRow';
+import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
@@ -20,10 +21,26 @@ const TERMS = [
   { name: 'revoking', icon: 'arrow-undo' },
 ] as const;
 
+function StatusNotice({ request: { status, company } }: { request: ConsentRequest }) {
+  const { t } = useTranslation();
+  if (status === 'pending') {
+    return company.isVerified ? null : (
+      <Notice tone="warning" message={t('services.consent.unverified')} />
+    );
+  }
+  return (
+    <Notice
+      icon={status === 'granted' ? 'checkmark-circle' : undefined}
+      tone={status === 'granted' ? 'success' : 'neutral'}
+      message={t(`services.received.${status}`)}
+    />
+  );
+}
+
 /** The candidate's view of a consent request. */
 export function ReceivedConsent({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatDate, formatDateTime } = useFormatter();
   const query = useConsentRequest(requestId);
   const canAnswer = query.data?.status === 'pending' || query.data?.status === 'granted';
 
@@ -31,7 +48,7 @@ export function ReceivedConsent({ requestId }: { requestId: string }): ReactElem
     if (status === 'pending')
       return t('services.consent.answerBy', { date: formatDateTime(expiresAt) });
     return answeredAt
-      ? t('services.consent.answeredOn', { date: formatDateTime(answeredAt) })
+      ? t('services.consent.answeredOn', { date: formatDate(answeredAt) })
       : undefined;
   }
 
@@ -48,24 +65,22 @@ export function ReceivedConsent({ requestId }: { requestId: string }): ReactElem
               request={request}
               name={request.company.name}
               statusText={getStatusText(request)}
-              notice={
-                request.status === 'pending' &&
-                !request.company.isVerified && (
-                  <Notice tone="warning" message={t('services.consent.unverified')} />
-                )
-              }
+              notice={<StatusNotice request={request} />}
             />
             {canAnswer && (
               <Section title={t('services.consent.termsTitle')}>
-                {TERMS.map(({ name, icon }) => (
-                  <ExplainerRow
-                    key={name}
-                    icon={icon}
-                    message={t(`services.consent.terms.${name}`, {
-                      date: formatDateTime(request.expiresAt),
-                    })}
-                  />
-                ))}
+                <Column gap="lg">
+                  {TERMS.map(({ name, icon }) => (
+                    <ExplainerRow
+                      key={name}
+                      icon={icon}
+                      title={t(`services.consent.termTitles.${name}`)}
+                      message={t(`services.consent.terms.${name}`, {
+                        date: formatDateTime(request.expiresAt),
+                      })}
+                    />
+                  ))}
+                </Column>
               </Section>
             )}
           </>

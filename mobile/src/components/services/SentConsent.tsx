@@ -21,7 +21,7 @@ export function SentConsent({
   prices: PriceList;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatDate, formatDateTime } = useFormatter();
   const query = useSentConsentRequest(requestId);
 
   return (
@@ -38,8 +38,10 @@ export function SentConsent({
             <ConsentSummary
               request={request}
               name={request.candidateName ?? t('orders.deletedCandidate')}
+              statusText={t('services.sent.sentOn', { date: formatDate(request.createdAt) })}
               notice={
                 <Notice
+                  icon={request.status === 'granted' ? 'checkmark-circle' : undefined}
                   tone={request.status === 'granted' ? 'success' : 'info'}
                   message={t(`services.sent.${state}`, { date: formatDateTime(request.expiresAt) })}
                 />

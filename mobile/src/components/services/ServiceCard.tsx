@@ -20,19 +20,21 @@ export function ServiceCard({ type, startingAmountFen, onPress }: ServiceCardPro
 
   return (
     <Card variant="secondary" onPress={onPress}>
-      <Row>
-        <IconCircle {...ORDER_ICONS[type]} size={52} />
-        <Column gap="none" fill>
+      <Row gap="sm">
+        <IconCircle {...ORDER_ICONS[type]} />
+        <Column fill>
           <Text variant="heading">{t(`labels.orderType.${type}`)}</Text>
-          <Text variant="label" color="brand">
-            {t(`services.${type}.price`, { amount: formatMoney(startingAmountFen) })}
-          </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
       <Text variant="small" color="secondary">
         {t(`services.${type}.summary`)}
       </Text>
+      <Row justify="space-between">
+        <Text variant="bodyStrong" color="brand">
+          {t(`services.${type}.price`, { amount: formatMoney(startingAmountFen) })}
+        </Text>
+        <Icon name="arrow-forward" color="brand" />
+      </Row>
     </Card>
   );
 }

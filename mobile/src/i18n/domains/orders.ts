@@ -15,7 +15,7 @@ export const orders = defineTranslations({
     continueToPayment: 'Continue to payment',
     orderAgain: 'Order again',
     openThread: 'Message the expert',
-    viewThread: 'View the conversation',
+    viewThread: 'View conversation',
     progress: 'Progress',
     details: 'Details',
     facts: {
@@ -51,6 +51,7 @@ export const orders = defineTranslations({
         done: 'Report delivered',
         open: 'Preparing the report',
       },
+      recruiting: 'Finding candidates',
       cancellation: {
         done: 'Order cancelled',
       },
@@ -80,31 +81,30 @@ export const orders = defineTranslations({
       choose: 'Choose a pack',
       each: '{{amount}} each',
       saving: 'Save {{percent}}',
-      shared: 'Shared by your whole team. Never expires.',
+      shared: 'Your whole team shares the quota, and it never expires.',
     },
     payment: {
       title: 'Payment',
       timeLeft: '{{time}} left to pay',
       pay: 'Pay {{amount}}',
-      reopen: 'Reopen the payment page',
+      reopen: 'Reopen payment page',
       track: 'Track the order',
       cancel: 'Cancel order',
       cancelTitle: 'Cancel this order?',
       cancelMessage: 'If a payment is already on its way, it will be refunded.',
       keep: 'Keep order',
-      credited: '{{total}} downloads were added to your quota.',
+      credited: '{{total}} downloads added to your quota.',
       ready: {
         title: 'Ready to pay',
-        message: 'You’ll finish on the payment service’s page.',
+        message: 'The payment page opens next.',
       },
       started: {
         title: 'Waiting for confirmation',
-        message:
-          'This screen updates as soon as the payment is confirmed. There’s no need to pay twice.',
+        message: 'This screen updates by itself, so there’s no need to pay twice.',
       },
       refused: {
-        title: 'The payment didn’t go through',
-        message: 'Try again, or choose another way to pay on the payment page.',
+        title: 'Payment failed',
+        message: 'Try again, or use another method.',
       },
       waiting_for_admin: {
         title: 'Waiting for an admin',
@@ -119,7 +119,7 @@ export const orders = defineTranslations({
       },
     },
     expert: {
-      openThread: 'Message the company',
+      openThread: 'Message the client',
       call: 'Call the candidate',
       post: 'Post progress',
       deliver: 'Deliver report',
@@ -155,7 +155,7 @@ export const orders = defineTranslations({
     hires_other: '{{count}} 人',
     deletedCandidate: '已注销用户',
     emptyTitle: '还没有订单',
-    emptyMessage: '背景调查、招聘外包和额度购买都会显示在这里。',
+    emptyMessage: '购买的服务和额度会显示在这里。',
     browse: '查看服务',
     continueToPayment: '去付款',
     orderAgain: '重新下单',
@@ -196,6 +196,7 @@ export const orders = defineTranslations({
         done: '报告已交付',
         open: '准备报告',
       },
+      recruiting: '寻访候选人',
       cancellation: {
         done: '订单已取消',
       },
@@ -207,7 +208,7 @@ export const orders = defineTranslations({
     report: {
       open: '打开报告',
       withheldTitle: '报告已停止提供',
-      withheld: '候选人已撤回授权，无法查看。',
+      withheld: '候选人已撤回授权，报告无法查看。',
     },
     tracking: {
       channels: '渠道发布',
@@ -251,7 +252,7 @@ export const orders = defineTranslations({
       },
       waiting_for_admin: {
         title: '等待管理员付款',
-        message: '只有管理员可以付款，已通知你所在企业的管理员。',
+        message: '仅管理员可付款，已通知对方。',
       },
       paid: {
         title: '付款成功',

@@ -3,14 +3,14 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const services = defineTranslations({
   en: {
     title: 'Services',
-    intro: 'Hand the hard parts to our HR experts',
+    intro: 'Hire with help from HR experts',
     introDescription: 'Order here, follow each step, and get the report in the app.',
     background_check: {
       summary: 'Verify a candidate for a key or sensitive position, with their consent.',
       price: 'From {{amount}}',
     },
     outsourcing: {
-      summary: 'We post your position on other platforms and find candidates for you.',
+      summary: 'We post your position on other platforms and find the candidates.',
       price: '{{amount}} per hire',
     },
     checkDescriptions: {
@@ -42,6 +42,9 @@ export const services = defineTranslations({
       chooseChannels: 'Choose at least one channel',
       requirements: 'Requirements (optional)',
       placeholder: 'City, salary range, must-have experience…',
+      nextTitle: 'After you pay',
+      nextMessage:
+        'An HR expert takes the order. You can follow each posting and candidate, and chat at any time.',
     },
     consents: {
       receivedTitle: 'Background checks',
@@ -50,13 +53,19 @@ export const services = defineTranslations({
       receivedEmpty: 'A company can check your background only after you agree here.',
       sentEmpty: 'A background check starts with a request for the candidate’s consent.',
       start: 'Start a background check',
+      expiresOn: 'Expires {{date}}',
+      orderBy: 'Order by {{date}}',
     },
     consent: {
       title: 'Consent request',
-      forPosition: 'Background check for the {{position}} position',
       unverified: 'Spotlit hasn’t verified this company. Agree only if you know who they are.',
       scope: 'What is checked',
       termsTitle: 'What you agree to',
+      termTitles: {
+        sharing: 'Who sees what',
+        scope: 'One order only',
+        revoking: 'You can change your mind',
+      },
       terms: {
         sharing:
           'A Spotlit HR expert gets your name and phone number, runs only these checks, and gives the report to this company alone.',
@@ -77,9 +86,15 @@ export const services = defineTranslations({
         'The company will be told. The check stops and its report is withheld. This can’t be undone.',
       revokeConfirm: 'Withdraw',
     },
+    received: {
+      granted: 'You agreed. An HR expert may call you to confirm details.',
+      declined: 'You declined, so nothing is checked.',
+      revoked: 'You withdrew your consent, so any report is withheld.',
+      expired: 'This request expired, so nothing is checked.',
+    },
     sent: {
-      pending:
-        'We’ve asked the candidate. They can answer until {{date}}, and we’ll tell you when they do.',
+      sentOn: 'Asked {{date}}',
+      pending: 'The candidate can answer until {{date}}. We’ll tell you when they do.',
       granted: 'The candidate agreed. Place the order by {{date}}.',
       ordered: 'The candidate agreed, and the order was placed.',
       declined: 'The candidate declined, so no check can be ordered.',
@@ -129,6 +144,8 @@ export const services = defineTranslations({
       chooseChannels: '请至少选择一个渠道',
       requirements: '招聘要求（选填）',
       placeholder: '工作城市、薪资范围、必备经验……',
+      nextTitle: '付款之后',
+      nextMessage: 'HR 专家接单后，你可以查看各渠道的发布情况和候选人，并随时沟通。',
     },
     consents: {
       receivedTitle: '背景调查授权',
@@ -137,13 +154,15 @@ export const services = defineTranslations({
       receivedEmpty: '未经你同意，任何企业都不能对你进行背景调查。',
       sentEmpty: '背景调查从向候选人请求授权开始。',
       start: '发起背景调查',
+      expiresOn: '{{date}}到期',
+      orderBy: '{{date}}前下单',
     },
     consent: {
       title: '授权请求',
-      forPosition: '背景调查 · {{position}}',
       unverified: '该企业未认证，请核实后再同意。',
       scope: '调查范围',
       termsTitle: '授权说明',
+      termTitles: { sharing: '信息如何使用', scope: '仅限一个订单', revoking: '可以随时撤回' },
       terms: {
         sharing: '聚光面试的 HR 专家将获得你的姓名和手机号，仅核查以上项目，报告只提供给该企业。',
         scope:
@@ -162,8 +181,15 @@ export const services = defineTranslations({
       revokeMessage: '我们会告知该企业。调查将终止，报告也将停止提供，此操作无法撤销。',
       revokeConfirm: '撤回',
     },
+    received: {
+      granted: '你已同意，HR 专家可能致电核实。',
+      declined: '你已拒绝，不会进行任何调查。',
+      revoked: '你已撤回授权，企业无法在应用内打开报告。',
+      expired: '请求已过期，不会进行任何调查。',
+    },
     sent: {
-      pending: '已向候选人发出请求，对方可在 {{date}} 前答复，答复后会通知你。',
+      sentOn: '请求于 {{date}}',
+      pending: '候选人可在 {{date}} 前答复，届时我们会通知你。',
       granted: '候选人已同意，请在 {{date}} 前下单。',
       ordered: '候选人已同意，订单已提交。',
       declined: '候选人已拒绝，无法下单。',

@@ -7,22 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
-
-import { OrderUpdateForm } from './OrderUpdateForm';
 
 const MAX_REPORT_MEGABYTES = 20;
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
-export function ExpertOrderActions({ order }: { order: Order }): ReactElement {
+export function DeliverReportButton({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { files } = useDeviceAdapters();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const deliverReport = useDeliverOrderReport();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [uploadProgress, setUploadProgress] = useState(0);
 
   async function pickAndDeliver(): Promise<void> {
@@ -55,21 +51,7 @@ export function ExpertOrderActions({ order }: { order: Order }): ReactElement {
       {deliverReport.isPending && (
         <ProgressBar progress={uploadProgress} label={t('orders.expert.uploading')} />
       )}
-      <Button
-        title={t('orders.expert.post')}
-        variant="secondary"
-        size="small"
-        icon="create-outline"
-        onPress={() => setIsSheetOpen(true)}
-      />
       <Button title={t('orders.expert.deliver')} disabled={!isOnline} onPress={pickAndDeliver} />
-      <Sheet
-        visible={isSheetOpen}
-        title={t('orders.expert.post')}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <OrderUpdateForm order={order} onPosted={() => setIsSheetOpen(false)} />
-      </Sheet>
     </>
   );
 }
