@@ -3,6 +3,7 @@ import * as api from '@spotlit/common/api';
 
 import { createEmployer, createPhoneNumber, signInThroughApi } from '../support/accounts';
 import { openApp } from '../support/app';
+import { joinDemoCompany } from '../support/demoCompany';
 import { test } from '../support/screenshots';
 
 test('Company Setup', async ({ page, language, t, capture }) => {
@@ -67,6 +68,18 @@ test('Company and Team', async ({ page, language, t, capture }) => {
   await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('button', { name: t('company.team.addSeat') }).click();
   await capture('team-seat');
+});
+
+test('Company and Team, as a recruiter', async ({ page, language, t, capture }) => {
+  const { recruiter } = await joinDemoCompany(language);
+
+  await openApp(page, recruiter, '/employer/company');
+  await expect(page.getByText(t('company.groups.hiring'), { exact: true })).toBeVisible();
+  await capture('company-recruiter');
+
+  await page.getByRole('button', { name: t('company.team.title') }).click();
+  await expect(page.getByText(t('company.team.adminsOnly'))).toBeVisible();
+  await capture('team-recruiter');
 });
 
 test('suspended company', async ({ page, language, t, capture }) => {

@@ -73,8 +73,13 @@ test('new employer', async ({ page, language, t, capture }) => {
   await expect(page.getByText(t('openings.home.emptyTitle'))).toBeVisible();
   await capture('home-empty');
   await pressButton(page, t('openings.create'));
+  await capture('editor-new');
   await pressButton(page, t('openings.editor.submitNew'));
   await capture('editor-errors');
+
+  await page.goto('/openings');
+  await expect(page.getByText(t('openings.list.open.emptyTitle'))).toBeVisible();
+  await capture('list-empty');
 });
 
 test('home and positions', async ({ page, language, t, capture }) => {
@@ -96,6 +101,8 @@ test('home and positions', async ({ page, language, t, capture }) => {
   await capture('home');
   await capture('home-full', { height: 1400 });
   await page.goto('/openings');
+  await expect(page.getByText(opening.title)).toBeVisible();
+  await capture('list');
   await pressButton(page, t('openings.actions.more', { title: opening.title }));
   await capture('menu');
   await pressButton(page, t('openings.actions.close'));
@@ -104,7 +111,7 @@ test('home and positions', async ({ page, language, t, capture }) => {
   await page.getByRole('radio', { name: t('labels.openingState.closed') }).click();
   await capture('list-closed');
   await page.goto(`/openings/${opening.id}/share`);
-  await expect(page.getByText(t('errors.opening_closed'))).toBeVisible();
+  await expect(page.getByText(t('openings.closedMessage'))).toBeVisible();
   await capture('share-closed');
 });
 
@@ -122,6 +129,14 @@ test('editor and sharing', async ({ page, language, t, capture }) => {
   await page.goto(`/openings/${opening.id}/share?isNew=true`);
   await expect(page.getByText(t('openings.share.scan'))).toBeVisible();
   await capture('share');
+
+  await page.goto(`/openings/${opening.id}/duplicate`);
+  await expect(page.getByText(t('openings.editor.submitNew'))).toBeVisible();
+  await capture('duplicate');
+
+  await page.goto('/employer/home');
+  await expect(page.getByText(t('applications.newReports.emptyTitle'))).toBeVisible();
+  await capture('home-reviewed');
 });
 
 test('invitations', async ({ page, language, t, capture }) => {

@@ -18,6 +18,14 @@ test('candidates', async ({ page, t, language, capture }) => {
   await capture('candidates-filter');
   await getButton('common.done').click();
 
+  await page
+    .getByRole('button', {
+      name: t('openings.actions.more', { title: 'Senior Backend Developer' }),
+    })
+    .click();
+  await capture('candidates-menu');
+  await getButton('common.close').click();
+
   await getButton('applications.table.select').click();
   await page.getByRole('checkbox', { name: /Ethan Park/ }).click();
   await capture('candidates-selection');
@@ -55,6 +63,12 @@ test("the employer's report", async ({ page, t, language, capture }) => {
   await page.getByRole('button', { name: /Noah/ }).click();
   await page.getByText(t('applications.detail.invited.title')).waitFor();
   await capture('application-invited');
+
+  await page.goto(path);
+  await page.getByRole('checkbox', { name: t('labels.applicationStatus.withdrawn') }).click();
+  await page.getByRole('button', { name: t('applications.anonymous') }).click();
+  await page.getByText(t('applications.detail.withdrawn.title')).waitFor();
+  await capture('application-withdrawn');
 });
 
 test('report lists', async ({ page, language, capture }) => {
@@ -82,6 +96,9 @@ test('an opening without candidates', async ({ page, t, language, capture }) => 
   await page.goto('/shared-reports');
   await page.getByText(t('applications.sharedReports.emptyTitle')).waitFor();
   await capture('shared-reports-empty');
+  await page.goto('/new-reports');
+  await page.getByText(t('applications.newReports.emptyTitle')).waitFor();
+  await capture('new-reports-empty');
 });
 
 test("the candidate's applications", async ({ page, t, language, capture }) => {
@@ -106,6 +123,7 @@ test("the candidate's applications", async ({ page, t, language, capture }) => {
   const companyName = `Harbor ${candidate.phone.slice(-4)} Logistics`;
   await createEmployer({ companyName });
   await page.getByRole('button', { name: t('applications.share.title') }).click();
+  await capture('share-suggestions');
   await page.getByRole('searchbox').fill('Harbor');
   await page.getByText(companyName).waitFor();
   await capture('share-picker');

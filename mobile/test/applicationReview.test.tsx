@@ -116,6 +116,22 @@ test.each([
   expect(screen.queryByRole('button', { name: 'Shortlist' })).toBeNull();
 });
 
+test('a candidate who has not started can be called', async () => {
+  const phone = '+8613800138000';
+  stubApi('getApplication', {
+    ...application,
+    phone,
+    status: 'invited',
+    reportId: null,
+    score: null,
+  });
+  const { devices } = await renderApplication();
+
+  await pressButton(/Call/);
+
+  expect(devices.sharing.openLink).toHaveBeenCalledWith('tel:+8613800138000');
+});
+
 test("another company's application is not available", async () => {
   stubApiError('getApplication', 404, 'not_found');
   await renderApplication();

@@ -92,8 +92,9 @@ test('sends the sort order and minimum score to the server', async () => {
   await renderCandidates();
 
   await pressButton('Sort and filter');
-  await pressCheckbox('Newest');
-  await pressCheckbox('70+');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Newest' }));
+  fireEvent.press(screen.getByRole('radio', { name: '70+' }));
+  await advanceTime(0);
 
   expect(getLastQuery()).toEqual({ sort: 'newest', minScore: '70' });
 });

@@ -2,6 +2,7 @@ import type { Opening, OpeningUpdate } from '@spotlit/common/api';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError } from './support/api';
+import { application } from './support/applications';
 import { closedOpening, company, opening } from './support/openings';
 import {
   advanceTime,
@@ -44,6 +45,26 @@ describe('Employer Home', () => {
     expect(await screen.findByRole('button', { name: 'Payments Engineer' })).toHaveTextContent(
       /48Invited27Completed6Shortlisted/,
     );
+  });
+
+  test.each([
+    [null, '1 new report'],
+    ['next-page', '1+ new reports'],
+  ])('with the cursor %s, counts "%s"', async (nextCursor, expectedTitle) => {
+    stubApi('listNewReports', { items: [application], nextCursor });
+    await renderRoute('/employer/home', { user: admin });
+
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  test('offers the new reports although every position is closed', async () => {
+    stubApi('listOpenings', { items: [], nextCursor: null });
+    stubApi('listNewReports', { items: [application], nextCursor: null });
+    await renderRoute('/employer/home', { user: admin });
+
+    await pressButton('Review reports');
+
+    expect(getPathname()).toBe('/new-reports');
   });
 });
 
@@ -178,6 +199,14 @@ describe('sharing', () => {
     expect(devices.sharing.shareText).toHaveBeenCalledWith(
       'Farsail invites you to a video interview for Payments Engineer on Spotlit. Invite code K7M2XQ4P: https://spotlit.example/invite/K7M2XQ4P',
     );
+  });
+
+  test('hides the code of a closed position', async () => {
+    await renderOpening('share', closedOpening);
+
+    await screen.findByRole('button', { name: 'Reopen position' });
+
+    expect(screen.queryByRole('button', { name: 'Copy invite code' })).toBeNull();
   });
 
   test('offers to reopen a closed position', async () => {

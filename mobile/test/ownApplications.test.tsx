@@ -78,7 +78,7 @@ describe("the candidate's report", () => {
   test('sends a request for human review with its reason', async () => {
     await renderRoute('/reports/report-1');
     await pressButton(/Request human review/);
-    await fillField(/What should they know/, 'Wrong transcript');
+    await fillField(/Your note/, 'Wrong transcript');
 
     await pressButton('Send request');
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewReportCard } from '@/components/applications/NewReports';
+import { NewReportCard } from '@/components/applications/NewReportCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';

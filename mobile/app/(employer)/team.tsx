@@ -10,6 +10,7 @@ import { SeatRow } from '@/components/company/SeatRow';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
@@ -51,18 +52,22 @@ export default function TeamScreen(): ReactElement {
               title={t('company.team.members')}
               description={isAdmin ? undefined : t('company.team.adminsOnly')}
             >
-              {members.map((member) => (
-                <MemberRow key={member.id} member={member} />
-              ))}
+              <RowGroup>
+                {members.map((member) => (
+                  <MemberRow key={member.id} member={member} />
+                ))}
+              </RowGroup>
             </Section>
             {seats.length > 0 && (
               <Section
                 title={t('company.team.seats')}
                 description={t('company.team.seatsDescription')}
               >
-                {seats.map((seat) => (
-                  <SeatRow key={seat.id} seat={seat} />
-                ))}
+                <RowGroup>
+                  {seats.map((seat) => (
+                    <SeatRow key={seat.id} seat={seat} />
+                  ))}
+                </RowGroup>
               </Section>
             )}
             <LeaveCompanyButton />

@@ -4,7 +4,7 @@ import { useCreateCompany } from '@spotlit/common/queries/accounts';
 import { useJoinOptions } from '@spotlit/common/queries/team';
 import { spacing } from '@spotlit/common/tokens';
 import { Formik } from 'formik';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { object, string } from 'yup';
@@ -36,14 +36,19 @@ export default function CompanySetupScreen(): ReactElement {
   const hasOffers = offers.length > 0;
   const requiredText = string().trim().required(t('common.required'));
 
+  // The error and its actions render below the last field.
+  useEffect(() => {
+    if (!isCreditCodeError(createCompany.error)) return;
+    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [createCompany.error]);
+
   async function submitSetup(values: SetupValues): Promise<void> {
     try {
       await createCompany.mutateAsync({ body: values as CompanySetup });
       clearDraft();
     } catch (error) {
       if (!isCreditCodeError(error)) throw error;
-      // The error and its actions render below the last field.
-      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
     }
   }
 

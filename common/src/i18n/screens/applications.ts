@@ -69,9 +69,12 @@ export const applications = defineTranslations({
       stars_other: '{{count}} stars',
       nextSteps: 'Next steps',
       call: 'Call',
-      backgroundCheck: 'Order a background check',
+      backgroundCheck: 'Background check',
       backgroundCheckHint: 'Needs their consent',
       remind: 'Send reminders',
+      remindHint: 'By SMS, to all pending',
+      reportStep: 'Report and videos',
+      decisionStep: 'Your decision',
       invited: {
         title: 'Not started yet',
         message: 'Invited {{date}}. The report appears here once they finish.',
@@ -99,8 +102,12 @@ export const applications = defineTranslations({
     newReports: {
       title: 'New reports',
       subtitle: 'Waiting for your decision',
+      count_one: '{{count}} new report',
+      count_other: '{{count}} new reports',
+      overflow: '{{minCount}}+ new reports',
+      action: 'Review reports',
       emptyTitle: 'Nothing to review',
-      emptyMessage: 'Reports arrive as candidates finish',
+      emptyMessage: 'New reports will appear here',
     },
     sharedReports: {
       title: 'Shared reports',
@@ -130,7 +137,7 @@ export const applications = defineTranslations({
       sortBy: '排序方式',
       minScore: '最低分数',
       anyScore: '不限',
-      minScoreHint: '部分评分排在完整评分之后；设置最低分数后不再显示。',
+      minScoreHint: '未评完的报告排在最后，且不参与分数筛选。',
       humanReview: '人工复核',
       candidate: '候选人',
       score: 'AI 评分',
@@ -173,6 +180,9 @@ export const applications = defineTranslations({
       backgroundCheck: '发起背景调查',
       backgroundCheckHint: '需先征得候选人同意',
       remind: '发送提醒',
+      remindHint: '提醒所有未完成的人',
+      reportStep: '报告与视频',
+      decisionStep: '你的决定',
       invited: {
         title: '尚未开始',
         message: '{{date}}发出邀请。完成面试后，报告会出现在这里。',
@@ -183,7 +193,7 @@ export const applications = defineTranslations({
       },
       withdrawn: {
         title: '应聘已撤回',
-        message: '候选人已撤回应聘，其姓名、手机号和回答均已删除。',
+        message: '候选人的姓名、手机号和回答均已删除。',
       },
     },
     notes: {
@@ -200,6 +210,9 @@ export const applications = defineTranslations({
     newReports: {
       title: '新报告',
       subtitle: '等待你处理',
+      count_other: '{{count}} 份新报告',
+      overflow: '{{minCount}}+ 份新报告',
+      action: '去处理',
       emptyTitle: '暂无待处理的报告',
       emptyMessage: '候选人完成面试后即可查看',
     },

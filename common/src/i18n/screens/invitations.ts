@@ -10,7 +10,7 @@ export const invitations = defineTranslations({
       hint: 'One person per line. Names are optional.',
       empty: 'Paste at least one number, or choose a file.',
       file: 'Choose a name list',
-      fileHint: 'CSV or xlsx, up to 5,000 rows',
+      fileHint: 'CSV or Excel, 5,000 rows',
       submit: 'Preview invitations',
     },
     preview: {
@@ -101,7 +101,7 @@ export const invitations = defineTranslations({
       hint: '每行一人，姓名可不填。',
       empty: '请至少粘贴一个手机号，或选择文件。',
       file: '选择名单文件',
-      fileHint: 'CSV/xlsx，限 5,000 行',
+      fileHint: 'CSV/Excel，限 5,000 行',
       submit: '预览邀请',
     },
     preview: {

@@ -6,6 +6,8 @@ export const openings = defineTranslations({
     questionCount_one: '{{count}} question',
     questionCount_other: '{{count}} questions',
     until: 'Until {{date}}',
+    closedMessage:
+      'Nobody new can start this interview. Reopen the position to invite more people.',
     home: {
       openPositions: 'Open positions',
       emptyTitle: 'Interview every applicant, at any hour',
@@ -20,7 +22,7 @@ export const openings = defineTranslations({
       status: 'Status',
       open: {
         emptyTitle: 'No open positions',
-        emptyMessage: 'Create one to get an invite link and a QR code.',
+        emptyMessage: 'Create one to get a link and a QR code.',
       },
       closed: {
         emptyTitle: 'No closed positions',
@@ -54,7 +56,7 @@ export const openings = defineTranslations({
       discard: 'Discard',
       discardTitle: 'Discard your unsaved changes?',
       position: 'Position',
-      positionHint: 'Sets the question bank and the competencies.',
+      positionHint: 'Sets the questions and competencies.',
       positionFixed: 'To interview for another position, duplicate this one.',
       title: 'Job title',
       titlePlaceholder: 'What candidates will see',
@@ -94,13 +96,14 @@ export const openings = defineTranslations({
       duplicate: 'This position already has this question.',
       bankTitle: 'Question bank',
       bankSearch: 'Search questions',
+      bankCount: 'Your questions: {{questionCount}} of {{max}}',
       bankNeedsPosition: 'Choose a position first.',
     },
     share: {
       title: 'Share position',
-      created: 'Your position is open. Candidates can start right away.',
+      created: 'Your position is now open.',
       qrCode: 'QR code of the invite link',
-      scan: 'Scan with the phone’s camera',
+      scan: 'Scan to start the interview',
       code: 'Invite code',
       copyCode: 'Copy invite code',
       link: 'Invite link',
@@ -115,6 +118,7 @@ export const openings = defineTranslations({
     create: '发布职位',
     questionCount_other: '{{count}} 道题',
     until: '{{date}}截止',
+    closedMessage: '该职位已停止接受新的面试，重新开放后即可继续邀请候选人。',
     home: {
       openPositions: '招聘中的职位',
       emptyTitle: '全天候面试应聘者',
@@ -198,13 +202,14 @@ export const openings = defineTranslations({
       duplicate: '该职位已有这道题。',
       bankTitle: '题库',
       bankSearch: '搜索题目',
+      bankCount: '已添加 {{questionCount}} 题，最多 {{max}} 题',
       bankNeedsPosition: '请先选择岗位。',
     },
     share: {
       title: '分享职位',
-      created: '职位已发布，候选人现在就可以开始面试。',
+      created: '职位已发布，可以开始邀请了。',
       qrCode: '邀请链接二维码',
-      scan: '用手机相机扫一扫',
+      scan: '扫码即可开始面试',
       code: '邀请码',
       copyCode: '复制邀请码',
       link: '邀请链接',

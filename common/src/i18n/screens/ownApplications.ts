@@ -21,7 +21,7 @@ export const ownApplications = defineTranslations({
       requestReviewHint: 'Ask a person to check your score',
       requestReviewMessage:
         '{{company}} will be asked to watch your answers and rate them themselves. You can ask once, and your AI score stays as it is.',
-      reason: 'What should they know? (optional)',
+      reason: 'Your note (optional)',
       reasonPlaceholder: 'For example: the transcript of answer 2 is wrong',
       send: 'Send request',
       reviewed: 'Reviewed by a person',
@@ -85,11 +85,11 @@ export const ownApplications = defineTranslations({
       noMatchMessage: '请核对名称，该公司可能尚未入驻。',
       creditCode: '代码尾号 {{suffix}}',
       hasAccess: '已可查看这份报告',
-      confirmTitle: '分享给{{company}}？',
+      confirmTitle: '分享给「{{company}}」？',
       confirmMessage: '其招聘团队将看到你的姓名、评分、文字稿和视频。你可以随时取消分享。',
       confirmUnverified:
         '该公司尚未通过平台认证。其招聘团队将看到你的姓名、评分、文字稿和视频。你可以随时取消分享。',
-      shared: '已分享给{{company}}',
+      shared: '已分享给「{{company}}」',
       sharedOn: '{{date}}分享',
       revoke: '取消分享',
       revokeLabel: '取消分享给{{company}}',

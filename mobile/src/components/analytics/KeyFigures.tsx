@@ -1,24 +1,49 @@
 import type { Analytics } from '@spotlit/common/api';
+import { getScoreBand, getScoreTone } from '@spotlit/common/scores';
+import { colors, spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { ScoreRing } from '@/components/ui/ScoreRing';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextColor } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 
-function Figure({ label, children }: { label: string; children: ReactElement }) {
+interface FigureProps {
+  label: string;
+  value: string;
+  detail: string;
+  color?: TextColor;
+}
+
+function Figure({ label, value, detail, color }: FigureProps) {
   return (
-    <Column gap="xs" align="center" fill accessible>
+    <Column gap="none" align="center" fill accessible>
       <Text variant="caption" color="secondary" align="center">
         {label}
       </Text>
-      <Column justify="center" style={styles.value}>
-        {children}
-      </Column>
+      <Text variant="display" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="caption" color={color ?? 'muted'} align="center">
+        {detail}
+      </Text>
     </Column>
+  );
+}
+
+function AverageFigure({ score }: { score: number | null }) {
+  const { t } = useTranslation();
+  const label = t('analytics.averageScore');
+  if (score === null) return <Figure label={label} value="–" detail={t('common.noScore')} />;
+  return (
+    <Figure
+      label={label}
+      value={String(score)}
+      detail={t(`labels.scoreBand.${getScoreBand(score)}`)}
+      color={getScoreTone(score)}
+    />
   );
 }
 
@@ -27,21 +52,27 @@ export function KeyFigures({ analytics }: { analytics: Analytics }): ReactElemen
   const { formatNumber, formatPercent } = useFormatter();
   const { averageScore, completeCount, funnel } = analytics;
   return (
-    <Card variant="hero">
-      <Row gap="xs" align="stretch">
-        <Figure label={t('analytics.averageScore')}>
-          <ScoreRing score={averageScore} />
-        </Figure>
-        <Figure label={t('analytics.completionRate')}>
-          <Text variant="display">{formatPercent(funnel.completed / funnel.invited)}</Text>
-        </Figure>
-        <Figure label={t('analytics.reports')}>
-          <Text variant="display">{formatNumber(completeCount)}</Text>
-        </Figure>
+    <Card variant="hero" style={styles.card}>
+      <Row gap="none" align="stretch">
+        <AverageFigure score={averageScore} />
+        <View style={styles.separator} />
+        <Figure
+          label={t('analytics.completionRate')}
+          value={formatPercent(funnel.completed / funnel.invited)}
+          detail={t('analytics.ofInvited', { total: formatNumber(funnel.invited) })}
+        />
+        <View style={styles.separator} />
+        <Figure
+          label={t('analytics.reports')}
+          value={formatNumber(completeCount)}
+          detail={t('analytics.reportUnit', { count: completeCount })}
+        />
       </Row>
     </Card>
   );
 }
 
-// The height of a small ScoreRing, so that the three numbers share a line.
-const styles = StyleSheet.create({ value: { minHeight: 48 } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingVertical: spacing.screen },
+  separator: { width: 1, backgroundColor: colors.surface },
+});

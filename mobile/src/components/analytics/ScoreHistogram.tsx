@@ -18,7 +18,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 type Histogram = Analytics['histogram'];
 
 const CHART_HEIGHT = 190;
-/** Leaves room above the tallest bar for its count. */
 const LABEL_HEADROOM = 1.15;
 const CHART_THEME = {
   background: colors.transparent,
@@ -38,6 +37,12 @@ function renderBar({
   return <Rect key={key} x={x} y={y} width={width} height={height} rx={radius} fill={fill} />;
 }
 
+/** An even number above the tallest bar, which leaves room for that bar's count. */
+function computeAxisMaximum(histogram: Histogram): number {
+  const maxCount = Math.max(...histogram.map(({ count }) => count));
+  return 2 * Math.ceil((maxCount * LABEL_HEADROOM) / 2);
+}
+
 export function ScoreHistogram({ histogram }: { histogram: Histogram }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -55,7 +60,8 @@ export function ScoreHistogram({ histogram }: { histogram: Histogram }): ReactEl
           width={windowWidth - 2 * (spacing.screen + spacing.lg)}
           height={CHART_HEIGHT}
           theme={CHART_THEME}
-          yDomain={[0, Math.max(...histogram.map(({ count }) => count)) * LABEL_HEADROOM]}
+          yDomain={[0, computeAxisMaximum(histogram)]}
+          yTickCount={3}
           formatYLabel={(count) =>
             count > 0 && Number.isInteger(count) ? formatNumber(count) : ''
           }
@@ -63,8 +69,6 @@ export function ScoreHistogram({ histogram }: { histogram: Histogram }): ReactEl
           barWidthRatio={0.8}
           labelStrategy="show"
           showValuesOnTopOfBars
-          showYAxisLabels={false}
-          showHorizontalGridLines={false}
           renderBar={renderBar}
           accessibilityLabel={histogram.map((bin) => t('analytics.bin', bin)).join('; ')}
         />

@@ -37,7 +37,7 @@ export function ApplicantCard({
           <Text variant="bodyStrong" numberOfLines={1}>
             {name ?? t('applications.anonymous')}
           </Text>
-          <Text variant="small" color="secondary" numberOfLines={1}>
+          <Text variant="small" color="secondary" numberOfLines={2}>
             {positionTitle}
           </Text>
           <Text variant="caption" color="muted">

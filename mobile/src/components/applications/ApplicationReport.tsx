@@ -1,5 +1,4 @@
 import type { ApplicationDetail } from '@spotlit/common/api';
-import { formatPhone } from '@spotlit/common/phone';
 import { useReport } from '@spotlit/common/queries/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -10,26 +9,16 @@ import { ReportView } from '@/components/reports/ReportView';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
-import { showErrorToast } from '@/components/ui/toast';
-import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 
+import { CallRow } from './CallRow';
 import { RatingCard } from './RatingCard';
 import { TeamNotes } from './TeamNotes';
 
 function NextSteps({ phone, candidateId }: Pick<ApplicationDetail, 'phone' | 'candidateId'>) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
   return (
     <Section title={t('applications.detail.nextSteps')}>
-      {!!phone && (
-        <ListRow
-          icon="call"
-          tone="success"
-          title={t('applications.detail.call')}
-          subtitle={formatPhone(phone)}
-          onPress={() => void sharing.openLink(`tel:${phone}`).catch(showErrorToast)}
-        />
-      )}
+      {!!phone && <CallRow phone={phone} />}
       <ListRow
         icon="shield-checkmark"
         tone="success"

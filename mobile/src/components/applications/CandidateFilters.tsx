@@ -10,10 +10,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -73,26 +75,30 @@ function SortAndScoreFields({ filter, onChange }: FilterProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Column gap="xs">
+      <Column gap="none" role="radiogroup" aria-label={t('applications.table.sortBy')}>
         <Text variant="label">{t('applications.table.sortBy')}</Text>
-        <ChipGroup
-          options={APPLICATION_SORTS.map((value) => ({
-            value,
-            label: t(`labels.applicationSort.${value}`),
-          }))}
-          selected={filter.sort ?? DEFAULT_SORT}
-          onSelect={(sort) => onChange({ ...filter, sort })}
-        />
+        {APPLICATION_SORTS.map((sort) => (
+          <Checkbox
+            key={sort}
+            role="radio"
+            label={t(`labels.applicationSort.${sort}`)}
+            checked={sort === (filter.sort ?? DEFAULT_SORT)}
+            onChange={() => onChange({ ...filter, sort })}
+          />
+        ))}
       </Column>
-      <Column gap="xs">
+      <Column gap="sm">
         <Text variant="label">{t('applications.table.minScore')}</Text>
-        <ChipGroup<ApplicationFilter['minScore']>
+        <SegmentedControl<NonNullable<ApplicationFilter['minScore']> | 'any'>
+          label={t('applications.table.minScore')}
           options={[
-            { value: undefined, label: t('applications.table.anyScore') },
+            { value: 'any', label: t('applications.table.anyScore') },
             ...MIN_SCORE_OPTIONS.map((value) => ({ value, label: `${value}+` })),
           ]}
-          selected={filter.minScore}
-          onSelect={(minScore) => onChange({ ...filter, minScore })}
+          value={filter.minScore ?? 'any'}
+          onChange={(value) =>
+            onChange({ ...filter, minScore: value === 'any' ? undefined : value })
+          }
         />
         <Text variant="caption" color="muted">
           {t('applications.table.minScoreHint')}

@@ -4,7 +4,7 @@ import { getScoreBand, getScoreTone } from '@spotlit/common/scores';
 import { colors, spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row as TableRow } from 'react-native-table-component';
 
 import { ScoreSummaryLabel } from '@/components/reports/ScoreSummaryLabel';
@@ -17,7 +17,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { ApplicationStatusChip } from './ApplicationStatusChip';
 import { useApplicantName } from './useApplicantName';
 
-const COLUMN_WEIGHTS = [17, 10, 16];
+const SCORE_WIDTH = 72;
+const STATUS_WIDTH = 88;
+const MAX_STATUS_SCALE = 1.3;
 const CHECK_SIZE = 24;
 
 interface CandidateRowProps {
@@ -28,8 +30,16 @@ interface CandidateRowProps {
   onLongPress: () => void;
 }
 
+/** The status chip cannot wrap, so its column grows with the text size. The name takes the rest. */
+function useColumnWidths(): number[] {
+  const { width, fontScale } = useWindowDimensions();
+  const statusWidth = STATUS_WIDTH * Math.min(Math.max(fontScale, 1), MAX_STATUS_SCALE);
+  return [width - 2 * spacing.screen - SCORE_WIDTH - statusWidth, SCORE_WIDTH, statusWidth];
+}
+
 export function CandidateTableHeader(): ReactElement {
   const { t } = useTranslation();
+  const columnWidths = useColumnWidths();
   const columns = [
     ['candidate', 'left'],
     ['score', 'center'],
@@ -37,7 +47,7 @@ export function CandidateTableHeader(): ReactElement {
   ] as const;
   return (
     <TableRow
-      flexArr={COLUMN_WEIGHTS}
+      widthArr={columnWidths}
       style={styles.header}
       data={columns.map(([name, align]) => (
         <Text key={name} variant="captionStrong" color="muted" align={align}>
@@ -114,6 +124,7 @@ export function CandidateRow({
   onLongPress,
 }: CandidateRowProps): ReactElement {
   const { t } = useTranslation();
+  const columnWidths = useColumnWidths();
   const { score, status, reportId, isReviewPending } = application;
   const isSelecting = isSelected !== undefined;
   const hasNotes = isReviewPending || (score !== null && listScoreNotes(score).length > 0);
@@ -127,7 +138,7 @@ export function CandidateRow({
       style={styles.row}
     >
       <TableRow
-        flexArr={COLUMN_WEIGHTS}
+        widthArr={columnWidths}
         data={[
           <NameCell key="name" application={application} isSelected={isSelected} />,
           <ScoreCell key="score" score={score?.overall ?? null} />,

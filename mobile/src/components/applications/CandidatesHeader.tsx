@@ -58,7 +58,7 @@ export function CandidatesHeader({
               onPress={() => selection.select([])}
             />
           )}
-          <OpeningMenu opening={opening} />
+          <OpeningMenu opening={opening} hiddenLink="analytics" />
         </Row>
       }
     />

@@ -4,10 +4,9 @@ import { useDecideApplications } from '@spotlit/common/queries/applications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -44,9 +43,14 @@ export function DecisionFooter({ application, onNext }: DecisionFooterProps): Re
     <>
       <Row gap="sm">
         <ApplicationStatusChip status={status} />
-        <Text variant="caption" color="muted" numberOfLines={2} style={styles.attribution}>
-          {deciderName} · {decidedAt && formatRelativeTime(decidedAt)}
-        </Text>
+        <Column gap="none" fill>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {deciderName}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {decidedAt && formatRelativeTime(decidedAt)}
+          </Text>
+        </Column>
         <Button
           title={t('applications.decision.undo')}
           variant="ghost"
@@ -67,5 +71,3 @@ export function DecisionFooter({ application, onNext }: DecisionFooterProps): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({ attribution: { flex: 1 } });

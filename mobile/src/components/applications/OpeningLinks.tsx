@@ -1,4 +1,4 @@
-import { colors, radii, spacing } from '@spotlit/common/tokens';
+import { colors, radii, sizes, spacing } from '@spotlit/common/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +13,12 @@ const LINKS = [
   { path: 'invite', icon: 'person-add-outline', labelKey: 'applications.table.invite' },
   { path: 'share', icon: 'qr-code-outline', labelKey: 'common.share' },
   { path: 'analytics', icon: 'bar-chart-outline', labelKey: 'applications.table.analytics' },
-  { path: 'edit', icon: 'create-outline', labelKey: 'common.edit' },
 ] as const;
 
 export function OpeningLinks({ openingId }: { openingId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" wrap>
       {LINKS.map(({ path, icon, labelKey }) => (
         <Touchable
           key={path}
@@ -27,13 +26,8 @@ export function OpeningLinks({ openingId }: { openingId: string }): ReactElement
           onPress={() => router.push(`/openings/${openingId}/${path}`)}
           style={styles.link}
         >
-          <Icon name={icon} size={20} color="brand" />
-          <Text
-            variant="captionStrong"
-            color="secondary"
-            align="center"
-            maxFontSizeMultiplier={1.1}
-          >
+          <Icon name={icon} size={18} color="brand" />
+          <Text variant="label" color="secondary" maxFontSizeMultiplier={1.1}>
             {t(labelKey)}
           </Text>
         </Touchable>
@@ -44,11 +38,14 @@ export function OpeningLinks({ openingId }: { openingId: string }): ReactElement
 
 const styles = StyleSheet.create({
   link: {
-    flex: 1,
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
-    borderRadius: radii.card,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceSecondary,

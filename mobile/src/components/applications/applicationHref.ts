@@ -7,6 +7,10 @@ export function getApplicationHref(id: string, filter: ApplicationFilter): Href 
   return { pathname: '/applications/[id]', params: { ...Object.fromEntries(params), id } };
 }
 
+export function getNewReportHref(id: string): Href {
+  return getApplicationHref(id, { sort: 'newest', status: 'completed' });
+}
+
 type ApplicationParams = Omit<ApplicationFilter, 'minScore'> & { id: string; minScore?: string };
 
 export function useApplicationParams(): { id: string; filter: ApplicationFilter } {

@@ -41,9 +41,14 @@ export function JoinRequestCard({ request }: { request: TeamJoinRequest }): Reac
       <Row>
         <Avatar name={name} size={40} />
         <Column gap="none" fill>
-          <Text variant="bodyStrong">{name}</Text>
+          <Row gap="sm" justify="space-between" wrap>
+            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="caption" color="muted">
+              {formatRelativeTime(request.createdAt)}
+            </Text>
+          </Row>
           <Text variant="small" color="muted">
-            {formatPhone(request.phone ?? '')} · {formatRelativeTime(request.createdAt)}
+            {formatPhone(request.phone ?? '')}
           </Text>
         </Column>
       </Row>

@@ -1,6 +1,7 @@
 import type { TeamMember, TeamRole } from '@spotlit/common/api';
 import { formatPhone } from '@spotlit/common/phone';
 import { useRemoveMember, useSetMemberRole } from '@spotlit/common/queries/team';
+import { spacing } from '@spotlit/common/tokens';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +9,11 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { Column } from '@/components/ui/Flex';
-import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Flex';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentUser } from '@/stores/session';
 
 import { RoleOptions } from './RoleOptions';
@@ -82,24 +83,34 @@ export function MemberRow({ member }: { member: TeamMember }): ReactElement {
   const phone = formatPhone(member.phone ?? '');
   const name = member.displayName ?? phone;
   const isSelf = member.id === user.id;
+  const canEdit = user.role === 'employer_admin';
   const closeSheet = () => setIsOpen(false);
 
-  return (
-    <>
-      <ListRow
-        leading={<Avatar name={member.displayName ?? ''} size={40} />}
-        title={isSelf ? t('company.team.you', { name }) : name}
-        subtitle={phone}
-        trailing={
+  const summary = (
+    <Row style={styles.row}>
+      <Avatar name={member.displayName ?? ''} size={40} />
+      <Column gap="xs" fill>
+        <Row gap="sm">
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {isSelf ? t('company.team.you', { name }) : name}
+          </Text>
           <View style={styles.role}>
             <StatusChip
               label={t(`labels.role.${member.role}`)}
               tone={member.role === 'employer_admin' ? 'brand' : 'neutral'}
             />
           </View>
-        }
-        onPress={user.role === 'employer_admin' ? () => setIsOpen(true) : undefined}
-      />
+        </Row>
+        <Text variant="small" color="muted">
+          {phone}
+        </Text>
+      </Column>
+    </Row>
+  );
+
+  return (
+    <>
+      {canEdit ? <Touchable onPress={() => setIsOpen(true)}>{summary}</Touchable> : summary}
       <Sheet visible={isOpen} title={name} onClose={closeSheet}>
         <MemberForm member={member} name={name} isSelf={isSelf} onDone={closeSheet} />
       </Sheet>
@@ -108,5 +119,7 @@ export function MemberRow({ member }: { member: TeamMember }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  name: { flex: 1 },
   role: { flexShrink: 0 },
 });

@@ -15,7 +15,7 @@ interface RoleOptionsProps {
 export function RoleOptions({ value, onChange }: RoleOptionsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap="sm" role="radiogroup" aria-label={t('company.team.role')}>
+    <Column role="radiogroup" aria-label={t('company.team.role')}>
       {ROLES.map((role) => (
         <Checkbox
           key={role}

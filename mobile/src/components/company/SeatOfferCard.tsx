@@ -1,7 +1,9 @@
 import type { SeatOffer } from '@spotlit/common/api';
 import { useAcceptSeat, useDeclineSeat } from '@spotlit/common/queries/team';
+import { spacing } from '@spotlit/common/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -30,8 +32,8 @@ export function SeatOfferCard({ offer }: { offer: SeatOffer }): ReactElement {
   }
 
   return (
-    <Card variant="hero">
-      <Row gap="lg" align="flex-start">
+    <Card variant="hero" style={styles.card}>
+      <Row align="flex-start">
         <IconCircle name="business" tone="brand" size={48} />
         <Column gap="xs" fill>
           <Text variant="heading">{name}</Text>
@@ -41,7 +43,7 @@ export function SeatOfferCard({ offer }: { offer: SeatOffer }): ReactElement {
           <VerificationChip isVerified={isVerified} />
         </Column>
       </Row>
-      <Column gap="none">
+      <Column gap="xs">
         <Button
           title={t('company.setup.accept')}
           onPress={() => acceptSeat.mutateAsync({ path })}
@@ -56,3 +58,5 @@ export function SeatOfferCard({ offer }: { offer: SeatOffer }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.screen, paddingBottom: spacing.sm } });

@@ -29,6 +29,7 @@ export function SeatRow({ seat }: { seat: TeamSeat }): ReactElement {
 
   return (
     <ListRow
+      variant="plain"
       icon="hourglass"
       tone="warning"
       title={phone}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 
 import { LeaveCompanyButton } from './LeaveCompanyButton';
 
@@ -19,10 +19,10 @@ export function SuspendedCompany({ name }: { name: string }): ReactElement {
         message={t('company.suspended.message', { name })}
         action={{ label: t('company.links.settings'), onPress: () => router.push('/settings') }}
       />
-      <Column gap="none">
+      <Row gap="none" justify="center" wrap>
         <LeaveCompanyButton />
         <SignOutButton />
-      </Column>
+      </Row>
     </>
   );
 }

@@ -7,7 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 
-export function CopyableValue({ label, value }: { label: string; value: string }): ReactElement {
+interface CopyableValueProps {
+  label: string;
+  value: string;
+  /** Shows the whole value, instead of one line with an ellipsis in the middle. */
+  multiline?: boolean;
+}
+
+export function CopyableValue({ label, value, multiline }: CopyableValueProps): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useDeviceAdapters();
 
@@ -17,12 +24,17 @@ export function CopyableValue({ label, value }: { label: string; value: string }
   }
 
   return (
-    <Row>
+    <Row gap="none">
       <Column fill gap="xs">
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <Text variant="small" selectable>
+        <Text
+          variant="small"
+          selectable={multiline}
+          numberOfLines={multiline ? undefined : 1}
+          ellipsizeMode="middle"
+        >
           {value}
         </Text>
       </Column>

@@ -22,7 +22,7 @@ export function SecretSheet({ title, secret, onClose }: SecretSheetProps): React
     <Sheet visible={secret !== undefined} title={title} onClose={onClose}>
       <Notice tone="warning" icon="key-outline" message={t('integration.secret.message')} />
       <Card variant="secondary">
-        <CopyableValue label={title} value={secret ?? ''} />
+        <CopyableValue multiline label={title} value={secret ?? ''} />
       </Card>
       <Button title={t('integration.secret.done')} onPress={onClose} />
     </Sheet>

@@ -25,8 +25,8 @@ export function SetupCard({
   const { t } = useTranslation();
   return (
     <Card variant="secondary">
-      <Row>
-        <IconCircle name={icon} />
+      <Row gap="sm">
+        <IconCircle name={icon} size={32} />
         <Column fill>
           <Text variant="bodyStrong" role="heading">
             {title}

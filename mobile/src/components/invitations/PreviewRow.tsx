@@ -23,18 +23,20 @@ function RowContent({ rowNumber, icon, tone, title, detail }: RowContentProps) {
     <Row align="flex-start" style={styles.row}>
       <Icon name={icon} size={22} color={tone} />
       <Column gap="none" fill>
-        <Text variant="bodyStrong" numberOfLines={2} tabular>
-          {title}
-        </Text>
-        {!!detail && (
+        <Row gap="sm" align="flex-start">
+          <Text variant="bodyStrong" numberOfLines={2} tabular style={styles.title}>
+            {title}
+          </Text>
           <Text variant="small" color="muted" tabular>
+            {t('invitations.preview.row', { number: rowNumber })}
+          </Text>
+        </Row>
+        {!!detail && (
+          <Text variant="small" color="muted">
             {detail}
           </Text>
         )}
       </Column>
-      <Text variant="small" color="muted" tabular>
-        {t('invitations.preview.row', { number: rowNumber })}
-      </Text>
     </Row>
   );
 }
@@ -79,4 +81,5 @@ export function PreviewRow({ entry }: { entry: PreviewEntry }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
+  title: { flex: 1 },
 });

@@ -28,7 +28,7 @@ export function InviteCodeCard({ opening }: { opening: Opening }): ReactElement 
   return (
     <Card variant="hero">
       <Column align="center" style={styles.poster}>
-        <Text variant="title" align="center">
+        <Text variant="heading" align="center">
           {title}
         </Text>
         <View accessible role="img" aria-label={t('openings.share.qrCode')} style={styles.qrCode}>

@@ -7,14 +7,17 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/Skeleton';
 
-import { CreatePositionCard } from './CreatePositionCard';
 import { OpeningCard } from './OpeningCard';
 
 const VISIBLE_COUNT = 2;
 
+export function useLatestOpenings(): ReturnType<typeof useOpenings> {
+  return useOpenings({ status: 'open', limit: VISIBLE_COUNT });
+}
+
 export function OpenPositions(): ReactElement {
   const { t } = useTranslation();
-  const query = useOpenings({ status: 'open', limit: VISIBLE_COUNT });
+  const query = useLatestOpenings();
   return (
     <QueryState query={query} compact skeleton={<SkeletonList count={2} height={200} />}>
       {({ pages }) =>
@@ -27,9 +30,7 @@ export function OpenPositions(): ReactElement {
               <OpeningCard key={opening.id} opening={opening} />
             ))}
           </Section>
-        ) : (
-          <CreatePositionCard />
-        )
+        ) : null
       }
     </QueryState>
   );

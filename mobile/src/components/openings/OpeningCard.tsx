@@ -4,12 +4,12 @@ import { spacing } from '@spotlit/common/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -19,32 +19,49 @@ import { useLanguage } from '@/i18n/language';
 import { FunnelSummary } from './FunnelSummary';
 import { OpeningMenu } from './OpeningMenu';
 
+function Fact({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={14} color="muted" />
+      <Text variant="caption" color="muted">
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 export function OpeningCard({ opening }: { opening: OpeningListItem }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDate } = useFormatter();
   const { id, deadline, isAccepting } = opening;
   const state = getOpeningState(opening);
-  const facts = [
-    opening.city.name[language],
-    t('openings.questionCount', { count: opening.questionCount }),
-    ...(deadline ? [t('openings.until', { date: formatDate(deadline) })] : []),
-  ];
-
   return (
     <Card variant="secondary" style={styles.card}>
       <Touchable onPress={() => router.push(`/openings/${id}`)} style={styles.summary}>
-        <Row>
-          <Column gap="none" fill>
-            <Text variant="heading" numberOfLines={2}>
+        <Column gap="xs">
+          <Row gap="sm" align="flex-start">
+            <Text variant="heading" numberOfLines={3} style={styles.title}>
               {opening.title}
             </Text>
-            <Text variant="small" color="muted">
-              {facts.join(' · ')}
-            </Text>
-          </Column>
-          <Icon name="chevron-forward" size={18} color="muted" />
-        </Row>
+            <View style={styles.chevron}>
+              <Icon name="chevron-forward" size={18} color="muted" />
+            </View>
+          </Row>
+          <View style={styles.facts}>
+            <Fact icon="location-outline" text={opening.city.name[language]} />
+            <Fact
+              icon="videocam-outline"
+              text={t('openings.questionCount', { count: opening.questionCount })}
+            />
+            {!!deadline && opening.status === 'open' && (
+              <Fact
+                icon="time-outline"
+                text={t('openings.until', { date: formatDate(deadline) })}
+              />
+            )}
+          </View>
+        </Column>
         <FunnelSummary funnel={opening.funnel} />
       </Touchable>
       <Row gap="sm" justify="space-between">
@@ -73,4 +90,7 @@ export function OpeningCard({ opening }: { opening: OpeningListItem }): ReactEle
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
   summary: { gap: spacing.md },
+  title: { flex: 1 },
+  chevron: { paddingTop: spacing.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
 });

@@ -11,14 +11,20 @@ import { showErrorToast } from '@/components/ui/toast';
 
 import { useOpeningStatusActions } from './useOpeningStatusActions';
 
+const LINKS = [
+  { name: 'edit', icon: 'create' },
+  { name: 'analytics', icon: 'stats-chart' },
+  { name: 'duplicate', icon: 'copy' },
+] as const;
+
 interface OpeningMenuProps {
   opening: Pick<Opening, 'id' | 'title' | 'status' | 'isAccepting'>;
-  /** For the editor, which need not link to itself. */
-  hidesEdit?: boolean;
+  /** The link that the screen is, or already shows. */
+  hiddenLink?: (typeof LINKS)[number]['name'];
 }
 
 /** The "more" button of an opening, with its sheet of actions. */
-export function OpeningMenu({ opening, hidesEdit }: OpeningMenuProps): ReactElement {
+export function OpeningMenu({ opening, hiddenLink }: OpeningMenuProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { closeOpening, reopenOpening } = useOpeningStatusActions(opening);
@@ -44,26 +50,15 @@ export function OpeningMenu({ opening, hidesEdit }: OpeningMenuProps): ReactElem
       />
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <Column gap="none">
-          {!hidesEdit && (
+          {LINKS.filter(({ name }) => name !== hiddenLink).map(({ name, icon }) => (
             <ListRow
+              key={name}
               variant="plain"
-              icon="create"
-              title={t('openings.actions.edit')}
-              onPress={() => navigate(`/openings/${id}/edit`)}
+              icon={icon}
+              title={t(`openings.actions.${name}`)}
+              onPress={() => navigate(`/openings/${id}/${name}`)}
             />
-          )}
-          <ListRow
-            variant="plain"
-            icon="stats-chart"
-            title={t('openings.actions.analytics')}
-            onPress={() => navigate(`/openings/${id}/analytics`)}
-          />
-          <ListRow
-            variant="plain"
-            icon="copy"
-            title={t('openings.actions.duplicate')}
-            onPress={() => navigate(`/openings/${id}/duplicate`)}
-          />
+          ))}
           {!opening.isAccepting && (
             <ListRow
               variant="plain"

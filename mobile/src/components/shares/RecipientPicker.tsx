@@ -7,12 +7,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Flex';
 import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -38,20 +40,22 @@ function RecipientRow({
       t('applications.share.creditCode', { suffix: company.creditCodeSuffix }),
   ];
   return (
-    <ListRow
-      variant="plain"
-      title={company.name}
-      subtitle={hasAccess ? t('applications.share.hasAccess') : details.filter(Boolean).join(' · ')}
-      disabled={hasAccess}
-      onPress={onPress}
-      trailing={
-        company.isVerified ? (
-          <StatusChip icon="shield-checkmark" tone="success" label={t('applications.verified')} />
-        ) : (
-          <StatusChip tone="warning" label={t('applications.unverified')} />
-        )
-      }
-    />
+    <Touchable disabled={hasAccess} onPress={onPress}>
+      <Row align="flex-start">
+        <Avatar name={company.name} size={40} />
+        <Column gap="xs" fill>
+          <Text variant="bodyStrong">{company.name}</Text>
+          <Text variant="caption" color="muted">
+            {hasAccess ? t('applications.share.hasAccess') : details.filter(Boolean).join(' · ')}
+          </Text>
+          {company.isVerified ? (
+            <StatusChip icon="shield-checkmark" tone="success" label={t('applications.verified')} />
+          ) : (
+            <StatusChip tone="warning" label={t('applications.unverified')} />
+          )}
+        </Column>
+      </Row>
+    </Touchable>
   );
 }
 
@@ -118,5 +122,5 @@ export function RecipientPicker({ excludedIds, onSelect }: RecipientPickerProps)
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.screen },
-  list: { gap: spacing.md, padding: spacing.screen, paddingBottom: sizes.button },
+  list: { gap: spacing.screen, padding: spacing.screen, paddingBottom: sizes.button },
 });

@@ -3,8 +3,9 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const company = defineTranslations({
   en: {
     size: '{{size}} people',
+    creditCode: 'Credit code {{creditCode}}',
     unverified:
-      'Spotlit hasn’t verified your company yet. Candidates see that on invitations, and you can send 500 a day instead of 5,000.',
+      'Until Spotlit verifies your company, invitations say so and are limited to 500 a day instead of 5,000.',
     groups: {
       hiring: 'Hiring',
       personal: 'For you',
@@ -118,8 +119,8 @@ export const company = defineTranslations({
   },
   zh: {
     size: '{{size}} 人',
-    unverified:
-      '公司尚未通过认证。候选人会在邀请中看到这一提示，每天可发送 500 份邀请（认证后为 5,000 份）。',
+    creditCode: '信用代码 {{creditCode}}',
+    unverified: '通过认证前，邀请中会注明“未认证”，每天限发 500 份；认证后可发 5,000 份。',
     groups: {
       hiring: '招聘',
       personal: '个人',
@@ -181,7 +182,7 @@ export const company = defineTranslations({
       },
       open: {
         title: '申诉处理中',
-        message: '{{creditCode}} 的处理结果会显示在这里。',
+        message: '信用代码 {{creditCode}} 的申诉结果会显示在这里。',
       },
       upheld: {
         title: '申诉已通过',

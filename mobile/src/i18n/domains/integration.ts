@@ -71,7 +71,7 @@ export const integration = defineTranslations({
     inactive: '未设置',
     credential: {
       title: 'API 凭证',
-      description: '你的系统可以用它创建职位、邀请候选人、读取报告。',
+      description: '用于创建职位、邀请候选人、读取报告',
       apiUrl: 'API 地址',
       clientId: '客户端 ID',
       create: '创建凭证',
@@ -81,7 +81,7 @@ export const integration = defineTranslations({
     },
     webhook: {
       title: '事件回调',
-      description: '报告、应聘或订单有变化时，我们会通知你的系统。',
+      description: '报告、应聘或订单变化时通知你的系统',
       label: '回调地址',
       removeHint: '清空地址并保存，即可关闭回调。',
       sendTest: '发送测试事件',
@@ -99,7 +99,7 @@ export const integration = defineTranslations({
       title: '推送记录',
       description: '最近 30 天',
       emptyTitle: '还没有推送记录',
-      emptyMessage: '保存回调地址并发送一个测试事件，结果会显示在这里。',
+      emptyMessage: '保存回调地址后，可发送测试事件。',
       redeliver: '重新推送',
       attempts_other: '尝试 {{count}} 次',
       events: {

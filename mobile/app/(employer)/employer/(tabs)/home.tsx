@@ -3,8 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewReports } from '@/components/applications/NewReports';
 import { SuspendedCompany } from '@/components/company/SuspendedCompany';
+import { HiringHero } from '@/components/home/HiringHero';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { DestinationTiles } from '@/components/navigation/DestinationTiles';
 import { OpenPositions } from '@/components/openings/OpenPositions';
@@ -25,9 +25,9 @@ export default function EmployerHomeScreen(): ReactElement {
         <SuspendedCompany name={company.name} />
       ) : (
         <>
+          <HiringHero />
           <DestinationTiles names={['sharedReports', 'services', 'askExpert']} />
           <OpenPositions />
-          <NewReports />
           <Recommendations />
         </>
       )}

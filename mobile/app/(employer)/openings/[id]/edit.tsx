@@ -24,7 +24,7 @@ export default function EditOpeningScreen(): ReactElement {
             <Header
               title={title}
               subtitle={t(`labels.openingState.${getOpeningState(opening)}`)}
-              actions={<OpeningMenu opening={opening} hidesEdit />}
+              actions={<OpeningMenu opening={opening} hiddenLink="edit" />}
             />
           }
           draftKey={`opening:${opening.id}`}

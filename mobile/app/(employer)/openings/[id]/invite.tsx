@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InvitationComposer } from '@/components/invitations/InvitationComposer';
-import { ClosedOpeningNotice } from '@/components/openings/ClosedOpeningNotice';
+import { ClosedOpening } from '@/components/openings/ClosedOpening';
 import { OpeningLoader } from '@/components/openings/OpeningLoader';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -17,7 +17,7 @@ export default function InviteCandidatesScreen(): ReactElement {
           <InvitationComposer opening={opening} />
         ) : (
           <Screen header={<Header title={title} subtitle={opening.title} />}>
-            <ClosedOpeningNotice opening={opening} />
+            <ClosedOpening opening={opening} />
           </Screen>
         )
       }

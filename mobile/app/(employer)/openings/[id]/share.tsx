@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClosedOpeningNotice } from '@/components/openings/ClosedOpeningNotice';
+import { ClosedOpening } from '@/components/openings/ClosedOpening';
 import { InviteCodeCard } from '@/components/openings/InviteCodeCard';
 import { OpeningLoader } from '@/components/openings/OpeningLoader';
 import { OpeningMenu } from '@/components/openings/OpeningMenu';
@@ -28,35 +28,45 @@ export default function ShareOpeningScreen(): ReactElement {
 
   return (
     <OpeningLoader title={t('openings.share.title')}>
-      {(opening) => (
-        <Screen
-          glow
-          header={
-            <Header title={t('openings.share.title')} actions={<OpeningMenu opening={opening} />} />
-          }
-          footer={
-            <Button
-              title={t('openings.share.action')}
-              icon="share-outline"
-              disabled={!opening.isAccepting || !company}
-              onPress={() => shareInvite(opening)}
-            />
-          }
-        >
-          {!opening.isAccepting && <ClosedOpeningNotice opening={opening} />}
-          {opening.isAccepting && !!isNew && (
-            <Notice tone="success" icon="checkmark-circle" message={t('openings.share.created')} />
-          )}
-          <InviteCodeCard opening={opening} />
-          {opening.isAccepting && (
+      {(opening) =>
+        opening.isAccepting ? (
+          <Screen
+            glow
+            header={
+              <Header
+                title={t('openings.share.title')}
+                actions={<OpeningMenu opening={opening} />}
+              />
+            }
+            footer={
+              <Button
+                title={t('openings.share.action')}
+                icon="share-outline"
+                disabled={!company}
+                onPress={() => shareInvite(opening)}
+              />
+            }
+          >
+            {!!isNew && (
+              <Notice
+                tone="success"
+                icon="checkmark-circle"
+                message={t('openings.share.created')}
+              />
+            )}
+            <InviteCodeCard opening={opening} />
             <ListRow
               icon="chatbox-ellipses"
               title={t('openings.share.bySms')}
               onPress={() => router.push(`/openings/${opening.id}/invite`)}
             />
-          )}
-        </Screen>
-      )}
+          </Screen>
+        ) : (
+          <Screen header={<Header title={t('openings.share.title')} subtitle={opening.title} />}>
+            <ClosedOpening opening={opening} />
+          </Screen>
+        )
+      }
     </OpeningLoader>
   );
 }

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Column } from '@/components/ui/Flex';
 import { QueryState } from '@/components/ui/QueryState';
@@ -47,15 +48,17 @@ export function BankPicker({
   function renderQuestion({ item: { text, competency } }: { item: BankQuestion }) {
     const index = findQuestionIndex(questions, text[language]);
     return (
-      <Checkbox
-        label={text[language]}
-        description={t(`labels.competency.${competency}`)}
-        checked={index !== -1}
-        disabled={isFull && index === -1}
-        onChange={(isChecked) =>
-          isChecked ? onAdd({ text: text[language], competency }) : onRemove(index)
-        }
-      />
+      <Column style={styles.question}>
+        <Checkbox
+          label={text[language]}
+          description={t(`labels.competency.${competency}`)}
+          checked={index !== -1}
+          disabled={isFull && index === -1}
+          onChange={(isChecked) =>
+            isChecked ? onAdd({ text: text[language], competency }) : onRemove(index)
+          }
+        />
+      </Column>
     );
   }
 
@@ -75,12 +78,18 @@ export function BankPicker({
               keyExtractor={({ id }: BankQuestion) => id}
               renderItem={renderQuestion}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.list}
+              ItemSeparatorComponent={Divider}
               ListEmptyComponent={<Text color="muted">{t('common.noResults')}</Text>}
             />
           )}
         </QueryState>
       </Column>
+      <Text variant="small" color={isFull ? 'warning' : 'muted'} align="center" aria-live="polite">
+        {t('openings.questions.bankCount', {
+          questionCount: questions.length,
+          max: MAX_CUSTOM_QUESTION_COUNT,
+        })}
+      </Text>
       <Button title={t('common.done')} onPress={onDone} />
     </Column>
   );
@@ -88,5 +97,5 @@ export function BankPicker({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
-  list: { gap: spacing.md },
+  question: { paddingVertical: spacing.md },
 });

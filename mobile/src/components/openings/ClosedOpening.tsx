@@ -3,25 +3,20 @@ import { getOpeningState } from '@spotlit/common/openings/state';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
-import { NoticeButton } from '@/components/ui/NoticeButton';
+import { EmptyState } from '@/components/ui/EmptyState';
 
 import { useOpeningStatusActions } from './useOpeningStatusActions';
 
-export function ClosedOpeningNotice({ opening }: { opening: Opening }): ReactElement {
+/** Replaces the content of a screen that invites candidates. */
+export function ClosedOpening({ opening }: { opening: Opening }): ReactElement {
   const { t } = useTranslation();
   const { reopenOpening } = useOpeningStatusActions(opening);
   return (
-    <Notice
-      tone="warning"
+    <EmptyState
+      icon="lock-closed"
       title={t(`labels.openingState.${getOpeningState(opening)}`)}
-      message={t('errors.opening_closed')}
-    >
-      <NoticeButton
-        title={t('openings.actions.reopen')}
-
-        onPress={reopenOpening}
-      />
-    </Notice>
+      message={t('openings.closedMessage')}
+      action={{ label: t('openings.actions.reopen'), onPress: reopenOpening }}
+    />
   );
 }
