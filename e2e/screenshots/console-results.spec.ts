@@ -38,7 +38,7 @@ test('opening', async ({ page, context, language, t, capture }) => {
   await page.getByRole('table').waitFor();
   await capture('openings');
 
-  await openTab('applications.newReports.title');
+  await page.getByRole('link', { name: t('applications.newReports.title') }).click();
   await waitForVideo(page);
   await capture('new-reports');
 

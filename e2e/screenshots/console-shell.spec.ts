@@ -1,4 +1,4 @@
-import { createPhoneNumber, signInThroughApi } from '../support/accounts';
+import { createEmployer, createPhoneNumber, signInThroughApi } from '../support/accounts';
 import { CONSOLE_URL, createStaff, openConsole, test } from '../support/console';
 
 test('sign-in', async ({ page, t, capture }) => {
@@ -19,6 +19,16 @@ test('expert', async ({ page, language, t, capture }) => {
 
   await page.getByRole('button', { name: t('auth.signOut.action') }).click();
   await capture('sign-out');
+});
+
+test('unavailable pages', async ({ page, language, t, capture }) => {
+  await openConsole(page, await createEmployer({ language }), '/operator/staff');
+  await page.getByText(t('shell.forbiddenTitle')).waitFor();
+  await capture('forbidden');
+
+  await page.goto(page.url().replace('operator/staff', 'unknown'));
+  await page.getByRole('link', { name: t('common.goHome') }).waitFor();
+  await capture('not-found');
 });
 
 test('employer without a company', async ({ page, language, t, capture }) => {

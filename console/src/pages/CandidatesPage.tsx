@@ -4,7 +4,7 @@ import {
   type ApplicationFilter,
 } from '@spotlit/common/applications/filter';
 import { useDebouncedValue } from '@spotlit/common/hooks/useDebouncedValue';
-import { useApplications } from '@spotlit/common/queries/applications';
+import { useApplicationOverview, useApplications } from '@spotlit/common/queries/applications';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoPeople, IoSearch } from 'react-icons/io5';
@@ -22,6 +22,7 @@ export function CandidatesPage(): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatter();
   const opening = useCurrentOpening();
+  const { data: overview } = useApplicationOverview(opening.id);
   const [enteredFilter, setEnteredFilter] = useState<ApplicationFilter>({ sort: DEFAULT_SORT });
   const search = useDebouncedValue(enteredFilter.search?.trim() || undefined);
   const filter = { ...enteredFilter, search };
@@ -51,14 +52,16 @@ export function CandidatesPage(): ReactElement {
 
   return (
     <>
-      <div className="flex flex-wrap items-center gap-3 print:hidden">
-        <CandidateFilters
-          openingId={opening.id}
-          filter={enteredFilter}
-          onChange={setEnteredFilter}
-        />
-        <ExportButton opening={opening} filter={filter} />
-      </div>
+      {overview?.totalCount !== 0 && (
+        <div className="flex flex-wrap items-center gap-3 print:hidden">
+          <CandidateFilters
+            openingId={opening.id}
+            filter={enteredFilter}
+            onChange={setEnteredFilter}
+          />
+          <ExportButton opening={opening} filter={filter} />
+        </div>
+      )}
       <ApplicationsView
         label={t('applications.table.title')}
         query={useApplications(opening.id, filter)}

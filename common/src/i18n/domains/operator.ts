@@ -30,8 +30,8 @@ export const operator = defineTranslations({
   },
   zh: {
     errors: {
-      position_code_taken: '该编码已被其他职位使用。',
-      bank_question_exists: '该职位已有这道题，它可能在已停用的题目中。',
+      position_code_taken: '该编码已被其他岗位使用。',
+      bank_question_exists: '该岗位已有这道题，它可能在已停用的题目中。',
       course_needs_lesson: '已发布的课程至少要有一个小节。',
       too_many_lessons: '一门课程最多 {{maxCount}} 个小节。',
       unplayable_media: '这个文件无法播放。请使用完整的 MP4、MOV、M4A、MP3 或 WAV 文件。',

@@ -26,8 +26,13 @@ function KeyFigures({
     {
       label: t('analytics.completionRate'),
       value: formatPercent(funnel.completed / funnel.invited),
+      detail: t('analytics.ofInvited', { total: formatNumber(funnel.invited) }),
     },
-    { label: t('analytics.reports'), value: formatNumber(completeCount) },
+    {
+      label: t('analytics.reports'),
+      value: formatNumber(completeCount),
+      detail: t('analytics.reportUnit', { count: completeCount }),
+    },
   ];
   return (
     <div className="flex items-center justify-around gap-4 rounded-card border border-brand-line bg-linear-to-br from-hero-start to-hero-end p-5 text-center text-secondary">
@@ -37,11 +42,14 @@ function KeyFigures({
           <ScoreRing score={averageScore} />
         </div>
       </div>
-      {figures.map(({ label, value }) => (
-        <p key={label}>
-          {label}
-          <span className="block font-heading text-display font-bold text-primary">{value}</span>
-        </p>
+      {figures.map(({ label, value, detail }) => (
+        <div key={label} className="space-y-2">
+          <p>{label}</p>
+          <p className="flex h-28 flex-col justify-center text-caption text-muted">
+            <span className="font-heading text-display font-bold text-primary">{value}</span>
+            {detail}
+          </p>
+        </div>
       ))}
     </div>
   );

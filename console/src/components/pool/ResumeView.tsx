@@ -58,7 +58,11 @@ export function ResumeView({ resume }: { resume: ResumeSections }): ReactElement
           ))}
         </Section>
       ))}
-      {resume.skills.length > 0 && <Section name="skills">{resume.skills.join(' · ')}</Section>}
+      {resume.skills.length > 0 && (
+        <Section name="skills">
+          <p>{resume.skills.join(' · ')}</p>
+        </Section>
+      )}
     </>
   );
 }

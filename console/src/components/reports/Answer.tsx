@@ -93,7 +93,13 @@ export function Answer({ answer, report, isCurrent }: AnswerProps): ReactElement
           {content?.transcript && <Transcript content={content} />}
         </div>
       </div>
-      {content && <AnswerFeedback content={content} language={report.language} />}
+      {content && (
+        <AnswerFeedback
+          content={content}
+          language={report.language}
+          showsAdvice={report.audience === 'candidate'}
+        />
+      )}
     </section>
   );
 }

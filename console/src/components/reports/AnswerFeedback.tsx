@@ -9,7 +9,7 @@ import { ScoreBar } from './scores';
 
 function Block({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <div className="min-w-0 break-inside-avoid space-y-2.5 text-secondary">
+    <div className="min-w-0 break-inside-avoid space-y-2.5 not-last:mb-6 text-secondary">
       <h4 className="font-heading text-body font-bold text-primary">{title}</h4>
       {children}
     </div>
@@ -37,11 +37,14 @@ interface AnswerFeedbackProps {
   content: AnswerContent;
   /** The interview's language, which decides the unit of pace. */
   language: Language;
+  /** The advice tells the candidate what to practise, which is of no use to a reviewer. */
+  showsAdvice: boolean;
 }
 
 export function AnswerFeedback({
   content: { assessment, delivery },
   language,
+  showsAdvice,
 }: AnswerFeedbackProps): ReactElement | null {
   const { t } = useTranslation();
   if (!assessment) return null;
@@ -49,7 +52,7 @@ export function AnswerFeedback({
 
   return (
     <>
-      <div className="grid gap-6 empty:hidden @lg:grid-cols-2">
+      <div className="gap-6 empty:hidden @lg:columns-2">
         {evidence.length > 0 && (
           <Block title={t('reports.feedback.evidence')}>
             {evidence.map(({ quote, comment }, index) => (
@@ -97,7 +100,7 @@ export function AnswerFeedback({
           </Block>
         )}
       </div>
-      {advice && (
+      {showsAdvice && advice && (
         <Notice tone="brand" title={t('reports.feedback.advice')}>
           {advice}
         </Notice>

@@ -93,7 +93,7 @@ export function ScoreBar({ label, score }: { label: string; score: number }): Re
 export function CompetencyBars({ scores }: { scores: CompetencyScore[] }): ReactElement {
   const { t } = useTranslation();
   return (
-    <div className="space-y-3">
+    <div className="flex grow flex-col justify-around gap-3">
       {scores.map(({ competency, score }) => (
         <ScoreBar key={competency} label={t(`labels.competency.${competency}`)} score={score} />
       ))}

@@ -34,9 +34,14 @@ export function Sidebar(): ReactElement {
       <div className="px-2.5 pt-3.5 pb-5">
         <Brand />
       </div>
-      <nav aria-label={t('shell.navigation')} className="flex flex-1 flex-col gap-1">
-        {getNavigation(user).map((item) => (
-          <NavigationLink key={item.path} {...item} />
+      <nav aria-label={t('shell.navigation')} className="flex flex-1 flex-col gap-3 pb-2">
+        {getNavigation(user).map(({ titleKey, items }, index) => (
+          <div key={index} className="flex flex-col gap-0.5">
+            {titleKey && <p className="px-3.5 pb-0.5 text-caption text-muted">{t(titleKey)}</p>}
+            {items.map((item) => (
+              <NavigationLink key={item.path} {...item} />
+            ))}
+          </div>
         ))}
       </nav>
       <button

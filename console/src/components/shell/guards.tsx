@@ -14,7 +14,7 @@ import { getNavigation } from './navigation';
 export function HomeRedirect(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [homeItem] = getNavigation(user);
+  const homeItem = getNavigation(user)[0]?.items[0];
 
   if (homeItem) return <Navigate to={homeItem.path} replace />;
   if (user.role === 'expert') {

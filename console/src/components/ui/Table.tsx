@@ -58,7 +58,7 @@ export function Table<Row>({
                 scope="col"
                 className={`h-10 px-3 font-semibold first:pl-4 last:pr-4 ${className}`}
               >
-                <span className={hideHeader ? 'sr-only' : undefined}>{header}</span>
+                <span className={hideHeader ? 'sr-only' : 'text-muted'}>{header}</span>
               </th>
             ))}
           </tr>

@@ -27,7 +27,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <div className="m-auto flex max-w-md flex-col items-center gap-2 px-6 py-14 text-center">
+    <div className="m-auto flex max-w-md flex-col items-center gap-2 px-6 py-14 text-center text-balance">
       <span
         data-tone={tone}
         className="mb-5 rounded-pill bg-tone-tint p-5 text-tone-text outline outline-offset-10 outline-line"

@@ -17,6 +17,12 @@ import { showToast } from '@/components/ui/toast';
 
 import { createActionsColumn, FLEXIBLE_COLUMN, TimeCell } from '../components/cells';
 
+function formatPayload(payload: FailedJob['payload']): string {
+  return Object.entries(payload ?? {})
+    .map(([key, value]) => `${key}: ${typeof value === 'string' ? value : JSON.stringify(value)}`)
+    .join(' · ');
+}
+
 export function FailedJobsPage(): ReactElement {
   const { t } = useTranslation();
   const query = useFailedJobs();
@@ -49,7 +55,7 @@ export function FailedJobsPage(): ReactElement {
       renderCell: ({ error, payload }) => (
         <>
           <p className="wrap-anywhere">{error}</p>
-          <p className="truncate text-caption text-muted">{JSON.stringify(payload)}</p>
+          <p className="truncate text-caption text-muted">{formatPayload(payload)}</p>
         </>
       ),
     },

@@ -16,6 +16,7 @@ export const general = defineTranslations({
       jobs: 'Failed jobs',
       audit: 'Audit log',
     },
+    groups: { content: 'Content', points: 'Points', employers: 'Employers', system: 'System' },
     actions: 'Actions',
     status: 'Status',
     allStatuses: 'Any status',
@@ -35,7 +36,7 @@ export const general = defineTranslations({
   },
   zh: {
     nav: {
-      positions: '职位',
+      positions: '岗位',
       questions: '题库',
       courses: '课程',
       rewards: '积分商品',
@@ -48,6 +49,7 @@ export const general = defineTranslations({
       jobs: '失败任务',
       audit: '操作日志',
     },
+    groups: { content: '内容', points: '积分', employers: '企业服务', system: '系统' },
     actions: '操作',
     status: '状态',
     allStatuses: '全部状态',

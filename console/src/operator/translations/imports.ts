@@ -96,7 +96,7 @@ export const imports = defineTranslations({
     totals: {
       rows: '总行数',
       new_questions: '新增题目',
-      new_positions: '新增职位',
+      new_positions: '新增岗位',
       duplicate_questions: '跳过的重复题',
       new_courses: '新增课程',
       replaced_courses: '覆盖的课程',
@@ -108,7 +108,7 @@ export const imports = defineTranslations({
       invalid_code: '只能使用英文字母、数字和连字符，如 pipe-welder。',
       invalid_number: '请填写 0 到 {{limit}} 之间的整数。',
       unknown_value: '请使用下方“可填写的值”中的名称。',
-      unknown_position: '没有这个编码的职位。请更正编码，或补充新职位的名称和行业。',
+      unknown_position: '没有这个编码的岗位。请更正编码，或补充新岗位的名称和行业。',
       wrong_language: '内容与此列的语言不符。如果显示为 ???，请另存为 UTF-8 或 .xlsx。',
       differs_from_first_row: '与编码相同的第 {{limit}} 行不一致。请留空，或换一个编码。',
       too_many_lessons: '一门课程最多 {{limit}} 个小节。',
@@ -118,10 +118,10 @@ export const imports = defineTranslations({
       title: '导入题目',
       templateName: '题目导入模板',
       format: {
-        rows: '每行一道题：职位编码、胜任力，以及英文和中文题目。',
-        positions: '新的编码会创建职位，请在它的第一行填写中英文名称和行业。',
+        rows: '每行一道题：所属岗位的编码、胜任力，以及英文和中文题目。',
+        positions: '新的编码会创建岗位，请在它的第一行填写中英文名称和行业。',
         names: '表头、胜任力和行业可用中文或英文。',
-        duplicates: '职位已有的题目会被跳过，重复导入不会产生重复题。',
+        duplicates: '岗位已有的题目会被跳过，重复导入不会产生重复题。',
       },
     },
     courses: {
