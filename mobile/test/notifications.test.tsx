@@ -68,6 +68,15 @@ test('shows an empty state', async () => {
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });
 
+test('offers the settings while it is empty', async () => {
+  stubApi('listNotifications', { items: [], nextCursor: null });
+  await renderRoute('/notifications');
+
+  await pressButton('Notification settings');
+
+  expect(getPathname()).toBe('/settings');
+});
+
 test('opens the screen of a pressed system notification', async () => {
   const { devices } = await renderRoute('/home');
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, stubApi, stubApiError, StubError } from './support/api';
 import { advanceTime, fillField, pressButton, renderRoute } from './support/renderRoute';
@@ -71,6 +71,14 @@ test("after a conflict, keeping this version saves it over the other device's", 
   await advanceTime(1000);
 
   expect(await screen.findByText('All changes saved')).toBeOnTheScreen();
+});
+
+test('heads the preview with the candidate’s name', async () => {
+  await openResume();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Preview' }));
+
+  expect(screen.getByText('Lin Yue')).toBeOnTheScreen();
 });
 
 test('moves an entry up', async () => {

@@ -61,6 +61,14 @@ test('keeps the screen on during the upload', async () => {
   expect(recording.keepAwake).toHaveBeenCalledTimes(1);
 });
 
+test('shows the points for a finished interview', async () => {
+  stubFinishedInterview({ status: 'done', reportId: 'report-id' });
+
+  await openInterview();
+
+  expect(screen.getByText('+10 points')).toBeOnTheScreen();
+});
+
 test('opens the report', async () => {
   stubFinishedInterview({ status: 'done', reportId: 'report-id' });
   await openInterview();

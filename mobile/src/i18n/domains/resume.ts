@@ -50,7 +50,7 @@ export const resume = defineTranslations({
     },
     skills: {
       label: 'Add skills',
-      placeholder: 'Excel, forklift licence, English',
+      placeholder: 'Excel, driving, English',
       add: 'Add',
       remove: 'Remove {{skill}}',
       tooLong: 'Keep each skill to {{max}} characters, with commas between them.',
