@@ -23,7 +23,7 @@ test('an interview finished offline uploads and is scored on reconnect', async (
 
   await page.getByRole('button', { name: 'Finish', exact: true }).click();
 
-  await expect(page.getByText('Waiting for a connection')).toBeVisible();
+  await expect(page.getByText('Waiting to reconnect')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Step 2 of 4: Uploading' })).toBeVisible();
   const { data: offlineInterview } = await api.getInterview(request);
   expect(offlineInterview.answers.map(({ hasVideo }) => hasVideo)).toEqual([false, false, false]);
