@@ -1,5 +1,6 @@
 import type { Company, OpeningListItem } from '@spotlit/common/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { getRequests, stubApi, stubApiError } from './support/api';
 import { beijing, card, createPage, downloadedProfile } from './support/pool';
@@ -36,6 +37,18 @@ test('labels a partial score on a card', async () => {
   await renderSearch();
 
   expect(await screen.findByText(/2 of 3/)).toBeOnTheScreen();
+});
+
+test('shows the score as a chip on a narrow phone', async () => {
+  const window = Dimensions.get('window');
+  const getDimensions = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ ...window, width: 320, fontScale: 1 });
+  stubApi('searchPool', createPage({ ...card, score: { ...card.score, overall: 82 } }));
+  await renderSearch();
+
+  expect(await screen.findByText('82 · Strong')).toBeOnTheScreen();
+  getDimensions.mockRestore();
 });
 
 test('searches for a keyword only when it is submitted', async () => {

@@ -131,7 +131,7 @@ export const pool = defineTranslations({
     },
     intro: {
       title: '让企业主动找到你',
-      description: '把一份面试报告放到名片上，供招聘方搜索。加入之前，任何企业都搜不到你。',
+      description: '把面试报告放到名片上，供企业搜索。加入之前，没有人能搜到你。',
       preview: '名片预览，目前仅你自己可见。',
       action: '创建我的名片',
     },

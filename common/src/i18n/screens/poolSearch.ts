@@ -36,8 +36,7 @@ export const poolSearch = defineTranslations({
         'Unlocks the name, phone number, resume, report and videos. The candidate will see your company’s name.',
       confirm: 'Use 1 download',
       noQuotaTitle: 'No downloads left',
-      noQuotaMessage:
-        'Buy quota to unlock this candidate. Profiles that you saved stay free to view.',
+      noQuotaMessage: 'Buy quota to unlock this candidate. Saved profiles are free to view.',
       buyQuota: 'Buy quota',
       again: 'Download again',
       againHint: 'Get the latest for free',

@@ -107,7 +107,7 @@ export const chat = defineTranslations({
     },
     ask: {
       title: '想咨询什么？',
-      description: 'HR 专家私密解答，提交后可补充文件。',
+      description: 'HR 专家私密解答，稍后可补充文件。',
       label: '你的问题',
       placeholder: '说说具体情况，以及你想了解什么',
       required: '请先填写问题',

@@ -3,7 +3,7 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const services = defineTranslations({
   en: {
     title: 'Services',
-    intro: 'Hire with help from HR experts',
+    intro: 'Hire with help from our HR experts',
     introDescription: 'Order here, follow each step, and get the report in the app.',
     background_check: {
       summary: 'Verify a candidate for a key or sensitive position, with their consent.',
