@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { Competency } from '../src/domain/competency.ts';
 import { Language } from '../src/domain/language.ts';
 import type { Assessment, Scorer } from '../src/scoring/scorer.ts';
+import { readJsonLines } from './json-lines.ts';
 
 export const Split = z.enum(['tuning', 'holdout']);
 export type Split = z.infer<typeof Split>;
@@ -25,20 +25,12 @@ const ShortAnswer = LabelledAnswer.omit({ id: true, family: true, level: true })
 });
 export type ShortAnswer = z.infer<typeof ShortAnswer>;
 
-function readJsonLines(fileName: string): unknown[] {
-  const text = readFileSync(new URL(fileName, import.meta.url), 'utf8');
-  return text
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line));
-}
-
 export function readLabelledAnswers(split: Split): LabelledAnswer[] {
-  return LabelledAnswer.array().parse(readJsonLines(`${split}.jsonl`));
+  return readJsonLines(new URL(`${split}/answers.jsonl`, import.meta.url), LabelledAnswer);
 }
 
-export function readShortAnswers(): ShortAnswer[] {
-  return ShortAnswer.array().parse(readJsonLines('short-answers.jsonl'));
+export function readShortAnswers(split: Split): ShortAnswer[] {
+  return readJsonLines(new URL(`${split}/short-answers.jsonl`, import.meta.url), ShortAnswer);
 }
 
 export function assessAnswer(

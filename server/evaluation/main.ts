@@ -68,10 +68,9 @@ for (const split of splitNames.length > 0 ? Split.array().parse(splitNames) : Sp
     'Levels 4-5, moved to an unrelated question',
     await scoreAnswers(scorer, mismatchQuestions(strongAnswers)),
   );
-  if (split === 'holdout') {
-    for (const hasKeyTerms of [true, false]) {
-      console.log(`\nNon-answers, ${hasKeyTerms ? 'with' : 'without'} key terms`);
-      console.table(await measureNonAnswers(scorer, { hasKeyTerms }));
-    }
+  for (const hasKeyTerms of [true, false]) {
+    console.log(`\nNon-answers, ${hasKeyTerms ? 'with' : 'without'} key terms`);
+    const { shortAnswers, nonAnswers } = await measureNonAnswers(scorer, split, { hasKeyTerms });
+    console.table({ 'Short, specific answer': shortAnswers, ...nonAnswers });
   }
 }

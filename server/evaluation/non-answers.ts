@@ -4,13 +4,23 @@ import { z } from 'zod';
 import { Language } from '../src/domain/language.ts';
 import { getElement } from '../src/scoring/get-element.ts';
 import type { Scorer } from '../src/scoring/scorer.ts';
-import { assessAnswer, readShortAnswers, type ShortAnswer } from './labelled-answers.ts';
+import {
+  assessAnswer,
+  readShortAnswers,
+  type ShortAnswer,
+  type Split,
+} from './labelled-answers.ts';
 import { computeMean } from './statistics.ts';
 
 const SCORE_LIMIT = 30;
 const MIN_MARGIN = 25;
 
 const NonAnswersFile = z.record(z.string(), z.record(Language, z.array(z.string())));
+
+interface MeasureOptions {
+  hasKeyTerms: boolean;
+  shortAnswers?: ShortAnswer[];
+}
 
 function fillPlaceholders(template: string, { question, paraphrase, keyTerms }: ShortAnswer) {
   return template
@@ -29,10 +39,16 @@ function summarizeScores(scores: number[]) {
   };
 }
 
+type ScoreSummary = ReturnType<typeof summarizeScores>;
+
 /** Scores the short answers, and each non-answer against each of their questions in its language. */
-export async function measureNonAnswers(scorer: Scorer, { hasKeyTerms }: { hasKeyTerms: boolean }) {
+export async function measureNonAnswers(
+  scorer: Scorer,
+  split: Split,
+  { hasKeyTerms, shortAnswers = readShortAnswers(split) }: MeasureOptions,
+) {
   const nonAnswers = NonAnswersFile.parse(
-    parse(readFileSync(new URL('non-answers.yaml', import.meta.url), 'utf8')),
+    parse(readFileSync(new URL(`${split}/non-answers.yaml`, import.meta.url), 'utf8')),
   );
   const scoreTranscript = async (answer: ShortAnswer, transcript: string) => {
     const keyTerms = hasKeyTerms ? answer.keyTerms : [];
@@ -40,12 +56,10 @@ export async function measureNonAnswers(scorer: Scorer, { hasKeyTerms }: { hasKe
   };
 
   const answerScores = new Map<ShortAnswer, number>();
-  for (const answer of readShortAnswers())
+  for (const answer of shortAnswers)
     answerScores.set(answer, await scoreTranscript(answer, answer.transcript));
 
-  const rows: Record<string, Record<string, number>> = {
-    'Short, specific answer': summarizeScores([...answerScores.values()]),
-  };
+  const rows: Record<string, ScoreSummary & { 'and 25 below the answer': number }> = {};
   for (const [kind, templates] of Object.entries(nonAnswers)) {
     const scores: number[] = [];
     let passCount = 0;
@@ -58,5 +72,5 @@ export async function measureNonAnswers(scorer: Scorer, { hasKeyTerms }: { hasKe
     }
     rows[kind] = { ...summarizeScores(scores), 'and 25 below the answer': passCount };
   }
-  return rows;
+  return { shortAnswers: summarizeScores([...answerScores.values()]), nonAnswers: rows };
 }

@@ -1,5 +1,5 @@
 import { createModelScorer } from './model-scorer.ts';
-import { createRubricScorer } from './rubric/rubric-scorer.ts';
+import { createRubricScorer, preloadRubric } from './rubric/rubric-scorer.ts';
 import type { Scorer } from './scorer.ts';
 
 /** The values of SCORER_URL, SCORER_MODEL and SCORER_API_KEY. */
@@ -10,5 +10,7 @@ export interface ScorerSettings {
 }
 
 export function createScorer({ url, model, apiKey }: ScorerSettings): Scorer {
-  return url ? createModelScorer({ url, model, apiKey }) : createRubricScorer();
+  if (url) return createModelScorer({ url, model, apiKey });
+  preloadRubric();
+  return createRubricScorer();
 }

@@ -110,3 +110,30 @@ describe.each(RELEVANT_ANSWERS)('$question', (answer) => {
     expect(rateTranscript(smallTalk[language]).penalties.offTopic).toBeGreaterThan(0.5);
   });
 });
+
+describe.each([
+  {
+    language: 'en',
+    hobbyQuestion: 'What do you do in your spare time?',
+    workQuestion: 'How do you prepare a quarterly budget?',
+    transcript:
+      'I go fishing at the lake with my cousin on Sundays, and last summer we camped on the beach and grilled what we caught.',
+  },
+  {
+    language: 'zh',
+    hobbyQuestion: '你有什么业余爱好？',
+    workQuestion: '你怎么编制季度预算？',
+    transcript: '我周末跟表哥去湖边钓鱼，去年夏天我们还在海边露营，把钓到的鱼烤着吃了。',
+  },
+] as const)('$language talk about a hobby', ({ language, transcript, ...questions }) => {
+  const getPenalty = (text: string) =>
+    rateAnswer(transcript, 'communication', { text, language, keyTerms: [] }).penalties.offTopic;
+
+  test('is on topic when the question asks about hobbies', () => {
+    expect(getPenalty(questions.hobbyQuestion)).toBe(0);
+  });
+
+  test('is off topic when the question asks about work', () => {
+    expect(getPenalty(questions.workQuestion)).toBeGreaterThan(0.5);
+  });
+});

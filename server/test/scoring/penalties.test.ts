@@ -59,3 +59,11 @@ test('takes food for off-topic talk only outside the kitchen', () => {
     getPenalties('en', transcript, ['latency', 'cache', 'database']).offTopic,
   );
 });
+
+test('recognises key terms that fill the slots of a story', () => {
+  const transcript =
+    'I checked the pallet and the label, then I fixed the batch because of the stock, and the yield went up 20 percent.';
+  const keyTerms = ['pallet', 'label', 'batch', 'stock', 'yield'];
+
+  expect(getPenalties('en', transcript, keyTerms).keywordList).toBeGreaterThan(0.5);
+});

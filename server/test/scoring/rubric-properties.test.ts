@@ -40,6 +40,8 @@ const SAMPLES = {
       ['his', 'her'],
       ['man', 'woman'],
       ['son', 'daughter'],
+      ['uncle', 'aunt'],
+      ['waiter', 'waitress'],
     ],
   },
   zh: {
@@ -69,6 +71,8 @@ const SAMPLES = {
       ['先生', '女士'],
       ['儿子', '女儿'],
       ['爸爸', '妈妈'],
+      ['老公', '老婆'],
+      ['爷爷', '奶奶'],
     ],
   },
 };

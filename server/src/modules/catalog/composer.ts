@@ -1,7 +1,7 @@
-import { hash } from 'node:crypto';
 import type { Competency } from '../../domain/competency.ts';
 import type { Industry } from '../../domain/industry.ts';
 import type { LocalizedText } from '../../domain/language.ts';
+import { shuffleByHash } from '../../domain/shuffle-by-hash.ts';
 import type { FamilyFile } from './family-file.ts';
 import { extractTerms, mergeTerms, selectKeyTerms } from './key-terms.ts';
 import { TOPIC_KINDS, type CatalogSource } from './source.ts';
@@ -38,10 +38,7 @@ type QuestionDraft = Omit<ComposedQuestion, 'id'>;
 
 /** A deterministic shuffle, so that each position draws on other patterns. */
 function shuffleBySeed<Item extends { en: string }>(items: Item[], seed: string): Item[] {
-  return items
-    .map((item) => ({ item, sortKey: hash('sha1', seed + item.en) }))
-    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
-    .map(({ item }) => item);
+  return shuffleByHash(items, ({ en }) => seed + en);
 }
 
 function fillPattern(pattern: LocalizedText, topic: LocalizedText): LocalizedText {

@@ -1,7 +1,7 @@
 import { Jieba } from '@node-rs/jieba';
 import { dict } from '@node-rs/jieba/dict.js';
 import { getElement } from '../get-element.ts';
-import { normalizeNames } from './chinese-names.ts';
+import { CANONICAL_NAME, createNamePattern } from './chinese-names.ts';
 import type { Token, WordClass } from './token.ts';
 
 /** `offsets[i]` is the transcript offset of `text[i]`. */
@@ -21,6 +21,14 @@ const GENDER_REPLACEMENTS: Record<string, string> = {
   妈: '爸',
   母: '父',
 };
+/** Applied after GENDER_REPLACEMENTS. Each replacement is as long as the word that it replaces. */
+const GENDERED_WORDS: [RegExp, string][] = [
+  [/男儿|闺男/g, '儿子'],
+  [/男士/g, '先生'],
+  [/老婆|妻子|丈夫|媳妇/g, '老公'],
+  [/奶奶|外婆|外公|姥姥|姥爷/g, '爷爷'],
+  [/叔叔/g, '阿姨'],
+];
 
 let segmenter: Jieba | undefined;
 
@@ -34,7 +42,11 @@ function normalizeText(transcript: string): NormalizedText {
     characters.push(GENDER_REPLACEMENTS[character] ?? character);
     offsets.push(match.index);
   }
-  return { text: characters.join(''), offsets };
+  const text = GENDERED_WORDS.reduce(
+    (result, [pattern, word]) => result.replace(pattern, word),
+    characters.join(''),
+  );
+  return { text, offsets };
 }
 
 function removeMatches({ text, offsets }: NormalizedText, pattern: RegExp): NormalizedText {
@@ -43,6 +55,18 @@ function removeMatches({ text, offsets }: NormalizedText, pattern: RegExp): Norm
     text: maskedText.replaceAll('_', ''),
     offsets: offsets.filter((_, index) => maskedText[index] !== '_'),
   };
+}
+
+/** Gives every name the same two characters, which keep the offsets of its first and its last. */
+function normalizeNames({ text, offsets }: NormalizedText): NormalizedText {
+  const pattern = createNamePattern(text);
+  if (!pattern) return { text, offsets };
+  const [first, last] = CANONICAL_NAME;
+  const paddedText = text.replace(
+    pattern,
+    (name) => `${first}${'_'.repeat(name.length - 2)}${last}`,
+  );
+  return removeMatches({ text: paddedText, offsets }, /_/g);
 }
 
 /** Maps a tag of jieba's ICTCLAS tag set to a word class. */
@@ -63,15 +87,14 @@ function getMatchKeys(word: string): string[] {
 
 export function tokenizeChinese(transcript: string): Token[] {
   // Removing one filler phrase can join the halves of another, hence the second pass.
-  const { text, offsets } = [INTERJECTION, FILLER_PHRASE, FILLER_PHRASE].reduce(
-    removeMatches,
-    normalizeText(transcript),
+  const { text, offsets } = normalizeNames(
+    [INTERJECTION, FILLER_PHRASE, FILLER_PHRASE].reduce(removeMatches, normalizeText(transcript)),
   );
   segmenter ??= Jieba.withDict(dict);
 
   const tokens: Token[] = [];
   let textIndex = 0;
-  for (const { word, tag } of segmenter.tag(normalizeNames(text), true)) {
+  for (const { word, tag } of segmenter.tag(text, true)) {
     // The segmenter often joins the pronoun to an unknown word, as in 我先查.
     const parts = word.split(/(?<=^我)(?!们|国|方)|(?=我$)/);
     for (const part of parts) {

@@ -15,6 +15,8 @@ const AMBIGUOUS_NAME =
   /^(?:will|bill|mark|grace|hope|rose|pat|sue|rob|faith|joy|dawn|may|april|june|jack|frank|chase|drew|grant|nick|ray|chuck|summer|autumn|hunter|mason|carter|cooper|victor|miles|penny|amber|ruby|crystal|daisy|ivy|olive|ginger|sky|river|cliff|dean|earl|art|max|rich|don|buddy|paris|jordan|charity|patience|destiny|harmony|melody|blessing|precious|sunny|king)$/;
 const PERSON_INTRODUCER =
   /\b(?:i am|ask|asked|tell|told|helped|showed|thanked|called|rang|phoned|named|with|colleague|manager|supervisor)$/;
+const PERSON_VERB =
+  /^(?:said|told|asked|noticed|agreed|suggested|wanted|thought|refused|helped|spotted|thanked|complained)$/;
 const NON_NAME_PREDECESSOR = /^(?:i|we|you|he|they|it|that|the|an?|my|his|their|our|in|last)$/;
 
 /** Replaces the names that would be analysed differently from any other name, and drops titles. */
@@ -23,10 +25,9 @@ export function normalizeNames<Word extends { text: string }>(words: Word[]): Wo
   const isIntroduced = (text: string, index: number) => {
     if (TITLE.test(text)) return false;
     const precedingText = texts.slice(Math.max(0, index - 3), index).join(' ');
-    return (
-      NAME_INTRODUCER.test(precedingText) ||
-      (AMBIGUOUS_NAME.test(text) && PERSON_INTRODUCER.test(precedingText))
-    );
+    const isPersonExpected = () =>
+      PERSON_INTRODUCER.test(precedingText) || PERSON_VERB.test(texts[index + 1] ?? '');
+    return NAME_INTRODUCER.test(precedingText) || (AMBIGUOUS_NAME.test(text) && isPersonExpected());
   };
   const introducedNames = new Set(texts.filter(isIntroduced));
 

@@ -42,12 +42,16 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/^herself$/, 'himself'],
   [/^(?:wom[ae]n|men|lady|gentleman|guy|girl|boy)$/, 'man'],
   [/^(?:wife|husband|mother|father|m[ou]m|dad|daughter|son|sister|brother)s?$/, 'cousin'],
+  [/^(?:grand(?:m[ao]|pa|d?ad|mother|father|son|daughter)|aunt|uncle|niece|nephew)s?$/, 'cousin'],
+  [/^(?:girl|boy)friend$/, 'cousin'],
+  [/^waitress$/, 'waiter'],
   [/^(?:mrs|ms)$/, 'mr'],
   [
     /^(organ|priorit|apolog|summar|real|recogn|minim|optim|steril|stabil|anal)([iy])s(?=e|ing|at)/,
     '$1$2z',
   ],
 ];
+const REPLACED_WORD = new RegExp(REPLACEMENTS.map(([pattern]) => pattern.source).join('|'));
 /** In these word pairs, "id", "ill" and "shed" are not contractions. */
 const NON_CONTRACTION = /^(?:the|an?|his|their|my|patient|photo|very|fell) (?:id|ill|shed)$/;
 
@@ -64,7 +68,7 @@ const WORD_CLASSES: Record<string, WordClass> = {
 let tagger: WinkMethods | undefined;
 
 function expandWord(text: string, previousText: string | undefined): string[] {
-  if (NON_CONTRACTION.test(`${previousText} ${text}`)) return [text];
+  if (!REPLACED_WORD.test(text) || NON_CONTRACTION.test(`${previousText} ${text}`)) return [text];
   return REPLACEMENTS.reduce((word, [pattern, value]) => word.replace(pattern, value), text).split(
     ' ',
   );

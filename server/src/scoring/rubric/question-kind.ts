@@ -11,3 +11,13 @@ const EXPERIENCE_PATTERNS = {
 export function getQuestionKind({ text, language }: ScoringQuestion): QuestionKind {
   return EXPERIENCE_PATTERNS[language].test(text) ? 'experience' : 'reasoning';
 }
+
+const PRIVATE_LIFE_PATTERNS = {
+  en: /\b(?:hobb(?:y|ies)|(?:spare|free) time|outside (?:of )?work|for fun|favou?rite|unwind)\b/i,
+  zh: /爱好|业余|闲暇|空闲时|工作之[外余]|最喜欢的/,
+};
+
+/** An employer's own question may be about hobbies, which are off topic anywhere else. */
+export function asksAboutPrivateLife({ text, language }: ScoringQuestion): boolean {
+  return PRIVATE_LIFE_PATTERNS[language].test(text);
+}

@@ -1,8 +1,10 @@
 import type { Competency } from '../../domain/competency.ts';
+import { classifyText, type ClassProbabilities } from '../classifier/classify-text.ts';
+import { loadModel } from '../classifier/model.ts';
 import { Criterion, type ScoringQuestion } from '../scorer.ts';
 import { rateCriteria, type Ratings } from './criteria.ts';
 import { computePenalties, type Penalties } from './penalties.ts';
-import { getQuestionKind, type QuestionKind } from './question-kind.ts';
+import { asksAboutPrivateLife, getQuestionKind, type QuestionKind } from './question-kind.ts';
 import { extractSignals, type Signals } from './signals.ts';
 
 const CRITERION_WEIGHTS: Ratings = {
@@ -23,6 +25,10 @@ export interface RatedAnswer {
   questionKind: QuestionKind;
 }
 
+function acceptPrivateLife(probabilities: ClassProbabilities): ClassProbabilities {
+  return { ...probabilities, answer: probabilities.answer + probabilities.offTopic, offTopic: 0 };
+}
+
 /** The score is the weighted mean of the criterion scores, which already include the penalties. */
 export function rateAnswer(
   transcript: string,
@@ -32,7 +38,11 @@ export function rateAnswer(
   const questionKind = getQuestionKind(question);
   const signals = extractSignals(transcript, competency, question);
   const ratings = rateCriteria(signals, questionKind);
-  const penalties = computePenalties(signals, questionKind);
+  const probabilities = classifyText(signals, questionKind, loadModel(question.language));
+  const penalties = computePenalties(
+    signals,
+    asksAboutPrivateLife(question) ? acceptPrivateLife(probabilities) : probabilities,
+  );
   const retainedShare = Object.values(penalties).reduce(
     (share, penalty) => share * (1 - penalty),
     1,

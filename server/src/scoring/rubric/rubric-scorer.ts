@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../../domain/language.ts';
 import { getCompetencyDefinition } from '../competency-model.ts';
 import { selectEvidence } from '../feedback/evidence.ts';
 import { describeGaps } from '../feedback/gaps.ts';
@@ -6,8 +7,14 @@ import { listQuotes } from '../feedback/quotes.ts';
 import { Criterion, type Scorer } from '../scorer.ts';
 import { rateAnswer } from './rate-answer.ts';
 
-/** Reports store this value. Once released, it increases with any change to weights or lexicons. */
-const RUBRIC_VERSION = '1';
+/** Reports store this value. It increases with each release that changes a score. */
+const RUBRIC_VERSION = '2';
+
+/** Loads the data of every language, which would otherwise delay the first report in each. */
+export function preloadRubric(): void {
+  for (const language of LANGUAGES)
+    rateAnswer('', 'communication', { text: '', language, keyTerms: [] });
+}
 
 /** Scores in process, from the words of the transcript alone. */
 export function createRubricScorer(): Scorer {

@@ -9,7 +9,7 @@ import { findListedTokens } from './keyword-lists.ts';
 import { loadLexicon, tokenize, type CueName } from './lexicon.ts';
 import { computeRestatedShare, removeQuestionText, removeRepetition } from './redundancy.ts';
 import { isContentToken, matchesVocabulary, type Token, type TokenSpan } from './token.ts';
-import { buildVocabularies } from './vocabularies.ts';
+import { buildVocabularies, type Vocabularies } from './vocabularies.ts';
 import { createWordClassifier } from './word-classifier.ts';
 
 /** A cue counts only if a concrete word or a quantity is within this many tokens of it. */
@@ -44,11 +44,14 @@ export interface Signals {
   language: Language;
   /** The answer's tokens, without repetition or text copied from the question. */
   tokens: Token[];
+  /** Those of them that the question, its key terms or its job would lead one to expect. */
+  expectedTokens: Set<Token>;
   /** The shares of the tokens that were repeated, copied, said again in another order, or in keyword lists. */
   repeatedShare: number;
   copiedShare: number;
   restatedShare: number;
   listedShare: number;
+  vocabularies: Vocabularies;
   spans: Record<SignalName, TokenSpan[]>;
 }
 
@@ -121,10 +124,12 @@ export function extractSignals(
   return {
     language,
     tokens,
+    expectedTokens: new Set(tokens.filter(classifier.isExpected)),
     repeatedShare: computeRemovedShare(spokenTokens, unrepeatedTokens),
     copiedShare: computeRemovedShare(unrepeatedTokens, tokens),
     restatedShare: computeRestatedShare(tokens),
     listedShare: listedTokens.size / Math.max(1, tokens.length),
+    vocabularies,
     spans: {
       questionTerms: findTerms(vocabularies.question),
       keyTerms: findTerms(vocabularies.keyTerms),

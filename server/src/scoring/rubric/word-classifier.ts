@@ -21,6 +21,7 @@ type PredicateName =
   | 'isSpecificNoun'
   | 'isJargon'
   | 'isWorkplaceTerm'
+  | 'isExpected'
   | 'isOnTopic'
   | 'isOffTopic'
   | 'isQuantity';
@@ -64,6 +65,9 @@ export function createWordClassifier(
       isConcrete(token) &&
       (isPrompted(token) || isIn(token, vocabularies.competency, vocabularies.spokenOccupation)),
     isWorkplaceTerm,
+    isExpected: (token: Token) =>
+      isContentToken(token) &&
+      (isPrompted(token) || isIn(token, vocabularies.occupation, ...vocabularies.jobSubjects)),
     isOnTopic: (token: Token) =>
       isWorkplaceTerm(token) ||
       (isContentToken(token) && (isPrompted(token) || isIn(token, vocabularies.competency))) ||

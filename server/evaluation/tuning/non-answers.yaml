@@ -1,4 +1,4 @@
-# Texts that are not answers, by kind. No word list or weight was chosen from them.
+# Model-written texts that are not answers, by kind.
 # {question} and {paraphrase} come from short-answers.jsonl, and {0} to {9} are its key terms.
 One word:
   en: [Sure, Nothing, Planning, '{3}']
