@@ -224,3 +224,25 @@ test('a preview returns any question text unchanged', async () => {
     { numRuns: 30 },
   );
 });
+
+test.each([
+  ['岗位', 'catalog-term-host'],
+  ['职位', 'opening-term-host'],
+])('reads Chinese headers that call a position %s', async (term, code) => {
+  const text = stringify([
+    [
+      `${term}编码`,
+      `${term}名称（英文）`,
+      `${term}名称（中文）`,
+      '行业',
+      '胜任力',
+      '题目（英文）',
+      '题目（中文）',
+    ],
+    [code, 'Host', '接待', '零售', '团队协作', 'How do you share a rush?', '你如何与同事配合？'],
+  ]);
+
+  const { totals } = await getBody(sendImport('questions', Buffer.from(text)));
+
+  expect(totals).toContainEqual({ name: 'new_positions', count: 1 });
+});

@@ -8,6 +8,8 @@ export const MAX_LEADING_ROW_COUNT = 20;
 
 export interface Column {
   header: LocalizedText;
+  /** Another header that names the column. Templates do not use it. */
+  alias?: string;
   /** The file must have the column. */
   isRequired?: boolean;
 }
@@ -18,14 +20,18 @@ export interface Header<Key extends string> {
   keys: (Key | undefined)[];
 }
 
+function isHeaderOf({ header, alias }: Column, cell: string): boolean {
+  return [header.en, header.zh, alias].some(
+    (name) => name !== undefined && normalizeName(name) === normalizeName(cell),
+  );
+}
+
 function matchColumns<Key extends string>(
   columns: Record<Key, Column>,
   { cells }: TableRow,
 ): Header<Key> {
   const findKey = (cell: string): Key | undefined =>
-    (Object.keys(columns) as Key[]).find((key) =>
-      Object.values(columns[key].header).map(normalizeName).includes(normalizeName(cell)),
-    );
+    (Object.keys(columns) as Key[]).find((key) => isHeaderOf(columns[key], cell));
   const headerCells = cells.slice(0, cells.findLastIndex((cell) => cell !== '') + 1);
   return { cells: headerCells, keys: headerCells.map(findKey) };
 }

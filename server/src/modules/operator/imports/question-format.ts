@@ -5,9 +5,15 @@ import { createQuestionPlan, type QuestionKey } from './question-plan.ts';
 export const QUESTION_FORMAT: ImportFormat<QuestionKey> = {
   auditAction: 'questions_imported',
   columns: {
-    code: { header: { en: 'Position code', zh: '职位编码' }, isRequired: true },
-    titleEn: { header: { en: 'Position (English)', zh: '职位名称（英文）' } },
-    titleZh: { header: { en: 'Position (Chinese)', zh: '职位名称（中文）' } },
+    code: { header: { en: 'Position code', zh: '岗位编码' }, alias: '职位编码', isRequired: true },
+    titleEn: {
+      header: { en: 'Position (English)', zh: '岗位名称（英文）' },
+      alias: '职位名称（英文）',
+    },
+    titleZh: {
+      header: { en: 'Position (Chinese)', zh: '岗位名称（中文）' },
+      alias: '职位名称（中文）',
+    },
     industry: { header: { en: 'Industry', zh: '行业' } },
     competency: { header: { en: 'Competency', zh: '胜任力' }, isRequired: true },
     textEn: { header: { en: 'Question (English)', zh: '题目（英文）' }, isRequired: true },
