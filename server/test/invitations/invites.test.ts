@@ -163,4 +163,10 @@ describe('the invite page', () => {
 
     expect({ status, type }).toEqual({ status: 404, type: 'text/html' });
   });
+
+  test('offers the app on the page of an unknown code', async () => {
+    const { text } = await request().get('/invite/AAAAAAAA?language=en');
+
+    expect(text).toContain('href="spotlit://">Open Spotlit</a>');
+  });
 });

@@ -12,6 +12,14 @@ import { PAGE_TEXTS } from './texts.ts';
 const PAGE_VIEWS: RateLimit = { name: 'invite_page_views', maxCount: 3000, windowSec: 600 };
 const APP_SCHEME = 'spotlit';
 
+const NOT_FOUND_ICON = html`<svg class="icon" viewBox="0 0 72 72" aria-hidden="true">
+  <circle cx="36" cy="36" r="36" fill="#a855f733" />
+  <g fill="none" stroke="#d8b4fe" stroke-width="3" stroke-linecap="round">
+    <circle cx="33" cy="33" r="13" />
+    <path d="m43 43 9 9M29 29l8 8m0-8-8 8" />
+  </g>
+</svg>`;
+
 function renderFacts({ city, questionCount, deadline }: PublicInvite, language: Language): Html {
   const texts = PAGE_TEXTS[language];
   const deadlineText = deadline?.toLocaleString(texts.locale, {
@@ -56,12 +64,22 @@ function renderInvite(invite: PublicInvite, language: Language): string {
 }
 
 function renderNotFound(language: Language): string {
-  const { notFoundTitle, notFoundBody } = PAGE_TEXTS[language];
+  const texts = PAGE_TEXTS[language];
   const content = html`<section class="hero">
-    <h1>${notFoundTitle}</h1>
-    <p class="muted">${notFoundBody}</p>
-  </section>`;
-  return renderLayout(language, notFoundTitle, content);
+      ${NOT_FOUND_ICON}
+      <h1>${texts.notFoundTitle}</h1>
+      <p class="muted">${texts.notFoundBody}</p>
+    </section>
+    <section class="card steps">
+      <h2>${texts.notFoundHelpTitle}</h2>
+      <ol class="muted">
+        <li>${texts.checkLinkStep}</li>
+        <li>${texts.checkHomeStep}</li>
+        <li>${texts.askCompanyStep}</li>
+      </ol>
+    </section>
+    <a class="button" href="${APP_SCHEME}://">${texts.launchApp}</a>`;
+  return renderLayout(language, texts.notFoundTitle, content);
 }
 
 /** The `language` parameter decides, then Accept-Language. */

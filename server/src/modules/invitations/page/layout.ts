@@ -63,6 +63,10 @@ const STYLES = html`<style>
     gap: 12px;
     text-align: center;
   }
+  .icon {
+    width: 72px;
+    margin: 0 auto;
+  }
   .company {
     display: block;
     color: #fff;
@@ -89,6 +93,9 @@ const STYLES = html`<style>
     border-radius: 16px;
     background: #ffffff14;
     text-align: center;
+  }
+  .steps {
+    text-align: left;
   }
   .code {
     font:

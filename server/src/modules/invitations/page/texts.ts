@@ -18,7 +18,12 @@ const en = {
   closed:
     'This position no longer takes new interviews. If you have already started yours, you can finish it in the app.',
   notFoundTitle: 'We can’t find this invitation',
-  notFoundBody: 'Check that the link is complete, or ask the company for a new one.',
+  notFoundBody: 'The link may be incomplete, or its invite code may be mistyped.',
+  notFoundHelpTitle: 'What you can do',
+  checkLinkStep: 'Open the link again from the original message, or copy all of it.',
+  checkHomeStep: 'Invited by phone number? Sign in with it, and the invitation is on Home.',
+  askCompanyStep: 'Ask the company for a new link or invite code.',
+  launchApp: 'Open Spotlit',
 };
 
 const zh: typeof en = {
@@ -39,7 +44,12 @@ const zh: typeof en = {
   codeStep: '在首页点击“邀请码”，输入上方的邀请码。',
   closed: '该职位已停止接受新的面试。如果你已经开始，仍可在应用中完成。',
   notFoundTitle: '找不到这份邀请',
-  notFoundBody: '请检查链接是否完整，或向企业索取新的链接。',
+  notFoundBody: '链接可能不完整，或邀请码有误。',
+  notFoundHelpTitle: '你可以这样做',
+  checkLinkStep: '从原消息中重新打开链接，或完整复制后再试。',
+  checkHomeStep: '如果企业通过手机号邀请了你，用该号码登录后即可在首页看到邀请。',
+  askCompanyStep: '向企业索取新的链接或邀请码。',
+  launchApp: '打开聚光面试',
 };
 
 export const PAGE_TEXTS = { en, zh };
