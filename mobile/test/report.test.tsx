@@ -44,7 +44,7 @@ describe('scores', () => {
 
   test.each([
     [{ scoredCount: 2 }, 'Scored 2 of 3'],
-    [{ typedCount: 1 }, '1 typed'],
+    [{ typedCount: 1 }, '1 typed answer'],
     [{ flaggedCount: 2 }, '2 flagged'],
     [{ overall: null, scoredCount: 0 }, 'No overall score'],
   ])('labels the score %j', async (score, expected) => {
@@ -104,6 +104,17 @@ describe('feedback', () => {
 });
 
 describe('audiences', () => {
+  test.each([
+    ['candidate', 1],
+    ['employer', 0],
+    ['external', 0],
+  ] as const)('shows the %s audience %i next steps', async (audience, expectedCount) => {
+    await renderReport({ audience, answers: [buildAnswer(0)] });
+
+    await screen.findByText('Transcript');
+    expect(screen.queryAllByText('Next step')).toHaveLength(expectedCount);
+  });
+
   const answers = [buildAnswer(0, { content: { ...answerContent, interruptionCount: 2 } })];
 
   test('shows interruptions to the employer', async () => {

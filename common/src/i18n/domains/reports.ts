@@ -13,7 +13,8 @@ export const reports = defineTranslations({
       },
       scoreNote: {
         partial: 'Scored {{count}} of {{total}}',
-        typed: '{{count}} typed',
+        typed_one: '{{count}} typed answer',
+        typed_other: '{{count}} typed answers',
         flagged: '{{count}} flagged',
       },
       answerNote: {
@@ -36,7 +37,7 @@ export const reports = defineTranslations({
       },
       scoreNote: {
         partial: '已评 {{count}}/{{total}} 题',
-        typed: '{{count}} 题手动输入',
+        typed_other: '{{count}} 题手动输入',
         flagged: '{{count}} 题被标记',
       },
       answerNote: {

@@ -57,7 +57,11 @@ export function AnswerCard({
                 message={t(`reports.answer.notes.${note}`)}
               />
             ))}
-            <AnswerFeedback content={content} language={report.language} />
+            <AnswerFeedback
+              content={content}
+              language={report.language}
+              showsAdvice={report.audience === 'candidate'}
+            />
           </Column>
         </>
       )}

@@ -16,9 +16,15 @@ import { ScoreBar } from './ScoreBar';
 interface AnswerFeedbackProps {
   content: AnswerContent;
   language: Language;
+  /** The advice tells the candidate what to practise, which is of no use to a reviewer. */
+  showsAdvice: boolean;
 }
 
-export function AnswerFeedback({ content, language }: AnswerFeedbackProps): ReactElement {
+export function AnswerFeedback({
+  content,
+  language,
+  showsAdvice,
+}: AnswerFeedbackProps): ReactElement {
   const { t } = useTranslation();
   const { transcript, assessment, delivery } = content;
   const { evidence = [], gaps = [], criteria = [], outline = [], advice } = assessment ?? {};
@@ -52,7 +58,7 @@ export function AnswerFeedback({ content, language }: AnswerFeedbackProps): Reac
           ))}
         </Block>
       )}
-      {!!advice && (
+      {showsAdvice && !!advice && (
         <View style={styles.advice}>
           <Block icon="arrow-forward-circle" tone="brand" title={t('reports.feedback.advice')}>
             <Text variant="small">{advice}</Text>
