@@ -21,7 +21,8 @@ test('signing out and in as another user shows nothing of the first', async ({ p
   await expect(page.getByText('Backend Developer').first()).toBeVisible();
 
   await page.getByRole('tab', { name: 'Me', exact: true }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await signInAsNewCandidate(page);
 

@@ -7,19 +7,23 @@ test('me and settings', async ({ page, t, language, capture }) => {
   await page.getByText(t('pool.title')).waitFor();
   await capture('me', { height: 900 });
 
+  await page.getByRole('button', { name: t('settings.title') }).click();
+  await capture('settings', { height: 1100 });
+
   for (const [name, buttonKey, dismissKey] of [
     ['edit-profile', 'settings.profile.edit', 'common.close'],
     ['language', 'auth.language', 'common.close'],
     ['sign-out', 'auth.signOut.action', 'common.cancel'],
   ] as const) {
-    await page.getByRole('button', { name: t(buttonKey) }).click();
+    await page
+      .getByRole('button', { name: t(buttonKey) })
+      .last()
+      .click();
     await capture(name);
     await page.getByRole('button', { name: t(dismissKey) }).click();
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
   }
 
-  await page.getByRole('button', { name: t('settings.title') }).click();
-  await capture('settings', { height: 1100 });
   await page.getByRole('button', { name: t('settings.privacy.delete') }).click();
   await capture('delete-account');
 

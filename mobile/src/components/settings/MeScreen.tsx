@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LanguageRow } from '@/components/auth/LanguageRow';
-import { SignOutButton } from '@/components/auth/SignOutButton';
 import { DestinationRow } from '@/components/navigation/DestinationRow';
 import { DestinationTiles } from '@/components/navigation/DestinationTiles';
 import { PointsRow } from '@/components/points/PointsRow';
@@ -39,10 +37,8 @@ export function MeScreen(): ReactElement {
       <ProfileCard />
       {role === 'candidate' && <CandidateLinks />}
       <RowGroup>
-        <LanguageRow />
-        <DestinationRow name="settings" />
+        <DestinationRow name="settings" subtitle={t('settings.summary')} />
       </RowGroup>
-      <SignOutButton />
     </Screen>
   );
 }
