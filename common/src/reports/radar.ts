@@ -3,7 +3,7 @@ export interface Point {
   y: number;
 }
 
-interface RadarAxis {
+export interface RadarAxis {
   end: Point;
   scorePoint: Point;
   /** Just outside `end`. A label grows away from the centre, toward `labelSide`. */

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     pointerEvents: 'box-none',
   },
   // Keeps scrolled text from showing in the gap below the bar.
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     height: BAR_HEIGHT + ACTION_RISE,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 10,
     pointerEvents: 'box-none',
   },
   glass: {
@@ -173,6 +173,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: `0 4px 18px ${colors.brandBorder}`,
   },
-  label: { fontSize: 11, lineHeight: 15 },
+  label: { fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
   badge: { position: 'absolute', top: -5, left: 14 },
 });

@@ -66,7 +66,7 @@ export const DESTINATIONS = {
   },
   askExpert: {
     href: '/threads/new',
-    titleKey: 'chat.askExpert',
+    titleKey: 'chat.askExpertShort',
     icon: 'chatbubbles',
     tone: 'brand',
   },

@@ -1,54 +1,32 @@
 import type { CompetencyScore } from '@spotlit/common/api';
-import { buildRadarGeometry, type Point } from '@spotlit/common/reports/radar';
+import { buildRadarGeometry } from '@spotlit/common/reports/radar';
 import { getScoreTone } from '@spotlit/common/scores';
-import { colors, spacing, tones } from '@spotlit/common/tokens';
+import { colors, tones } from '@spotlit/common/tokens';
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Stop } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/i18n/language';
 
-const INITIAL_WIDTH = 320;
-const MAX_RADIUS = 110;
-const SIDE_LABEL_WIDTHS = { en: 86, zh: 68 };
-const SIDE_LABEL_SHIFT = 0.12;
-const LABEL_HEIGHT = 56;
-const VERTICAL_MARGIN = 46;
-const TEXT_ALIGNMENTS = { top: 'center', bottom: 'center', left: 'right', right: 'left' } as const;
+import { getLabelLayout, getRadarLayout, LABEL_HEIGHT } from './radarLayout';
 
-function getLabelFrame(
-  side: keyof typeof TEXT_ALIGNMENTS,
-  { x, y }: Point,
-  center: Point,
-): ViewStyle {
-  if (side === 'top') {
-    return { left: 0, right: 0, top: y - LABEL_HEIGHT, justifyContent: 'flex-end' };
-  }
-  if (side === 'bottom') return { left: 0, right: 0, top: y };
-  const edges =
-    side === 'right'
-      ? { left: x, right: spacing.xs }
-      : { left: spacing.xs, right: 2 * center.x - x };
-  // The higher or lower an axis ends, the further its label moves to clear the outer ring.
-  const shiftY = (y - center.y) * SIDE_LABEL_SHIFT;
-  return { ...edges, top: y + shiftY - LABEL_HEIGHT / 2, justifyContent: 'center' };
-}
+const INITIAL_WIDTH = 320;
 
 export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const gradientId = useId();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const radius = Math.min(MAX_RADIUS, width / 2 - SIDE_LABEL_WIDTHS[language]);
-  const center = { x: width / 2, y: radius + VERTICAL_MARGIN };
+  const layout = getRadarLayout(width, scores.length, language);
+  const { center, radius, bottomMargin } = layout;
   const entries = scores.map(({ competency, score }) => ({
     name: t(`labels.competency.${competency}`),
     score,
   }));
   const { axes, rings, polygon } = buildRadarGeometry(entries, center, radius);
-  const height = Math.max(...axes.map(({ end }) => end.y + VERTICAL_MARGIN));
+  const height = Math.max(...axes.map(({ end }) => end.y + bottomMargin));
 
   return (
     <View
@@ -98,10 +76,11 @@ export function RadarChart({ scores }: { scores: CompetencyScore[] }): ReactElem
           />
         ))}
       </Svg>
-      {axes.map(({ name, score, labelAnchor, labelSide }) => {
-        const textProps = { align: TEXT_ALIGNMENTS[labelSide], maxFontSizeMultiplier: 1.1 };
+      {axes.map(({ name, score, ...axis }) => {
+        const { align, frame } = getLabelLayout(axis, layout);
+        const textProps = { align, maxFontSizeMultiplier: 1.1 };
         return (
-          <View key={name} style={[styles.label, getLabelFrame(labelSide, labelAnchor, center)]}>
+          <View key={name} style={[styles.label, frame]}>
             <Text
               {...textProps}
               variant="caption"

@@ -26,7 +26,7 @@ export function Header({ title, subtitle, actions, onBack = goBack }: HeaderProp
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       <Column gap="none" fill style={styles.titles}>
         {!!title && (
-          <Text variant="heading" role="heading" numberOfLines={1}>
+          <Text variant="heading" role="heading" numberOfLines={2}>
             {title}
           </Text>
         )}
@@ -62,7 +62,7 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactEl
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingLeft: spacing.xs, paddingRight: spacing.md },
-  titles: { paddingLeft: spacing.xs },
+  titles: { paddingLeft: spacing.xs, paddingVertical: spacing.xs },
   tabHeader: {
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,

@@ -3,6 +3,7 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const chat = defineTranslations({
   en: {
     askExpert: 'Ask an expert',
+    askExpertShort: 'HR experts',
     hrExpert: 'HR expert',
     deletedUser: 'Deleted account',
     today: 'Today',
@@ -88,6 +89,7 @@ export const chat = defineTranslations({
   },
   zh: {
     askExpert: '咨询专家',
+    askExpertShort: '咨询专家',
     hrExpert: 'HR 专家',
     deletedUser: '已注销用户',
     today: '今天',
