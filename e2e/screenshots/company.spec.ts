@@ -82,6 +82,30 @@ test('Company and Team, as a recruiter', async ({ page, language, t, capture }) 
   await capture('team-recruiter');
 });
 
+test('Company details', async ({ page, language, t, capture }) => {
+  const admin = await createEmployer({ language });
+  const { data: company } = await api.getMyCompany({ client: admin.client });
+  await page.route('**/company', (route) =>
+    route.request().method() === 'GET'
+      ? route.fulfill({ json: { ...company, verifiedAt: company.createdAt } })
+      : route.continue(),
+  );
+  await openApp(page, admin);
+  await page.getByRole('tab', { name: t('common.tabs.company') }).click();
+  await page.getByRole('button', { name: t('company.edit.action') }).click();
+  await capture('details');
+
+  await page.getByRole('textbox', { name: t('company.setup.name') }).fill(`${company.name} 2`);
+  await page.getByRole('button', { name: t('common.save') }).click();
+  await capture('details-rename');
+
+  await page.unroute('**/company');
+  await page.getByRole('button', { name: t('company.edit.rename'), exact: true }).click();
+  await expect(page.getByRole('tab', { name: t('common.tabs.company') })).toBeVisible();
+  await expect(page.getByText(`${company.name} 2`)).toBeVisible();
+  await capture('details-saved');
+});
+
 test('suspended company', async ({ page, language, t, capture }) => {
   const admin = await createEmployer({ language });
   const { data: company } = await api.getMyCompany({ client: admin.client });

@@ -120,6 +120,69 @@ describe('the Company tab', () => {
   });
 });
 
+describe('Company details', () => {
+  const verifiedCompany = { ...company, verifiedAt: company.createdAt };
+
+  async function openEditor(currentCompany = company): Promise<void> {
+    stubApi('getMyCompany', currentCompany);
+    await renderRoute('/employer/company', { user: admin });
+    await pressButton('Edit company details');
+  }
+
+  beforeEach(() => stubApi('updateCompany', company));
+
+  test('saves a new name and returns to Company', async () => {
+    await openEditor();
+
+    await fillField('Company name', 'Harbor Foods');
+    await pressButton('Save');
+    await advanceTime(100);
+
+    expect(getRequests('updateCompany')).toMatchObject([{ body: { name: 'Harbor Foods' } }]);
+    expect(getPathname()).toBe('/employer/company');
+  });
+
+  test('renames a verified company only after confirmation', async () => {
+    await openEditor(verifiedCompany);
+    await fillField('Company name', 'Harbor Foods');
+    await pressButton('Save');
+    await screen.findByText('Rename and lose the badge?');
+    expect(getRequests('updateCompany')).toHaveLength(0);
+
+    await pressButton('Rename');
+
+    expect(getRequests('updateCompany')).toHaveLength(1);
+  });
+
+  test('changes the size of a verified company without confirmation', async () => {
+    await openEditor(verifiedCompany);
+
+    await pressButton(/Company size/);
+    await chooseOption('2000+ people');
+    await pressButton('Save');
+
+    expect(getRequests('updateCompany')).toMatchObject([{ body: { size: '2000+' } }]);
+  });
+
+  test('keeps the typed name after a failed save', async () => {
+    stubApiError('updateCompany', 500, 'internal_error');
+    await openEditor();
+
+    await fillField('Company name', 'Harbor Foods');
+    await pressButton('Save');
+    await advanceTime(100);
+
+    expect(screen.getByDisplayValue('Harbor Foods')).toBeOnTheScreen();
+  });
+
+  test('shows a recruiter no form', async () => {
+    stubApi('getMyCompany', company);
+    await renderRoute('/company-details', { user: recruiter });
+
+    expect(await screen.findByText('Only admins can edit the company')).toBeOnTheScreen();
+  });
+});
+
 describe('Team', () => {
   const team: Team = {
     members: [admin, { ...recruiter, displayName: 'Zhao Min' }],

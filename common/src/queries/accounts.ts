@@ -8,6 +8,7 @@ import {
   getMyCompanyOptions,
   requestCodeMutation,
   signOutMutation,
+  updateCompanyMutation,
   updateMeMutation,
   verifyCodeMutation,
 } from '../api/generated/@tanstack/react-query.gen';
@@ -51,4 +52,8 @@ export function useCreateCompany(): ApiMutation<typeof createCompanyMutation> {
     ...createCompanyMutation(),
     meta: { invalidates: ['account', 'company'], hasInlineError: true },
   });
+}
+
+export function useUpdateCompany(): ApiMutation<typeof updateCompanyMutation> {
+  return useMutation({ ...updateCompanyMutation(), meta: { invalidates: ['company'] } });
 }

@@ -11,7 +11,8 @@ import { object, string } from 'yup';
 
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { ClaimNotices } from '@/components/company/ClaimNotices';
-import { CompanyFields } from '@/components/company/CompanyFields';
+import { buildCompanyRules, CompanyFields } from '@/components/company/CompanyFields';
+import { CreditCodeField } from '@/components/company/CreditCodeField';
 import { SeatOfferCard } from '@/components/company/SeatOfferCard';
 import { TakenCodeActions } from '@/components/company/TakenCodeActions';
 import { Button } from '@/components/ui/Button';
@@ -34,7 +35,6 @@ export default function CompanySetupScreen(): ReactElement {
   const { draft, saveDraft, clearDraft } = useDraft<SetupValues>('companySetup');
   const offers = options?.seats ?? [];
   const hasOffers = offers.length > 0;
-  const requiredText = string().trim().required(t('common.required'));
 
   // The error and its actions render below the last field.
   useEffect(() => {
@@ -56,10 +56,8 @@ export default function CompanySetupScreen(): ReactElement {
     <Formik
       initialValues={draft ?? EMPTY_VALUES}
       validationSchema={object({
-        name: requiredText,
-        industry: requiredText,
-        size: requiredText,
-        creditCode: requiredText,
+        ...buildCompanyRules(t('common.required')),
+        creditCode: string().trim().required(t('common.required')),
       })}
       onSubmit={submitSetup}
     >
@@ -94,9 +92,11 @@ export default function CompanySetupScreen(): ReactElement {
             ))}
             {options && <ClaimNotices {...options} />}
             {hasOffers && <Section title={t('company.setup.ownCompany')} />}
-            <CompanyFields
-              creditCodeError={isCreditCodeError(error) ? getErrorMessage(error) : undefined}
-            />
+            <CompanyFields>
+              <CreditCodeField
+                serverError={isCreditCodeError(error) ? getErrorMessage(error) : undefined}
+              />
+            </CompanyFields>
             {isApiError(error, 'credit_code_taken') && (
               <TakenCodeActions
                 creditCode={creditCode}

@@ -19,6 +19,7 @@ export const operator = defineTranslations({
       stock_changed:
         'The stock changed to {{stock}} while you were editing. Close this and try again.',
       restore_before_verifying: 'Lift the suspension before verifying this company.',
+      company_renamed: 'This company has just changed its name. Reload, and check the new one.',
       credit_code_released: 'This company’s credit code was released, so it can’t be restored.',
       company_has_no_members: 'Everyone has left this company, so it can’t be restored.',
       dispute_resolved: 'This dispute has already been decided.',
@@ -43,6 +44,7 @@ export const operator = defineTranslations({
       invalid_rows: '第 {{rowNumber}} 行有问题，未导入任何内容。',
       stock_changed: '编辑期间库存已变为 {{stock}}，请关闭后重试。',
       restore_before_verifying: '请先恢复该企业，再进行认证。',
+      company_renamed: '该企业刚刚修改了名称，请刷新后核对新名称。',
       credit_code_released: '该企业的信用代码已释放，无法恢复。',
       company_has_no_members: '该企业已没有成员，无法恢复。',
       dispute_resolved: '这条申诉已处理。',

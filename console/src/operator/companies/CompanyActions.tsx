@@ -64,8 +64,10 @@ export function CompanyActions({ company }: { company: OperatorCompany }): React
 
   async function confirmAction(action: 'verify' | 'restore'): Promise<void> {
     const text = t(`operator.companies.${action}`, { returnObjects: true, name, creditCode });
-    const mutation = action === 'verify' ? verifyCompany : restoreCompany;
-    if (await requestConfirmation(text)) mutation.mutate({ path: { companyId } });
+    if (!(await requestConfirmation(text))) return;
+    const path = { companyId };
+    if (action === 'verify') verifyCompany.mutate({ path, query: { reviewedName: name } });
+    else restoreCompany.mutate({ path });
   }
 
   return (

@@ -19,7 +19,7 @@ export const companies = defineTranslations({
     verify: {
       title: 'Verify {{name}}?',
       message:
-        'Confirm that {{creditCode}} belongs to this company. It gets the verified badge and 5 free downloads. This can’t be undone.',
+        'Confirm that {{creditCode}} belongs to this company. It gets the verified badge and, the first time, 5 free downloads. This can’t be undone.',
       confirmLabel: 'Verify',
     },
     restore: {
@@ -61,7 +61,7 @@ export const companies = defineTranslations({
     verify: {
       title: '认证“{{name}}”？',
       message:
-        '请确认 {{creditCode}} 属于该企业。认证后将获得认证标识和 5 次免费下载，且无法撤销。',
+        '请确认 {{creditCode}} 属于该企业。认证后将获得认证标识，首次认证另赠 5 次免费下载。此操作无法撤销。',
       confirmLabel: '认证',
     },
     restore: {

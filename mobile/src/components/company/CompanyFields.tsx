@@ -1,20 +1,26 @@
-import type { CompanySize, Industry } from '@spotlit/common/api';
+import type { CompanySize, CompanyUpdate, Industry } from '@spotlit/common/api';
 import { general } from '@spotlit/common/i18n/domains/general';
-import { useField } from 'formik';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { string, type StringSchema } from 'yup';
 
 import { Column } from '@/components/ui/Flex';
 import { FormSelectField } from '@/components/ui/SelectField';
-import { FormTextField, TextField } from '@/components/ui/TextField';
+import { FormTextField } from '@/components/ui/TextField';
 
 const INDUSTRIES = Object.keys(general.en.labels.industry) as Industry[];
 const COMPANY_SIZES: CompanySize[] = ['1-19', '20-99', '100-499', '500-1999', '2000+'];
 
-/** Place inside <Formik>. `creditCodeError` is the server's verdict on the current code. */
-export function CompanyFields({ creditCodeError }: { creditCodeError?: string }): ReactElement {
+export function buildCompanyRules(
+  requiredMessage: string,
+): Record<keyof CompanyUpdate, StringSchema> {
+  const requiredText = string().trim().required(requiredMessage);
+  return { name: requiredText, industry: requiredText, size: requiredText };
+}
+
+/** Place inside <Formik>. `children` follow the name, industry and size. */
+export function CompanyFields({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const [creditCode, { touched, error }, { setValue }] = useField<string>('creditCode');
   return (
     <Column gap="lg">
       <FormTextField
@@ -38,17 +44,7 @@ export function CompanyFields({ creditCodeError }: { creditCodeError?: string })
           label: t('company.size', { size: value }),
         }))}
       />
-      <TextField
-        label={t('company.setup.creditCode')}
-        hint={t('company.setup.creditCodeHint')}
-        value={creditCode.value}
-        error={(touched && error) || creditCodeError}
-        onChangeText={(text) => void setValue(text)}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
-        maxLength={32}
-      />
+      {children}
     </Column>
   );
 }

@@ -22,6 +22,18 @@ export const company = defineTranslations({
       points: 'Points',
       settings: 'Settings',
     },
+    edit: {
+      action: 'Edit company details',
+      title: 'Company details',
+      verifiedHint: 'A new name removes your verified badge until Spotlit has checked it.',
+      creditCodeHint: 'It identifies your company and can’t be changed.',
+      renameTitle: 'Rename and lose the badge?',
+      renameMessage:
+        'Until Spotlit verifies the new name, candidates see your company as unverified and invitations are limited to 500 a day. Your download quota stays.',
+      rename: 'Rename',
+      saved: 'Company details saved',
+      adminsOnly: 'Only admins can edit the company',
+    },
     suspended: {
       title: 'Your company is suspended',
       message:
@@ -136,6 +148,18 @@ export const company = defineTranslations({
       courses: '课程',
       points: '积分',
       settings: '设置',
+    },
+    edit: {
+      action: '编辑公司信息',
+      title: '公司信息',
+      verifiedHint: '修改名称后，认证标识将被移除，平台重新认证后恢复。',
+      creditCodeHint: '信用代码是公司的唯一标识，不可修改。',
+      renameTitle: '修改名称并移除认证？',
+      renameMessage:
+        '新名称通过认证前，求职者会看到“未认证企业”，邀请每天限发 500 份。下载额度不受影响。',
+      rename: '确认修改',
+      saved: '公司信息已保存',
+      adminsOnly: '只有管理员可以编辑公司信息',
     },
     suspended: {
       title: '公司账号已停用',

@@ -5,8 +5,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { subscribeToCompany } from '../../realtime/connections.ts';
+import { lockCompany } from '../team/company-lock.ts';
 import { parseCreditCode } from './credit-code.ts';
-import type { Company, CompanySetup } from './schemas.ts';
+import type { Company, CompanySetup, CompanyUpdate } from './schemas.ts';
 import { lockUser } from './service.ts';
 import { companies, users } from './tables.ts';
 
@@ -61,5 +62,26 @@ export function createCompany(
     subscribeToCompany(transaction, userId, company.id);
     publishChange(transaction, { userId }, 'account');
     return company;
+  });
+}
+
+/** The badge vouches for the name, so a new name revokes the verification. */
+export function updateCompany(
+  dependencies: Dependencies,
+  companyId: string,
+  { name, industry, size }: CompanyUpdate,
+): Promise<Company> {
+  return runInTransaction(dependencies, async (transaction) => {
+    await lockCompany(transaction, companyId);
+    const company = await getCompany(transaction, companyId);
+    const isRevoked = company.verifiedAt !== null && name !== company.name;
+    const revocation = { verifiedAt: null, verificationRevokedAt: transaction.clock.now() };
+    const rows = await transaction.db
+      .update(companies)
+      .set({ name, industry, size, ...(isRevoked && revocation) })
+      .where(eq(companies.id, companyId))
+      .returning();
+    publishChange(transaction, { companyId }, 'company');
+    return getRowOrNotFound(rows, 'company');
   });
 }

@@ -1,9 +1,10 @@
 import { api, type Route } from '../../http/route.ts';
-import { createCompany, getCompany } from './companies.ts';
+import { createCompany, getCompany, updateCompany } from './companies.ts';
 import {
   CodeRequest,
   Company,
   CompanySetup,
+  CompanyUpdate,
   SentCode,
   Session,
   User,
@@ -49,5 +50,17 @@ export const accountRoutes: Route[] = [
     '/company',
     { operationId: 'getMyCompany', access: 'employer', topics: ['company'], response: Company },
     ({ dependencies, user }) => getCompany(dependencies, user.companyId),
+  ),
+  api.put(
+    '/company',
+    {
+      operationId: 'updateCompany',
+      summary:
+        'A new name removes the verified badge until an operator verifies the company again.',
+      access: 'companyAdmin',
+      body: CompanyUpdate,
+      response: Company,
+    },
+    ({ dependencies, user, body }) => updateCompany(dependencies, user.companyId, body),
   ),
 ];

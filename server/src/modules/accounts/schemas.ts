@@ -82,6 +82,9 @@ export const CompanySetup = z
   .meta({ id: 'CompanySetup' });
 export type CompanySetup = z.infer<typeof CompanySetup>;
 
+export const CompanyUpdate = CompanySetup.omit({ creditCode: true }).meta({ id: 'CompanyUpdate' });
+export type CompanyUpdate = z.infer<typeof CompanyUpdate>;
+
 export const Company = z
   .object({
     id: z.uuid(),

@@ -17,6 +17,8 @@ export const companies = pgTable(
     size: text().$type<CompanySize>().notNull(),
     downloadQuota: integer().notNull().default(0),
     verifiedAt: timestampColumn(),
+    /** When a change of name last cleared `verifiedAt`. */
+    verificationRevokedAt: timestampColumn(),
     suspendedAt: timestampColumn(),
     createdAt: createdAtColumn(),
   },

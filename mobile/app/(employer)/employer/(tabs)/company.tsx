@@ -1,4 +1,5 @@
 import { useMyCompany } from '@spotlit/common/queries/accounts';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { CompanyCard } from '@/components/company/CompanyCard';
 import { CompanyLinks } from '@/components/company/CompanyLinks';
 import { SuspendedCompany } from '@/components/company/SuspendedCompany';
 import { TabHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/stores/session';
@@ -15,12 +17,22 @@ export default function EmployerCompanyScreen(): ReactElement {
   const { t } = useTranslation();
   const { displayName, role } = useCurrentUser();
   const query = useMyCompany();
+  const isEditable = role === 'employer_admin' && query.data?.suspendedAt === null;
   return (
     <Screen
       header={
         <TabHeader
           title={t('common.tabs.company')}
           subtitle={`${displayName} · ${t(`labels.role.${role}`)}`}
+          actions={
+            isEditable && (
+              <IconButton
+                icon="create-outline"
+                label={t('company.edit.action')}
+                onPress={() => router.push('/company-details')}
+              />
+            )
+          }
         />
       }
       onRefresh={query.refetch}

@@ -14,6 +14,14 @@ import { recordAuditEntry, type NewAuditEntry } from '../audit/service.ts';
 import type { CompanyQuery, OperatorCompany, Suspension } from './schemas.ts';
 
 const FREE_DOWNLOAD_COUNT = 5;
+const FREE_DOWNLOADS_TEXT = {
+  en: `${FREE_DOWNLOAD_COUNT} free downloads were added to your quota.`,
+  zh: `已赠送 ${FREE_DOWNLOAD_COUNT} 次免费下载。`,
+};
+const BADGE_RESTORED_TEXT = {
+  en: 'Candidates see the verified badge again.',
+  zh: '认证标识已恢复，求职者可以再次看到。',
+};
 
 const STATUS_CONDITIONS = {
   unverified: and(isNull(companies.verifiedAt), isNull(companies.suspendedAt)),
@@ -87,11 +95,20 @@ async function updateCompany(
   publishChange(transaction, { companyId }, 'account');
 }
 
-/** Verification is permanent, so the free downloads are granted once. */
+async function wasVerifiedBefore({ db }: Dependencies, companyId: string): Promise<boolean> {
+  const condition = and(eq(companies.id, companyId), isNotNull(companies.verificationRevokedAt));
+  return (await db.$count(companies, condition)) > 0;
+}
+
+/**
+ * Only the first verification grants the free downloads. `reviewedName` is the name that the
+ * operator checked, which an admin may have changed since.
+ */
 export function verifyCompany(
   dependencies: Dependencies,
   operatorId: string,
   companyId: string,
+  reviewedName?: string,
 ): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     const company = await getLockedCompany(transaction, companyId);
@@ -99,19 +116,20 @@ export function verifyCompany(
     if (company.suspendedAt !== null) {
       throw new ConflictError('restore_before_verifying', `company ${companyId} is suspended`);
     }
+    if (reviewedName !== undefined && reviewedName !== company.name) {
+      throw new ConflictError('company_renamed', `name of company ${companyId} != reviewedName`);
+    }
+    const isRepeated = await wasVerifiedBefore(transaction, companyId);
     const change = {
       verifiedAt: transaction.clock.now(),
-      downloadQuota: company.downloadQuota + FREE_DOWNLOAD_COUNT,
+      downloadQuota: company.downloadQuota + (isRepeated ? 0 : FREE_DOWNLOAD_COUNT),
     };
     await updateCompany(transaction, operatorId, company, change, { action: 'company_verified' });
     for (const adminId of await listAdminIds(transaction, companyId)) {
       await notifyUser(transaction, adminId, {
         category: 'hiring',
         title: { en: 'Your company is verified', zh: '企业认证已通过' },
-        body: {
-          en: `${FREE_DOWNLOAD_COUNT} free downloads were added to your quota.`,
-          zh: `已赠送 ${FREE_DOWNLOAD_COUNT} 次免费下载。`,
-        },
+        body: isRepeated ? BADGE_RESTORED_TEXT : FREE_DOWNLOADS_TEXT,
         target: { type: 'company' },
       });
     }

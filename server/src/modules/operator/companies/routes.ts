@@ -10,6 +10,7 @@ import {
   OperatorCompany,
   OperatorDispute,
   Suspension,
+  VerificationQuery,
 } from './schemas.ts';
 
 const CompanyParams = z.object({ companyId: z.uuid() });
@@ -28,8 +29,14 @@ export const companyRoutes: Route[] = [
   ),
   api.put(
     '/operator/companies/:companyId/verification',
-    { operationId: 'verifyCompany', access: 'operator', params: CompanyParams },
-    ({ dependencies, user, params }) => verifyCompany(dependencies, user.id, params.companyId),
+    {
+      operationId: 'verifyCompany',
+      access: 'operator',
+      params: CompanyParams,
+      query: VerificationQuery,
+    },
+    ({ dependencies, user, params, query }) =>
+      verifyCompany(dependencies, user.id, params.companyId, query.reviewedName),
   ),
   api.put(
     '/operator/companies/:companyId/suspension',

@@ -19,6 +19,11 @@ export const CompanyQuery = SearchQuery.extend({
 });
 export type CompanyQuery = z.infer<typeof CompanyQuery>;
 
+export const VerificationQuery = z.object({
+  /** The name that the operator checked. The request is refused if the company has another. */
+  reviewedName: createTextSchema(100).optional(),
+});
+
 export const Suspension = z.object({
   reason: createTextSchema(500),
   /** Lets another company register the credit code. The suspension then cannot be lifted. */
