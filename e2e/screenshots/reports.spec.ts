@@ -34,6 +34,7 @@ test('returning candidate', async ({ page, language, t, capture }) => {
   const reportId = await createHistory(candidate);
   await openApp(page, candidate, '/home');
   await page.getByText(t('coaching.focus.eyebrow')).waitFor();
+  await capture('home-top');
   await capture('home', { height: 1500 });
 
   await page.goto(`/reports/${reportId}`);

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { stubApi, stubApiError, stubApiPending } from './support/api';
 import {
@@ -38,6 +39,22 @@ test('lists recent positions with their industry', async () => {
 
   const name = 'ICU Nurse, Healthcare · 96 questions';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+describe('on a narrow phone', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('a search result shows its industry without the question count', async () => {
+    await renderPicker();
+
+    await fillField('Search job titles', 'welder');
+
+    expect(screen.getByRole('button', { name: /^Pipe Welder/ })).toHaveTextContent(
+      /Manufacturing$/,
+    );
+  });
 });
 
 test('filters by industry', async () => {

@@ -33,6 +33,14 @@ async function deleteAccount() {
 
 beforeEach(() => stubApi('updateMe', ({ body }) => ({ ...candidate, ...body })));
 
+test('Me leads to Sign out through Settings', async () => {
+  await renderRoute('/me');
+
+  await pressButton(/Settings/);
+
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+});
+
 test('saves a new name', async () => {
   await renderRoute('/settings');
 

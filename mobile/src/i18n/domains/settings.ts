@@ -3,7 +3,7 @@ import { defineTranslations } from '@spotlit/common/i18n/defineTranslations';
 export const settings = defineTranslations({
   en: {
     title: 'Settings',
-    summary: 'Language, privacy, sign out',
+    summary: 'Language and account',
     profile: { edit: 'Edit profile', saved: 'Profile saved' },
     sms: {
       title: 'Notifications',
@@ -42,7 +42,7 @@ export const settings = defineTranslations({
   },
   zh: {
     title: '设置',
-    summary: '语言、隐私、退出登录',
+    summary: '语言与账号',
     profile: { edit: '编辑资料', saved: '资料已保存' },
     sms: {
       title: '通知',
