@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { readBody, readBodyParts } from '../../http/request-body.ts';
 import { api, type Route } from '../../http/route.ts';
 import { changeAnswer } from '../../workflows/interview-progress.ts';
+import { assertChecksum } from './chunk-checksum.ts';
 import {
   Answer,
   ChunkQuery,
@@ -10,7 +11,7 @@ import {
   Take,
   TranscriptRequest,
 } from './schemas.ts';
-import { assertChecksum, saveChunk, saveTake, saveThumbnail, saveTranscript } from './uploads.ts';
+import { saveChunk, saveTake, saveThumbnail, saveTranscript } from './uploads.ts';
 
 const ANSWER_CHANGE = {
   access: 'candidate',
@@ -43,7 +44,7 @@ export const answerRoutes: Route[] = [
     },
     async ({ dependencies, user, params, query, request }) => {
       const parts = await readBodyParts(request, MAX_CHUNK_BYTES);
-      assertChecksum(parts, query.sha256);
+      await assertChecksum(parts, query.sha256);
       return changeAnswer(dependencies, user.id, params.answerId, (transaction, answer) =>
         saveChunk(transaction, answer, query, parts),
       );

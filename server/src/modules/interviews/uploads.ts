@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -106,14 +106,6 @@ const getProgressUpdate = prepareOnce((db) =>
     .where(eq(answers.id, sql.placeholder('answerId')))
     .prepare('update_received_bytes'),
 );
-
-/** Call it before taking the interview's lock, so that hashing holds no connection. */
-export function assertChecksum(parts: Buffer[], sha256: string): void {
-  const hash = createHash('sha256');
-  for (const part of parts) hash.update(part);
-  if (hash.digest('hex') === sha256) return;
-  throw new BadRequestError('upload_checksum_mismatch', 'sha256 does not match the chunk');
-}
 
 export async function saveChunk(
   transaction: Dependencies,
