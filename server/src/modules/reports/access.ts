@@ -1,8 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
+import { createBatchLoader } from '../../db/batch-loader.ts';
 import type { Database } from '../../db/database.ts';
 import { prepareOnce } from '../../db/prepare.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getRowOrNotFound, NotFoundError } from '../../http/errors.ts';
+import { NotFoundError } from '../../http/errors.ts';
 import type { Principal } from '../accounts/principal.ts';
 import { companies, companySummaryColumns, users } from '../accounts/tables.ts';
 import { positions } from '../catalog/tables.ts';
@@ -42,19 +43,24 @@ function convertToRecord({ opening, company, ...record }: RecordRow): ReportReco
   return { ...record, opening: opening && company && { ...opening, company } };
 }
 
-const getRecordQuery = prepareOnce((db) =>
-  selectRecords(db)
-    .where(eq(reports.id, sql.placeholder('reportId')))
-    .prepare('get_report_record'),
-);
+const getRecordLoader = prepareOnce((db) => {
+  const query = selectRecords(db)
+    .where(sql`${reports.id} = any(${sql.placeholder('reportIds')})`)
+    .prepare('find_report_records');
+  return createBatchLoader(async (reportIds: readonly string[]) => {
+    const rows = await query.execute({ reportIds });
+    return reportIds.map((reportId) => rows.find(({ report }) => report.id === reportId));
+  });
+});
 
 /** Checks no access. */
 export async function getReportRecord(
   { db }: Dependencies,
   reportId: string,
 ): Promise<ReportRecord> {
-  const rows = await getRecordQuery(db).execute({ reportId });
-  return convertToRecord(getRowOrNotFound(rows, 'report'));
+  const row = await getRecordLoader(db).load(reportId);
+  if (!row) throw new NotFoundError('report');
+  return convertToRecord(row);
 }
 
 export async function listReportRecords(

@@ -1,25 +1,12 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
-import { answers, interviews, type AnswerRow } from '../interviews/tables.ts';
+import { interviews, type AnswerRow } from '../interviews/tables.ts';
 import { listReportRecords } from './access.ts';
-import { convertToReport } from './service.ts';
+import { loadAnswers } from './answers.ts';
+import { buildReport } from './service.ts';
 
-/** Bounds the rows that one query returns, and the time for which they block the event loop. */
-const INTERVIEWS_PER_BATCH = 200;
-
-async function getAnswersByInterviewId(
-  { db }: Dependencies,
-  interviewIds: string[],
-): Promise<Map<string, AnswerRow[]>> {
-  const rows = await db
-    .select()
-    .from(answers)
-    .where(inArray(answers.interviewId, interviewIds))
-    .orderBy(answers.index);
-  const answersByInterviewId = new Map(interviewIds.map((id) => [id, [] as AnswerRow[]]));
-  for (const row of rows) answersByInterviewId.get(row.interviewId)?.push(row);
-  return answersByInterviewId;
-}
+/** Their answers are read in one query. Larger batches would block the event loop for longer. */
+const INTERVIEWS_PER_BATCH = 100;
 
 /** An unfinished interview must not reveal the questions that are still to come. */
 function listRecordedAnswers(answerRows: AnswerRow[]): object[] {
@@ -43,19 +30,19 @@ export async function exportInterviewsData(
     records.map((record) => [record.report.interviewId, record]),
   );
 
+  async function exportInterview(interview: (typeof interviewRows)[number]): Promise<object> {
+    const record = recordsByInterviewId.get(interview.id);
+    if (record) {
+      return { ...interview, report: await buildReport(dependencies, record, 'candidate', userId) };
+    }
+    const answerRows = await loadAnswers(dependencies, interview.id);
+    return { ...interview, answers: listRecordedAnswers(answerRows) };
+  }
+
   const exported: object[] = [];
   for (let offset = 0; offset < interviewRows.length; offset += INTERVIEWS_PER_BATCH) {
     const batch = interviewRows.slice(offset, offset + INTERVIEWS_PER_BATCH);
-    const interviewIds = batch.map(({ id }) => id);
-    const answersByInterviewId = await getAnswersByInterviewId(dependencies, interviewIds);
-    for (const interview of batch) {
-      const record = recordsByInterviewId.get(interview.id);
-      const answerRows = answersByInterviewId.get(interview.id) ?? [];
-      const content = record
-        ? { report: convertToReport(dependencies, record, answerRows, 'candidate', userId) }
-        : { answers: listRecordedAnswers(answerRows) };
-      exported.push({ ...interview, ...content });
-    }
+    exported.push(...(await Promise.all(batch.map(exportInterview))));
   }
   return exported;
 }

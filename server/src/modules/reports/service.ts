@@ -4,10 +4,10 @@ import { NotFoundError } from '../../http/errors.ts';
 import { signPath } from '../../http/signed-path.ts';
 import { measureDelivery } from '../../scoring/delivery.ts';
 import type { Principal } from '../accounts/principal.ts';
-import { listAnswers } from '../interviews/state.ts';
 import type { AnswerRow, InterviewRow } from '../interviews/tables.ts';
 import { getReportAudience, getReportRecord, type ReportRecord } from './access.ts';
 import { aggregateScores } from './aggregation.ts';
+import { loadAnswers } from './answers.ts';
 import { reports, type ReportRow } from './tables.ts';
 import type { AnswerContent, Report, ReportAudience } from './view-schemas.ts';
 
@@ -34,13 +34,12 @@ function isContentVisible(answer: AnswerRow, audience: ReportAudience): boolean 
 }
 
 /** Checks no access. Without `viewerId` the report holds no media URL, as a snapshot needs. */
-export function convertToReport(
+export async function buildReport(
   dependencies: Dependencies,
   { report, language, candidate, position, opening }: ReportRecord,
-  answerRows: AnswerRow[],
   audience: ReportAudience,
   viewerId?: string,
-): Report {
+): Promise<Report> {
   function signMediaPath(answer: AnswerRow, name: 'video' | 'thumbnail'): string | null {
     const path = `/reports/${report.id}/answers/${answer.id}/${name}`;
     return viewerId === undefined ? null : signPath(dependencies, path, viewerId);
@@ -65,6 +64,7 @@ export function convertToReport(
   }
 
   const { overall, answerCount, scoredCount, typedCount, flaggedCount } = report;
+  const answerRows = await loadAnswers(dependencies, report.interviewId);
   return {
     id: report.id,
     interviewId: report.interviewId,
@@ -91,17 +91,6 @@ export function convertToReport(
   };
 }
 
-/** Reads the answers and passes them to `convertToReport`. */
-export async function buildReport(
-  dependencies: Dependencies,
-  record: ReportRecord,
-  audience: ReportAudience,
-  viewerId?: string,
-): Promise<Report> {
-  const answerRows = await listAnswers(dependencies, record.report.interviewId);
-  return convertToReport(dependencies, record, answerRows, audience, viewerId);
-}
-
 export async function getReport(
   dependencies: Dependencies,
   viewer: Principal,
@@ -119,7 +108,7 @@ export async function getVisibleAnswer(
 ): Promise<AnswerRow> {
   const record = await getReportRecord(dependencies, reportId);
   const audience = await getReportAudience(dependencies, viewer, record);
-  const answerRows = await listAnswers(dependencies, record.report.interviewId);
+  const answerRows = await loadAnswers(dependencies, record.report.interviewId);
   const answer = answerRows.find(({ id }) => id === answerId);
   if (!answer || !isContentVisible(answer, audience)) throw new NotFoundError('answer');
   return answer;
