@@ -118,6 +118,15 @@ describe('a deleted candidate', () => {
     });
   });
 
+  test('finds the answers of each report in that download, in order', () => {
+    const [{ id, report }] = exportedData.interviews;
+
+    expect(report).toMatchObject({
+      interviewId: id,
+      answers: [{ index: 0 }, { index: 1 }, { index: 2 }],
+    });
+  });
+
   test('is signed out', async () => {
     expect((await request(candidate).get('/me')).status).toBe(401);
   });
