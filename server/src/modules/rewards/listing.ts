@@ -1,4 +1,4 @@
-import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import type { Database } from '../../db/database.ts';
@@ -46,9 +46,11 @@ function selectRewards(db: Database, condition: SQL) {
         eq(redemptions.rewardId, rewards.id),
         eq(redemptions.userId, sql.placeholder('userId')),
         gt(redemptions.createdAt, sql.placeholder('cooldownStart')),
-        ne(redemptions.status, 'cancelled'),
+        // A literal, so that the prepared plan can use the statistics of this column.
+        sql`${redemptions.status} <> 'cancelled'`,
       ),
     )
+    .orderBy(desc(redemptions.createdAt))
     .limit(1)
     .as('recent_redemption');
   const { id, kind, icon, name, description, cost, stock } = rewards;
