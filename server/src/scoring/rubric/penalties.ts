@@ -25,18 +25,21 @@ export type Penalties = Record<PenaltyName, number>;
 
 /** The classifier's penalty is 0 up to the first probability of a non-answer, and full from the second. */
 const NON_ANSWER_PROBABILITIES = { from: 0.35, to: 0.85 };
-const MAX_CLASSIFIER_PENALTY = 0.8;
 
 const NonAnswerClass = TextClass.exclude(['answer']);
 
 /** Only a rule, which has the words to show for it, reports an instruction or a question read back. */
-const CLASS_PENALTIES: Record<z.infer<typeof NonAnswerClass>, PenaltyName> = {
-  offTopic: 'offTopic',
-  recitation: 'recitation',
-  noSubstance: 'noSubstance',
-  keywordList: 'keywordList',
-  questionReadBack: 'noSubstance',
-  instruction: 'offTopic',
+const CLASS_PENALTIES: Record<
+  z.infer<typeof NonAnswerClass>,
+  { name: PenaltyName; max: number }
+> = {
+  offTopic: { name: 'offTopic', max: 0.8 },
+  recitation: { name: 'recitation', max: 0.8 },
+  keywordList: { name: 'keywordList', max: 0.8 },
+  // Empty phrases rate low already, and a thin but honest answer resembles them.
+  noSubstance: { name: 'noSubstance', max: 0.65 },
+  questionReadBack: { name: 'noSubstance', max: 0.8 },
+  instruction: { name: 'offTopic', max: 0.8 },
 };
 
 /** Rises linearly from 0 at `from` to 1 at `to`. */
@@ -52,11 +55,13 @@ function computeRulePenalties(signals: Signals): Penalties {
   // A real answer uses the vocabulary of the job among many words of its own.
   const jargonExcess = sumSignals(signals, { jargon: 1, concreteWords: -0.6 });
   const keyTermExcess = sumSignals(signals, { keyTerms: 1, specificWords: -1 });
+  const keyTermShare = spans.keyTerms.length / Math.max(signals.tokens.length, 1);
   // Anyone can supply business language or the question's words, so the speaker's own count most.
   const substance = sumSignals(signals, {
     specificNouns: 0.65,
     specificWords: 0.55,
     condition: 0.5,
+    quantities: 0.5,
     keyTerms: 0.3,
     questionTerms: 0.35,
     workplaceTerms: 0.2,
@@ -77,11 +82,11 @@ function computeRulePenalties(signals: Signals): Penalties {
       Math.max(
         ramp(signals.listedShare, 0.3, 0.6),
         ramp(jargonExcess, 1.5, 3.5),
-        ramp(keyTermExcess, 1, 3),
+        ramp(keyTermExcess, 1, 3) * ramp(keyTermShare, 0.12, 0.18),
       ),
     recitation: spans.definition.length > 0 && !hasSpeaker ? 0.8 : 0,
     template: 0.7 * ramp(per100Tokens({ template: 1 }), 2, 7) * ramp(spans.details.length, 8, 4),
-    noSubstance: 0.8 * ramp(substance, 3.3, 1.3),
+    noSubstance: 0.8 * ramp(substance, 2, 0.5),
     offTopic: 0,
     evasion: 0.6 * saturate(per100Tokens({ evasion: 0.35 })),
     complaint: 0.8 * saturate(per100Tokens({ complaint: 0.25, negativity: 0.07 }) - 0.25),
@@ -95,8 +100,8 @@ export function computePenalties(signals: Signals, probabilities: ClassProbabili
   const nonAnswerClass = NonAnswerClass.options.reduce((best, textClass) =>
     probabilities[textClass] > probabilities[best] ? textClass : best,
   );
-  const name = CLASS_PENALTIES[nonAnswerClass];
+  const { name, max } = CLASS_PENALTIES[nonAnswerClass];
   const { from, to } = NON_ANSWER_PROBABILITIES;
-  const penalty = MAX_CLASSIFIER_PENALTY * ramp(1 - probabilities.answer, from, to);
+  const penalty = max * ramp(1 - probabilities.answer, from, to);
   return { ...penalties, [name]: 1 - (1 - penalties[name]) * (1 - penalty) };
 }
