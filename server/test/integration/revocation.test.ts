@@ -1,11 +1,15 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.ts';
+import { waitUntil } from '../../dev/jobs.ts';
+import { runInTransaction } from '../../src/db/transaction.ts';
 import { issueApiSecret } from '../../src/modules/integration/service.ts';
 import { integrations } from '../../src/modules/integration/tables.ts';
+import { setMemberRole } from '../../src/modules/team/members.ts';
 import { createAdmin, createRecruiter } from '../support/accounts.ts';
 import { getBody, request } from '../support/client.ts';
 import { createCredential, requestAsPartner } from '../support/integration.ts';
+import { hasLockWaiter } from '../support/locks.ts';
 import { server, useTestServer } from '../support/server.ts';
 
 useTestServer({ settings: { webhookAllowedHosts: ['127.0.0.1'] } });
@@ -138,6 +142,20 @@ describe('the webhook', () => {
 
     expect((await getIntegration(remainingAdmin)).webhookUrl).toBeNull();
     expect(await listNotificationTitles(remainingAdmin)).toEqual(['Your webhook was turned off']);
+  });
+
+  test('gets a new signing secret if its address is saved during the revocation', async () => {
+    const { remainingAdmin, formerAdmin } = await createAdmins();
+    await putWebhook(formerAdmin);
+    let response;
+
+    await runInTransaction(server.dependencies, async (transaction) => {
+      await setMemberRole(transaction, formerAdmin.companyId, formerAdmin.id, 'recruiter');
+      response = putWebhook(remainingAdmin);
+      await waitUntil('the request waits for the company lock', hasLockWaiter);
+    });
+
+    expect(await response).toEqual({ secret: expect.stringMatching(/^whsec_/) });
   });
 
   test('stays if a remaining admin set it up', async () => {

@@ -17,6 +17,7 @@ import {
 import { askExpert, claimThread, sendFile } from '../support/chat.ts';
 import { getBody, request } from '../support/client.ts';
 import { sendChunk, SAMPLE_VIDEO, startPractice, submitTake } from '../support/interviews.ts';
+import { hasLockWaiter } from '../support/locks.ts';
 import { sendAnswer, sendConsentRequest } from '../support/orders.ts';
 import { downloadProfile, joinPool, searchCards } from '../support/pool.ts';
 import { server, useTestServer } from '../support/server.ts';
@@ -171,13 +172,6 @@ test("deleting a company's only member ends its invites", async () => {
 
   expect((await request(await createCandidate()).get(`/invites/${inviteCode}`)).status).toBe(404);
 });
-
-async function hasLockWaiter() {
-  const { rowCount } = await server.dependencies.pool.query(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
-}
 
 test('deletion does not deadlock with an interview that is being completed', async () => {
   const candidate = await createCandidate();

@@ -32,7 +32,7 @@ function mayBeAuthor(authorId: Column, userId: string): SQL | undefined {
   return or(eq(authorId, userId), isNull(authorId));
 }
 
-async function announceRevocation(
+async function notifyAdmins(
   transaction: Dependencies,
   companyId: string,
   message: RevocationMessage,
@@ -71,7 +71,7 @@ export async function revokeIntegrationAccess(
       ),
     )
     .returning();
-  if (revokedSecrets.length > 0) await announceRevocation(transaction, companyId, SECRET_REVOKED);
+  if (revokedSecrets.length > 0) await notifyAdmins(transaction, companyId, SECRET_REVOKED);
 
   const removedWebhooks = await db
     .update(integrations)
@@ -87,5 +87,5 @@ export async function revokeIntegrationAccess(
       ),
     )
     .returning();
-  if (removedWebhooks.length > 0) await announceRevocation(transaction, companyId, WEBHOOK_REMOVED);
+  if (removedWebhooks.length > 0) await notifyAdmins(transaction, companyId, WEBHOOK_REMOVED);
 }

@@ -84,9 +84,14 @@ export async function setWebhookUrl(
   url: string | null,
 ): Promise<Partial<IssuedSecret>> {
   if (url !== null) assertValidWebhookUrl(dependencies.settings, url);
-  const { webhookUrl: previousUrl } = await getIntegration(dependencies, admin.companyId);
-  const changes = { webhookUrl: url, webhookUrlAuthorId: admin.id };
-  if (url !== null && previousUrl === null) return issueWebhookSecret(dependencies, admin, changes);
-  await saveIntegration(dependencies, admin, changes);
-  return {};
+  return runInTransaction(dependencies, async (transaction) => {
+    // Without the lock, a revocation could remove the signing secret after `previousUrl` is read.
+    await lockCompany(transaction, admin.companyId);
+    const { webhookUrl: previousUrl } = await getIntegration(transaction, admin.companyId);
+    const changes = { webhookUrl: url, webhookUrlAuthorId: admin.id };
+    if (url !== null && previousUrl === null)
+      return issueWebhookSecret(transaction, admin, changes);
+    await saveIntegration(transaction, admin, changes);
+    return {};
+  });
 }
