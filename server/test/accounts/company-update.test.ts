@@ -83,6 +83,13 @@ describe('a verified company', () => {
     ).toMatchObject([{ id: admin.companyId, verifiedAt: null }]);
   });
 
+  test('is returned without the columns that the response schema does not declare', async () => {
+    const { body } = await sendUpdate(await createVerifiedAdmin(), { name: 'Harbor Foods' });
+
+    expect(body.name).toBe('Harbor Foods');
+    expect(body).not.toHaveProperty('verificationRevokedAt');
+  });
+
   test('gets no second grant of downloads when it is verified again', async () => {
     const admin = await createVerifiedAdmin();
     await sendUpdate(admin, { name: 'Harbor Foods' });

@@ -67,3 +67,14 @@ test('recognises key terms that fill the slots of a story', () => {
 
   expect(getPenalties('en', transcript, keyTerms).keywordList).toBeGreaterThan(0.5);
 });
+
+test.each(['en', 'zh'] as const)(
+  'accepts %s words that are keys of Object.prototype',
+  (language) => {
+    const penalties = getPenalties(language, 'I fixed the constructor and __proto__', [
+      'constructor',
+    ]);
+
+    expect(Object.values(penalties)).not.toContain(NaN);
+  },
+);
