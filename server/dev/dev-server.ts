@@ -88,7 +88,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       scorer: createScorer(settings.languageModel ?? {}),
       ...options.adapters,
     },
-    createRequestListener:
+    createExpressApp:
       createDevRouters &&
       ((dependencies) =>
         express()

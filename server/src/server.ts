@@ -21,7 +21,7 @@ export interface ServerOptions {
   logger: Logger;
   isCronEnabled: boolean;
   /** Defaults to `createApp`. */
-  createRequestListener?: (dependencies: Dependencies) => Express;
+  createExpressApp?: (dependencies: Dependencies) => Express;
 }
 
 export interface RunningServer {
@@ -35,7 +35,7 @@ const REQUEST_DRAIN_TIMEOUT_MS = 10_000;
 
 /** Serves HTTP and sockets and runs jobs, on a database that is already migrated. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings, logger, createRequestListener = createApp } = options;
+  const { settings, logger, createExpressApp = createApp } = options;
   const pool = createPool(options.databaseUrl, settings.databasePoolSize, logger);
   const realtime = createRealtime(pool, logger);
   const dependencies: Dependencies = {
@@ -48,7 +48,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     afterCommit: (callback) => callback(),
   };
 
-  const httpServer = createHttpServer(createRequestListener(dependencies));
+  const httpServer = createHttpServer(createExpressApp(dependencies));
   authenticateSockets(dependencies);
   realtime.attach(httpServer);
   const worker = await startWorker(dependencies, tasks, options.isCronEnabled);

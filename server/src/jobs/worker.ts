@@ -1,6 +1,6 @@
 import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphile-worker';
-import { failedJobs } from '../db/tables.ts';
 import { SECOND_MS } from '../clock.ts';
+import { failedJobs } from '../db/tables.ts';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { RateLimitError } from '../http/errors.ts';

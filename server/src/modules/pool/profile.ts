@@ -7,7 +7,7 @@ import type { User } from '../accounts/schemas.ts';
 import { reports } from '../reports/tables.ts';
 import { getInitial } from './cards.ts';
 import { lockProfile, updateProfile } from './publishing.ts';
-import { ANNOUNCE_POOL_EXIT } from './report-grant.ts';
+import { PUBLISH_POOL_EXIT } from './report-grant.ts';
 import { findReportOption } from './report-options.ts';
 import type { PoolProfile, PoolProfileUpdate } from './schemas.ts';
 import { poolConsents, poolProfiles, type PoolProfileRow } from './tables.ts';
@@ -149,6 +149,6 @@ export function leavePool(dependencies: Dependencies, candidateId: string): Prom
       pinnedReportId: null,
       isAwaitingFirstReport: false,
     });
-    if (revoked) await enqueueJob(transaction, ANNOUNCE_POOL_EXIT, revoked);
+    if (revoked) await enqueueJob(transaction, PUBLISH_POOL_EXIT, revoked);
   });
 }

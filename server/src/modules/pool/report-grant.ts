@@ -4,7 +4,7 @@ import { defineJob } from '../../jobs/job.ts';
 import { publishChange } from '../../realtime/changes.ts';
 import { downloads, poolConsents } from './tables.ts';
 
-export const ANNOUNCE_POOL_EXIT = defineJob<{ consentId: string }>('announce_pool_exit');
+export const PUBLISH_POOL_EXIT = defineJob<{ consentId: string }>('publish_pool_exit');
 
 /** Selects a download's `reportId` while its company may watch the videos, and otherwise null. */
 export const unlockedReportId = sql<string | null>`(
@@ -26,7 +26,7 @@ export async function isReportUnlockedFor(
 }
 
 /** Makes the companies refetch the downloads whose video access ended with this consent. */
-export async function announcePoolExit(
+export async function publishPoolExit(
   dependencies: Dependencies,
   { consentId }: { consentId: string },
 ): Promise<void> {

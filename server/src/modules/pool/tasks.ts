@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createCronTask, createJobTask, type Task } from '../../jobs/job.ts';
 import { positions } from '../catalog/tables.ts';
 import { listPositionTerms, lockProfile, publishCard } from './publishing.ts';
-import { ANNOUNCE_POOL_EXIT, announcePoolExit } from './report-grant.ts';
+import { PUBLISH_POOL_EXIT, publishPoolExit } from './report-grant.ts';
 import { buildTermsCondition, listTermIds } from './search-keys.ts';
 import { poolCards } from './tables.ts';
 
@@ -26,6 +26,6 @@ async function reindexCards(dependencies: Dependencies): Promise<void> {
 }
 
 export const poolTasks: Task[] = [
-  createJobTask(ANNOUNCE_POOL_EXIT, { run: announcePoolExit }),
+  createJobTask(PUBLISH_POOL_EXIT, { run: publishPoolExit }),
   createCronTask('reindex_pool_cards', '30 19 * * *', reindexCards),
 ];

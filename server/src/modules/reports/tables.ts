@@ -35,7 +35,10 @@ export const reports = pgTable(
 
 export type ReportRow = typeof reports.$inferSelect;
 
-/** Selects a `ScoreSummary`. */
+/**
+ * Selects a `ScoreSummary`. After a left join Drizzle returns null for the whole object if its
+ * first column is null, so `overall` must not be first.
+ */
 export const scoreSummaryColumns = {
   answerCount: reports.answerCount,
   scoredCount: reports.scoredCount,
