@@ -117,3 +117,12 @@ test.each(['', 'Um.', 'Fine.'])('tells the answer "%s" that it holds too little'
 
   expect(gaps[0]?.comment).toBe('There is too little here to show your problem solving.');
 });
+
+test.each(['还行', '团队合作'])(
+  'tells the Chinese answer "%s" that it holds too little',
+  async (text) => {
+    const { gaps } = await assess(text, CHINESE_QUESTION);
+
+    expect(gaps[0]?.comment).toMatch(/^回答的实际内容太少/);
+  },
+);

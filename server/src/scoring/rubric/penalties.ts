@@ -25,6 +25,8 @@ export type Penalties = Record<PenaltyName, number>;
 
 /** The classifier's penalty is 0 up to the first probability of a non-answer, and full from the second. */
 const NON_ANSWER_PROBABILITIES = { from: 0.35, to: 0.85 };
+/** A shorter non-answer is reported as holding too little, whatever its most probable class. */
+const MIN_CLASSIFIED_TOKEN_COUNT = 4;
 
 const NonAnswerClass = TextClass.exclude(['answer']);
 
@@ -100,7 +102,8 @@ export function computePenalties(signals: Signals, probabilities: ClassProbabili
   const nonAnswerClass = NonAnswerClass.options.reduce((best, textClass) =>
     probabilities[textClass] > probabilities[best] ? textClass : best,
   );
-  const { name, max } = CLASS_PENALTIES[nonAnswerClass];
+  const isClassifiable = signals.tokens.length >= MIN_CLASSIFIED_TOKEN_COUNT;
+  const { name, max } = CLASS_PENALTIES[isClassifiable ? nonAnswerClass : 'noSubstance'];
   const { from, to } = NON_ANSWER_PROBABILITIES;
   const penalty = max * ramp(1 - probabilities.answer, from, to);
   return { ...penalties, [name]: 1 - (1 - penalties[name]) * (1 - penalty) };
