@@ -17,6 +17,11 @@ const storeItem = setItem.getMockImplementation()!;
 const saveNote = (text: string) => act(async () => useNoteStore.setState({ text }));
 const restoreStorage = () => setItem.mockImplementation(storeItem);
 
+async function failAfterDelay(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 1));
+  throw new Error('SQLITE_FULL');
+}
+
 beforeEach(async () => {
   await renderRoute('/me');
   setItem.mockImplementation((key, json) =>
@@ -59,6 +64,21 @@ test('does not overwrite a later state with the retry', async () => {
   await advanceTime(RETRY_DELAY_MS);
 
   expect(await AsyncStorage.getItem(NOTE_KEY)).toBe('{"version":0,"state":{"text":"second"}}');
+});
+
+test('retries a write that repeats the state of an earlier pending write', async () => {
+  setItem
+    .mockImplementationOnce(storeItem)
+    .mockImplementationOnce(storeItem)
+    .mockImplementationOnce(failAfterDelay);
+  await act(async () => {
+    for (const text of ['yes', 'no', 'yes']) useNoteStore.setState({ text });
+  });
+
+  restoreStorage();
+  await advanceTime(2 * RETRY_DELAY_MS);
+
+  expect(await AsyncStorage.getItem(NOTE_KEY)).toBe('{"version":0,"state":{"text":"yes"}}');
 });
 
 test('keeps the unsaved state across sign-out', async () => {

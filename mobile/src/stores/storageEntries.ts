@@ -3,20 +3,27 @@ import { create } from 'zustand';
 
 const RETRY_DELAY_MS = 3000;
 
-/** The latest JSON of each key whose write is in progress or has failed. */
-const unsavedJsonByKey = new Map<string, string>();
+interface Write {
+  key: string;
+  json: string;
+}
+
+/** The latest write of each key, while it is in progress or awaits a retry. */
+const pendingWrites = new Map<string, Write>();
 const failedKeys = new Set<string>();
 
 export const useHasFailedWrites = create<boolean>(() => false);
 
 function forgetKey(key: string): void {
-  unsavedJsonByKey.delete(key);
+  pendingWrites.delete(key);
   failedKeys.delete(key);
   useHasFailedWrites.setState(failedKeys.size > 0);
 }
 
-async function attemptWrite(key: string, json: string): Promise<void> {
-  const isSuperseded = () => unsavedJsonByKey.get(key) !== json;
+async function attemptWrite(write: Write): Promise<void> {
+  const { key, json } = write;
+  // Compared by identity, because two pending writes of key can hold the same JSON.
+  const isSuperseded = () => pendingWrites.get(key) !== write;
   if (isSuperseded()) return;
   try {
     await AsyncStorage.setItem(key, json);
@@ -25,26 +32,27 @@ async function attemptWrite(key: string, json: string): Promise<void> {
     if (isSuperseded()) return;
     failedKeys.add(key);
     useHasFailedWrites.setState(true);
-    setTimeout(() => void attemptWrite(key, json), RETRY_DELAY_MS);
+    setTimeout(() => void attemptWrite(write), RETRY_DELAY_MS);
   }
 }
 
 /** Retries until the write succeeds, or a later write or deletion of key supersedes it. */
 export function writeEntry(key: string, json: string): void {
-  if (unsavedJsonByKey.get(key) === json) return;
-  unsavedJsonByKey.set(key, json);
-  void attemptWrite(key, json);
+  if (pendingWrites.get(key)?.json === json) return;
+  const write = { key, json };
+  pendingWrites.set(key, write);
+  void attemptWrite(write);
 }
 
 async function listKeys(prefix: string): Promise<string[]> {
-  const keys = new Set([...unsavedJsonByKey.keys(), ...(await AsyncStorage.getAllKeys())]);
+  const keys = new Set([...pendingWrites.keys(), ...(await AsyncStorage.getAllKeys())]);
   return [...keys].filter((key) => key.startsWith(prefix));
 }
 
 /** Reads the JSON of each key that starts with prefix. An unsaved value overrides the stored one. */
 export async function readEntries(prefix: string): Promise<Map<string, string | null>> {
   const entries = await AsyncStorage.multiGet(await listKeys(prefix));
-  return new Map(entries.map(([key, json]) => [key, unsavedJsonByKey.get(key) ?? json]));
+  return new Map(entries.map(([key, json]) => [key, pendingWrites.get(key)?.json ?? json]));
 }
 
 export async function deleteEntries(prefix: string): Promise<void> {
