@@ -1,4 +1,5 @@
 import { colors, radii, sizes, spacing } from '@spotlit/common/tokens';
+import { useSegments } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,7 @@ const ICONS = {
 
 function ToastContent({ text1, isVisible, hide, props }: ToastConfigParams<ToastOptions>) {
   const { tone = 'success', action } = props ?? {};
+  const isTabScreen = useSegments().some((segment) => segment === '(tabs)');
 
   useEffect(() => {
     if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
@@ -26,7 +28,15 @@ function ToastContent({ text1, isVisible, hide, props }: ToastConfigParams<Toast
 
   if (!isVisible) return null;
   return (
-    <Row gap="sm" role="status" style={[styles.toast, action ? styles.withAction : styles.passive]}>
+    <Row
+      gap="sm"
+      role="status"
+      style={[
+        styles.toast,
+        isTabScreen ? styles.overTabTitle : styles.besideBackButton,
+        action ? styles.withAction : styles.passive,
+      ]}
+    >
       <Icon name={ICONS[tone]} size={22} color={tone} />
       <Text variant="small" style={styles.message}>
         {text1}
@@ -58,15 +68,17 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
     minHeight: sizes.input,
-    marginLeft: sizes.touchTarget,
     marginRight: spacing.md,
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.sheet,
+    borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.overlay,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
+  // A tab screen has no back button, and its title starts further left and lower.
+  overTabTitle: { marginLeft: spacing.md, marginTop: spacing.sm },
+  besideBackButton: { marginLeft: sizes.touchTarget },
   withAction: { paddingRight: spacing.xs },
   passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md },
