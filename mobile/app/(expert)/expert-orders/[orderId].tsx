@@ -1,23 +1,19 @@
 import { isApiError } from '@spotlit/common/api/errors';
-import { formatPhone } from '@spotlit/common/phone';
 import { useExpertOrder } from '@spotlit/common/queries/services';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallRow } from '@/components/applications/CallRow';
 import { DeliverReportButton } from '@/components/orders/DeliverReportButton';
 import { OrderView } from '@/components/orders/OrderView';
 import { PostProgressRow } from '@/components/orders/PostProgressRow';
 import { Header } from '@/components/ui/Header';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { showErrorToast } from '@/components/ui/toast';
-import { useDeviceAdapters } from '@/devices/DeviceAdapters';
 
 export default function ExpertOrderScreen(): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const query = useExpertOrder(orderId);
   const isOpen = query.data?.status === 'paid' || query.data?.status === 'in_progress';
@@ -34,15 +30,10 @@ export default function ExpertOrderScreen(): ReactElement {
         {(order) => (
           <OrderView order={order}>
             {!!order.candidatePhone && (
-              <ListRow
+              <CallRow
                 variant="plain"
-                icon="call"
-                tone="success"
                 title={t('orders.expert.call')}
-                subtitle={formatPhone(order.candidatePhone)}
-                onPress={() =>
-                  void sharing.openLink(`tel:${order.candidatePhone}`).catch(showErrorToast)
-                }
+                phone={order.candidatePhone}
               />
             )}
             {canUpdate && <PostProgressRow order={order} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReviewQueueCard } from '@/components/applications/ReviewQueueCard';
 import { CreatePositionCard } from '@/components/openings/CreatePositionCard';
-import { useLatestOpenings } from '@/components/openings/OpenPositions';
+import { useLatestOpenings } from '@/components/openings/useLatestOpenings';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { SkeletonList } from '@/components/ui/Skeleton';

@@ -1,4 +1,3 @@
-import { useOpenings } from '@spotlit/common/queries/openings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/Skeleton';
 
 import { OpeningCard } from './OpeningCard';
-
-const VISIBLE_COUNT = 2;
-
-export function useLatestOpenings(): ReturnType<typeof useOpenings> {
-  return useOpenings({ status: 'open', limit: VISIBLE_COUNT });
-}
+import { useLatestOpenings } from './useLatestOpenings';
 
 export function OpenPositions(): ReactElement {
   const { t } = useTranslation();

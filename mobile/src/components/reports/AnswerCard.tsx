@@ -72,7 +72,10 @@ export function AnswerCard({
 function AnswerSummary({ answer, showsTakes }: { answer: ReportAnswer; showsTakes: boolean }) {
   const { t } = useTranslation();
   const { content } = answer;
-  const title = `${t('reports.questionChip', { number: answer.index + 1 })} · ${t(`labels.competency.${answer.competency}`)}`;
+  const title = [
+    t('reports.questionChip', { number: answer.index + 1 }),
+    t(`labels.competency.${answer.competency}`),
+  ].join(' · ');
   const chips = listAnswerNotes(answer).map((note): { label: string; tone?: Tone } => ({
     label: t(`labels.answerNote.${note}`),
     tone: ANSWER_NOTE_TONES[note],

@@ -71,7 +71,7 @@ export function ChipGroup<Value extends string | number | null | undefined>({
 }: ChipGroupProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
-  // The column gaps leave too little room for one more chip of this width.
+  // columnCount + 1 cells of this basis overflow by their gaps, so a row holds columnCount cells.
   const cellStyle = columnCount
     ? ({ flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%` } as const)
     : undefined;
